@@ -1,0 +1,91 @@
+"""Sign-in, sessions and the user's own record."""
+
+import uuid
+from datetime import timedelta
+from http import HTTPStatus
+
+import sqlalchemy as sa
+from sqlalchemy.dialects.postgresql import insert
+
+from tickwire.auth.models import User, UserSession
+from tickwire.auth.tokens import TokenClaims, decode_token, encode_token
+from tickwire.context import get_gateways
+from tickwire.database import db, get_utc_now
+from tickwire.errors import RefusalError
+from tickwire.gateways.errors import GatewayRefusedError
+from tickwire.gateways.identity_verifier import Identity
+from tickwire.languages import Language
+
+SESSION_IDLE_TIMEOUT = timedelta(days=90)
+SESSION_RENEWAL_INTERVAL = timedelta(days=1)
+
+
+def verify_identity(id_token: str) -> Identity:
+    try:
+        return get_gateways().identity_verifier.verify_id_token(id_token)
+    except GatewayRefusedError as error:
+        raise RefusalError(
+            error.reason, "idToken was not accepted.", status=HTTPStatus.UNAUTHORIZED
+        ) from error
+
+
+def upsert_user(identity: Identity) -> User:
+    statement = (
+        insert(User)
+        .values(google_sub=identity.subject, email=identity.email)
+        .on_conflict_do_update(index_elements=[User.google_sub], set_={"email": identity.email})
+        .returning(User)
+    )
+    return db.session.scalars(statement, execution_options={"populate_existing": True}).one()
+
+
+def create_session(user: User) -> str:
+    """Commit a new session of `user` and return its token."""
+    session = UserSession(user=user, expires_at=get_utc_now() + SESSION_IDLE_TIMEOUT)
+    db.session.add(session)
+    db.session.commit()
+    return encode_token(TokenClaims(user.id, session.id))
+
+
+def sign_in(id_token: str) -> tuple[str, User]:
+    user = upsert_user(verify_identity(id_token))
+    return create_session(user), user
+
+
+def resume_session(token: str) -> UserSession | None:
+    """Return the valid session that `token` names, and extend its expiry."""
+    claims = decode_token(token)
+    session = db.session.get(UserSession, claims.session_id) if claims else None
+    now = get_utc_now()
+    if session is None or session.expires_at <= now:
+        return None
+    if session.expires_at < now + SESSION_IDLE_TIMEOUT - SESSION_RENEWAL_INTERVAL:
+        session.expires_at = now + SESSION_IDLE_TIMEOUT
+        db.session.commit()
+    return session
+
+
+def revoke_session(session: UserSession) -> None:
+    db.session.execute(sa.delete(UserSession).where(UserSession.id == session.id))
+    db.session.commit()
+
+
+def delete_expired_sessions() -> None:
+    db.session.execute(sa.delete(UserSession).where(UserSession.expires_at <= get_utc_now()))
+    db.session.commit()
+
+
+def update_user(
+    user: User, *, language: Language | None = None, tutorial_done: bool | None = None
+) -> User:
+    if language is not None:
+        user.language = language
+    if tutorial_done is not None:
+        user.tutorial_done = tutorial_done
+    db.session.commit()
+    return user
+
+
+def lock_user(user_id: uuid.UUID) -> None:
+    """Serialize this user's writes until the transaction ends, so that a limit check holds."""
+    db.session.execute(sa.select(User.id).where(User.id == user_id).with_for_update(key_share=True))

@@ -1,0 +1,34 @@
+"""Session tokens. A token names a session row, which holds the expiry and can be revoked."""
+
+import uuid
+from typing import NamedTuple
+
+import jwt
+
+from tickwire.context import get_settings
+
+ALGORITHM = "HS256"
+AUDIENCE = "tickwire-app"
+
+
+class TokenClaims(NamedTuple):
+    user_id: uuid.UUID
+    session_id: uuid.UUID
+
+
+def get_signing_key() -> jwt.Key:
+    return jwt.Key.load(get_settings().secret_key.get_secret_value(), ALGORITHM)
+
+
+def encode_token(claims: TokenClaims) -> str:
+    payload = {"sub": str(claims.user_id), "sid": str(claims.session_id), "aud": AUDIENCE}
+    return jwt.encode(payload, get_signing_key(), ALGORITHM)
+
+
+def decode_token(token: str) -> TokenClaims | None:
+    """Return None for a token that this server did not sign."""
+    try:
+        payload = jwt.decode(token, get_signing_key(), algorithms=[ALGORITHM], audience=AUDIENCE)
+    except jwt.InvalidTokenError:
+        return None
+    return TokenClaims(uuid.UUID(payload["sub"]), uuid.UUID(payload["sid"]))

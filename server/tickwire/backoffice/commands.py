@@ -1,0 +1,3 @@
+from flask.cli import AppGroup
+
+staff_commands = AppGroup("staff")

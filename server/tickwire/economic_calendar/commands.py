@@ -1,0 +1,3 @@
+from flask.cli import AppGroup
+
+calendar_commands = AppGroup("calendar")

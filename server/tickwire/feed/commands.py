@@ -1,0 +1,3 @@
+from flask.cli import AppGroup
+
+feed_commands = AppGroup("feed")

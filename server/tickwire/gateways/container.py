@@ -1,0 +1,34 @@
+"""The outside services that an entry point hands to `create_app`."""
+
+from dataclasses import dataclass
+
+from tickwire.gateways.fix.quote_source import FixQuoteSource
+from tickwire.gateways.identity_verifier import GoogleIdentityVerifier, IdentityVerifier
+from tickwire.gateways.mailer import Mailer, SmtpMailer
+from tickwire.gateways.payment_provider import HttpPaymentProvider, PaymentProvider
+from tickwire.gateways.push_service import GorushPushService, PushService
+from tickwire.gateways.quote_source import QuoteSource
+from tickwire.gateways.trading_platform import HttpTradingPlatform, TradingPlatform
+from tickwire.settings import Settings
+
+
+@dataclass
+class Gateways:
+    quote_source: QuoteSource
+    identity_verifier: IdentityVerifier
+    push_service: PushService
+    mailer: Mailer
+    payment_provider: PaymentProvider
+    trading_platform: TradingPlatform
+
+
+def create_gateways(settings: Settings) -> Gateways:
+    """Build the real client of every service from its settings."""
+    return Gateways(
+        quote_source=FixQuoteSource(settings),
+        identity_verifier=GoogleIdentityVerifier(settings.google_client_id),
+        push_service=GorushPushService(settings),
+        mailer=SmtpMailer(settings),
+        payment_provider=HttpPaymentProvider(settings),
+        trading_platform=HttpTradingPlatform(settings),
+    )

@@ -1,0 +1,4 @@
+from flask.cli import AppGroup
+
+instrument_commands = AppGroup("instruments")
+candle_commands = AppGroup("candles")

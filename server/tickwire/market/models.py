@@ -1,0 +1,47 @@
+from datetime import datetime
+from decimal import Decimal
+from enum import StrEnum
+
+import sqlalchemy as sa
+from sqlalchemy.orm import Mapped, mapped_column
+
+from tickwire.database import Model
+from tickwire.market.trading_clock import Frame
+
+
+class InstrumentGroup(StrEnum):
+    MAJOR = "major"
+    MINOR = "minor"
+    EXOTIC = "exotic"
+    METAL = "metal"
+
+
+class Instrument(Model):
+    """An instrument that leaves the catalogue becomes inactive and keeps its history."""
+
+    __tablename__ = "instruments"
+
+    symbol: Mapped[str] = mapped_column(primary_key=True)
+    provider_symbol: Mapped[str]
+    group: Mapped[InstrumentGroup]
+    pip_size: Mapped[Decimal]
+    contract_size: Mapped[int]
+    digits: Mapped[int]
+    position: Mapped[int]
+    active: Mapped[bool] = mapped_column(default=True)
+
+
+class Candle(Model):
+    """Bid prices of one frame. `t` is the instant at which the candle starts."""
+
+    __tablename__ = "candles"
+
+    # No foreign key: it would be checked for each row of a bulk import,
+    # and instruments are never deleted.
+    symbol: Mapped[str] = mapped_column(sa.Text(collation="C"), primary_key=True)
+    frame: Mapped[Frame] = mapped_column(primary_key=True)
+    t: Mapped[datetime] = mapped_column(primary_key=True)
+    o: Mapped[float]
+    h: Mapped[float]
+    l: Mapped[float]  # noqa: E741
+    c: Mapped[float]

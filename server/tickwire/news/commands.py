@@ -1,0 +1,3 @@
+from flask.cli import AppGroup
+
+news_commands = AppGroup("news")

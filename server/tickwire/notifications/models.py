@@ -1,0 +1,32 @@
+import uuid
+from datetime import datetime
+from enum import StrEnum
+
+import sqlalchemy as sa
+from sqlalchemy.orm import Mapped, mapped_column
+
+from tickwire.database import CreatedAt, Model, UuidPrimaryKey, get_utc_now
+
+
+class Channel(StrEnum):
+    PUSH = "push"
+    MAIL = "mail"
+
+
+class Notification(Model):
+    """An outbox row, committed with the change that it reports and deleted once delivered."""
+
+    __tablename__ = "notifications"
+
+    id: Mapped[UuidPrimaryKey]
+    user_id: Mapped[uuid.UUID] = mapped_column(
+        sa.ForeignKey("users.id", ondelete="CASCADE"), index=True
+    )
+    channel: Mapped[Channel]
+    title: Mapped[str]
+    body: Mapped[str]
+    link: Mapped[str]
+    calendar_attachment: Mapped[str | None]
+    attempt_count: Mapped[int] = mapped_column(default=0)
+    next_attempt_at: Mapped[datetime] = mapped_column(default=get_utc_now, index=True)
+    created_at: Mapped[CreatedAt]

@@ -1,0 +1,48 @@
+"""Queues pushes and mails in the caller's transaction, in each recipient's language."""
+
+import uuid
+from collections.abc import Sequence
+from dataclasses import dataclass
+
+import sqlalchemy as sa
+from flask_babel import LazyString, force_locale
+
+from tickwire.auth.models import User
+from tickwire.background import enqueue_after_commit
+from tickwire.database import db
+from tickwire.notifications.models import Channel, Notification
+
+DELIVERY_TASK = "tickwire.notifications.tasks.deliver_notifications"
+
+
+@dataclass(frozen=True)
+class Message:
+    """`title` and `body` come from `lazy_gettext`; `link` is the app route that a tap opens."""
+
+    user_id: uuid.UUID
+    title: LazyString | str
+    body: LazyString | str
+    link: str
+    calendar_attachment: str | None = None
+
+
+def queue_messages(messages: Sequence[Message], channels: Sequence[Channel]) -> None:
+    """Add one outbox row for each message and channel. The caller commits."""
+    if not messages:
+        return
+    user_ids = {message.user_id for message in messages}
+    statement = sa.select(User.id, User.language).where(User.id.in_(user_ids))
+    languages = dict(db.session.execute(statement).all())
+    rows = []
+    for message in messages:
+        with force_locale(languages[message.user_id]):
+            content = {
+                "user_id": message.user_id,
+                "title": str(message.title),
+                "body": str(message.body),
+                "link": message.link,
+                "calendar_attachment": message.calendar_attachment,
+            }
+        rows += [{**content, "channel": channel} for channel in channels]
+    db.session.execute(sa.insert(Notification), rows)
+    enqueue_after_commit(DELIVERY_TASK)

@@ -1,0 +1,3 @@
+from tickwire.auth.guard import PrivateBlueprint
+
+blueprint = PrivateBlueprint("profiles", __name__)

@@ -1,0 +1,5 @@
+from flask import Flask
+
+
+def init_realtime(app: Flask) -> None:
+    pass
