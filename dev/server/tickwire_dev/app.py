@@ -1,0 +1,67 @@
+"""Builds the real server with stand-ins handed in."""
+
+from dataclasses import replace
+from typing import Any
+
+from flask import Flask
+from flask_cors import CORS
+
+from tickwire.app import create_app
+from tickwire.gateways.container import create_gateways
+from tickwire.gateways.identity_verifier import GoogleIdentityVerifier
+from tickwire.settings import Settings
+from tickwire_dev import google
+from tickwire_dev.backoffice import settings as backoffice
+from tickwire_dev.documents import settings as documents
+from tickwire_dev.economic_calendar import settings as economic_calendar
+from tickwire_dev.environment import DevEnvironment
+from tickwire_dev.feed import settings as feed
+from tickwire_dev.feed.quote_source import create_quote_source
+from tickwire_dev.news import settings as news
+from tickwire_dev.notifications import settings as notifications
+from tickwire_dev.notifications.mailer import LoggingMailer
+from tickwire_dev.payments import settings as payments
+from tickwire_dev.trading_platform import settings as trading_platform
+
+FEATURES = [
+    feed,
+    news,
+    economic_calendar,
+    notifications,
+    documents,
+    trading_platform,
+    payments,
+    backoffice,
+]
+
+
+def build_settings(environment: DevEnvironment) -> dict[str, Any]:
+    values: dict[str, Any] = {
+        "database_url": environment.database_url,
+        "redis_url": environment.redis_url,
+        "secret_key": "dev-secret-key-that-protects-nothing",
+        "public_url": environment.public_api_url,
+        "google_client_id": google.CLIENT_ID,
+        "terms_url": "https://broker.example/terms",
+        "privacy_url": "https://broker.example/privacy",
+        "risk_disclosure_url": "https://broker.example/risk",
+    }
+    for feature in FEATURES:
+        values.update(feature.build_settings(environment))
+    return values
+
+
+def create_dev_app(environment: DevEnvironment) -> Flask:
+    settings = Settings(**build_settings(environment))
+    gateways = replace(
+        create_gateways(settings),
+        quote_source=create_quote_source(environment, settings),
+        identity_verifier=GoogleIdentityVerifier(
+            google.CLIENT_ID, f"{environment.stand_in_url}/google/certs"
+        ),
+        mailer=LoggingMailer(),
+    )
+    app = create_app(settings, gateways)
+    # Only the browser preview needs CORS; a phone sends no Origin.
+    CORS(app, resources="/api/*", max_age=3600)
+    return app

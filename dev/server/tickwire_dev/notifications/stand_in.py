@@ -1,0 +1,7 @@
+from flask import Blueprint
+
+from tickwire_dev.environment import DevEnvironment
+
+
+def create_blueprint(environment: DevEnvironment) -> Blueprint:
+    return Blueprint("notifications", __name__)
