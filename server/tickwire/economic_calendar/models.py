@@ -1,0 +1,68 @@
+import enum
+from datetime import datetime
+from typing import Any
+
+import sqlalchemy as sa
+from sqlalchemy.dialects.postgresql import JSONB
+from sqlalchemy.orm import Mapped, mapped_column
+
+from tickwire.database import Model, UuidPrimaryKey
+
+LOW_IMPACT, MEDIUM_IMPACT, HIGH_IMPACT = 1, 2, 3
+
+
+class EventCategory(enum.StrEnum):
+    CENTRAL_BANK = "central_bank"
+    EMPLOYMENT = "employment"
+    INFLATION = "inflation"
+    GROWTH = "growth"
+    BUSINESS = "business"
+    CONSUMER = "consumer"
+    HOUSING = "housing"
+    TRADE = "trade"
+    CREDIT = "credit"
+    GOVERNMENT = "government"
+    ENERGY = "energy"
+    SPEECH = "speech"
+    HOLIDAY = "holiday"
+    OTHER = "other"
+
+
+class EconomicEvent(Model):
+    __tablename__ = "economic_events"
+    __table_args__ = (
+        sa.CheckConstraint("impact BETWEEN 1 AND 3", name="impact_range"),
+        sa.UniqueConstraint("source", "external_id"),
+        sa.Index(None, "time", "id"),
+        sa.Index(None, "series_key", "time"),
+        sa.Index(None, "country", "time", "id"),
+        sa.Index(None, "currency", "time", "id"),
+        sa.Index(None, "category", "time", "id"),
+        sa.Index(None, "impact", "time", "id"),
+    )
+
+    id: Mapped[UuidPrimaryKey]
+    time: Mapped[datetime]
+    """For an all-day event, 12:00 UTC on its date."""
+    all_day: Mapped[bool] = mapped_column(default=False)
+    country: Mapped[str]
+    """ISO 3166-1 alpha-2, "EU" for the euro area or "WW" for a worldwide event."""
+    currency: Mapped[str | None]
+    title: Mapped[str]
+    category: Mapped[EventCategory] = mapped_column(default=EventCategory.OTHER)
+    impact: Mapped[int] = mapped_column(sa.SmallInteger)
+    actual: Mapped[str | None]
+    forecast: Mapped[str | None]
+    previous: Mapped[str | None]
+    cancelled: Mapped[bool] = mapped_column(default=False)
+    series_key: Mapped[str] = mapped_column(default="")
+    """Equal for all releases of one indicator in one country."""
+
+    source: Mapped[str] = mapped_column(default="file")
+    external_id: Mapped[str | None]
+    source_time: Mapped[datetime] = mapped_column(
+        index=True, default=lambda context: context.get_current_parameters()["time"]
+    )
+    """The time that the source gives, which imports match on even if an editor changed `time`."""
+    source_values: Mapped[dict[str, Any]] = mapped_column(JSONB, default=dict)
+    """For each field that an editor corrected, the value that the source gives."""
