@@ -1,0 +1,1 @@
+import tickwire.sources.service  # noqa: F401

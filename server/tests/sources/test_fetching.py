@@ -1,0 +1,68 @@
+import gzip
+import time
+
+import pytest
+from werkzeug import Response
+from werkzeug.utils import redirect
+
+from tests.sources.feed_server import serve_replies
+from tests.support import find_free_port
+from tickwire.sources.fetching import FetchError, Validators, fetch_reply
+
+
+def fetch_response(response, **limits):
+    with serve_replies(lambda request: response) as url:
+        return fetch_reply(url, Validators(), **limits)
+
+
+def create_gzip_response(content):
+    return Response(gzip.compress(content), headers={"Content-Encoding": "gzip"})
+
+
+def test_compressed_reply_is_decompressed():
+    content = b"rates " * 100_000
+
+    assert fetch_response(create_gzip_response(content)).content == content
+
+
+def test_redirect_is_followed():
+    def create_response(request):
+        return redirect("/moved") if request.path == "/feed" else Response(b"moved")
+
+    with serve_replies(create_response) as url:
+        assert fetch_reply(url, Validators()).content == b"moved"
+
+
+def test_oversized_reply_is_refused():
+    with pytest.raises(FetchError, match="larger than the limit of 1000 bytes"):
+        fetch_response(Response(b"x" * 1001), max_bytes=1000)
+
+
+def test_size_limit_applies_after_decompression():
+    with pytest.raises(FetchError, match="larger than the limit"):
+        fetch_response(create_gzip_response(b"x" * 500_000), max_bytes=10_000)
+
+
+def test_slow_reply_ends_at_the_deadline():
+    def generate_chunks():
+        for _ in range(100):
+            time.sleep(0.05)
+            yield b"x"
+
+    with pytest.raises(FetchError, match=r"no complete reply within 0\.2 s"):
+        fetch_response(Response(generate_chunks()), timeout_seconds=0.2)
+
+
+def test_reply_shorter_than_its_content_length_is_refused():
+    with pytest.raises(FetchError, match="truncated"):
+        fetch_response(Response(iter([b"abc"]), headers={"Content-Length": "10"}))
+
+
+def test_error_status_is_named():
+    with pytest.raises(FetchError, match="HTTP status 503"):
+        fetch_response(Response("<html>Down</html>", status=503))
+
+
+def test_connection_error_omits_the_url():
+    with pytest.raises(FetchError, match=r"^the request failed \(ConnectionError\)$"):
+        fetch_reply(f"http://127.0.0.1:{find_free_port()}/?key=secret", Validators())
