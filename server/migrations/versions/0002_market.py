@@ -1,4 +1,4 @@
-"""Instruments, with the default catalogue, and candles."""
+"""Instruments, with the default catalogue, candles, spreads and last quotes."""
 
 from decimal import Decimal
 
@@ -72,4 +72,18 @@ def upgrade() -> None:
         sa.Column("h", sa.Double(), nullable=False),
         sa.Column("l", sa.Double(), nullable=False),
         sa.Column("c", sa.Double(), nullable=False),
+    )
+    op.create_table(
+        "minute_spreads",
+        sa.Column("symbol", sa.Text(collation="C"), primary_key=True),
+        sa.Column("t", sa.DateTime(timezone=True), primary_key=True),
+        sa.Column("mean", sa.Double(), nullable=False),
+        sa.Column("peak", sa.Double(), nullable=False),
+    )
+    op.create_table(
+        "last_quotes",
+        sa.Column("symbol", sa.Text(), sa.ForeignKey("instruments.symbol"), primary_key=True),
+        sa.Column("bid", sa.Double(), nullable=False),
+        sa.Column("ask", sa.Double(), nullable=False),
+        sa.Column("ts", sa.DateTime(timezone=True), nullable=False),
     )

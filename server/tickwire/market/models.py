@@ -45,3 +45,25 @@ class Candle(Model):
     h: Mapped[float]
     l: Mapped[float]  # noqa: E741
     c: Mapped[float]
+
+
+class MinuteSpread(Model):
+    """The mean and the peak of ask less bid, in price units, in the minute that starts at `t`."""
+
+    __tablename__ = "minute_spreads"
+
+    symbol: Mapped[str] = mapped_column(sa.Text(collation="C"), primary_key=True)
+    t: Mapped[datetime] = mapped_column(primary_key=True)
+    mean: Mapped[float]
+    peak: Mapped[float]
+
+
+class LastQuote(Model):
+    """The last tick of a symbol, from which the feed refills an emptied Redis."""
+
+    __tablename__ = "last_quotes"
+
+    symbol: Mapped[str] = mapped_column(sa.ForeignKey(Instrument.symbol), primary_key=True)
+    bid: Mapped[float]
+    ask: Mapped[float]
+    ts: Mapped[datetime]

@@ -1,0 +1,63 @@
+"""Stores the feed's open candles and reads them back after a restart."""
+
+from collections.abc import Sequence
+from datetime import datetime
+from typing import NamedTuple
+
+import sqlalchemy as sa
+
+from tickwire.database import db
+from tickwire.market.trading_clock import Frame
+
+
+class CandleRow(NamedTuple):
+    symbol: str
+    frame: Frame
+    t: datetime
+    o: float
+    h: float
+    l: float  # noqa: E741
+    c: float
+
+
+MERGE_CANDLES = sa.text("""
+    INSERT INTO candles AS stored (symbol, frame, t, o, h, l, c)
+    SELECT * FROM unnest(
+        CAST(:symbol AS text[]), CAST(:frame AS text[]), CAST(:t AS timestamptz[]),
+        CAST(:o AS float8[]), CAST(:h AS float8[]), CAST(:l AS float8[]), CAST(:c AS float8[])
+    )
+    ON CONFLICT (symbol, frame, t) DO UPDATE
+    SET h = greatest(stored.h, excluded.h), l = least(stored.l, excluded.l), c = excluded.c
+""")
+
+SELECT_LATEST_CANDLES = sa.text("""
+    SELECT latest.*
+    FROM unnest(CAST(:symbols AS text[])) AS symbols (symbol),
+        unnest(CAST(:frames AS text[])) AS frames (frame),
+        LATERAL (
+            SELECT symbol, frame, t, o, h, l, c FROM candles
+            WHERE symbol = symbols.symbol AND frame = frames.frame
+            ORDER BY t DESC LIMIT :count
+        ) AS latest
+    ORDER BY latest.t
+""")
+
+
+def merge_candles(candles: Sequence[CandleRow]) -> None:
+    """Insert or extend `candles` in one statement, without committing.
+
+    A stored candle keeps its open, widens its range and takes the new close.
+    `candles` must not repeat a symbol, frame and `t`.
+    """
+    if candles:
+        columns = map(list, zip(*candles, strict=True))
+        db.session.execute(MERGE_CANDLES, dict(zip(CandleRow._fields, columns, strict=True)))
+
+
+def list_latest_candles(
+    symbols: Sequence[str], frames: Sequence[Frame] = tuple(Frame), count: int = 1
+) -> list[CandleRow]:
+    """Return the newest `count` candles of each symbol and frame, oldest first, in one query."""
+    parameters = {"symbols": list(symbols), "frames": list(frames), "count": count}
+    rows = db.session.execute(SELECT_LATEST_CANDLES, parameters)
+    return [CandleRow(symbol, Frame(frame), *values) for symbol, frame, *values in rows]
