@@ -1,3 +1,40 @@
-from tickwire.auth.guard import PrivateBlueprint
+import dataclasses
+import uuid
+from typing import Any
+
+from tickwire.auth.guard import PrivateBlueprint, get_current_user
+from tickwire.documents.verification import find_profile
+from tickwire.profiles import service
+from tickwire.profiles.schemas import ProfileSchema, ProfileUpdateSchema
+
+FIELD_NAMES = [field.name for field in dataclasses.fields(service.PersonalDetails)]
+EMPTY_PROFILE = dict.fromkeys(FIELD_NAMES, "") | {"dob": None}
 
 blueprint = PrivateBlueprint("profiles", __name__)
+
+
+def describe_profile(user_id: uuid.UUID) -> dict[str, Any]:
+    profile = find_profile(user_id)
+    values = {name: getattr(profile, name) for name in FIELD_NAMES} if profile else EMPTY_PROFILE
+    return {
+        **values,
+        "complete": profile is not None,
+        "identity_locked": service.is_identity_locked(user_id),
+    }
+
+
+@blueprint.get("/profile")
+@blueprint.response(200, ProfileSchema)
+def get_profile() -> dict[str, Any]:
+    """Get the user's personal details."""
+    return describe_profile(get_current_user().id)
+
+
+@blueprint.put("/profile")
+@blueprint.arguments(ProfileUpdateSchema, as_kwargs=True)
+@blueprint.response(200, ProfileSchema)
+def save_profile(**values: Any) -> dict[str, Any]:
+    """Save the personal details. A changed name or address needs a new proof of address."""
+    user_id = get_current_user().id
+    service.save_profile(user_id, service.PersonalDetails(**values))
+    return describe_profile(user_id)

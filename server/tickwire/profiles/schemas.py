@@ -1,0 +1,71 @@
+import unicodedata
+from typing import Any
+
+import phonenumbers
+from marshmallow import EXCLUDE, ValidationError, fields, validate
+
+from tickwire.api.schemas import ApiSchema
+
+# Persian and Indic names are spelled with the zero-width non-joiner and joiner.
+JOINERS = "\u200c\u200d"
+NAME_PUNCTUATION = " .,-/@'\u2018\u2019\u00b7\u30fb" + JOINERS
+INHABITED_COUNTRIES = sorted(phonenumbers.SUPPORTED_REGIONS)
+
+
+class LineField(fields.String):
+    """One line of text: NFC, single spaces, no control characters or direction marks."""
+
+    def _deserialize(self, *args: Any, **kwargs: Any) -> str:
+        text = unicodedata.normalize("NFC", super()._deserialize(*args, **kwargs))
+        visible_text = "".join(
+            character
+            for character in text
+            if character.isspace()
+            or character in JOINERS
+            or unicodedata.category(character) not in ("Cc", "Cf")
+        )
+        return " ".join(visible_text.split())
+
+
+class CountryField(fields.String):
+    def _deserialize(self, *args: Any, **kwargs: Any) -> str:
+        return super()._deserialize(*args, **kwargs).strip().upper()
+
+
+def validate_name(name: str) -> None:
+    """Accept letters and combining marks of any script, and the punctuation of names."""
+    categories = {unicodedata.category(each)[0] for each in name if each not in NAME_PUNCTUATION}
+    if name and categories not in ({"L"}, {"L", "M"}):
+        raise ValidationError("Must consist of letters, without digits or symbols.")
+
+
+class ProfileUpdateSchema(ApiSchema):
+    class Meta:
+        unknown = EXCLUDE
+
+    first_name = LineField(required=True, validate=[validate.Length(1, 100), validate_name])
+    last_name = LineField(load_default="", validate=[validate.Length(max=100), validate_name])
+    dob = fields.Date(required=True)
+    country = CountryField(
+        required=True,
+        validate=validate.OneOf(INHABITED_COUNTRIES, error="Must be an ISO 3166-1 alpha-2 code."),
+    )
+    phone = LineField(required=True, validate=validate.Length(1, 40))
+    address_line = LineField(required=True, validate=validate.Length(1, 200))
+    city = LineField(required=True, validate=validate.Length(1, 100))
+    postcode = LineField(load_default="", validate=validate.Length(max=20))
+
+
+class ProfileSchema(ApiSchema):
+    """Until the profile is first saved, its text fields are empty and `dob` is null."""
+
+    first_name = fields.String(required=True)
+    last_name = fields.String(required=True)
+    dob = fields.Date(required=True, allow_none=True)
+    country = fields.String(required=True)
+    phone = fields.String(required=True)
+    address_line = fields.String(required=True)
+    city = fields.String(required=True)
+    postcode = fields.String(required=True)
+    complete = fields.Boolean(required=True)
+    identity_locked = fields.Boolean(required=True)
