@@ -1,5 +1,28 @@
-from flask import Flask
+"""Assembles the back office at /backoffice."""
+
+from flask import Blueprint, Flask
+from flask_wtf.csrf import generate_csrf
+
+from tickwire.backoffice.formatting import FILTERS
+from tickwire.backoffice.security import BASE_PATH, configure_cookie
+from tickwire.backoffice.views.audit_log import AuditLogView
+from tickwire.backoffice.views.base import Console, ConsoleView
+from tickwire.backoffice.views.overview import OverviewView
+from tickwire.backoffice.views.session import SessionView
+
+VIEWS_BY_CATEGORY: dict[str, list[type[ConsoleView]]] = {
+    "Records": [AuditLogView],
+}
+
+assets = Blueprint("backoffice", __name__, template_folder="templates", static_folder="static")
 
 
 def init_back_office(app: Flask) -> None:
-    pass
+    configure_cookie(app)
+    app.jinja_env.filters.update(FILTERS)
+    app.jinja_env.globals["csrf_token"] = generate_csrf
+    app.register_blueprint(assets, url_prefix=BASE_PATH)
+    console = Console(app, "Tickwire", BASE_PATH, index_view=OverviewView(url=BASE_PATH))
+    console.add_view(SessionView())
+    for category, view_classes in VIEWS_BY_CATEGORY.items():
+        console.add_views(*(view_class(category=category) for view_class in view_classes))

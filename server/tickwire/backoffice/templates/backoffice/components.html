@@ -1,0 +1,109 @@
+{% macro icon(name) -%}
+<svg class="icon" aria-hidden="true"><use href="{{ url_for('backoffice.static', filename='icons.svg') }}#{{ name }}"/></svg>
+{%- endmacro %}
+
+{% macro brand() %}
+<div class="brand">
+  <img src="{{ url_for('backoffice.static', filename='logo.svg') }}" alt="" width="36" height="36">
+  <div><strong>Tickwire</strong><small>Back office</small></div>
+</div>
+{% endmacro %}
+
+{% macro notice(text, tone='accent') %}
+<div class="notice {{ tone }}" role="{{ 'alert' if tone == 'negative' else 'status' }}">
+  {{ icon('check' if tone == 'positive' else 'alert') }}<p dir="auto">{{ text }}</p>
+</div>
+{% endmacro %}
+
+{% macro flashed_messages() %}
+{% for tone, text in get_flashed_messages(with_categories=true) %}{{ notice(text, tone) }}{% endfor %}
+{% endmacro %}
+
+{% macro pill(status) -%}
+<span class="pill" data-status="{{ status }}">{{ status | label }}</span>
+{%- endmacro %}
+
+{% macro empty_state(icon_name, heading, advice) %}
+<section class="card empty-state">
+  <span class="icon-tile">{{ icon(icon_name) }}</span>
+  <h2>{{ heading }}</h2>
+  <p class="secondary">{{ advice }}</p>
+  {% if caller %}{{ caller() }}{% endif %}
+</section>
+{% endmacro %}
+
+{#- Columns whose heading is in `numeric` are aligned to the end. -#}
+{% macro table(headings, numeric=[]) %}
+<div class="card table-card">
+  <table>
+    <thead><tr>
+      {% for heading in headings %}<th scope="col" {% if heading in numeric %}class="numeric"{% endif %}>{{ heading }}</th>{% endfor %}
+    </tr></thead>
+    <tbody>{{ caller() }}</tbody>
+  </table>
+</div>
+{% endmacro %}
+
+{#- Takes (term, value) pairs and omits those without a value. -#}
+{% macro facts(pairs) %}
+<dl class="facts">
+  {% for term, value in pairs if value %}<div><dt>{{ term }}</dt><dd><bdi>{{ value }}</bdi></dd></div>{% endfor %}
+</dl>
+{% endmacro %}
+
+{% macro age(time) -%}
+<time datetime="{{ time.isoformat() }}" title="{{ time | time }}">{{ time | age }}</time>
+{%- endmacro %}
+
+{% macro pager(page) %}
+{% if page.next_cursor or request.args.cursor %}
+{% set parameters = request.args.to_dict() %}
+<nav class="actions" aria-label="Pages">
+  {% if request.args.cursor %}<a class="button" href="?{{ dict(parameters, cursor='') | urlencode }}">First page</a>{% endif %}
+  {% if page.next_cursor %}<a class="button" href="?{{ dict(parameters, cursor=page.next_cursor) | urlencode }}">Next page</a>{% endif %}
+</nav>
+{% endif %}
+{% endmacro %}
+
+{% macro search_field(name, label) %}
+<label class="search">
+  {{ icon('search') }}
+  <input type="search" name="{{ name }}" value="{{ request.args[name] }}" placeholder="{{ label }}" aria-label="{{ label }}" maxlength="200">
+</label>
+{% endmacro %}
+
+{% macro csrf_field() %}<input type="hidden" name="csrf_token" value="{{ csrf_token() }}">{% endmacro %}
+
+{% macro form_errors(form) %}
+{% for text in form.form_errors %}{{ notice(text, 'negative') }}{% endfor %}
+{% endmacro %}
+
+{% macro field(form_field) %}
+{% set message_id = form_field.id ~ '-message' %}
+{% set is_checkbox = form_field.type == 'BooleanField' %}
+<div class="field {{ 'checkbox' if is_checkbox }}">
+  {{ form_field.label }}
+  {{ form_field(aria_describedby=message_id, aria_invalid='true' if form_field.errors else false, **kwargs) }}
+  <div id="{{ message_id }}">
+    {% for text in form_field.errors %}
+      <small class="field-error" role="alert">{{ icon('alert') }}{{ text }}</small>
+    {% else %}
+      {% if form_field.description %}<small>{{ form_field.description }}</small>{% endif %}
+    {% endfor %}
+  </div>
+</div>
+{% endmacro %}
+
+{% macro audit_table(entries, show_staff=true) %}
+{% call table(['Time'] + (['Staff'] if show_staff else []) + ['Action', 'Details', 'Client']) %}
+  {% for entry in entries %}
+  <tr>
+    <td class="secondary nowrap">{{ entry.created_at | time }}</td>
+    {% if show_staff %}<td>{{ entry.staff_email or 'Command line' }}</td>{% endif %}
+    <td><span class="pill" data-status="{{ entry.action.split('_') | last }}">{{ entry.action | label }}</span></td>
+    <td title="{{ entry.subject_id or '' }}"><bdi>{{ entry.summary }}</bdi>{% if entry.note %}<small><bdi>{{ entry.note }}</bdi></small>{% endif %}</td>
+    <td>{{ entry.client.email if entry.client else '–' }}</td>
+  </tr>
+  {% endfor %}
+{% endcall %}
+{% endmacro %}

@@ -1,0 +1,63 @@
+from http import HTTPStatus
+
+from flask import flash, g, make_response, redirect, request, session, url_for
+from flask.typing import ResponseReturnValue
+from flask_admin import expose
+from wtforms import HiddenField
+from wtforms.validators import InputRequired, Length
+
+from tickwire.auth.rate_limits import limit_sign_in
+from tickwire.backoffice import security, staff
+from tickwire.backoffice.forms import ConsoleForm
+from tickwire.backoffice.views.base import ConsoleView
+from tickwire.context import get_settings
+
+
+class SignInForm(ConsoleForm):
+    id_token = HiddenField(validators=[InputRequired(), Length(max=8000)])
+
+
+def get_next_path() -> str:
+    """Return the `next` parameter only if it is a path of the console."""
+    next_path = request.args.get("next", "")
+    is_console_path = next_path.startswith(f"{security.BASE_PATH}/") and next_path.isprintable()
+    return next_path if is_console_path else url_for("backoffice_overview.show_overview")
+
+
+class SessionView(ConsoleView):
+    slug = "session"
+    title = "Sign in"
+    icon = "lock"
+
+    def is_accessible(self) -> bool:
+        return True
+
+    def is_visible(self) -> bool:
+        return False
+
+    @expose("/", methods=("GET", "POST"))
+    def sign_in(self) -> ResponseReturnValue:
+        if g.staff_member is not None:
+            return redirect(get_next_path())
+        form = SignInForm()
+        if form.validate_on_submit():
+            with limit_sign_in, form.catch_refusal():
+                staff_session = staff.sign_in(form.id_token.raw_data[0])
+                session.clear()
+                session[security.SESSION_ID_KEY] = staff_session.id
+                return redirect(get_next_path(), HTTPStatus.SEE_OTHER)
+        page = self.render_page("sign_in", form=form, settings=get_settings())
+        return security.set_policy(make_response(page), security.build_sign_in_policy())
+
+    @expose("/renew")
+    def renew_session(self) -> ResponseReturnValue:
+        """Any request renews the session; a page sends this one while its user types."""
+        return "", HTTPStatus.NO_CONTENT
+
+    @expose("/sign-out", methods=("POST",))
+    def sign_out(self) -> ResponseReturnValue:
+        if session_id := security.get_session_id():
+            staff.revoke_session(session_id)
+        session.clear()
+        flash("You are signed out.", "positive")
+        return redirect(url_for(".sign_in"), HTTPStatus.SEE_OTHER)
