@@ -1,4 +1,4 @@
-"""The latest quote of each symbol, which the feed keeps in Redis."""
+"""What the feed keeps in Redis: the latest quote of each symbol, and its own status."""
 
 from collections.abc import Sequence
 from typing import TypedDict, cast
@@ -9,6 +9,8 @@ from tickwire.api.json import encode_json
 from tickwire.context import get_redis
 
 QUOTES_KEY = "quotes"
+FEED_ALIVE_KEY = "feed:alive"
+FEED_ALIVE_TTL_SECONDS = 10
 
 
 class Quote(TypedDict):
@@ -22,7 +24,8 @@ class Quote(TypedDict):
 
 
 def store_quotes(quotes: Sequence[Quote]) -> None:
-    get_redis().hset(QUOTES_KEY, mapping={quote["symbol"]: encode_json(quote) for quote in quotes})
+    if quotes:
+        get_redis().hset(QUOTES_KEY, mapping={each["symbol"]: encode_json(each) for each in quotes})
 
 
 def get_quotes(symbols: Sequence[str]) -> list[Quote]:
@@ -31,3 +34,8 @@ def get_quotes(symbols: Sequence[str]) -> list[Quote]:
         return []
     encoded_quotes = cast(list[bytes | None], get_redis().hmget(QUOTES_KEY, list(symbols)))
     return [orjson.loads(encoded) for encoded in encoded_quotes if encoded]
+
+
+def mark_feed_alive(*, simulated: bool) -> None:
+    status = encode_json({"simulated": simulated})
+    get_redis().set(FEED_ALIVE_KEY, status, ex=FEED_ALIVE_TTL_SECONDS)

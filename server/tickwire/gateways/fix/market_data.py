@@ -1,0 +1,176 @@
+"""Turns snapshots, incremental refreshes and mass quotes into ticks."""
+
+from collections.abc import Mapping
+from datetime import datetime
+
+from tickwire.gateways.fix.codec import Message, MessageType, Tag, parse_timestamp
+from tickwire.gateways.fix.order_book import BID, OFFER, OrderBook, parse_price
+from tickwire.gateways.quote_source import Rejection, RejectionCause, Tick
+
+NEW_ACTION = "0"
+DELETE_ACTION = "2"
+CANCELLED_SIZE = "-1"
+MASS_QUOTE_SIDES = [
+    (BID, Tag.BID_SPOT_RATE, Tag.BID_SIZE),
+    (OFFER, Tag.OFFER_SPOT_RATE, Tag.OFFER_SIZE),
+]
+
+Entry = dict[str, str]
+
+
+class UnknownSymbolError(Exception):
+    """The message names no subscribed instrument."""
+
+
+def split_group(message: Message, *first_tags: str) -> tuple[Entry, list[Entry]]:
+    """Return the fields before a repeating group, and its entries, which start at `first_tags`."""
+    header: Entry = {}
+    entries: list[Entry] = []
+    current = header
+    for tag, value in message.fields:
+        if tag in first_tags:
+            current = {}
+            entries.append(current)
+        current[tag] = value
+    return header, entries
+
+
+def split_market_data(message: Message, first_tag: str) -> tuple[Entry, list[Entry]]:
+    header, entries = split_group(message, first_tag)
+    if int(header[Tag.NO_MD_ENTRIES]) != len(entries):
+        raise ValueError(f"NoMDEntries is {header[Tag.NO_MD_ENTRIES]}, not {len(entries)}")
+    return header, entries
+
+
+class MarketDataReader:
+    """Holds the books of one session. The MDReqID of a symbol is its index."""
+
+    def __init__(self, provider_symbols: Mapping[str, str], *, use_entry_time: bool) -> None:
+        self.depends_on_every_message = False
+        """Whether a book is built from changes, so that a lost message leaves it wrong."""
+        self._use_entry_time = use_entry_time
+        self._books = {name: OrderBook(symbol) for symbol, name in provider_symbols.items()}
+        self.provider_symbols_by_request_id = {
+            str(index): name for index, name in enumerate(self._books)
+        }
+        self._ticks: list[Tick] = []
+        self._rejections: list[Rejection] = []
+
+    def read_message(self, message: Message) -> None:
+        try:
+            match message.values[Tag.MSG_TYPE]:
+                case MessageType.SNAPSHOT:
+                    self._read_snapshot(message)
+                case MessageType.INCREMENTAL_REFRESH:
+                    self._read_incremental_refresh(message)
+                case MessageType.MASS_QUOTE:
+                    self._read_mass_quote(message)
+        except (UnknownSymbolError, KeyError, ValueError) as error:
+            self.reject_input(error)
+
+    def reject_input(self, error: Exception) -> None:
+        is_unknown = isinstance(error, UnknownSymbolError)
+        cause = RejectionCause.UNKNOWN_SYMBOL if is_unknown else RejectionCause.MALFORMED
+        detail = f"tag {error} is missing" if isinstance(error, KeyError) else str(error)
+        self._rejections.append(Rejection(cause, detail))
+
+    def pop_results(self) -> tuple[list[Tick], list[Rejection]]:
+        results = self._ticks, self._rejections
+        self._ticks, self._rejections = [], []
+        return results
+
+    def _read_snapshot(self, message: Message) -> None:
+        header, entries = split_market_data(message, Tag.MD_ENTRY_TYPE)
+        book = self._get_book(message.values)
+        entries = [entry for entry in entries if entry[Tag.MD_ENTRY_TYPE] in (BID, OFFER)]
+        time = self._get_time(header, entries)
+        levels = [
+            (each[Tag.MD_ENTRY_TYPE], each.get(Tag.MD_ENTRY_ID), parse_price(each[Tag.MD_ENTRY_PX]))
+            for each in entries
+        ]
+        book.replace_levels(levels)
+        self._add_tick(book, time)
+
+    def _read_incremental_refresh(self, message: Message) -> None:
+        """A bad entry is skipped alone: dropping the others would leave their books wrong."""
+        header, entries = split_market_data(message, Tag.MD_UPDATE_ACTION)
+        entries_by_book: dict[OrderBook, list[Entry]] = {}
+        instrument_fields = header
+        for entry in entries:
+            # An entry that names no instrument belongs to that of the entry before it.
+            if Tag.SYMBOL in entry or Tag.SECURITY_ID in entry:
+                instrument_fields = entry
+            try:
+                book = self._get_entry_book(entry, instrument_fields)
+                if self._apply_entry(book, entry):
+                    entries_by_book.setdefault(book, []).append(entry)
+            except (UnknownSymbolError, KeyError, ValueError) as error:
+                self.reject_input(error)
+        for book, book_entries in entries_by_book.items():
+            self._add_tick(book, self._get_time(header, book_entries))
+
+    def _apply_entry(self, book: OrderBook, entry: Entry) -> bool:
+        """Return whether `entry` concerns a bid or an offer."""
+        entry_id = entry.get(Tag.MD_ENTRY_ID)
+        previous_id = entry.get(Tag.MD_ENTRY_REF_ID, entry_id)
+        side = entry.get(Tag.MD_ENTRY_TYPE) or book.find_side(previous_id)
+        if side is None or side not in (BID, OFFER):
+            return False
+        self.depends_on_every_message |= entry_id is not None
+        action = entry[Tag.MD_UPDATE_ACTION]
+        if action == DELETE_ACTION:
+            book.delete_level(side, entry_id)
+        elif action == NEW_ACTION or Tag.MD_ENTRY_PX in entry:
+            price = parse_price(entry[Tag.MD_ENTRY_PX])
+            book.delete_level(side, previous_id)
+            book.set_level(side, entry_id, price)
+        return True
+
+    def _read_mass_quote(self, message: Message) -> None:
+        """QuoteSetID echoes the MDReqID, and an entry holds only the values that changed."""
+        header, entries = split_group(message, Tag.QUOTE_SET_ID, Tag.QUOTE_ENTRY_ID)
+        self.depends_on_every_message = True
+        books: list[OrderBook] = []
+        for entry in entries:
+            if Tag.QUOTE_SET_ID in entry:
+                books.append(self._get_book({Tag.MD_REQ_ID: entry[Tag.QUOTE_SET_ID]}))
+                continue
+            if not books:
+                raise KeyError(Tag.QUOTE_SET_ID)
+            for side, price_tag, size_tag in MASS_QUOTE_SIDES:
+                if entry.get(size_tag) == CANCELLED_SIZE:
+                    books[-1].delete_level(side, entry[Tag.QUOTE_ENTRY_ID])
+                elif price_tag in entry:
+                    price = parse_price(entry[price_tag])
+                    books[-1].set_level(side, entry[Tag.QUOTE_ENTRY_ID], price)
+        for book in books:
+            self._add_tick(book, self._get_time(header, []))
+
+    def _get_book(self, fields: Entry) -> OrderBook:
+        names = [fields[tag] for tag in (Tag.SYMBOL, Tag.SECURITY_ID) if tag in fields]
+        request_id = fields.get(Tag.MD_REQ_ID, "")
+        for name in names or [self.provider_symbols_by_request_id.get(request_id, "")]:
+            if name in self._books:
+                return self._books[name]
+        raise UnknownSymbolError(f"no subscription for symbols {names} or MDReqID {request_id!r}")
+
+    def _get_entry_book(self, entry: Entry, instrument_fields: Entry) -> OrderBook:
+        """A change or a delete may carry only its entry id, which then identifies the book."""
+        entry_id = entry.get(Tag.MD_ENTRY_REF_ID) or entry.get(Tag.MD_ENTRY_ID)
+        if entry is not instrument_fields and entry[Tag.MD_UPDATE_ACTION] != NEW_ACTION:
+            books = [book for book in self._books.values() if book.find_side(entry_id)]
+            if len(books) == 1:
+                return books[0]
+        return self._get_book(instrument_fields)
+
+    def _get_time(self, header: Entry, entries: list[Entry]) -> datetime:
+        entry_times = [
+            parse_timestamp(f"{entry[Tag.MD_ENTRY_DATE]}-{entry[Tag.MD_ENTRY_TIME]}")
+            for entry in entries
+            if self._use_entry_time and Tag.MD_ENTRY_DATE in entry and Tag.MD_ENTRY_TIME in entry
+        ]
+        return max(entry_times) if entry_times else parse_timestamp(header[Tag.SENDING_TIME])
+
+    def _add_tick(self, book: OrderBook, time: datetime) -> None:
+        if best_prices := book.get_best_prices():
+            self._ticks.append(Tick(book.symbol, time, *best_prices))
