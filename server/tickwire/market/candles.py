@@ -1,9 +1,10 @@
-"""Stores the feed's open candles and reads them back after a restart."""
+"""Bulk reads and writes of stored candles."""
 
-from collections.abc import Sequence
+from collections.abc import Iterable, Sequence
 from datetime import datetime
-from typing import NamedTuple
+from typing import NamedTuple, cast
 
+import psycopg
 import sqlalchemy as sa
 
 from tickwire.database import db
@@ -61,3 +62,18 @@ def list_latest_candles(
     parameters = {"symbols": list(symbols), "frames": list(frames), "count": count}
     rows = db.session.execute(SELECT_LATEST_CANDLES, parameters)
     return [CandleRow(symbol, Frame(frame), *values) for symbol, frame, *values in rows]
+
+
+def copy_rows(target: str, types: Sequence[str], rows: Iterable[Sequence[object]]) -> None:
+    """Stream `rows` into `target`, a table and its columns, in the session's transaction."""
+    connection = cast(psycopg.Connection, db.session.connection().connection.driver_connection)
+    with connection.cursor() as cursor, cursor.copy(f"COPY {target} FROM STDIN BINARY") as copy:
+        copy.set_types(types)
+        for row in rows:
+            copy.write_row(row)
+
+
+def insert_candles(candles: Iterable[CandleRow]) -> None:
+    """Insert `candles`, none of which may be stored yet, without committing."""
+    types = ["text", "text", "timestamptz", "float8", "float8", "float8", "float8"]
+    copy_rows("candles (symbol, frame, t, o, h, l, c)", types, candles)

@@ -8,6 +8,8 @@ from tickwire.database import db
 from tickwire.errors import RefusalError
 from tickwire.market.models import Instrument
 
+SYMBOL_PATTERN = "[A-Z]{3}/[A-Z]{3}"
+
 
 def list_instruments() -> Sequence[Instrument]:
     statement = sa.select(Instrument).where(Instrument.active).order_by(Instrument.position)

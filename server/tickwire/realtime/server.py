@@ -1,5 +1,143 @@
-from flask import Flask
+"""The Socket.IO endpoint: the handshake and the events that clients send."""
+
+import logging
+from collections.abc import Iterable
+from typing import Any, cast
+from wsgiref.types import StartResponse, WSGIApplication, WSGIEnvironment
+
+from flask import Flask, request
+from flask_socketio import SocketIO, emit
+from marshmallow import ValidationError
+from redis import RedisError
+from sqlalchemy.exc import SQLAlchemyError
+
+from tickwire.api.errors import render_refusal
+from tickwire.auth.service import resume_session
+from tickwire.errors import RefusalError
+from tickwire.market.quote_cache import get_quotes
+from tickwire.realtime.bus import QUOTES_ROOM_PREFIX, get_user_room
+from tickwire.realtime.client_socket import ClientSocket
+from tickwire.realtime.fan_out import FanOut, encode_frame
+from tickwire.realtime.relay import STATUS_ROOM, Relay
+from tickwire.realtime.schemas import RoomsSchema
+from tickwire.realtime.status import get_status
+
+logger = logging.getLogger(__name__)
+
+SOCKET_KEY = "gunicorn.socket"
+MAX_ROOMS_PER_CLIENT = 250
+MAX_MESSAGE_BYTES = 8 * 1024
+
+rooms_schema = RoomsSchema()
+
+
+def get_client() -> ClientSocket:
+    return cast(ClientSocket, request.environ[SOCKET_KEY])
+
+
+def get_private_rooms(auth: object) -> set[str]:
+    token = auth.get("token") if isinstance(auth, dict) else None
+    session = resume_session(token) if isinstance(token, str) else None
+    return {get_user_room(session.user_id)} if session else set()
+
+
+def parse_rooms(payload: Any) -> set[str]:
+    try:
+        return set(rooms_schema.load(payload)["rooms"])
+    except ValidationError as error:
+        raise RefusalError("invalid_input", f"Invalid fields: {error.messages}") from error
+
+
+def send_latest_quotes(client: ClientSocket, rooms: Iterable[str]) -> None:
+    symbols = [
+        room.removeprefix(QUOTES_ROOM_PREFIX)
+        for room in rooms
+        if room.startswith(QUOTES_ROOM_PREFIX)
+    ]
+    try:
+        quotes = get_quotes(symbols)
+    except RedisError:
+        logger.warning("Redis is unavailable; a client joined without a quote snapshot.")
+        return
+    client.sendall(b"".join(encode_frame("quote", quote) for quote in quotes))
+
+
+class EventHandlers:
+    """The value that a handler returns is the event's acknowledgement."""
+
+    def __init__(self, app: Flask) -> None:
+        self._fan_out = FanOut()
+        self._relay = Relay(app, self._fan_out)
+
+    def handle_connect(self, auth: object = None) -> None:
+        self._relay.start_once()
+        try:
+            private_rooms = get_private_rooms(auth)
+        except SQLAlchemyError:
+            # Clients retry after a lost transport, but not after a refused handshake.
+            logger.warning("PostgreSQL is unavailable; a signed-in client was disconnected.")
+            get_client().abort()
+            return
+        self._fan_out.join_rooms(get_client(), {STATUS_ROOM, *private_rooms})
+        emit("status", get_status())
+
+    def handle_disconnect(self, reason: object = None) -> None:
+        self._fan_out.remove_client(get_client())
+
+    def handle_join(self, payload: object = None) -> dict[str, Any]:
+        client, rooms = get_client(), parse_rooms(payload)
+        if len(rooms | self._fan_out.get_rooms(client)) > MAX_ROOMS_PER_CLIENT:
+            raise RefusalError(
+                "too_many_rooms",
+                f"A client can be in at most {MAX_ROOMS_PER_CLIENT} rooms.",
+                details={"limit": MAX_ROOMS_PER_CLIENT},
+            )
+        self._fan_out.join_rooms(client, rooms)
+        send_latest_quotes(client, rooms)
+        return {}
+
+    def handle_leave(self, payload: object = None) -> dict[str, Any]:
+        self._fan_out.leave_rooms(get_client(), parse_rooms(payload))
+        return {}
+
+
+def acknowledge_refusal(error: Exception) -> dict[str, Any]:
+    if not isinstance(error, RefusalError):
+        raise error
+    body, _ = render_refusal(error)
+    return body
+
+
+def wrap_client_sockets(wsgi_app: WSGIApplication) -> WSGIApplication:
+    def handle_request(environ: WSGIEnvironment, start_response: StartResponse) -> Iterable[bytes]:
+        is_upgrade = environ.get("HTTP_UPGRADE", "").lower() == "websocket"
+        if is_upgrade and SOCKET_KEY in environ:
+            environ[SOCKET_KEY] = ClientSocket(environ[SOCKET_KEY])
+            # Declines permessage-deflate, which costs each client CPU and a compressor's memory.
+            environ.pop("HTTP_SEC_WEBSOCKET_EXTENSIONS", None)
+        return wsgi_app(environ, start_response)
+
+    return handle_request
 
 
 def init_realtime(app: Flask) -> None:
-    pass
+    socket_io = SocketIO(
+        app,
+        async_mode="gevent",
+        transports=["websocket"],
+        # A client's `join` and `leave` must run in the order in which it sent them.
+        async_handlers=False,
+        # Sends the handshake's reply before the first event.
+        always_connect=True,
+        # Tokens are never cookies, so another origin has no credentials to borrow.
+        cors_allowed_origins="*",
+        max_http_buffer_size=MAX_MESSAGE_BYTES,
+        json=app.json,
+    )
+    handlers = EventHandlers(app)
+    socket_io.on_event("connect", handlers.handle_connect)
+    socket_io.on_event("disconnect", handlers.handle_disconnect)
+    socket_io.on_event("join", handlers.handle_join)
+    socket_io.on_event("leave", handlers.handle_leave)
+    socket_io.on_error_default(acknowledge_refusal)
+    app.wsgi_app = wrap_client_sockets(app.wsgi_app)  # type: ignore[method-assign, assignment]

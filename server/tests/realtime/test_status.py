@@ -1,0 +1,33 @@
+from datetime import UTC, datetime
+
+import time_machine
+
+from tickwire.context import get_redis
+from tickwire.realtime.status import FEED_ALIVE_KEY
+
+
+def test_status_reports_a_dead_feed_and_a_closed_market(guest):
+    with time_machine.travel(datetime(2026, 3, 7, 12, tzinfo=UTC), tick=False):
+        status = guest.get("/status").json
+
+    assert status == {
+        "serverTime": "2026-03-07T12:00:00Z",
+        "feedAlive": False,
+        "tradingWeek": False,
+        "simulated": False,
+    }
+
+
+def test_status_event_on_connect_matches_the_route(connect, guest):
+    get_redis().set(FEED_ALIVE_KEY, '{"simulated": true}')
+
+    event = connect().receive("status")
+
+    assert (event["feedAlive"], event["simulated"]) == (True, True)
+    assert event == guest.get("/status").json | {"serverTime": event["serverTime"]}
+
+
+def test_status_event_repeats(connect):
+    socket = connect()
+
+    assert socket.receive("status")["serverTime"] != socket.receive("status")["serverTime"]

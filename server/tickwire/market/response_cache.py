@@ -1,0 +1,31 @@
+"""Shares a response body among the requests that one api process gets within a second."""
+
+import time
+from collections.abc import Callable, Hashable
+from concurrent.futures import Future
+
+
+class ResponseCache:
+    """All entries expire together, so none is older than `lifetime_seconds`."""
+
+    def __init__(self, lifetime_seconds: float, max_entry_count: int) -> None:
+        self._lifetime_seconds = lifetime_seconds
+        self._max_entry_count = max_entry_count
+        self.clear()
+
+    def clear(self) -> None:
+        self._entries: dict[Hashable, Future[bytes]] = {}
+        self._expires_at = time.monotonic() + self._lifetime_seconds
+
+    def get_body(self, key: Hashable, build_body: Callable[[], bytes]) -> bytes:
+        """Concurrent callers with the same `key` share one `build_body` call and its outcome."""
+        if time.monotonic() >= self._expires_at or len(self._entries) >= self._max_entry_count:
+            self.clear()
+        new_entry: Future[bytes] = Future()
+        entry = self._entries.setdefault(key, new_entry)
+        if entry is new_entry:
+            try:
+                entry.set_result(build_body())
+            except BaseException as error:
+                entry.set_exception(error)
+        return entry.result()

@@ -1,0 +1,77 @@
+"""The background loops of an api process: the bus relay and the status broadcast."""
+
+import logging
+from collections.abc import Callable
+
+import gevent
+import orjson
+from flask import Flask
+from gevent.event import Event
+from redis import RedisError
+from redis.client import PubSub
+
+from tickwire.context import get_redis
+from tickwire.realtime.bus import RoomEvent, get_channel_name
+from tickwire.realtime.fan_out import FanOut
+from tickwire.realtime.status import get_status
+
+logger = logging.getLogger(__name__)
+
+STATUS_ROOM = "status"
+STATUS_INTERVAL_SECONDS = 5
+SILENCE_TIMEOUT_SECONDS = 5
+RETRY_DELAY_SECONDS = 1
+
+
+def receive_batch(subscription: PubSub) -> list[RoomEvent]:
+    """Raise RedisError if the connection is lost, even if TCP has not noticed."""
+    message = subscription.get_message(timeout=SILENCE_TIMEOUT_SECONDS)
+    if message is None:
+        subscription.ping()
+        message = subscription.get_message(timeout=SILENCE_TIMEOUT_SECONDS)
+    if message is None:
+        raise RedisError(f"No reply to PING within {SILENCE_TIMEOUT_SECONDS} s.")
+    if message["type"] != "message":
+        return []
+    return [RoomEvent(*event) for event in orjson.loads(message["data"])]
+
+
+class Relay:
+    def __init__(self, app: Flask, fan_out: FanOut) -> None:
+        self._app = app
+        self._fan_out = fan_out
+        self._is_started = False
+        self._has_subscribed = Event()
+
+    def start_once(self) -> None:
+        """Called for each client, so that a process that serves none runs no loop."""
+        if not self._is_started:
+            self._is_started = True
+            gevent.spawn(self._repeat_forever, self._relay_bus, RETRY_DELAY_SECONDS)
+            gevent.spawn(self._repeat_forever, self._broadcast_status, STATUS_INTERVAL_SECONDS)
+        self._has_subscribed.wait(RETRY_DELAY_SECONDS)
+
+    def _repeat_forever(self, function: Callable[[], None], delay_seconds: float) -> None:
+        with self._app.app_context():
+            while True:
+                try:
+                    function()
+                except RedisError as error:
+                    logger.warning("The relay lost Redis and will resubscribe: %s", error)
+                except Exception:
+                    logger.exception("%s failed and will run again.", function.__name__)
+                gevent.sleep(delay_seconds)
+
+    def _relay_bus(self) -> None:
+        redis = get_redis()
+        with redis.pubsub() as subscription:
+            subscription.subscribe(get_channel_name(redis, "events"))
+            while True:
+                events = receive_batch(subscription)
+                self._has_subscribed.set()
+                self._fan_out.deliver_events(events)
+                # A backlog of batches must not starve the other greenlets.
+                gevent.sleep(0)
+
+    def _broadcast_status(self) -> None:
+        self._fan_out.deliver_events([RoomEvent(STATUS_ROOM, "status", get_status())])
