@@ -1,0 +1,141 @@
+from datetime import timedelta
+
+import pytest
+
+from tests.seminars.support import (
+    IN_PRAGUE,
+    add_seminar,
+    change_seminar,
+    fetch_seminar,
+    list_notifications,
+    parse_attachment,
+    post_registration,
+)
+from tests.support import capture_room_events, run_concurrently
+from tickwire.database import get_utc_now
+from tickwire.errors import RefusalError
+from tickwire.seminars.editing import cancel_seminar, list_all_seminars, list_registrants
+from tickwire_dev.documents.clients import create_verified_user
+
+
+@pytest.mark.parametrize(
+    ("overrides", "expected_field"),
+    [
+        ({"title": " "}, "title"),
+        ({"title": "x" * 151}, "title"),
+        ({"description": "\x00"}, "description"),
+        ({"seats": 0}, "seats"),
+        ({"days_ahead": -1}, "starts_at"),
+        ({"ends_at": get_utc_now()}, "ends_at"),
+        ({"time_zone": "Mars/Olympus"}, "time_zone"),
+        ({"joining_url": None}, "joining_url"),
+        ({"joining_url": "javascript:void(0)"}, "joining_url"),
+        ({"online": False}, "city"),
+    ],
+)
+def test_invalid_details_name_their_field(app, overrides, expected_field):
+    with pytest.raises(RefusalError) as refusal:
+        add_seminar(**overrides)
+
+    assert refusal.value.details == {"field": expected_field}
+
+
+def test_seats_cannot_be_set_below_those_taken(client, other_client):
+    seminar = add_seminar()
+    post_registration(client, seminar)
+    post_registration(other_client, seminar)
+
+    with pytest.raises(RefusalError, match="2 already taken"):
+        change_seminar(seminar, seats=1)
+
+
+def test_simultaneous_seat_reduction_and_registration_do_not_overbook(app, client, other_client):
+    seminar = add_seminar(seats=2)
+    post_registration(other_client, seminar)
+
+    def reduce_seats():
+        try:
+            return bool(change_seminar(seminar, seats=1))
+        except RefusalError:
+            return False
+
+    results = run_concurrently(
+        app, [reduce_seats, lambda: post_registration(client, seminar).status_code == 201]
+    )
+
+    assert sorted(results) == [False, True]
+
+
+def test_moved_seminar_updates_the_same_calendar_entry(client):
+    seminar = add_seminar()
+    post_registration(client, seminar)
+    starts_at = (seminar.starts_at + timedelta(hours=1)).replace(microsecond=0)
+
+    change_seminar(seminar, starts_at=starts_at)
+
+    original, update = map(parse_attachment, list_notifications())
+    assert (update["uid"], update.start) == (original["uid"], starts_at)
+    assert update["sequence"] > original["sequence"]
+
+
+def test_change_is_not_announced_to_a_client_who_cancelled(client, other_client):
+    seminar = add_seminar()
+    post_registration(client, seminar)
+    other_client.delete(f"/registrations/{post_registration(other_client, seminar).json['id']}")
+
+    change_seminar(seminar, **IN_PRAGUE)
+
+    assert [push.user_id for push in list_notifications("push")] == [client.user.id]
+
+
+def test_more_seats_are_not_announced(client):
+    seminar = add_seminar()
+    post_registration(client, seminar)
+
+    change_seminar(seminar, seats=50)
+
+    assert fetch_seminar(client, seminar)["seats"] == 50
+    assert list_notifications("push") == []
+
+
+def test_change_makes_open_apps_refetch(app):
+    seminar = add_seminar()
+
+    with capture_room_events() as events:
+        change_seminar(seminar, seats=50)
+
+    assert events == [("seminars", "changed", {"resource": "seminars"})]
+
+
+def test_cancellation_cancels_the_calendar_entry(client):
+    seminar = add_seminar()
+    post_registration(client, seminar)
+
+    cancel_seminar(seminar.id)
+
+    assert parse_attachment(list_notifications()[-1])["status"] == "CANCELLED"
+
+
+def test_seminar_is_cancelled_once(app):
+    seminar = cancel_seminar(add_seminar().id)
+
+    with pytest.raises(RefusalError, match="is cancelled"):
+        cancel_seminar(seminar.id)
+
+
+def test_editors_list_includes_cancelled_seminars(app):
+    seminar = cancel_seminar(add_seminar().id)
+
+    assert list_all_seminars().items == [seminar]
+
+
+def test_registrants_are_listed_in_order_with_their_names(client, other_client):
+    create_verified_user(client.user.email)
+    seminar = add_seminar()
+    post_registration(other_client, seminar)
+    post_registration(client, seminar)
+
+    assert [(each.email, each.full_name) for each in list_registrants(seminar.id)] == [
+        ("other@example.test", ""),
+        ("client@example.test", "Test Client"),
+    ]
