@@ -1,0 +1,107 @@
+import uuid
+from datetime import datetime
+from enum import StrEnum
+
+import sqlalchemy as sa
+from sqlalchemy.dialects.postgresql import ARRAY, TSVECTOR
+from sqlalchemy.orm import Mapped, mapped_column
+
+from tickwire.database import CreatedAt, Model, UuidPrimaryKey
+
+MAX_HEADLINE_LENGTH = 300
+MAX_SUMMARY_LENGTH = 300
+MAX_BODY_LENGTH = 30_000
+MAX_AUTHOR_ROLE_LENGTH = 60
+MAX_SOURCE_LENGTH = 60
+MAX_ARTICLE_SYMBOLS = 6
+PARAGRAPH_SEPARATOR = "\n\n"
+
+
+class ArticleKind(StrEnum):
+    NEWS = "news"
+    ANALYSIS = "analysis"
+    COMPANY = "company"
+
+
+class Category(StrEnum):
+    FOREX = "forex"
+    CENTRAL_BANKS = "central_banks"
+    METALS = "metals"
+    ECONOMY = "economy"
+    ENERGY = "energy"
+    STOCKS = "stocks"
+    BROKER = "broker"
+    GENERAL = "general"
+
+
+class ArticleStatus(StrEnum):
+    DRAFT = "draft"
+    SCHEDULED = "scheduled"
+    PUBLISHED = "published"
+    RETRACTED = "retracted"
+
+
+class Article(Model):
+    """An item of a feed, or an article of the broker's own editors. All text is plain text."""
+
+    __tablename__ = "articles"
+    __table_args__ = (
+        sa.CheckConstraint("(status = 'draft') = (published_at IS NULL)", name="published_at"),
+        sa.Index(
+            "ix_articles_published",
+            "published_at",
+            "id",
+            postgresql_where=sa.text("status = 'published'"),
+        ),
+        sa.Index(
+            "ix_articles_scheduled",
+            "published_at",
+            postgresql_where=sa.text("status = 'scheduled'"),
+        ),
+        sa.Index("ix_articles_editorial", "created_at", postgresql_where=sa.text("editorial")),
+        # Without fastupdate there is no pending list, which every read would have to scan.
+        sa.Index(
+            "ix_articles_search_vector",
+            "search_vector",
+            postgresql_using="gin",
+            postgresql_with={"fastupdate": "off"},
+        ),
+        sa.Index(
+            "ix_articles_identity_keys",
+            "identity_keys",
+            postgresql_using="gin",
+            postgresql_with={"fastupdate": "off"},
+        ),
+    )
+
+    id: Mapped[UuidPrimaryKey]
+    status: Mapped[ArticleStatus]
+    editorial: Mapped[bool] = mapped_column(default=False)
+    source: Mapped[str]
+    kind: Mapped[ArticleKind]
+    category: Mapped[Category]
+    headline: Mapped[str]
+    summary: Mapped[str]
+    body: Mapped[str]
+    author_role: Mapped[str | None]
+    url: Mapped[str | None]
+    symbols: Mapped[list[str]] = mapped_column(ARRAY(sa.Text))
+    # For a scheduled article, the time at which it is due.
+    published_at: Mapped[datetime | None]
+    created_at: Mapped[CreatedAt]
+    identity_keys: Mapped[list[int]] = mapped_column(ARRAY(sa.BigInteger), default=list)
+    search_vector: Mapped[str] = mapped_column(TSVECTOR, default="", deferred=True)
+
+    @property
+    def paragraphs(self) -> list[str]:
+        return self.body.split(PARAGRAPH_SEPARATOR) if self.body else []
+
+
+class FeedPreferences(Model):
+    __tablename__ = "feed_preferences"
+
+    user_id: Mapped[uuid.UUID] = mapped_column(
+        sa.ForeignKey("users.id", ondelete="CASCADE"), primary_key=True
+    )
+    categories: Mapped[list[str]] = mapped_column(ARRAY(sa.Text))
+    symbols: Mapped[list[str]] = mapped_column(ARRAY(sa.Text))

@@ -1,0 +1,82 @@
+"""Reading published articles, and each user's feed preferences."""
+
+import uuid
+from collections.abc import Sequence
+from datetime import datetime
+
+import sqlalchemy as sa
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.orm import defer
+
+from tickwire.api.pagination import Page, decode_cursor, fetch_page
+from tickwire.database import db
+from tickwire.errors import NotFoundError
+from tickwire.market.instruments import get_instrument, list_instruments
+from tickwire.news.models import Article, ArticleStatus, FeedPreferences
+from tickwire.news.search import ArticleFilter, build_query_template, find_article_ids
+from tickwire.realtime.bus import publish_user_change
+
+SORT_COLUMNS = [Article.published_at, Article.id]
+# A literal, as PostgreSQL cannot match a bound parameter to a partial index in a prepared plan.
+IS_PUBLISHED = Article.status == sa.literal_column(f"'{ArticleStatus.PUBLISHED}'")
+
+
+def list_articles(
+    article_filter: ArticleFilter,
+    *,
+    start_time: datetime | None,
+    end_time: datetime | None,
+    limit: int,
+    cursor: str | None,
+) -> Page[Article]:
+    """List newest first, from `start_time` up to but excluding `end_time`."""
+    conditions = [IS_PUBLISHED]
+    if start_time:
+        conditions.append(Article.published_at >= start_time)
+    if end_time:
+        conditions.append(Article.published_at < end_time)
+    if cursor:
+        conditions.append(sa.tuple_(*SORT_COLUMNS) < decode_cursor(cursor, SORT_COLUMNS))
+    if query_template := build_query_template(article_filter):
+        conditions = [Article.id.in_(find_article_ids(query_template, conditions, limit + 1))]
+    statement = (
+        sa.select(Article)
+        .options(defer(Article.body), defer(Article.identity_keys))
+        .where(*conditions)
+    )
+    return fetch_page(statement, SORT_COLUMNS, limit=limit, cursor=None, descending=True)
+
+
+def get_published_article(article_id: uuid.UUID) -> Article:
+    article = db.session.scalar(sa.select(Article).where(Article.id == article_id, IS_PUBLISHED))
+    if article is None:
+        raise NotFoundError("Article", article_id)
+    return article
+
+
+def validate_symbols(symbols: Sequence[str]) -> list[str]:
+    """Return `symbols` without repeats, or refuse the first one that is not in the catalogue."""
+    catalogue = {instrument.symbol: instrument for instrument in list_instruments()}
+    return [
+        (catalogue.get(symbol) or get_instrument(symbol)).symbol
+        for symbol in dict.fromkeys(symbols)
+    ]
+
+
+def get_feed_preferences(user_id: uuid.UUID) -> FeedPreferences:
+    stored = db.session.get(FeedPreferences, user_id, populate_existing=True)
+    return stored or FeedPreferences(user_id=user_id, categories=[], symbols=[])
+
+
+def save_feed_preferences(
+    user_id: uuid.UUID, *, categories: Sequence[str], symbols: Sequence[str]
+) -> FeedPreferences:
+    values = {"categories": list(dict.fromkeys(categories)), "symbols": validate_symbols(symbols)}
+    db.session.execute(
+        insert(FeedPreferences)
+        .values(user_id=user_id, **values)
+        .on_conflict_do_update(index_elements=[FeedPreferences.user_id], set_=values)
+    )
+    publish_user_change(user_id, "feed-preferences")
+    db.session.commit()
+    return get_feed_preferences(user_id)
