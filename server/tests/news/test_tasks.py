@@ -1,0 +1,92 @@
+import threading
+from datetime import timedelta
+
+import pytest
+from pydantic import ValidationError
+from werkzeug import Response
+
+from tests.news.feeds import build_feed, build_item, import_items, list_articles, list_headlines
+from tests.sources.feed_server import serve_replies
+from tests.support import run_concurrently
+from tickwire.context import get_settings
+from tickwire.news import tasks
+from tickwire.news.settings import NewsFeed, NewsSettings
+from tickwire.sources.fetching import MAX_BYTES
+from tickwire.sources.models import SourceKind
+from tickwire.sources.service import claim_source, list_source_statuses
+
+FEED = build_feed(build_item("New"), build_item("Newer"))
+
+
+@pytest.fixture
+def configure_feeds(app, monkeypatch):
+    def configure(**urls_by_source):
+        feeds = [NewsFeed(source=source, url=url) for source, url in urls_by_source.items()]
+        monkeypatch.setattr(get_settings(), "news_feeds", feeds)
+
+    return configure
+
+
+def test_simulated_feeds_give_every_kind(guest):
+    for feed in get_settings().news_feeds:
+        tasks.poll_feed.run(feed.source)
+
+    kinds = {article["kind"] for article in list_articles(guest, limit=200)}
+    assert kinds == {"news", "analysis", "company"}
+
+
+@pytest.mark.parametrize(
+    ("content", "expected_cause"),
+    [
+        (FEED[:-40], "truncated"),
+        (b"<html><body>Access denied</body></html>", "not an RSS or Atom feed"),
+        (FEED + b" " * MAX_BYTES, "larger than the limit"),
+    ],
+    ids=["truncated", "html", "oversized"],
+)
+def test_broken_reply_changes_nothing(guest, configure_feeds, content, expected_cause):
+    import_items(build_item("Stored"))
+
+    with serve_replies(lambda request: Response(content)) as url:
+        configure_feeds(Wire=url)
+        tasks.poll_feed.run("Wire")
+
+    assert expected_cause in list_source_statuses()[0].last_error
+    assert list_headlines(guest) == ["Stored"]
+
+
+def test_stalled_feed_does_not_delay_another(app, guest, configure_feeds):
+    stall_started, stall_ended = threading.Event(), threading.Event()
+
+    def stall_reply(request):
+        stall_started.set()
+        stall_ended.wait()
+        return Response(status=504)
+
+    def poll_during_the_stall():
+        stall_started.wait()
+        tasks.poll_feed.run("Healthy")
+        stall_ended.set()
+
+    with serve_replies(stall_reply) as stalled_url, serve_replies(lambda _: Response(FEED)) as url:
+        configure_feeds(Stalled=stalled_url, Healthy=url)
+        run_concurrently(app, [lambda: tasks.poll_feed.run("Stalled"), poll_during_the_stall])
+
+    assert len(list_articles(guest)) == 2
+    assert "HTTP status 504" in list_source_statuses()[1].last_error
+
+
+def test_each_due_feed_gets_its_own_task(monkeypatch, app):
+    first_source, *other_sources = [feed.source for feed in get_settings().news_feeds]
+    claim_source(SourceKind.NEWS, first_source, timedelta(0))
+    sources = []
+    monkeypatch.setattr(tasks.poll_feed, "apply_async", lambda args, expires: sources.extend(args))
+
+    tasks.enqueue_due_feeds.run()
+
+    assert sources == other_sources
+
+
+def test_repeated_source_name_is_refused():
+    with pytest.raises(ValidationError, match="source name of its own"):
+        NewsSettings(news_feeds=[{"source": "Wire", "url": "https://wire.example"}] * 2)
