@@ -51,7 +51,16 @@ def upgrade() -> None:
         sa.Column("symbol", sa.Text(), sa.ForeignKey("instruments.symbol")),
         sa.Column("condition", sa.String(32)),
         sa.Column("price", sa.Numeric()),
+        sa.Column(
+            "event_id",
+            sa.Uuid(),
+            sa.ForeignKey("economic_events.id", ondelete="CASCADE"),
+            index=True,
+        ),
+        sa.Column("lead_minutes", sa.Integer()),
+        sa.Column("sends_figure", sa.Boolean(), nullable=False),
         sa.Column("active", sa.Boolean(), nullable=False),
+        sa.Column("activated_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("fired_at", sa.DateTime(timezone=True)),
         sa.Column("revision", sa.Integer(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -61,5 +70,19 @@ def upgrade() -> None:
             "num_nonnulls(symbol, condition, price) = CASE type WHEN 'price' THEN 3 ELSE 0 END",
             name="price_fields",
         ),
+        sa.CheckConstraint("(type = 'event') = (event_id IS NOT NULL)", name="event_id"),
+        sa.CheckConstraint("lead_minutes IN (5, 15, 60)", name="lead_minutes"),
+        sa.CheckConstraint(
+            "(type <> 'price') = (lead_minutes IS NOT NULL OR sends_figure)", name="reminder_fields"
+        ),
+        sa.Index(None, "user_id", unique=True, postgresql_where=sa.text("type = 'portfolio'")),
     )
     op.execute(CHANGE_TRIGGER)
+    op.create_table(
+        "sent_reminders",
+        create_user_column(),
+        sa.Column("event_id", sa.Uuid()),
+        sa.Column("event_time", sa.DateTime(timezone=True), index=True),
+        sa.Column("lead_minutes", sa.Integer()),
+        sa.PrimaryKeyConstraint("user_id", "event_id", "event_time", "lead_minutes"),
+    )

@@ -8,11 +8,11 @@ from flask_babel import lazy_gettext
 
 from tickwire.alerts.level_index import Level
 from tickwire.alerts.models import Condition
+from tickwire.alerts.service import commit_changes
 from tickwire.database import db
 from tickwire.gateways.quote_source import Tick
 from tickwire.notifications.models import Channel
 from tickwire.notifications.outbox import Message, queue_messages
-from tickwire.realtime.bus import create_user_change, publish_after_commit
 
 DEACTIVATE_STATEMENT = sa.text("""
     UPDATE alerts SET active = false, fired_at = firing.time
@@ -50,6 +50,4 @@ def commit_firings(firings: Sequence[Firing]) -> None:
     alerts = db.session.execute(DEACTIVATE_STATEMENT, parameters).all()
     messages = [create_message(firings[alert.position - 1], alert) for alert in alerts]
     queue_messages(messages, [Channel.PUSH])
-    user_ids = {alert.user_id for alert in alerts}
-    publish_after_commit([create_user_change(user_id, "alerts") for user_id in user_ids])
-    db.session.commit()
+    commit_changes({alert.user_id for alert in alerts})

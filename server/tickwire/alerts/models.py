@@ -4,13 +4,19 @@ from decimal import Decimal
 from enum import StrEnum
 
 import sqlalchemy as sa
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from tickwire.database import CreatedAt, Model, UuidPrimaryKey
+from tickwire.economic_calendar.models import EconomicEvent
+
+LEAD_MINUTES = (5, 15, 60)
 
 
 class AlertType(StrEnum):
     PRICE = "price"
+    EVENT = "event"
+    # The standing reminder, for every high-volatility event of the portfolios' currencies.
+    PORTFOLIO = "portfolio"
 
 
 class Condition(StrEnum):
@@ -27,6 +33,12 @@ class Alert(Model):
             "num_nonnulls(symbol, condition, price) = CASE type WHEN 'price' THEN 3 ELSE 0 END",
             name="price_fields",
         ),
+        sa.CheckConstraint("(type = 'event') = (event_id IS NOT NULL)", name="event_id"),
+        sa.CheckConstraint(f"lead_minutes IN {LEAD_MINUTES}", name="lead_minutes"),
+        sa.CheckConstraint(
+            "(type <> 'price') = (lead_minutes IS NOT NULL OR sends_figure)", name="reminder_fields"
+        ),
+        sa.Index(None, "user_id", unique=True, postgresql_where=sa.text("type = 'portfolio'")),
     )
 
     id: Mapped[UuidPrimaryKey]
@@ -35,8 +47,31 @@ class Alert(Model):
     symbol: Mapped[str | None] = mapped_column(sa.ForeignKey("instruments.symbol"))
     condition: Mapped[Condition | None]
     price: Mapped[Decimal | None]
+    event_id: Mapped[uuid.UUID | None] = mapped_column(
+        sa.ForeignKey("economic_events.id", ondelete="CASCADE"), index=True
+    )
+    # None for a reminder that only sends the figure.
+    lead_minutes: Mapped[int | None]
+    sends_figure: Mapped[bool] = mapped_column(default=False)
     active: Mapped[bool] = mapped_column(default=True)
+    activated_at: Mapped[CreatedAt]
     fired_at: Mapped[datetime | None]
     # Incremented by each edit, so that the feed cannot fire a level that has been replaced.
     revision: Mapped[int] = mapped_column(default=1)
     created_at: Mapped[CreatedAt]
+
+    event: Mapped[EconomicEvent | None] = relationship(lazy="selectin")
+
+
+class SentReminder(Model):
+    """Makes each reminder go out once, also when two alerts of one user cover the same event."""
+
+    __tablename__ = "sent_reminders"
+
+    user_id: Mapped[uuid.UUID] = mapped_column(
+        sa.ForeignKey("users.id", ondelete="CASCADE"), primary_key=True
+    )
+    event_id: Mapped[uuid.UUID] = mapped_column(primary_key=True)
+    event_time: Mapped[datetime] = mapped_column(primary_key=True, index=True)
+    # 0 for the message that carries the figure.
+    lead_minutes: Mapped[int] = mapped_column(primary_key=True)

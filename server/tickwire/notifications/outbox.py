@@ -3,16 +3,21 @@
 import uuid
 from collections.abc import Sequence
 from dataclasses import dataclass
+from datetime import datetime, timedelta
 
 import sqlalchemy as sa
 from flask_babel import LazyString, force_locale
 
 from tickwire.auth.models import User
 from tickwire.background import enqueue_after_commit
-from tickwire.database import db
+from tickwire.database import db, get_utc_now
 from tickwire.notifications.models import Channel, Notification
 
-DELIVERY_TASK = "tickwire.notifications.tasks.deliver_notifications"
+DELIVERY_TASKS = {
+    Channel.PUSH: "tickwire.notifications.tasks.deliver_pushes",
+    Channel.MAIL: "tickwire.notifications.tasks.deliver_mails",
+}
+DEFAULT_TIME_TO_LIVE = timedelta(days=3)
 
 
 @dataclass(frozen=True)
@@ -24,6 +29,7 @@ class Message:
     body: LazyString | str
     link: str
     calendar_attachment: str | None = None
+    expires_at: datetime | None = None
 
 
 def queue_messages(messages: Sequence[Message], channels: Sequence[Channel]) -> None:
@@ -33,6 +39,7 @@ def queue_messages(messages: Sequence[Message], channels: Sequence[Channel]) -> 
     user_ids = {message.user_id for message in messages}
     statement = sa.select(User.id, User.language).where(User.id.in_(user_ids))
     languages = dict(db.session.execute(statement).all())
+    default_expiry = get_utc_now() + DEFAULT_TIME_TO_LIVE
     rows = []
     for message in messages:
         with force_locale(languages[message.user_id]):
@@ -42,7 +49,9 @@ def queue_messages(messages: Sequence[Message], channels: Sequence[Channel]) -> 
                 "body": str(message.body),
                 "link": message.link,
                 "calendar_attachment": message.calendar_attachment,
+                "expires_at": message.expires_at or default_expiry,
             }
         rows += [{**content, "channel": channel} for channel in channels]
     db.session.execute(sa.insert(Notification), rows)
-    enqueue_after_commit(DELIVERY_TASK)
+    for channel in channels:
+        enqueue_after_commit(DELIVERY_TASKS[channel])

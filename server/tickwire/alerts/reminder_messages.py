@@ -1,0 +1,60 @@
+"""The text of reminders. Simultaneous events share one message."""
+
+import math
+import uuid
+from collections.abc import Sequence
+from datetime import datetime, timedelta
+
+from flask_babel import LazyString, lazy_gettext
+
+from tickwire.economic_calendar.models import EconomicEvent
+from tickwire.notifications.outbox import Message
+
+
+def format_name(event: EconomicEvent) -> str:
+    return f"{event.currency} {event.title}" if event.currency else event.title
+
+
+def format_figure(event: EconomicEvent) -> str:
+    return f"{format_name(event)}: {event.actual}"
+
+
+def describe_expectation(event: EconomicEvent) -> LazyString:
+    if event.forecast and event.previous:
+        return lazy_gettext(
+            "Forecast %(forecast)s, previous %(previous)s.",
+            forecast=event.forecast,
+            previous=event.previous,
+        )
+    if event.forecast:
+        return lazy_gettext("Forecast %(forecast)s.", forecast=event.forecast)
+    if event.previous:
+        return lazy_gettext("Previous %(previous)s.", previous=event.previous)
+    return lazy_gettext("Tap to see the event.")
+
+
+def create_lead_message(
+    user_id: uuid.UUID, events: Sequence[EconomicEvent], now: datetime
+) -> Message:
+    """The message expires at the event's time, after which its text would be wrong."""
+    event = events[0]
+    minutes = math.ceil((event.time - now) / timedelta(minutes=1))
+    body: LazyString | str
+    if len(events) == 1:
+        title = lazy_gettext(
+            "In %(minutes)s min: %(event)s", minutes=minutes, event=format_name(event)
+        )
+        body = describe_expectation(event)
+    else:
+        title = lazy_gettext("Several events in %(minutes)s min", minutes=minutes)
+        body = "\n".join(map(format_name, events))
+    return Message(user_id, title, body, f"/event/{event.id}", expires_at=event.time)
+
+
+def create_figure_message(user_id: uuid.UUID, events: Sequence[EconomicEvent]) -> Message:
+    event = events[0]
+    link = f"/event/{event.id}"
+    if len(events) == 1:
+        return Message(user_id, format_figure(event), describe_expectation(event), link)
+    title = lazy_gettext("The figures are out")
+    return Message(user_id, title, "\n".join(map(format_figure, events)), link)

@@ -1,0 +1,49 @@
+"""The push tokens of signed-in devices."""
+
+import uuid
+from collections import defaultdict
+from collections.abc import Collection
+
+import sqlalchemy as sa
+from sqlalchemy.dialects.postgresql import insert
+
+from tickwire.auth.models import UserSession
+from tickwire.auth.service import lock_user
+from tickwire.database import db, get_utc_now
+from tickwire.gateways.push_service import DevicePlatform
+from tickwire.notifications.models import Device
+
+
+def register_device(session: UserSession, token: str, platform: DevicePlatform) -> None:
+    """Make `token` the only token of `session`, taking it from any other session or user."""
+    lock_user(session.user_id)
+    db.session.execute(sa.delete(Device).where(Device.session_id == session.id))
+    values = {"session_id": session.id, "platform": platform}
+    db.session.execute(
+        insert(Device)
+        .values(token=token, **values)
+        .on_conflict_do_update(index_elements=[Device.token], set_=values)
+    )
+    db.session.commit()
+
+
+def unregister_device(session: UserSession) -> None:
+    db.session.execute(sa.delete(Device).where(Device.session_id == session.id))
+    db.session.commit()
+
+
+def list_devices_by_user(user_ids: Collection[uuid.UUID]) -> defaultdict[uuid.UUID, list[Device]]:
+    statement = (
+        sa.select(UserSession.user_id, Device)
+        .join(Device)
+        .where(UserSession.user_id.in_(user_ids), UserSession.expires_at > get_utc_now())
+    )
+    devices_by_user = defaultdict(list)
+    for user_id, device in db.session.execute(statement):
+        devices_by_user[user_id].append(device)
+    return devices_by_user
+
+
+def delete_tokens(tokens: Collection[str]) -> None:
+    if tokens:
+        db.session.execute(sa.delete(Device).where(Device.token.in_(tokens)))
