@@ -1,6 +1,5 @@
 """A client's own documents. Every change holds `lock_user`, as do profile changes and reviews."""
 
-import logging
 import threading
 import unicodedata
 import uuid
@@ -19,8 +18,6 @@ from tickwire.documents.verification import find_profile, get_current_documents
 from tickwire.errors import NotFoundError, RefusalError
 from tickwire.gateways.errors import GatewayUnavailableError
 from tickwire.realtime.bus import publish_user_change
-
-logger = logging.getLogger(__name__)
 
 RESOURCE = "documents"
 LOCKED_STATUSES = (DocumentStatus.UNDER_REVIEW, DocumentStatus.APPROVED)
@@ -152,7 +149,6 @@ def delete_due_files() -> None:
         try:
             storage.delete_file(deletion.document_id)
         except GatewayUnavailableError:
-            logger.exception("The file of document %s was not deleted.", deletion.document_id)
             deletion.due_at = get_utc_now() + DELETION_RETRY_DELAY
             break
         db.session.delete(deletion)
