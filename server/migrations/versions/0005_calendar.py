@@ -9,6 +9,7 @@ down_revision = "0004"
 
 
 def upgrade() -> None:
+    op.execute("CREATE EXTENSION IF NOT EXISTS pg_trgm")
     op.create_table(
         "economic_events",
         sa.Column("id", sa.Uuid(), primary_key=True),
@@ -36,4 +37,5 @@ def upgrade() -> None:
         sa.Index(None, "currency", "time", "id"),
         sa.Index(None, "category", "time", "id"),
         sa.Index(None, "impact", "time", "id"),
+        sa.Index(None, "title", postgresql_using="gin", postgresql_ops={"title": "gin_trgm_ops"}),
     )

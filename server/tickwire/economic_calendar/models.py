@@ -7,8 +7,12 @@ from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
 from tickwire.database import Model, UuidPrimaryKey
+from tickwire.economic_calendar.surprise import Surprise, compute_surprise
 
 LOW_IMPACT, MEDIUM_IMPACT, HIGH_IMPACT = 1, 2, 3
+MAX_TITLE_LENGTH = 200
+MAX_VALUE_LENGTH = 40
+FILE_SOURCE = "file"
 
 
 class EventCategory(enum.StrEnum):
@@ -39,6 +43,7 @@ class EconomicEvent(Model):
         sa.Index(None, "currency", "time", "id"),
         sa.Index(None, "category", "time", "id"),
         sa.Index(None, "impact", "time", "id"),
+        sa.Index(None, "title", postgresql_using="gin", postgresql_ops={"title": "gin_trgm_ops"}),
     )
 
     id: Mapped[UuidPrimaryKey]
@@ -58,7 +63,7 @@ class EconomicEvent(Model):
     series_key: Mapped[str] = mapped_column(default="")
     """Equal for all releases of one indicator in one country."""
 
-    source: Mapped[str] = mapped_column(default="file")
+    source: Mapped[str] = mapped_column(default=FILE_SOURCE)
     external_id: Mapped[str | None]
     source_time: Mapped[datetime] = mapped_column(
         index=True, default=lambda context: context.get_current_parameters()["time"]
@@ -66,3 +71,7 @@ class EconomicEvent(Model):
     """The time that the source gives, which imports match on even if an editor changed `time`."""
     source_values: Mapped[dict[str, Any]] = mapped_column(JSONB, default=dict)
     """For each field that an editor corrected, the value that the source gives."""
+
+    @property
+    def surprise(self) -> Surprise | None:
+        return compute_surprise(self.title, self.actual, self.forecast)

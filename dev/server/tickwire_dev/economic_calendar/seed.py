@@ -1,5 +1,29 @@
+from datetime import timedelta
+
+import sqlalchemy as sa
+
+from tickwire.database import db, get_utc_now
+from tickwire.economic_calendar.importing import import_calendar
+from tickwire.economic_calendar.models import EconomicEvent
+from tickwire_dev.economic_calendar.feed import FREQUENT_LIFETIME, SOURCE_NAME, render_feed
 from tickwire_dev.environment import DevEnvironment
+
+SEED_HISTORY = timedelta(days=372)
+
+
+def withdraw_old_frequent_releases() -> None:
+    """The feed no longer lists those that a run on an earlier day left behind."""
+    db.session.execute(
+        sa.update(EconomicEvent)
+        .where(
+            EconomicEvent.source == SOURCE_NAME,
+            EconomicEvent.external_id.startswith("frequent "),
+            EconomicEvent.time < get_utc_now() - FREQUENT_LIFETIME,
+        )
+        .values(cancelled=True)
+    )
 
 
 def seed_data(environment: DevEnvironment) -> None:
-    pass
+    withdraw_old_frequent_releases()
+    import_calendar(render_feed(get_utc_now(), SEED_HISTORY), SOURCE_NAME)

@@ -1,7 +1,14 @@
 from typing import Any
 
+from tickwire_dev.economic_calendar.feed import SOURCE_NAME
 from tickwire_dev.environment import DevEnvironment
 
 
 def build_settings(environment: DevEnvironment) -> dict[str, Any]:
-    return {}
+    source = {
+        "name": SOURCE_NAME,
+        "url": f"{environment.stand_in_url}/calendar/events.json",
+        "interval_seconds": 4,
+        "min_interval_seconds": 0.9,
+    }
+    return {"calendar_sources": [source]}

@@ -1,7 +1,55 @@
-from flask import Blueprint
+"""A calendar feed whose actuals arrive on time."""
 
+import uuid
+from collections import deque
+from datetime import timedelta
+from typing import Any
+
+from flask import Blueprint, Response, request
+from pydantic import BaseModel, Field, ValidationError
+
+from tickwire.database import get_utc_now
+from tickwire_dev.economic_calendar.feed import render_feed, render_release
+from tickwire_dev.economic_calendar.schedule import Release
 from tickwire_dev.environment import DevEnvironment
+
+FEED_HISTORY = timedelta(days=7)
+MAX_EXTRA_RELEASES = 100
+
+
+class ReleaseRequest(BaseModel):
+    seconds_ahead: float = Field(alias="secondsAhead", ge=-86_400, le=86_400 * 30)
+    title: str = "Test Payrolls (simulated)"
+    country: str = "US"
+    currency: str = "USD"
+    impact: int = 3
+    actual: str = "256K"
+    forecast: str = "170K"
+    previous: str = "212K"
 
 
 def create_blueprint(environment: DevEnvironment) -> Blueprint:
-    return Blueprint("economic_calendar", __name__)
+    blueprint = Blueprint("economic_calendar", __name__, url_prefix="/calendar")
+    extra_releases: deque[Release] = deque(maxlen=MAX_EXTRA_RELEASES)
+
+    @blueprint.get("/events.json")
+    def get_feed() -> Any:
+        content = render_feed(get_utc_now(), FEED_HISTORY, list(extra_releases))
+        response = Response(content, mimetype="application/json")
+        response.add_etag()
+        return response.make_conditional(request)
+
+    @blueprint.post("/releases")
+    def schedule_release() -> tuple[dict[str, Any], int]:
+        """Add a release `secondsAhead` from now, for an end-to-end test."""
+        try:
+            values = ReleaseRequest.model_validate_json(request.data).model_dump()
+        except ValidationError as error:
+            return {"message": str(error)}, 422
+        now = get_utc_now()
+        release_time = now.replace(microsecond=0) + timedelta(seconds=values.pop("seconds_ahead"))
+        release = Release(id=f"extra {uuid.uuid4()}", time=release_time, **values)
+        extra_releases.append(release)
+        return render_release(release, now) | {"time": release_time.isoformat()}, 201
+
+    return blueprint

@@ -1,0 +1,19 @@
+"""Sends changed events to open apps through the calendar room."""
+
+from collections.abc import Sequence
+
+from tickwire.economic_calendar.models import EconomicEvent
+from tickwire.economic_calendar.schemas import EventSchema
+from tickwire.realtime.bus import CALENDAR_ROOM, RoomEvent, publish_after_commit
+
+MAX_PUBLISHED_EVENTS = 100
+
+
+def publish_event_changes(events: Sequence[EconomicEvent]) -> None:
+    """Publish `calendar` after the commit. `truncated` tells the app to refetch instead."""
+    if not events:
+        return
+    truncated = len(events) > MAX_PUBLISHED_EVENTS
+    items = [] if truncated else EventSchema(many=True).dump(events)
+    payload = {"items": items, "truncated": truncated}
+    publish_after_commit([RoomEvent(CALENDAR_ROOM, "calendar", payload)])

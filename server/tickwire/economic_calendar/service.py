@@ -1,0 +1,69 @@
+"""Reads the calendar."""
+
+import uuid
+from collections.abc import Sequence
+from dataclasses import dataclass
+from datetime import datetime
+
+import sqlalchemy as sa
+
+from tickwire.api.pagination import Page, fetch_page
+from tickwire.database import db
+from tickwire.economic_calendar.models import EconomicEvent, EventCategory
+from tickwire.errors import NotFoundError
+
+SORT_COLUMNS = [EconomicEvent.time, EconomicEvent.id]
+
+
+@dataclass(frozen=True)
+class EventFilter:
+    """An event must satisfy every field that is set, with any one of a field's values."""
+
+    start_time: datetime | None = None
+    end_time: datetime | None = None
+    countries: Sequence[str] = ()
+    currencies: Sequence[str] = ()
+    impacts: Sequence[int] = ()
+    categories: Sequence[EventCategory] = ()
+    keyword: str = ""
+
+
+def select_events(event_filter: EventFilter) -> sa.Select[EconomicEvent]:
+    """Select the matching events that are not cancelled."""
+    statement = sa.select(EconomicEvent).where(~EconomicEvent.cancelled)
+    if event_filter.start_time:
+        statement = statement.where(EconomicEvent.time >= event_filter.start_time)
+    if event_filter.end_time:
+        statement = statement.where(EconomicEvent.time < event_filter.end_time)
+    for column, values in [
+        (EconomicEvent.country, [country.upper() for country in event_filter.countries]),
+        (EconomicEvent.currency, [currency.upper() for currency in event_filter.currencies]),
+        (EconomicEvent.impact, event_filter.impacts),
+        (EconomicEvent.category, event_filter.categories),
+    ]:
+        if values:
+            statement = statement.where(column.in_(values))
+    for word in event_filter.keyword.split():
+        statement = statement.where(EconomicEvent.title.icontains(word, autoescape=True))
+    return statement
+
+
+def list_events(event_filter: EventFilter, limit: int, cursor: str | None) -> Page[EconomicEvent]:
+    return fetch_page(select_events(event_filter), SORT_COLUMNS, limit=limit, cursor=cursor)
+
+
+def get_event(event_id: uuid.UUID) -> EconomicEvent:
+    event = db.session.get(EconomicEvent, event_id)
+    if event is None:
+        raise NotFoundError("Event", event_id)
+    return event
+
+
+def list_countries() -> list[str]:
+    """Step through the country index; DISTINCT would read all of it."""
+    first_country = sa.func.min(EconomicEvent.country)
+    countries = sa.select(first_country.label("code")).cte(recursive=True)
+    next_country = sa.select(first_country).where(EconomicEvent.country > countries.c.code)
+    has_code = countries.c.code.is_not(None)
+    countries = countries.union_all(sa.select(next_country.scalar_subquery()).where(has_code))
+    return [code for code in db.session.scalars(sa.select(countries.c.code)) if code]
