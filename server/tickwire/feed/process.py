@@ -61,7 +61,7 @@ class FeedProcess:
                 try:
                     self._run_active(feed)
                 except LockLostError:
-                    logger.warning("Another feed took the lock; this one stands by.")
+                    logger.warning("Another feed took the lock.")
                 finally:
                     feed.alert_monitor.close()
         finally:
@@ -69,6 +69,7 @@ class FeedProcess:
 
     def _stand_by(self) -> Feed | None:
         """Wait for the lock and return the restored feed, or None if stopped first."""
+        logger.info("This feed stands by until it gets the lock.")
         while not self._stop_event.is_set():
             try:
                 if self._lock.try_acquire():

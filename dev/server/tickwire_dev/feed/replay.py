@@ -1,6 +1,5 @@
 """Replays a tick file through the FIX acceptor and the real FIX client."""
 
-import csv
 from collections.abc import Generator, Iterator, Mapping, Sequence
 from contextlib import closing
 from datetime import UTC, datetime
@@ -11,13 +10,16 @@ from pydantic import FilePath
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 from tickwire.database import get_utc_now
+from tickwire.errors import ImportFileError
 from tickwire.feed.settings import FeedSettings
 from tickwire.gateways.fix.quote_source import FixQuoteSource
 from tickwire.gateways.quote_source import Tick, TickBatch
+from tickwire.tabular import Record, read_lines, read_records
 from tickwire_dev.feed.fix_acceptor import FixAcceptor
 from tickwire_dev.feed.random_walk import advance_random_walk, load_random_walk
 
 PRICE_DIGITS = 8
+TICK_COLUMNS = {"time": ["time"], "bid": ["bid"], "ask": ["ask"]}
 
 
 class ReplayOptions(BaseSettings):
@@ -29,26 +31,26 @@ class ReplayOptions(BaseSettings):
     """By default a constant is added, so that the first bid continues the stored history."""
 
 
+def parse_tick(symbol: str, record: Record) -> Tick:
+    """A time without an offset is in UTC."""
+    try:
+        time = datetime.fromisoformat(record.values["time"])
+        bid, ask = float(record.values["bid"]), float(record.values["ask"])
+    except ValueError as error:
+        raise ImportFileError(str(error), record.line_number) from error
+    return Tick(symbol, time.replace(tzinfo=time.tzinfo or UTC).astimezone(UTC), bid, ask)
+
+
 def read_tick_file(path: Path, symbol: str) -> list[Tick]:
-    """Read the columns `time,bid,ask`, or exit with the line and the cause."""
-    with path.open(encoding="utf-8-sig", newline="") as file:
-        reader = csv.DictReader(file, restval="")
-        try:
-            ticks = [
-                Tick(symbol, parse_utc_time(row["time"]), float(row["bid"]), float(row["ask"]))
-                for row in reader
-            ]
-        except (KeyError, ValueError) as error:
-            message = f"{path}, line {reader.line_num}: expected time,bid,ask ({error!r})."
-            raise SystemExit(message) from None
+    """Return the ticks of a CSV file, or exit with the line and the cause."""
+    try:
+        records = read_records(read_lines(path), TICK_COLUMNS, required_fields=TICK_COLUMNS)
+        ticks = [parse_tick(symbol, record) for record in records]
+    except ImportFileError as error:
+        raise SystemExit(f"{path}: {error}") from None
     if not ticks:
         raise SystemExit(f"{path} holds no ticks.")
     return ticks
-
-
-def parse_utc_time(text: str) -> datetime:
-    time = datetime.fromisoformat(text)
-    return time.astimezone(UTC) if time.tzinfo else time.replace(tzinfo=UTC)
 
 
 def shift_ticks(ticks: Sequence[Tick], price_offset: float) -> Iterator[Tick]:

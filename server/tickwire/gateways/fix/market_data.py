@@ -22,6 +22,9 @@ class UnknownSymbolError(Exception):
     """The message names no subscribed instrument."""
 
 
+INPUT_ERRORS = (UnknownSymbolError, KeyError, ValueError)
+
+
 def split_group(message: Message, *first_tags: str) -> tuple[Entry, list[Entry]]:
     """Return the fields before a repeating group, and its entries, which start at `first_tags`."""
     header: Entry = {}
@@ -35,11 +38,14 @@ def split_group(message: Message, *first_tags: str) -> tuple[Entry, list[Entry]]
     return header, entries
 
 
-def split_market_data(message: Message, first_tag: str) -> tuple[Entry, list[Entry]]:
-    header, entries = split_group(message, first_tag)
-    if int(header[Tag.NO_MD_ENTRIES]) != len(entries):
-        raise ValueError(f"NoMDEntries is {header[Tag.NO_MD_ENTRIES]}, not {len(entries)}")
-    return header, entries
+def apply_quote_entry(book: OrderBook, entry: Entry) -> None:
+    """An entry of a mass quote holds only the values that changed."""
+    entry_id = entry[Tag.QUOTE_ENTRY_ID]
+    for side, price_tag, size_tag in MASS_QUOTE_SIDES:
+        if entry.get(size_tag) == CANCELLED_SIZE:
+            book.delete_level(side, entry_id)
+        elif price_tag in entry:
+            book.set_level(side, entry_id, parse_price(entry[price_tag]))
 
 
 class MarketDataReader:
@@ -57,16 +63,14 @@ class MarketDataReader:
         self._rejections: list[Rejection] = []
 
     def read_message(self, message: Message) -> None:
-        try:
-            match message.values[Tag.MSG_TYPE]:
-                case MessageType.SNAPSHOT:
-                    self._read_snapshot(message)
-                case MessageType.INCREMENTAL_REFRESH:
-                    self._read_incremental_refresh(message)
-                case MessageType.MASS_QUOTE:
-                    self._read_mass_quote(message)
-        except (UnknownSymbolError, KeyError, ValueError) as error:
-            self.reject_input(error)
+        """Raise one of INPUT_ERRORS if the whole message is unusable."""
+        match message.values[Tag.MSG_TYPE]:
+            case MessageType.SNAPSHOT:
+                self._read_snapshot(message)
+            case MessageType.INCREMENTAL_REFRESH:
+                self._read_incremental_refresh(message)
+            case MessageType.MASS_QUOTE:
+                self._read_mass_quote(message)
 
     def reject_input(self, error: Exception) -> None:
         is_unknown = isinstance(error, UnknownSymbolError)
@@ -80,7 +84,9 @@ class MarketDataReader:
         return results
 
     def _read_snapshot(self, message: Message) -> None:
-        header, entries = split_market_data(message, Tag.MD_ENTRY_TYPE)
+        header, entries = split_group(message, Tag.MD_ENTRY_TYPE)
+        if int(header[Tag.NO_MD_ENTRIES]) != len(entries):
+            raise ValueError(f"NoMDEntries is {header[Tag.NO_MD_ENTRIES]}, not {len(entries)}")
         book = self._get_book(message.values)
         entries = [entry for entry in entries if entry[Tag.MD_ENTRY_TYPE] in (BID, OFFER)]
         time = self._get_time(header, entries)
@@ -93,7 +99,7 @@ class MarketDataReader:
 
     def _read_incremental_refresh(self, message: Message) -> None:
         """A bad entry is skipped alone: dropping the others would leave their books wrong."""
-        header, entries = split_market_data(message, Tag.MD_UPDATE_ACTION)
+        header, entries = split_group(message, Tag.MD_UPDATE_ACTION)
         entries_by_book: dict[OrderBook, list[Entry]] = {}
         instrument_fields = header
         for entry in entries:
@@ -104,7 +110,7 @@ class MarketDataReader:
                 book = self._get_entry_book(entry, instrument_fields)
                 if self._apply_entry(book, entry):
                     entries_by_book.setdefault(book, []).append(entry)
-            except (UnknownSymbolError, KeyError, ValueError) as error:
+            except INPUT_ERRORS as error:
                 self.reject_input(error)
         for book, book_entries in entries_by_book.items():
             self._add_tick(book, self._get_time(header, book_entries))
@@ -127,23 +133,22 @@ class MarketDataReader:
         return True
 
     def _read_mass_quote(self, message: Message) -> None:
-        """QuoteSetID echoes the MDReqID, and an entry holds only the values that changed."""
+        """The QuoteSetID of a set of entries is the MDReqID of its subscription."""
         header, entries = split_group(message, Tag.QUOTE_SET_ID, Tag.QUOTE_ENTRY_ID)
         self.depends_on_every_message = True
         books: list[OrderBook] = []
+        request_id = ""
         for entry in entries:
             if Tag.QUOTE_SET_ID in entry:
-                books.append(self._get_book({Tag.MD_REQ_ID: entry[Tag.QUOTE_SET_ID]}))
+                request_id = entry[Tag.QUOTE_SET_ID]
                 continue
-            if not books:
-                raise KeyError(Tag.QUOTE_SET_ID)
-            for side, price_tag, size_tag in MASS_QUOTE_SIDES:
-                if entry.get(size_tag) == CANCELLED_SIZE:
-                    books[-1].delete_level(side, entry[Tag.QUOTE_ENTRY_ID])
-                elif price_tag in entry:
-                    price = parse_price(entry[price_tag])
-                    books[-1].set_level(side, entry[Tag.QUOTE_ENTRY_ID], price)
-        for book in books:
+            try:
+                book = self._get_book({Tag.MD_REQ_ID: request_id})
+                apply_quote_entry(book, entry)
+                books.append(book)
+            except INPUT_ERRORS as error:
+                self.reject_input(error)
+        for book in dict.fromkeys(books):
             self._add_tick(book, self._get_time(header, []))
 
     def _get_book(self, fields: Entry) -> OrderBook:

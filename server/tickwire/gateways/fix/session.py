@@ -18,7 +18,7 @@ from tickwire.gateways.fix.codec import (
     decode_message,
     encode_message,
 )
-from tickwire.gateways.fix.market_data import MarketDataReader
+from tickwire.gateways.fix.market_data import INPUT_ERRORS, MarketDataReader
 from tickwire.gateways.fix.order_book import BID, OFFER, OrderBookOverflowError
 from tickwire.gateways.quote_source import TickBatch
 
@@ -87,7 +87,7 @@ class FixSession:
             self._test_request_sent_at = None
             if self._accept_sequence_number(message.values):
                 self._dispatch_message(message)
-        except (KeyError, ValueError) as error:
+        except INPUT_ERRORS as error:
             self._reader.reject_input(error)
         except OrderBookOverflowError as error:
             self.end_session(str(error))
@@ -127,8 +127,8 @@ class FixSession:
             case MessageType.SNAPSHOT | MessageType.INCREMENTAL_REFRESH:
                 self._reader.read_message(message)
             case MessageType.MASS_QUOTE:
-                self._reader.read_message(message)
                 self._acknowledge_mass_quote(values.get(Tag.QUOTE_ID))
+                self._reader.read_message(message)
             case MessageType.TEST_REQUEST:
                 test_request_id = values.get(Tag.TEST_REQ_ID) or None
                 self._send_message(MessageType.HEARTBEAT, (Tag.TEST_REQ_ID, test_request_id))
