@@ -2,14 +2,13 @@
 
 import sqlalchemy as sa
 from alembic import op
-from sqlalchemy.dialects.postgresql import JSONB
+from sqlalchemy.dialects.postgresql import JSONB, TSVECTOR
 
 revision = "0005"
 down_revision = "0004"
 
 
 def upgrade() -> None:
-    op.execute("CREATE EXTENSION IF NOT EXISTS pg_trgm")
     op.create_table(
         "economic_events",
         sa.Column("id", sa.Uuid(), primary_key=True),
@@ -25,6 +24,7 @@ def upgrade() -> None:
         sa.Column("previous", sa.Text()),
         sa.Column("cancelled", sa.Boolean(), nullable=False),
         sa.Column("series_key", sa.Text(), nullable=False),
+        sa.Column("search_vector", TSVECTOR(), nullable=False),
         sa.Column("source", sa.Text(), nullable=False),
         sa.Column("external_id", sa.Text()),
         sa.Column("source_time", sa.DateTime(timezone=True), nullable=False, index=True),
@@ -37,5 +37,8 @@ def upgrade() -> None:
         sa.Index(None, "currency", "time", "id"),
         sa.Index(None, "category", "time", "id"),
         sa.Index(None, "impact", "time", "id"),
-        sa.Index(None, "title", postgresql_using="gin", postgresql_ops={"title": "gin_trgm_ops"}),
+        sa.Index(None, "country", "impact", "time"),
+        sa.Index(None, "country", "category", "time"),
+        sa.Index(None, "category", "impact", "time"),
+        sa.Index(None, "search_vector", postgresql_using="gin"),
     )

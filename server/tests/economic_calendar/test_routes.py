@@ -30,7 +30,8 @@ def list_titles(guest, query=""):
         ("currency=EUR", [0]),
         ("category=energy,inflation", [1, 3]),
         ("q=PAYROLL non", [2]),
-        ("q=%25", []),
+        ("q=inventóries", [1]),
+        ("q='cpi:*|!\\", [3]),
         ("from=2030-03-05T13:30:00Z&to=2030-03-06T13:30:00Z", [1]),
     ],
 )

@@ -3,11 +3,12 @@ from datetime import datetime
 from typing import Any
 
 import sqlalchemy as sa
-from sqlalchemy.dialects.postgresql import JSONB
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy.dialects.postgresql import JSONB, TSVECTOR
+from sqlalchemy.orm import Mapped, mapped_column, validates
 
 from tickwire.database import Model, UuidPrimaryKey
 from tickwire.economic_calendar.surprise import Surprise, compute_surprise
+from tickwire.news.tokens import tokenize_document
 
 LOW_IMPACT, MEDIUM_IMPACT, HIGH_IMPACT = 1, 2, 3
 MAX_TITLE_LENGTH = 200
@@ -43,7 +44,10 @@ class EconomicEvent(Model):
         sa.Index(None, "currency", "time", "id"),
         sa.Index(None, "category", "time", "id"),
         sa.Index(None, "impact", "time", "id"),
-        sa.Index(None, "title", postgresql_using="gin", postgresql_ops={"title": "gin_trgm_ops"}),
+        sa.Index(None, "country", "impact", "time"),
+        sa.Index(None, "country", "category", "time"),
+        sa.Index(None, "category", "impact", "time"),
+        sa.Index(None, "search_vector", postgresql_using="gin"),
     )
 
     id: Mapped[UuidPrimaryKey]
@@ -62,6 +66,7 @@ class EconomicEvent(Model):
     cancelled: Mapped[bool] = mapped_column(default=False)
     series_key: Mapped[str] = mapped_column(default="")
     """Equal for all releases of one indicator in one country."""
+    search_vector: Mapped[str] = mapped_column(TSVECTOR, deferred=True)
 
     source: Mapped[str] = mapped_column(default=FILE_SOURCE)
     external_id: Mapped[str | None]
@@ -71,6 +76,11 @@ class EconomicEvent(Model):
     """The time that the source gives, which imports match on even if an editor changed `time`."""
     source_values: Mapped[dict[str, Any]] = mapped_column(JSONB, default=dict)
     """For each field that an editor corrected, the value that the source gives."""
+
+    @validates("title")
+    def update_search_vector(self, key: str, title: str) -> str:
+        self.search_vector = " ".join(f"'{token}'" for token in tokenize_document(title))
+        return title
 
     @property
     def surprise(self) -> Surprise | None:

@@ -6,11 +6,13 @@ from dataclasses import dataclass
 from datetime import datetime
 
 import sqlalchemy as sa
+from sqlalchemy.dialects.postgresql import TSQUERY
 
 from tickwire.api.pagination import Page, fetch_page
 from tickwire.database import db
 from tickwire.economic_calendar.models import EconomicEvent, EventCategory
 from tickwire.errors import NotFoundError
+from tickwire.news.tokens import tokenize_query
 
 SORT_COLUMNS = [EconomicEvent.time, EconomicEvent.id]
 
@@ -43,8 +45,9 @@ def select_events(event_filter: EventFilter) -> sa.Select[EconomicEvent]:
     ]:
         if values:
             statement = statement.where(column.in_(values))
-    for word in event_filter.keyword.split():
-        statement = statement.where(EconomicEvent.title.icontains(word, autoescape=True))
+    if tokens := tokenize_query(event_filter.keyword):
+        query = sa.cast(" & ".join(f"'{token}':*" for token in tokens), TSQUERY)
+        statement = statement.where(EconomicEvent.search_vector.bool_op("@@")(query))
     return statement
 
 
