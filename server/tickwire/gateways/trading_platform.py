@@ -1,12 +1,137 @@
-from typing import Protocol
+"""The broker's MT4/MT5 bridge. docs/contracts/trading-platform.yaml is the contract."""
+
+import datetime
+from typing import Annotated, Literal, Protocol
+from uuid import UUID
+
+from pydantic import Field
 
 from tickwire.accounts.settings import AccountSettings
+from tickwire.gateways.json_client import TEXT_PATTERN, Amount, JsonClient, Label, Payload
+
+INSUFFICIENT_FUNDS = "insufficient_funds"
+
+
+class AccountHolder(Payload):
+    id: UUID
+    email: str
+    name: str | None
+    country: str | None
+
+
+class AccountRequest(Payload):
+    type: str
+    platform: str
+    currency: str
+    leverage: int
+    starting_balance: Amount
+    holder: AccountHolder
+
+
+class AccountReading(Payload):
+    """`version` grows whenever `balance` or `free_margin` changes."""
+
+    login: Label
+    server: Label
+    balance: Amount
+    free_margin: Amount
+    version: int = Field(ge=1, lt=2**63)
+
+
+class BalanceOperation(Payload):
+    """A positive `amount` credits the account, a negative one debits it."""
+
+    amount: Amount
+    comment: str
+
+
+class TradingPassword(Payload):
+    password: Label = Field(repr=False)
+
+
+class DailyReturn(Payload):
+    date: datetime.date
+    return_pct: float = Field(ge=-100, le=100)
+
+
+class StrategyListing(Payload):
+    id: Label
+    manager_alias: Label
+    description: Annotated[str, Field(max_length=2000, pattern=TEXT_PATTERN)]
+    risk: int = Field(ge=1, le=10)
+    min_invest: Amount = Field(gt=0)
+    external_follower_count: int = Field(ge=0, le=10**9)
+    daily_returns: list[DailyReturn] = Field(max_length=1000)
+
+
+class StrategyCatalogue(Payload):
+    items: list[StrategyListing] = Field(max_length=1000)
+
+
+class CopyRequest(Payload):
+    account_id: UUID
+    strategy_id: str
+    amount: Amount
+
+
+class Started(Payload):
+    status: Literal["started"]
+
+
+class Closed(Payload):
+    status: Literal["closed"]
 
 
 class TradingPlatform(Protocol):
-    pass
+    """The caller chooses each id. Repeating a call with the same id has no further effect."""
+
+    def create_account(self, account_id: UUID, request: AccountRequest) -> AccountReading: ...
+
+    def read_account(self, account_id: UUID) -> AccountReading: ...
+
+    def close_account(self, account_id: UUID) -> None: ...
+
+    def post_operation(
+        self, account_id: UUID, operation_id: UUID, operation: BalanceOperation
+    ) -> AccountReading: ...
+
+    def reset_password(self, account_id: UUID) -> str: ...
+
+    def list_strategies(self) -> list[StrategyListing]: ...
+
+    def start_copy(self, copy_id: UUID, request: CopyRequest) -> None: ...
+
+    def stop_copy(self, copy_id: UUID) -> None: ...
 
 
 class HttpTradingPlatform:
     def __init__(self, settings: AccountSettings) -> None:
-        self._settings = settings
+        self._client = JsonClient(settings.trading_platform_url, settings.trading_platform_token)
+
+    def create_account(self, account_id: UUID, request: AccountRequest) -> AccountReading:
+        return self._client.send_request("PUT", f"/accounts/{account_id}", AccountReading, request)
+
+    def read_account(self, account_id: UUID) -> AccountReading:
+        return self._client.send_request("GET", f"/accounts/{account_id}", AccountReading)
+
+    def close_account(self, account_id: UUID) -> None:
+        self._client.send_request("DELETE", f"/accounts/{account_id}", Closed)
+
+    def post_operation(
+        self, account_id: UUID, operation_id: UUID, operation: BalanceOperation
+    ) -> AccountReading:
+        path = f"/accounts/{account_id}/operations/{operation_id}"
+        return self._client.send_request("PUT", path, AccountReading, operation)
+
+    def reset_password(self, account_id: UUID) -> str:
+        path = f"/accounts/{account_id}/password"
+        return self._client.send_request("POST", path, TradingPassword).password
+
+    def list_strategies(self) -> list[StrategyListing]:
+        return self._client.send_request("GET", "/strategies", StrategyCatalogue).items
+
+    def start_copy(self, copy_id: UUID, request: CopyRequest) -> None:
+        self._client.send_request("PUT", f"/copies/{copy_id}", Started, request)
+
+    def stop_copy(self, copy_id: UUID) -> None:
+        self._client.send_request("DELETE", f"/copies/{copy_id}", Closed)

@@ -1,0 +1,46 @@
+"""Test clients that have a funded live account."""
+
+import uuid
+from decimal import Decimal
+
+import sqlalchemy as sa
+
+from tickwire.accounts.models import AccountType, Currency, Platform, TradingAccount
+from tickwire.accounts.synchronization import activate_account, build_account_request
+from tickwire.database import db
+from tickwire_dev.documents.clients import create_verified_user
+from tickwire_dev.environment import DevEnvironment
+from tickwire_dev.trading_platform.bridge import Bridge
+
+DEFAULT_BALANCE = Decimal("100.00")
+IDEMPOTENCY_KEY = "funded-client"
+
+
+def create_funded_account(
+    environment: DevEnvironment, email: str, balance: Decimal = DEFAULT_BALANCE
+) -> TradingAccount:
+    """Verify the user and give them an active live USD account, unless this was done before.
+
+    The balance is a trading result, so the transaction history starts empty. The bridge is called
+    in this process, because seeds run before its server starts.
+    """
+    user = create_verified_user(email)
+    identity = {"user_id": user.id, "idempotency_key": IDEMPOTENCY_KEY}
+    if existing_account := db.session.scalar(sa.select(TradingAccount).filter_by(**identity)):
+        return existing_account
+    account = TradingAccount(
+        id=uuid.uuid4(),
+        request_hash="",
+        type=AccountType.LIVE,
+        platform=Platform.MT5,
+        currency=Currency.USD,
+        leverage=30,
+        **identity,
+    )
+    db.session.add(account)
+    db.session.flush()
+    bridge = Bridge(environment)
+    bridge.create_account(account.id, build_account_request(account))
+    activate_account(account, bridge.post_trading_result(account.id, balance))
+    db.session.commit()
+    return account

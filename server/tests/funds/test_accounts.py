@@ -1,0 +1,199 @@
+import uuid
+from decimal import Decimal
+
+import pytest
+import sqlalchemy as sa
+
+from tests.funds.support import (
+    PLATFORM,
+    get_notifications,
+    get_refusal,
+    post_with_key,
+    run_sweeps,
+)
+from tests.support import capture_room_events, run_concurrently
+from tickwire.accounts import limits
+from tickwire.accounts.balances import store_reading
+from tickwire.accounts.blockers import get_blockers
+from tickwire.accounts.models import TradingAccount
+from tickwire.accounts.records import get_own_record
+from tickwire.accounts.tasks import synchronize_accounts
+from tickwire.context import get_settings
+from tickwire.database import db
+from tickwire.gateways.errors import GatewayRefusedError
+from tickwire_dev.trading_platform.bridge import Bridge
+
+LIVE = {"type": "live", "platform": "MT5", "currency": "EUR", "leverage": 30}
+DEMO = {**LIVE, "type": "demo", "startingBalance": "10000"}
+
+
+def open_account(client, body, key=None):
+    return post_with_key(client, "/accounts", body, key)
+
+
+def list_accounts(client):
+    return client.get("/accounts").json["items"]
+
+
+def test_options_are_public_and_hold_the_limits(guest):
+    options = guest.get("/account-options").json
+
+    assert options["demoBalanceLimits"] == {"minimum": "1000.00", "maximum": "100000.00"}
+    assert options["depositLimits"] == {"minimum": "10.00", "maximum": "50000.00"}
+    assert options["leverages"] == get_settings().leverages
+
+
+def test_missing_risk_warning_falls_back_to_english(guest, monkeypatch):
+    monkeypatch.setattr(get_settings(), "risk_warnings", {"en": "Risk.", "fr": "Risque."})
+
+    warnings = guest.get("/account-options").json["riskWarnings"]
+
+    assert (warnings["fr"], warnings["th"]) == ("Risque.", "Risk.")
+
+
+def test_demo_account_is_active_at_once(client):
+    account = open_account(client, DEMO).json
+
+    assert (account["status"], account["availableBalance"]) == ("active", "10000.00")
+    assert account["server"] == "Tickwire-MT5-Demo"
+
+
+@pytest.mark.parametrize(
+    ("changes", "reason"),
+    [
+        ({"startingBalance": "999.99"}, "below_minimum"),
+        ({"startingBalance": None}, "below_minimum"),
+        ({"startingBalance": "100000.01"}, "above_maximum"),
+        ({"leverage": 500}, "leverage_not_offered"),
+        ({"currency": "JPY"}, "invalid_input"),
+    ],
+)
+def test_invalid_terms_are_refused(client, changes, reason):
+    assert get_refusal(open_account(client, DEMO | changes)) == (422, reason)
+
+
+def test_live_account_is_blocked_with_the_missing_steps(client):
+    refusal = open_account(client, LIVE).json
+
+    assert refusal["reason"] == "verification_required"
+    assert refusal["details"] == {"missingSteps": ["profile", "identity", "address"]}
+
+
+def test_live_account_goes_from_pending_to_active(trader):
+    account = open_account(trader, LIVE).json
+    synchronize_accounts()
+
+    assert account["status"] == "pending"
+    assert trader.get(f"/accounts/{account['id']}").json["status"] == "active"
+    assert [mail.title for mail in get_notifications("mail")] == ["Your live account is ready"]
+
+
+def test_account_that_the_platform_refuses_is_closed_and_reported(trader):
+    account_id = uuid.UUID(open_account(trader, LIVE).json["id"])
+    trader.bridge.close_account(account_id)
+
+    run_sweeps()
+
+    assert trader.get(f"/accounts/{account_id}").json["status"] == "closed"
+    assert [push.title for push in get_notifications()] == ["Your account was not opened"]
+
+
+@pytest.mark.parametrize("kind", ["timeout_before", "timeout_after", "garbage"])
+def test_retry_resumes_a_demo_account(client, set_fault, kind):
+    set_fault(PLATFORM, kind=kind)
+
+    statuses = [open_account(client, DEMO, "same-key").status_code for _ in range(2)]
+
+    assert statuses == [503, 201]
+    assert [account["balance"] for account in list_accounts(client)] == ["10000.00"]
+
+
+def test_key_cannot_be_reused_with_another_body(client):
+    open_account(client, DEMO, "same-key")
+
+    response = open_account(client, DEMO | {"currency": "USD"}, "same-key")
+
+    assert get_refusal(response) == (409, "idempotency_key_reused")
+
+
+def test_account_limit_holds_under_concurrent_requests(app, client, monkeypatch):
+    monkeypatch.setattr(limits, "MAX_OPEN_ACCOUNT_COUNT", 2)
+
+    run_concurrently(app, [lambda: open_account(client, DEMO)] * 5)
+
+    assert len(list_accounts(client)) == 2
+
+
+def test_listing_refreshes_the_balance_and_tells_the_app(trader):
+    trader.bridge.post_trading_result(trader.account_id, Decimal("-12.34"))
+
+    list_accounts(trader)
+    with capture_room_events() as events:
+        synchronize_accounts()
+
+    assert trader.get_account()["balance"] == "87.66"
+    assert [event.payload for event in events] == [{"resource": "accounts"}]
+
+
+def test_older_reading_does_not_overwrite_a_newer_one(trader):
+    older_reading = trader.bridge.post_trading_result(trader.account_id, Decimal(1))
+    newer_reading = trader.bridge.post_trading_result(trader.account_id, Decimal(1))
+    account = get_own_record(TradingAccount, trader.user.id, trader.account_id)
+
+    store_reading(account, newer_reading)
+    store_reading(account, older_reading)
+
+    assert account.balance == 102
+
+
+def test_platform_state_survives_a_restart(trader, environment):
+    assert Bridge(environment).read_account(trader.account_id).balance == 100
+
+
+def test_new_password_is_not_stored_or_cached(trader):
+    response = trader.post(f"/accounts/{trader.account_id}/password")
+
+    stored_rows = [db.session.execute(sa.select(t)).all() for t in db.metadata.tables.values()]
+    assert response.json["password"] not in repr(stored_rows)
+    assert response.headers["Cache-Control"] == "no-store"
+
+
+@pytest.mark.parametrize(("method", "suffix"), [("GET", ""), ("DELETE", ""), ("POST", "/password")])
+def test_account_of_another_user_is_not_found(trader, client, method, suffix):
+    assert client.request(method, f"/accounts/{trader.account_id}{suffix}").status_code == 404
+
+
+def test_closed_demo_account_is_closed_on_the_platform(client, environment):
+    account_id = uuid.UUID(open_account(client, DEMO).json["id"])
+
+    client.delete(f"/accounts/{account_id}")
+    run_sweeps()
+
+    assert list_accounts(client) == []
+    with pytest.raises(GatewayRefusedError, match="account_closed"):
+        Bridge(environment).read_account(account_id)
+
+
+def test_closing_names_what_blocks_it(trader):
+    trader.start_deposit(50, "bank")
+
+    refusal = trader.delete(f"/accounts/{trader.account_id}").json
+
+    assert refusal["details"] == {"blockers": ["live_balance", "open_transaction"]}
+
+
+def test_demo_balance_blocks_nothing(client):
+    open_account(client, DEMO)
+
+    assert get_blockers(client.user.id) == []
+
+
+def test_account_reopens_when_the_platform_still_holds_money(create_trader):
+    trader = create_trader(balance=0)
+    trader.bridge.post_trading_result(trader.account_id, Decimal(5))
+
+    trader.delete(f"/accounts/{trader.account_id}")
+    run_sweeps()
+
+    account = trader.get_account()
+    assert (account["status"], account["balance"]) == ("active", "5.00")

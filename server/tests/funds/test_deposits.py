@@ -1,0 +1,317 @@
+import uuid
+from datetime import timedelta
+from decimal import Decimal
+
+import pytest
+import time_machine
+
+from tests.funds.support import (
+    PLATFORM,
+    PROVIDER,
+    apply_decision,
+    fetch_all,
+    get_incidents,
+    get_notifications,
+    get_refusal,
+    post_with_key,
+    run_sweeps,
+)
+from tests.support import run_concurrently
+from tickwire.context import get_settings
+from tickwire.database import get_utc_now
+from tickwire.funds import queues, review, service
+from tickwire.funds.tasks import settle_transactions
+from tickwire.gateways.payment_provider import PaymentStatus
+
+
+def run_sweep_after(**duration):
+    with time_machine.travel(get_utc_now() + timedelta(**duration)):
+        settle_transactions()
+
+
+def test_paid_callback_twice_at_once_credits_once(app, create_trader):
+    trader = create_trader(balance=160)
+    deposit_id = trader.start_deposit(50)
+    payment = trader.provider.finish_checkout(deposit_id, PaymentStatus.PAID).payment
+
+    responses = run_concurrently(app, [lambda: trader.deliver_callback(payment)] * 2)
+    run_concurrently(app, [settle_transactions] * 2)
+
+    assert [response.status_code for response in responses] == [204, 204]
+    assert (trader.get_account()["balance"], trader.get_platform_balance()) == ("210.00", 210)
+
+
+def test_history_shows_each_state(trader):
+    history = trader.get_transaction(trader.complete_card_deposit(50))["history"]
+
+    assert [(entry["status"], entry["stage"]) for entry in history] == [
+        ("created", "creating_checkout"),
+        ("processing", "awaiting_payment"),
+        ("processing", "crediting"),
+        ("completed", "completed"),
+    ]
+
+
+def test_return_url_credits_nothing(trader, guest):
+    deposit = trader.get_transaction(trader.start_deposit(50))
+
+    response = guest.get(deposit["returnUrl"].partition("/api")[2])
+    run_sweeps()
+
+    assert response.status_code == 200
+    assert trader.get_outcome(deposit["id"]) == ("processing", None)
+    assert trader.get_platform_balance() == 100
+
+
+def test_poll_credits_when_no_callback_comes(trader):
+    deposit_id = trader.start_deposit(50)
+    trader.provider.finish_checkout(deposit_id, PaymentStatus.PAID)
+
+    run_sweep_after(seconds=20)
+
+    assert trader.get_account()["balance"] == "150.00"
+
+
+def test_completed_deposit_sends_a_push_and_a_mail_in_the_local_format(trader):
+    trader.patch("/me", json={"language": "it"})
+
+    deposit_id = trader.complete_card_deposit("12345.50")
+
+    (push,), (mail,) = get_notifications("push"), get_notifications("mail")
+    assert "12.345,50 USD" in push.body
+    assert mail.link == f"/transaction/{deposit_id}"
+
+
+@pytest.mark.parametrize(
+    ("status", "outcome"),
+    [("declined", ("failed", "card_declined")), ("cancelled", ("cancelled", None))],
+)
+def test_unpaid_checkout_ends_the_deposit(trader, status, outcome):
+    deposit_id = trader.start_deposit(50)
+
+    trader.report_payment(deposit_id, status)
+
+    assert trader.get_outcome(deposit_id) == outcome
+    assert trader.get_transaction(deposit_id)["checkoutUrl"] is None
+
+
+@pytest.mark.parametrize(
+    ("amount", "reason"),
+    [
+        ("9.99", "below_minimum"),
+        ("-50", "below_minimum"),
+        ("50000.01", "above_maximum"),
+        ("10.005", "invalid_input"),
+    ],
+)
+def test_amount_outside_the_limits_is_refused(trader, amount, reason):
+    assert get_refusal(trader.post_transaction("deposit", amount, method="card")) == (422, reason)
+
+
+def test_demo_account_takes_no_deposit(trader):
+    terms = {"type": "demo", "platform": "MT4", "currency": "USD", "leverage": 30}
+    demo = post_with_key(trader, "/accounts", terms | {"startingBalance": "1000"}).json
+
+    response = trader.post_transaction("deposit", 50, method="card", accountId=demo["id"])
+
+    assert get_refusal(response) == (422, "account_not_live")
+
+
+def test_open_transactions_are_limited(trader, monkeypatch):
+    monkeypatch.setattr(service, "MAX_OPEN_TRANSACTION_COUNT", 1)
+    trader.start_deposit(50, "bank")
+
+    response = trader.post_transaction("deposit", 50, method="bank")
+
+    assert get_refusal(response) == (422, "too_many_open_transactions")
+
+
+@pytest.mark.parametrize("kind", ["timeout_before", "timeout_after", "garbage"])
+def test_retry_after_a_timeout_gives_one_transaction(trader, set_fault, kind):
+    set_fault(PROVIDER, kind=kind)
+
+    first, second = (
+        trader.post_transaction("deposit", 50, "same-key", method="card") for _ in range(2)
+    )
+
+    assert first.status_code == 503
+    assert second.json["checkoutUrl"].endswith(second.json["id"])
+    assert len(trader.get("/transactions").json["items"]) == 1
+
+
+@pytest.mark.parametrize("kind", ["timeout_before", "timeout_after", "garbage"])
+def test_credit_with_an_unknown_outcome_is_retried_and_posted_once(trader, set_fault, kind):
+    set_fault(PLATFORM, kind=kind, path="/operations/")
+
+    deposit_id = trader.complete_card_deposit(50)
+    outcome_before_retry = trader.get_outcome(deposit_id)
+    run_sweeps()
+
+    assert outcome_before_retry == ("processing", None)
+    assert trader.get_outcome(deposit_id) == ("completed", None)
+    assert trader.get_platform_balance() == 150
+
+
+@pytest.mark.parametrize("changes", [{"amount": Decimal(5)}, {"currency": "EUR"}])
+def test_mismatched_payment_credits_nothing_and_goes_to_staff(trader, changes):
+    deposit_id = trader.start_deposit(50)
+
+    trader.report_payment(deposit_id, "paid", **changes)
+    run_sweeps()
+
+    assert trader.get_platform_balance() == 100
+    assert [incident.kind for incident in get_incidents()] == ["mismatch"]
+
+
+def test_staff_credit_the_amount_that_was_charged(trader):
+    trader.report_payment(trader.start_deposit(50), "paid", amount=Decimal(45))
+
+    apply_decision(review.credit_incident, get_incidents()[0].id)
+    run_sweeps()
+
+    assert trader.get_platform_balance() == 145
+
+
+def test_payment_in_another_currency_can_only_be_returned(trader):
+    deposit_id = trader.start_deposit(50)
+    trader.report_payment(deposit_id, "paid", currency="EUR")
+    incident_id = get_incidents()[0].id
+
+    assert apply_decision(review.credit_incident, incident_id) == "not_creditable"
+    apply_decision(review.close_incident, incident_id, "Refunded at the provider.")
+    trader.report_payment(deposit_id, "paid")
+
+    assert trader.get_outcome(deposit_id) == ("failed", "returned_to_sender")
+    assert get_incidents() == []
+
+
+def test_bad_signature_credits_nothing_and_goes_to_staff_once(trader, guest):
+    payment = trader.provider.read_checkout(trader.start_deposit(50)).payment
+    body = payment.model_copy(update={"status": PaymentStatus.PAID}).model_dump_json()
+    headers = {
+        "webhook-id": "msg_1",
+        "webhook-timestamp": str(int(get_utc_now().timestamp())),
+        "webhook-signature": "v1,AAAA",
+    }
+
+    responses = [guest.post("/payments/callback", data=body, headers=headers) for _ in range(2)]
+    run_sweeps()
+
+    (incident,) = get_incidents()
+    assert get_refusal(responses[0]) == (401, "invalid_signature")
+    assert apply_decision(review.credit_incident, incident.id) == "not_creditable"
+    assert trader.get_platform_balance() == 100
+
+
+@pytest.mark.parametrize("body", [b"", b"\xff", b"[]", b'{"id": 1}'])
+def test_malformed_callback_is_refused(guest, body):
+    assert get_refusal(guest.post("/payments/callback", data=body)) == (422, "invalid_input")
+
+
+def test_callback_cannot_credit_a_bank_deposit(trader):
+    payment = trader.provider.read_checkout(trader.start_deposit(50)).payment
+    changes = {"id": trader.start_deposit(50, "bank"), "status": PaymentStatus.PAID}
+
+    assert trader.deliver_callback(payment.model_copy(update=changes)).status_code == 404
+
+
+def test_callbacks_are_exempt_from_the_write_rate_limit(guest, monkeypatch):
+    monkeypatch.setattr(get_settings(), "write_rate_limit", "1/minute")
+
+    assert {guest.post("/payments/callback").status_code for _ in range(3)} == {422}
+
+
+def test_abandoned_checkout_expires_after_an_hour(trader):
+    deposit_id = trader.start_deposit(50)
+
+    run_sweep_after(minutes=50)
+    outcome_before_expiry = trader.get_outcome(deposit_id)
+    run_sweep_after(minutes=61)
+
+    assert outcome_before_expiry == ("processing", None)
+    assert trader.get_outcome(deposit_id) == ("failed", "expired")
+
+
+def test_staff_can_credit_a_payment_that_came_after_expiry(app, trader):
+    deposit_id = trader.start_deposit(50)
+    run_sweep_after(minutes=61)
+    trader.report_payment(deposit_id, "paid")
+    (incident,) = get_incidents()
+    incident_id = incident.id
+
+    refusals = run_concurrently(
+        app, [lambda: apply_decision(review.credit_incident, incident_id)] * 2
+    )
+    run_sweeps()
+
+    assert (incident.kind, set(refusals)) == ("late_payment", {None, "invalid_state"})
+    assert trader.get_outcome(deposit_id) == ("completed", None)
+    assert trader.get_platform_balance() == 150
+
+
+def test_paid_report_after_a_chargeback_credits_nothing(trader):
+    deposit_id = trader.start_deposit(50)
+
+    trader.report_payment(deposit_id, "charged_back")
+    trader.report_payment(deposit_id, "paid")
+    run_sweeps()
+
+    assert [incident.kind for incident in get_incidents()] == ["chargeback"]
+    assert trader.get_platform_balance() == 100
+
+
+def test_credit_that_the_platform_refuses_is_held_until_staff_retry_it(trader):
+    with trader.bridge.edit_account(trader.account_id) as account:
+        account.is_closed = True
+    deposit_id = trader.complete_card_deposit(50)
+    held_outcome = trader.get_outcome(deposit_id)
+    with trader.bridge.edit_account(trader.account_id) as account:
+        account.is_closed = False
+
+    apply_decision(review.credit_incident, get_incidents()[0].id)
+    run_sweeps()
+
+    assert held_outcome == ("processing", "platform_refused")
+    assert trader.get_platform_balance() == 150
+
+
+def test_bank_deposit_gives_the_details_and_a_reference_that_staff_can_find(trader):
+    deposit = trader.post_transaction("deposit", 500, method="bank").json
+
+    details = deposit["bankDetails"]
+    (found,) = fetch_all(queues.select_by_transfer_reference(f" {details['reference'].lower()} "))
+    assert details["accountNumber"] == get_settings().broker_bank_accounts.USD.account_number
+    assert found.id == uuid.UUID(deposit["id"])
+
+
+def test_staff_confirm_the_amount_that_arrived_once(trader):
+    deposit_id = trader.start_deposit(500, "bank")
+
+    apply_decision(review.confirm_bank_deposit, deposit_id, Decimal("485.50"))
+    run_sweeps()
+
+    deposit = trader.get_transaction(deposit_id)
+    assert (deposit["amount"], deposit["requestedAmount"]) == ("485.50", "500.00")
+    assert apply_decision(review.confirm_bank_deposit, deposit_id, Decimal(1)) == "invalid_state"
+    assert trader.get_platform_balance() == Decimal("585.50")
+
+
+@pytest.mark.parametrize("amount", ["0", "10.005", "NaN", "1e20"])
+def test_confirmed_amount_must_be_money(trader, amount):
+    deposit_id = trader.start_deposit(500, "bank")
+
+    refusal = apply_decision(review.confirm_bank_deposit, deposit_id, Decimal(amount))
+
+    assert refusal == "invalid_input"
+
+
+def test_bank_deposit_expires_after_two_weeks_and_can_still_be_confirmed(trader):
+    deposit_id = trader.start_deposit(500, "bank")
+
+    run_sweep_after(days=14, minutes=1)
+    expired_outcome = trader.get_outcome(deposit_id)
+    apply_decision(review.confirm_bank_deposit, deposit_id, Decimal(500))
+    run_sweeps()
+
+    assert expired_outcome == ("failed", "expired")
+    assert trader.get_platform_balance() == 600

@@ -1,0 +1,57 @@
+"""Balance readings and reservations. The caller holds the user's lock and commits."""
+
+import uuid
+from decimal import Decimal
+
+from tickwire.accounts.models import AccountStatus, AccountType, Reservation, TradingAccount
+from tickwire.accounts.records import get_own_record
+from tickwire.errors import RefusalError
+from tickwire.gateways.trading_platform import AccountReading
+from tickwire.realtime.bus import publish_user_change
+
+
+def get_active_account(user_id: uuid.UUID, account_id: uuid.UUID) -> TradingAccount:
+    account = get_own_record(TradingAccount, user_id, account_id)
+    if account.status != AccountStatus.ACTIVE:
+        raise RefusalError("account_not_active", f"Account {account_id} is {account.status}.")
+    return account
+
+
+def get_active_live_account(user_id: uuid.UUID, account_id: uuid.UUID) -> TradingAccount:
+    account = get_active_account(user_id, account_id)
+    if account.type != AccountType.LIVE:
+        raise RefusalError("account_not_live", f"Account {account_id} is a demo account.")
+    return account
+
+
+def store_reading(account: TradingAccount, reading: AccountReading) -> None:
+    """Replies can arrive out of order, so a reading older than the stored one is dropped."""
+    if reading.version <= account.balance_version:
+        return
+    account.login = reading.login
+    account.server = reading.server
+    account.balance = reading.balance
+    account.free_margin = reading.free_margin
+    account.balance_version = reading.version
+    publish_user_change(account.user_id, "accounts")
+
+
+def check_available_balance(account: TradingAccount, amount: Decimal) -> None:
+    available = account.available_balance
+    if amount > available:
+        raise RefusalError(
+            "exceeds_balance",
+            f"The amount {amount} exceeds balance: {available} {account.currency} is available.",
+            details={"available": available, "currency": account.currency},
+        )
+
+
+def reserve_amount(account: TradingAccount, reservation_id: uuid.UUID, amount: Decimal) -> None:
+    check_available_balance(account, amount)
+    account.reservations.append(Reservation(id=reservation_id, amount=amount))
+    publish_user_change(account.user_id, "accounts")
+
+
+def release_amount(account: TradingAccount, reservation_id: uuid.UUID) -> None:
+    account.reservations = [item for item in account.reservations if item.id != reservation_id]
+    publish_user_change(account.user_id, "accounts")

@@ -1,0 +1,84 @@
+import uuid
+from datetime import datetime
+from decimal import Decimal
+from enum import StrEnum
+
+import sqlalchemy as sa
+from sqlalchemy.orm import Mapped, mapped_column, relationship
+
+from tickwire.accounts.records import ClientRecord
+from tickwire.database import Model, Money
+
+ZERO = Decimal("0.00")
+
+
+class AccountType(StrEnum):
+    DEMO = "demo"
+    LIVE = "live"
+
+
+class Platform(StrEnum):
+    MT4 = "MT4"
+    MT5 = "MT5"
+
+
+class Currency(StrEnum):
+    USD = "USD"
+    EUR = "EUR"
+    GBP = "GBP"
+
+
+class AccountStatus(StrEnum):
+    PENDING = "pending"
+    ACTIVE = "active"
+    CLOSED = "closed"
+
+
+class Reservation(Model):
+    """Money set aside for the withdrawal or follow that has the same `id`."""
+
+    __tablename__ = "reservations"
+    __table_args__ = (sa.CheckConstraint("amount > 0", name="amount_positive"),)
+
+    id: Mapped[uuid.UUID] = mapped_column(primary_key=True)
+    account_id: Mapped[uuid.UUID] = mapped_column(sa.ForeignKey("trading_accounts.id"), index=True)
+    amount: Mapped[Money]
+
+
+class TradingAccount(ClientRecord):
+    """`balance` and `free_margin` are the platform's reading number `balance_version`.
+
+    A closed account whose `next_attempt_at` is set is not yet closed on the platform.
+    """
+
+    __tablename__ = "trading_accounts"
+    __table_args__ = (
+        sa.UniqueConstraint("user_id", "idempotency_key"),
+        sa.CheckConstraint("status <> 'active' OR login IS NOT NULL", name="active_has_login"),
+        sa.CheckConstraint("type = 'demo' OR starting_balance = 0", name="live_starts_empty"),
+    )
+
+    type: Mapped[AccountType]
+    platform: Mapped[Platform]
+    currency: Mapped[Currency]
+    leverage: Mapped[int]
+    starting_balance: Mapped[Money] = mapped_column(default=ZERO)
+    status: Mapped[AccountStatus] = mapped_column(default=AccountStatus.PENDING)
+    login: Mapped[str | None]
+    server: Mapped[str | None]
+    balance: Mapped[Money] = mapped_column(default=ZERO)
+    free_margin: Mapped[Money] = mapped_column(default=ZERO)
+    balance_version: Mapped[int] = mapped_column(sa.BigInteger(), default=0)
+    viewed_at: Mapped[datetime | None]
+
+    reservations: Mapped[list[Reservation]] = relationship(
+        lazy="selectin", cascade="all, delete-orphan"
+    )
+
+    @property
+    def reserved_amount(self) -> Decimal:
+        return sum((reservation.amount for reservation in self.reservations), ZERO)
+
+    @property
+    def available_balance(self) -> Decimal:
+        return max(min(self.balance, self.free_margin) - self.reserved_amount, ZERO)

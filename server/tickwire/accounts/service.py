@@ -1,0 +1,187 @@
+"""Opening, listing and closing trading accounts."""
+
+import uuid
+from dataclasses import dataclass
+from decimal import Decimal
+from typing import Any
+
+import sqlalchemy as sa
+
+from tickwire.accounts import limits, messages, synchronization
+from tickwire.accounts.balances import get_active_account
+from tickwire.accounts.blockers import get_blockers
+from tickwire.accounts.models import (
+    ZERO,
+    AccountStatus,
+    AccountType,
+    Currency,
+    Platform,
+    TradingAccount,
+)
+from tickwire.accounts.records import (
+    RETRY_DELAYS,
+    find_repeated_request,
+    get_own_record,
+    hash_request,
+)
+from tickwire.api.pagination import Page, fetch_page
+from tickwire.auth.service import lock_user
+from tickwire.context import get_gateways, get_settings
+from tickwire.database import db, get_utc_now
+from tickwire.documents.verification import get_missing_steps
+from tickwire.errors import RefusalError
+from tickwire.gateways.errors import GatewayRefusedError
+from tickwire.languages import Language
+from tickwire.realtime.bus import publish_user_change
+
+
+@dataclass(frozen=True)
+class AccountTerms:
+    type: AccountType
+    platform: Platform
+    currency: Currency
+    leverage: int
+    starting_balance: Decimal | None = None
+
+
+def get_account_options() -> dict[str, Any]:
+    settings = get_settings()
+    warnings = settings.risk_warnings
+    return {
+        "platforms": list(Platform),
+        "currencies": list(Currency),
+        "leverages": sorted(set(settings.leverages)),
+        "demo_balance_limits": limits.DEMO_BALANCE_LIMITS,
+        "deposit_limits": limits.DEPOSIT_LIMITS,
+        "withdrawal_limits": limits.WITHDRAWAL_LIMITS,
+        "risk_warnings": {
+            language.value: warnings.get(language, warnings[Language.ENGLISH])
+            for language in Language
+        },
+    }
+
+
+def list_accounts(user_id: uuid.UUID, *, limit: int, cursor: str | None) -> Page[TradingAccount]:
+    """A closed account is listed only if it was live, as its transactions refer to it."""
+    record_view(user_id)
+    was_live = (TradingAccount.type == AccountType.LIVE) & TradingAccount.login.is_not(None)
+    statement = sa.select(TradingAccount).where(
+        TradingAccount.user_id == user_id,
+        (TradingAccount.status != AccountStatus.CLOSED) | was_live,
+    )
+    sort_columns = [TradingAccount.created_at, TradingAccount.id]
+    return fetch_page(statement, sort_columns, limit=limit, cursor=cursor)
+
+
+def record_view(user_id: uuid.UUID) -> None:
+    """Switch the user's active accounts from the idle to the viewed refresh interval."""
+    now = get_utc_now()
+    lock_user(user_id)
+    statement = sa.select(TradingAccount).filter_by(user_id=user_id, status=AccountStatus.ACTIVE)
+    for account in db.session.scalars(statement):
+        account.viewed_at = now
+        due_at = account.next_attempt_at or now
+        is_retrying = account.attempt_count > 0
+        if due_at > now + synchronization.VIEWED_REFRESH_INTERVAL and not is_retrying:
+            synchronization.request_synchronization(account)
+    db.session.commit()
+
+
+def check_terms(user_id: uuid.UUID, terms: AccountTerms) -> None:
+    if terms.type == AccountType.DEMO:
+        limits.DEMO_BALANCE_LIMITS.check_amount(terms.starting_balance or ZERO, terms.currency)
+    elif missing_steps := get_missing_steps(user_id):
+        raise RefusalError(
+            "verification_required",
+            f"A live account needs these steps first: {', '.join(missing_steps)}.",
+            details={"missingSteps": missing_steps},
+        )
+    elif terms.starting_balance:
+        raise RefusalError("invalid_input", "A live account takes no startingBalance.")
+    leverages = get_settings().leverages
+    if terms.leverage not in leverages:
+        raise RefusalError(
+            "leverage_not_offered",
+            f"leverage must be one of {leverages}.",
+            details={"leverages": leverages},
+        )
+
+
+def check_account_count(user_id: uuid.UUID) -> None:
+    statement = sa.select(sa.func.count()).where(
+        TradingAccount.user_id == user_id, TradingAccount.status != AccountStatus.CLOSED
+    )
+    if db.session.scalars(statement).one() >= limits.MAX_OPEN_ACCOUNT_COUNT:
+        raise RefusalError(
+            "too_many_accounts",
+            f"A client can have at most {limits.MAX_OPEN_ACCOUNT_COUNT} open accounts.",
+            details={"limit": limits.MAX_OPEN_ACCOUNT_COUNT},
+        )
+
+
+def add_account(user_id: uuid.UUID, idempotency_key: str, terms: AccountTerms) -> TradingAccount:
+    check_terms(user_id, terms)
+    check_account_count(user_id)
+    account = TradingAccount(
+        user_id=user_id,
+        idempotency_key=idempotency_key,
+        request_hash=hash_request(terms),
+        type=terms.type,
+        platform=terms.platform,
+        currency=terms.currency,
+        leverage=terms.leverage,
+        starting_balance=terms.starting_balance or ZERO,
+    )
+    if terms.type == AccountType.LIVE:
+        synchronization.request_synchronization(account)
+    else:
+        account.schedule_attempt(get_utc_now() + RETRY_DELAYS[0])
+    db.session.add(account)
+    publish_user_change(user_id, "accounts")
+    return account
+
+
+def open_account(user_id: uuid.UUID, idempotency_key: str, terms: AccountTerms) -> TradingAccount:
+    """A demo account is created within the request; a retry or the sweep resumes a timeout."""
+    account = find_repeated_request(TradingAccount, user_id, idempotency_key, terms)
+    account = account or add_account(user_id, idempotency_key, terms)
+    db.session.commit()
+    if account.type == AccountType.DEMO and account.status == AccountStatus.PENDING:
+        synchronization.create_on_platform(account)
+    if account.status == AccountStatus.CLOSED and account.login is None:
+        raise RefusalError("platform_refused", "The trading platform did not create the account.")
+    return account
+
+
+def mark_closed(account: TradingAccount) -> None:
+    """The caller holds the user's lock, has checked `get_blockers`, and commits."""
+    if account.status != AccountStatus.CLOSED:
+        synchronization.set_status(account, AccountStatus.CLOSED)
+        synchronization.request_synchronization(account)
+
+
+def close_account(user_id: uuid.UUID, account_id: uuid.UUID) -> None:
+    lock_user(user_id)
+    account = get_own_record(TradingAccount, user_id, account_id)
+    if blockers := get_blockers(user_id, account_id):
+        raise RefusalError(
+            "account_in_use",
+            f"Account {account_id} cannot be closed: {', '.join(blockers)}.",
+            details={"blockers": blockers},
+        )
+    mark_closed(account)
+    db.session.commit()
+
+
+def reset_password(user_id: uuid.UUID, account_id: uuid.UUID) -> str:
+    account = get_active_account(user_id, account_id)
+    db.session.commit()
+    try:
+        password = get_gateways().trading_platform.reset_password(account_id)
+    except GatewayRefusedError as error:
+        raise RefusalError(
+            "platform_refused", f"The trading platform refused the reset: {error.reason}."
+        ) from error
+    messages.notify_password_reset(account)
+    db.session.commit()
+    return password

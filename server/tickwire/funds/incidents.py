@@ -1,0 +1,50 @@
+"""Payments that need a decision by staff."""
+
+import uuid
+from decimal import Decimal
+
+import sqlalchemy as sa
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.orm import aliased
+
+from tickwire.database import db
+from tickwire.errors import RefusalError
+from tickwire.funds.models import IncidentKind, PaymentIncident, Transaction
+
+
+def open_incident(
+    transaction: Transaction,
+    kind: IncidentKind,
+    amount: Decimal | None = None,
+    currency: str | None = None,
+) -> bool:
+    """Return False if this incident is already known, as after a repeated callback."""
+    statement = (
+        insert(PaymentIncident)
+        .values(transaction_id=transaction.id, kind=kind, amount=amount, currency=currency)
+        .on_conflict_do_nothing()
+        .returning(PaymentIncident.id)
+    )
+    return db.session.scalar(statement) is not None
+
+
+def select_charged_back_ids() -> sa.Select[uuid.UUID]:
+    return sa.select(PaymentIncident.transaction_id).filter_by(kind=IncidentKind.CHARGEBACK)
+
+
+def select_blocked_user_ids() -> sa.Select[uuid.UUID]:
+    """The clients who have a chargeback that staff have not cleared."""
+    deposit = aliased(Transaction)
+    open_ids = select_charged_back_ids().where(PaymentIncident.resolved_at.is_(None))
+    return sa.select(deposit.user_id).where(deposit.id.in_(open_ids))
+
+
+def is_withdrawal_blocked(user_id: uuid.UUID) -> bool:
+    return bool(db.session.scalar(sa.select(sa.literal(user_id).in_(select_blocked_user_ids()))))
+
+
+def check_withdrawal_allowed(user_id: uuid.UUID) -> None:
+    if is_withdrawal_blocked(user_id):
+        raise RefusalError(
+            "withdrawals_blocked", "Withdrawals are blocked until staff clear a chargeback."
+        )

@@ -1,0 +1,168 @@
+"""The sweep's work at each stage. A gateway timeout propagates and leaves the stage unchanged."""
+
+from collections.abc import Callable
+from decimal import Decimal
+from functools import partial
+
+from tickwire.accounts.balances import store_reading
+from tickwire.accounts.models import ZERO
+from tickwire.accounts.records import lock_record
+from tickwire.accounts.synchronization import request_synchronization
+from tickwire.context import get_gateways
+from tickwire.database import db
+from tickwire.funds.card_payments import create_checkout, poll_payment
+from tickwire.funds.incidents import is_withdrawal_blocked, open_incident
+from tickwire.funds.models import (
+    IncidentKind,
+    Method,
+    Payout,
+    PayoutStatus,
+    Reason,
+    Stage,
+    Transaction,
+)
+from tickwire.funds.transitions import apply_transition
+from tickwire.gateways.errors import GatewayRefusedError
+from tickwire.gateways.payment_provider import RefundRequest
+from tickwire.gateways.trading_platform import INSUFFICIENT_FUNDS, BalanceOperation
+from tickwire.realtime.bus import publish_user_change
+
+
+def sum_payouts(withdrawal: Transaction, status: PayoutStatus) -> Decimal:
+    return sum((payout.amount for payout in withdrawal.payouts if payout.status == status), ZERO)
+
+
+def post_operation(
+    transaction: Transaction,
+    amount: Decimal,
+    on_posted: Callable[[Transaction], None],
+) -> None:
+    """Change the platform's balance by `amount`, once, and commit the outcome."""
+    operation_id = transaction.operation_id
+    operation = BalanceOperation(amount=amount, comment=f"{transaction.kind} {transaction.id}")
+    platform = get_gateways().trading_platform
+    try:
+        reading = platform.post_operation(transaction.account_id, operation_id, operation)
+    except GatewayRefusedError as error:
+        if lock_record(transaction).operation_id == operation_id:
+            handle_refused_operation(transaction, amount, error.reason)
+    else:
+        if lock_record(transaction).operation_id == operation_id:
+            store_reading(transaction.account, reading)
+            on_posted(transaction)
+    db.session.commit()
+
+
+def handle_refused_operation(transaction: Transaction, amount: Decimal, refusal: str) -> None:
+    """A refused debit moved nothing. A refused credit is money that the broker still owes."""
+    if transaction.stage == Stage.DEBITING:
+        is_short = refusal == INSUFFICIENT_FUNDS
+        reason = Reason.INSUFFICIENT_FUNDS if is_short else Reason.PLATFORM_REFUSED
+        apply_transition(transaction, Stage.FAILED, reason=reason)
+        request_synchronization(transaction.account)
+    else:
+        open_incident(transaction, IncidentKind.CREDIT_REFUSED, amount, transaction.currency)
+        apply_transition(transaction, Stage.ON_HOLD, reason=Reason.PLATFORM_REFUSED)
+
+
+def credit_deposit(deposit: Transaction) -> None:
+    post_operation(deposit, deposit.amount, partial(apply_transition, stage=Stage.COMPLETED))
+
+
+def debit_withdrawal(withdrawal: Transaction) -> None:
+    post_operation(
+        withdrawal, -withdrawal.amount, partial(apply_transition, stage=Stage.PAYING_OUT)
+    )
+
+
+def credit_back(withdrawal: Transaction) -> None:
+    post_operation(withdrawal, sum_payouts(withdrawal, PayoutStatus.FAILED), end_failed_withdrawal)
+
+
+def end_failed_withdrawal(withdrawal: Transaction) -> None:
+    if paid_amount := sum_payouts(withdrawal, PayoutStatus.PAID):
+        withdrawal.amount = paid_amount
+        apply_transition(
+            withdrawal, Stage.COMPLETED, reason=Reason.PARTLY_PAID, note=withdrawal.note
+        )
+    else:
+        apply_transition(
+            withdrawal, Stage.FAILED, reason=Reason.PAYOUT_FAILED, note=withdrawal.note
+        )
+
+
+def record_payout(
+    withdrawal: Transaction, payout: Payout, status: PayoutStatus, staff_email: str | None = None
+) -> None:
+    """Store a payout's outcome, and move the withdrawal on once no payout is pending."""
+    payout.status = status
+    payout.staff_email = staff_email
+    publish_user_change(withdrawal.user_id, "transactions")
+    if sum_payouts(withdrawal, PayoutStatus.PENDING):
+        return
+    if sum_payouts(withdrawal, PayoutStatus.FAILED):
+        apply_transition(
+            withdrawal,
+            Stage.CREDITING_BACK,
+            reason=Reason.PAYOUT_FAILED,
+            note=withdrawal.note,
+            staff_email=staff_email,
+        )
+    else:
+        apply_transition(withdrawal, Stage.COMPLETED, staff_email=staff_email)
+
+
+def refund_card(withdrawal: Transaction, payout: Payout) -> None:
+    request = RefundRequest(payment_id=payout.deposit_id, amount=payout.amount)
+    try:
+        refund = get_gateways().payment_provider.create_refund(payout.id, request)
+        status, reference = PayoutStatus(refund.status), refund.reference
+    except GatewayRefusedError:
+        status, reference = PayoutStatus.FAILED, None
+    lock_record(withdrawal)
+    if payout.status == PayoutStatus.PENDING and status != PayoutStatus.PENDING:
+        payout.reference = reference
+        record_payout(withdrawal, payout, status)
+    db.session.commit()
+
+
+def get_pending_refunds(withdrawal: Transaction) -> list[Payout]:
+    return [
+        payout
+        for payout in withdrawal.payouts
+        if payout.method == Method.CARD and payout.status == PayoutStatus.PENDING
+    ]
+
+
+def pay_out(withdrawal: Transaction) -> None:
+    """Refund the cards. The transfer to the bank, if there is one, is left to staff."""
+    is_blocked = is_withdrawal_blocked(withdrawal.user_id)
+    db.session.commit()
+    if is_blocked:
+        return
+    for payout in get_pending_refunds(withdrawal):
+        refund_card(withdrawal, payout)
+    if lock_record(withdrawal).stage == Stage.PAYING_OUT and not get_pending_refunds(withdrawal):
+        withdrawal.schedule_attempt(None)
+    db.session.commit()
+
+
+def expire_bank_deposit(deposit: Transaction) -> None:
+    if lock_record(deposit).stage == Stage.AWAITING_TRANSFER and deposit.is_overdue:
+        apply_transition(deposit, Stage.FAILED, reason=Reason.EXPIRED)
+    db.session.commit()
+
+
+HANDLERS_BY_STAGE = {
+    Stage.CREATING_CHECKOUT: create_checkout,
+    Stage.AWAITING_PAYMENT: poll_payment,
+    Stage.AWAITING_TRANSFER: expire_bank_deposit,
+    Stage.CREDITING: credit_deposit,
+    Stage.DEBITING: debit_withdrawal,
+    Stage.PAYING_OUT: pay_out,
+    Stage.CREDITING_BACK: credit_back,
+}
+
+
+def settle_transaction(transaction: Transaction) -> None:
+    HANDLERS_BY_STAGE[transaction.stage](transaction)

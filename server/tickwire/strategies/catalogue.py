@@ -1,0 +1,104 @@
+"""The strategies on offer: imported from the bridge, and listed for a user."""
+
+import uuid
+from collections.abc import Sequence
+from dataclasses import asdict
+from enum import StrEnum
+from typing import Any, cast
+
+import sqlalchemy as sa
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.orm import with_expression
+
+from tickwire.accounts.models import AccountType, TradingAccount
+from tickwire.api.pagination import Page, SortColumns, fetch_page
+from tickwire.database import db
+from tickwire.errors import NotFoundError
+from tickwire.gateways.trading_platform import StrategyListing
+from tickwire.strategies.models import Follow, FollowStatus, Strategy
+from tickwire.strategies.performance import compute_performance
+
+
+class SortOrder(StrEnum):
+    RETURN = "return"
+    RISK = "risk"
+    FOLLOWERS = "followers"
+
+
+def build_row(listing: StrategyListing) -> dict[str, Any]:
+    return {
+        "external_id": listing.id,
+        "manager_alias": listing.manager_alias,
+        "description": listing.description,
+        "risk": listing.risk,
+        "min_invest": listing.min_invest,
+        "external_follower_count": listing.external_follower_count,
+        "is_listed": True,
+        **asdict(compute_performance(listing.daily_returns)),
+    }
+
+
+def store_listings(listings: Sequence[StrategyListing]) -> None:
+    """Replace the catalogue. A strategy that `listings` omits takes no new followers."""
+    rows_by_id = {listing.id: build_row(listing) for listing in listings}
+    if rows := list(rows_by_id.values()):
+        statement = insert(Strategy)
+        changes = {name: statement.excluded[name] for name in rows[0] if name != "external_id"}
+        db.session.execute(
+            statement.on_conflict_do_update(index_elements=[Strategy.external_id], set_=changes),
+            rows,
+        )
+    db.session.execute(
+        sa.update(Strategy).where(Strategy.external_id.not_in(rows_by_id)).values(is_listed=False)
+    )
+    db.session.commit()
+
+
+IS_ACTIVE_FOLLOW = (Follow.strategy_id == Strategy.id) & (Follow.status == FollowStatus.ACTIVE)
+FOLLOWER_COUNT = Strategy.external_follower_count + (
+    sa.select(sa.func.count(Follow.id))
+    .join(TradingAccount, TradingAccount.id == Follow.account_id)
+    .where(IS_ACTIVE_FOLLOW, TradingAccount.type == AccountType.LIVE)
+    .scalar_subquery()
+)
+# Lists run in descending order, so the risk is negated to put the lowest first.
+SORT_VALUES = {
+    SortOrder.RETURN: Strategy.return_pct,
+    SortOrder.RISK: -Strategy.risk,
+    SortOrder.FOLLOWERS: FOLLOWER_COUNT,
+}
+
+
+def build_is_followed(user_id: uuid.UUID) -> sa.ColumnElement[bool]:
+    return sa.exists().where(IS_ACTIVE_FOLLOW, Follow.user_id == user_id)
+
+
+def select_strategies(user_id: uuid.UUID) -> sa.Select[Strategy]:
+    return sa.select(Strategy).options(
+        with_expression(Strategy.followers, FOLLOWER_COUNT),
+        with_expression(Strategy.is_followed, build_is_followed(user_id)),
+    )
+
+
+def list_strategies(
+    user_id: uuid.UUID, *, sort: SortOrder, limit: int, cursor: str | None
+) -> Page[Strategy]:
+    """The user's own follows come first, even those of a strategy that is no longer listed."""
+    is_followed = build_is_followed(user_id)
+    sort_value = sa.cast(SORT_VALUES[sort], sa.Double())
+    statement = (
+        select_strategies(user_id)
+        .where(Strategy.is_listed | is_followed)
+        .options(with_expression(Strategy.sort_value, sort_value))
+    )
+    sort_columns = [is_followed.label("is_followed"), sort_value.label("sort_value"), Strategy.id]
+    return fetch_page(
+        statement, cast(SortColumns, sort_columns), limit=limit, cursor=cursor, descending=True
+    )
+
+
+def get_strategy(user_id: uuid.UUID, strategy_id: uuid.UUID) -> Strategy:
+    strategy = db.session.scalar(select_strategies(user_id).where(Strategy.id == strategy_id))
+    if strategy is None:
+        raise NotFoundError("Strategy", strategy_id)
+    return strategy
