@@ -6,3 +6,34 @@ from tickwire.market.service import response_cache
 @pytest.fixture(autouse=True)
 def clear_response_cache():
     response_cache.clear()
+
+
+@pytest.fixture
+def run_command(app):
+    def run(*arguments):
+        with app.app_context():
+            return app.test_cli_runner().invoke(
+                args=list(map(str, arguments)), catch_exceptions=False
+            )
+
+    return run
+
+
+@pytest.fixture
+def import_history(run_command):
+    def run_import(path, frame, time_zone=None, symbol="EUR/USD"):
+        options = ["--symbol", symbol, "--frame", frame]
+        options += ["--time-zone", time_zone] if time_zone else []
+        return run_command("candles", "import", path, *options)
+
+    return run_import
+
+
+@pytest.fixture
+def import_text(import_history, tmp_path):
+    def run_import(text, *options, encoding="utf-8"):
+        path = tmp_path / "history.csv"
+        path.write_text(text, encoding=encoding)
+        return import_history(path, *options)
+
+    return run_import

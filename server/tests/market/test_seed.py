@@ -5,8 +5,8 @@ import pytest
 import sqlalchemy as sa
 import time_machine
 
+from tests.market.support import list_candles
 from tickwire.database import db
-from tickwire.market.candles import list_latest_candles
 from tickwire.market.models import Instrument
 from tickwire.market.trading_clock import Frame, get_candle_start, is_trading_week
 from tickwire_dev.market.seed import seed_data
@@ -25,10 +25,6 @@ def seed_at(app, environment):
             seed_data(environment)
 
     return seed
-
-
-def list_candles(frame, symbol="EUR/USD"):
-    return list_latest_candles([symbol], [frame], 100_000)
 
 
 @pytest.mark.parametrize("now", [MONDAY, SUNDAY])

@@ -11,6 +11,7 @@ import websocket
 from tickwire.realtime.bus import RoomEvent, publish_events
 
 TIMEOUT_SECONDS = 30
+DISCONNECTION_ERRORS = (websocket.WebSocketConnectionClosedException, ConnectionError)
 
 
 @contextmanager

@@ -2,8 +2,8 @@ from itertools import islice, product
 from string import ascii_uppercase
 
 import pytest
-from websocket import WebSocketConnectionClosedException
 
+from tests.realtime.support import DISCONNECTION_ERRORS
 from tickwire.auth.service import resume_session, revoke_session
 from tickwire.market.quote_cache import store_quotes
 from tickwire.realtime.bus import RoomEvent, create_user_change, publish_events
@@ -11,7 +11,6 @@ from tickwire.realtime.client_socket import MAX_INPUT_BYTES
 from tickwire.realtime.server import MAX_MESSAGE_BYTES, MAX_ROOMS_PER_CLIENT
 
 QUOTE = {"symbol": "EUR/USD", "bid": 1.1, "ask": 1.2, "changePct": 0, "ts": "2026-03-09T00:00:00Z"}
-DISCONNECTION_ERRORS = (WebSocketConnectionClosedException, ConnectionError)
 
 
 def test_client_receives_only_the_events_of_its_rooms_in_order(connect):

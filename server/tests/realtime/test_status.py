@@ -2,8 +2,7 @@ from datetime import UTC, datetime
 
 import time_machine
 
-from tickwire.context import get_redis
-from tickwire.realtime.status import FEED_ALIVE_KEY
+from tickwire.market.quote_cache import mark_feed_alive
 
 
 def test_status_reports_a_dead_feed_and_a_closed_market(guest):
@@ -19,7 +18,7 @@ def test_status_reports_a_dead_feed_and_a_closed_market(guest):
 
 
 def test_status_event_on_connect_matches_the_route(connect, guest):
-    get_redis().set(FEED_ALIVE_KEY, '{"simulated": true}')
+    mark_feed_alive(simulated=True)
 
     event = connect().receive("status")
 

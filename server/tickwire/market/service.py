@@ -14,7 +14,7 @@ import sqlalchemy as sa
 from tickwire.api.json import encode_json
 from tickwire.database import db
 from tickwire.market.candles import list_latest_candles
-from tickwire.market.instruments import get_instrument, list_instruments
+from tickwire.market.instruments import get_instrument, list_symbols
 from tickwire.market.quote_cache import Quote, get_quotes
 from tickwire.market.response_cache import ResponseCache
 from tickwire.market.trading_clock import Frame
@@ -40,10 +40,6 @@ SELECT_CANDLE_PAGE = sa.text("""
         SELECT symbol, frame, to_char(t, 'YYYY-MM-DD"T"HH24\\:MI\\:SS"Z"') AS t, o, h, l, c
     ) AS item
 """)
-
-
-def list_symbols() -> list[str]:
-    return [instrument.symbol for instrument in list_instruments()]
 
 
 def list_quotes(symbols: Collection[str]) -> list[Quote]:

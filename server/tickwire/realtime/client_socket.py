@@ -3,13 +3,14 @@
 import logging
 import time
 from contextlib import suppress
-from socket import SHUT_RDWR
+from socket import SHUT_RDWR, SO_SNDBUF, SOL_SOCKET, socket
 
 import gevent
-from gevent.socket import socket
 
 logger = logging.getLogger(__name__)
 
+# Left to itself, the kernel buffers megabytes for each client that stops reading.
+SEND_BUFFER_BYTES = 64 * 1024
 MAX_BACKLOG_BYTES = 1024 * 1024
 MAX_INPUT_BYTES = 64 * 1024
 INPUT_WINDOW_SECONDS = 10
@@ -26,6 +27,7 @@ class ClientSocket:
 
     def __init__(self, tcp_socket: socket) -> None:
         tcp_socket.settimeout(IDLE_TIMEOUT_SECONDS)
+        tcp_socket.setsockopt(SOL_SOCKET, SO_SNDBUF, SEND_BUFFER_BYTES)
         self._socket = tcp_socket
         self._backlog = bytearray()
         self._input_byte_count = 0
@@ -63,7 +65,8 @@ class ClientSocket:
 
     def _send_without_blocking(self, data: bytes) -> int:
         try:
-            return self._socket.send(data, timeout=0)
+            # gevent patches `send` to take a timeout.
+            return self._socket.send(data, timeout=0)  # type: ignore[call-arg]
         except OSError:
             # The kernel's buffer is full, or the connection is broken, which the drain handles.
             return 0

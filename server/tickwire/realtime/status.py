@@ -8,9 +8,8 @@ from redis import RedisError
 
 from tickwire.context import get_redis
 from tickwire.database import get_utc_now
+from tickwire.market.quote_cache import FEED_ALIVE_KEY
 from tickwire.market.trading_clock import is_trading_week
-
-FEED_ALIVE_KEY = "feed:alive"
 
 
 class Status(TypedDict):
