@@ -58,6 +58,7 @@ PACKAGES_WITH_TASKS = [
     "accounts",
     "alerts",
     "auth",
+    "documents",
     "economic_calendar",
     "funds",
     "news",

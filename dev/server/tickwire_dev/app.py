@@ -12,6 +12,7 @@ from tickwire.gateways.identity_verifier import GoogleIdentityVerifier
 from tickwire.settings import Settings
 from tickwire_dev import google
 from tickwire_dev.backoffice import settings as backoffice
+from tickwire_dev.documents import routes as document_routes
 from tickwire_dev.documents import settings as documents
 from tickwire_dev.economic_calendar import settings as economic_calendar
 from tickwire_dev.environment import DevEnvironment
@@ -62,6 +63,7 @@ def create_dev_app(environment: DevEnvironment) -> Flask:
         mailer=LoggingMailer(),
     )
     app = create_app(settings, gateways)
+    app.register_blueprint(document_routes.blueprint)
     # Only the browser preview needs CORS; a phone sends no Origin.
     CORS(app, resources="/api/*", max_age=3600)
     return app
