@@ -1,0 +1,37 @@
+import { Stack } from 'expo-router';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
+import { useEffect } from 'react';
+
+import { FirstRun } from '../src/components/onboarding/FirstRun';
+import { AppProviders } from '../src/components/shell/AppProviders';
+import { usePushNotifications } from '../src/hooks/usePushNotifications';
+import { useQuoteSnapshot } from '../src/hooks/useQuotes';
+import { useSessionUpkeep } from '../src/hooks/useSessionUpkeep';
+import { useStartup } from '../src/hooks/useStartup';
+
+export { RenderErrorScreen as ErrorBoundary } from '../src/components/shell/RenderErrorScreen';
+
+/** A screen that a deep link opens has the tabs beneath it. */
+export const unstable_settings = { anchor: '(tabs)' };
+
+/** Renders nothing, so that the state of these hooks never re-renders the navigator. */
+function BackgroundWork() {
+  useEffect(() => {
+    hideSplashScreen();
+  }, []);
+  useQuoteSnapshot();
+  useSessionUpkeep();
+  usePushNotifications();
+  return null;
+}
+
+export default function RootLayout() {
+  if (!useStartup()) return null;
+  return (
+    <AppProviders>
+      <Stack screenOptions={{ headerShown: false }} />
+      <BackgroundWork />
+      <FirstRun />
+    </AppProviders>
+  );
+}

@@ -1,0 +1,3 @@
+const config = require('../app.config');
+
+module.exports = { ...config, platforms: [...config.platforms, 'web'], web: { bundler: 'metro' } };

@@ -1,0 +1,33 @@
+/** Makes the browser lay the app out as a phone does. */
+import { LocaleProvider } from 'expo-router';
+import { useLayoutEffect } from 'react';
+import { TextInput, View } from 'react-native';
+
+import { Routes } from '../../src/Routes';
+import { browserServices } from './browserServices';
+
+const PREVIEW_CSS = `
+  input:focus, textarea:focus { outline: none; }
+  * { scrollbar-width: none; }
+  [dir='rtl'] .text-left { text-align: right; }
+  [dir='rtl'] .text-right { text-align: left; }
+`;
+
+export function BrowserPreview() {
+  const direction = browserServices.layoutDirection.isRightToLeft() ? 'rtl' : 'ltr';
+
+  useLayoutEffect(() => {
+    document.documentElement.dir = direction;
+    // The bottom sheet's input calls this, which react-native-web has only under its old name.
+    TextInput.State.currentlyFocusedInput = TextInput.State.currentlyFocusedField;
+  }, [direction]);
+
+  return (
+    <View dir={direction} style={{ flex: 1 }}>
+      <style>{PREVIEW_CSS}</style>
+      <LocaleProvider direction={direction}>
+        <Routes />
+      </LocaleProvider>
+    </View>
+  );
+}

@@ -1,0 +1,41 @@
+import { ActivityIndicator } from 'react-native-paper';
+
+import { useTheme } from '../../hooks/useTheme';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+const VARIANTS = {
+  primary: { className: 'bg-accent', tone: 'onAccent' },
+  secondary: { className: 'border border-border bg-inset', tone: 'text' },
+  danger: { className: 'bg-negativeContainer', tone: 'negative' },
+  plain: { className: '', tone: 'accentText' },
+};
+
+export function Button({
+  label,
+  icon,
+  variant = 'primary',
+  loading = false,
+  disabled = false,
+  className = '',
+  ...props
+}) {
+  const { colors } = useTheme();
+  const { className: variantClassName, tone } = VARIANTS[variant];
+  return (
+    <Touchable
+      label={label}
+      disabled={disabled || loading}
+      aria-busy={loading}
+      className={`min-h-12 flex-row items-center justify-center gap-2 rounded-xl px-4 py-2 ${variantClassName} ${disabled ? 'opacity-45' : 'opacity-100'} ${className}`}
+      {...props}
+    >
+      {loading && <ActivityIndicator size={18} color={colors[tone]} />}
+      {!loading && icon && <Icon icon={icon} size={18} tone={tone} />}
+      <Text weight="semibold" tone={tone} align="center" className="shrink">
+        {label}
+      </Text>
+    </Touchable>
+  );
+}

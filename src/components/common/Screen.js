@@ -1,0 +1,51 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { goBack } from '../../services/navigation';
+import { IconButton } from './IconButton';
+import { OfflineBanner } from './OfflineBanner';
+import { Text } from './Text';
+
+/**
+ * The frame of every screen: safe area, header and offline banner. A `tab` screen has a large
+ * title and no back button. `leading` precedes the title; `actions` end the header.
+ */
+export function Screen({ title, tab = false, leading, actions, children }) {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  return (
+    <View
+      className="flex-1 bg-background"
+      style={{ paddingTop: insets.top, paddingBottom: tab ? 0 : insets.bottom }}
+    >
+      <View className="min-h-[60px] flex-row items-center gap-2 px-4 py-2">
+        {!tab && (
+          <IconButton
+            plain
+            directional
+            icon={ChevronLeft}
+            size={24}
+            label={t('common.back')}
+            onPress={goBack}
+            className="-me-2 -ms-3"
+          />
+        )}
+        {leading}
+        <Text
+          role="heading"
+          variant={tab ? 'title' : 'heading'}
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          className="flex-1"
+        >
+          {title}
+        </Text>
+        {actions}
+      </View>
+      <OfflineBanner />
+      {children}
+    </View>
+  );
+}

@@ -1,0 +1,33 @@
+import { View } from 'react-native';
+
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+/** A section's title, with an `action` of `{ label, onPress }` or a quiet `detail` at its end. */
+export function SectionHeader({ title, badge, detail, action, className = '' }) {
+  return (
+    <View className={`min-h-11 flex-row items-center gap-2 ${className}`}>
+      <Text role="heading" variant="section" numberOfLines={2} className="shrink">
+        {title}
+      </Text>
+      {badge}
+      <View className="grow" />
+      {Boolean(detail) && (
+        <Text variant="secondary" weight="medium" tone="textSecondary">
+          {detail}
+        </Text>
+      )}
+      {action && (
+        <Touchable
+          label={`${action.label}, ${title}`}
+          onPress={action.onPress}
+          className="min-h-11 min-w-11 items-end justify-center"
+        >
+          <Text variant="secondary" weight="semibold" tone="accentText">
+            {action.label}
+          </Text>
+        </Touchable>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,21 @@
+import LogIn from 'lucide-react-native/icons/log-in';
+import { Fragment } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { requireSignIn, useUser } from '../../hooks/useSession';
+import { EmptyState } from './EmptyState';
+
+/** Shows a guest what signing in gives. Its children remount for another user. */
+export function SignInGate({ icon, title, message, children }) {
+  const { t } = useTranslation();
+  const user = useUser();
+  if (user) return <Fragment key={user.id}>{children}</Fragment>;
+  return (
+    <EmptyState
+      icon={icon}
+      title={title}
+      message={message}
+      action={{ label: t('signIn.title'), icon: LogIn, onPress: () => requireSignIn() }}
+    />
+  );
+}

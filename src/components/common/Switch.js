@@ -1,0 +1,17 @@
+import { Switch as PaperSwitch } from 'react-native-paper';
+
+import { useTheme } from '../../hooks/useTheme';
+
+export function Switch({ label, ...props }) {
+  const { colors } = useTheme();
+  return (
+    <PaperSwitch
+      aria-label={label}
+      color={colors.accent}
+      thumbColor={colors.white}
+      trackColor={{ true: colors.accent, false: colors.textSecondary }}
+      hitSlop={12}
+      {...props}
+    />
+  );
+}

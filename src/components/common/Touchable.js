@@ -1,0 +1,13 @@
+import { Pressable } from 'react-native';
+
+/** Anything that can be tapped. Without `label`, a screen reader reads the text inside. */
+export function Touchable({ label, role = 'button', className = '', ...props }) {
+  return (
+    <Pressable
+      role={role}
+      aria-label={label}
+      className={`active:opacity-60 ${className}`}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,16 @@
+import { router } from 'expo-router';
+
+import { useQuoteLabel } from '../../hooks/useQuoteLabel';
+import { getChartPath } from '../../utils/symbols';
+import { Touchable } from '../common/Touchable';
+
+/** Opens the chart of `instrument`. A tick updates its label without re-rendering its children. */
+export function ChartLink({ instrument, ...props }) {
+  return (
+    <Touchable
+      label={useQuoteLabel(instrument)}
+      onPress={() => router.push(getChartPath(instrument.symbol))}
+      {...props}
+    />
+  );
+}

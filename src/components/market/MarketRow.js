@@ -1,0 +1,61 @@
+import { memo } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+
+import { MAX_FIGURE_SCALE } from '../../constants/typography';
+import { Text } from '../common/Text';
+import { DayChange } from './Change';
+import { ChartLink } from './ChartLink';
+import { InstrumentIcon } from './InstrumentIcon';
+import { Price } from './Price';
+import { InstrumentSparkline } from './Sparkline';
+import { Spread } from './Spread';
+
+const PRICE_COLUMNS_WIDTH = 152;
+const MIN_WIDTH_FOR_SPARKLINE = 385;
+
+/** The row's columns at this window width and text size. */
+export function useRowLayout() {
+  const { width, fontScale } = useWindowDimensions();
+  const scale = Math.min(Math.max(fontScale, 1), MAX_FIGURE_SCALE);
+  return {
+    priceColumnsWidth: PRICE_COLUMNS_WIDTH * scale,
+    hasSparkline: width >= MIN_WIDTH_FOR_SPARKLINE * scale,
+  };
+}
+
+/** One instrument's live row. `Action` is a 44-point control that takes `symbol`. */
+export const MarketRow = memo(function MarketRow({ instrument, Action }) {
+  const { symbol } = instrument;
+  const { priceColumnsWidth, hasSparkline } = useRowLayout();
+  return (
+    <View className="mx-4 flex-row items-center border-b border-border">
+      <ChartLink
+        instrument={instrument}
+        className="min-h-[72px] flex-1 flex-row items-center gap-1.5 py-2"
+      >
+        <InstrumentIcon symbol={symbol} size={32} />
+        <View className="flex-1 items-start">
+          <Text numeric variant="label" weight="bold" numberOfLines={1} adjustsFontSizeToFit>
+            {symbol}
+          </Text>
+          <DayChange symbol={symbol} />
+        </View>
+        {hasSparkline && <InstrumentSparkline symbol={symbol} width={46} height={24} />}
+        <View className="gap-0.5" style={{ width: priceColumnsWidth }}>
+          <View className="flex-row gap-1">
+            <View className="flex-1">
+              <Price boxed instrument={instrument} side="bid" size={12.5} />
+            </View>
+            <View className="flex-1">
+              <Price boxed instrument={instrument} side="ask" size={12.5} />
+            </View>
+          </View>
+          <Spread instrument={instrument} />
+        </View>
+      </ChartLink>
+      <View className="-me-3">
+        <Action symbol={symbol} />
+      </View>
+    </View>
+  );
+});

@@ -1,0 +1,32 @@
+import { useTranslation } from 'react-i18next';
+
+import { useIsOffline } from '../../hooks/useConnection';
+import { useIsQuoteOld, useQuote } from '../../hooks/useQuotes';
+import { useConnectionStore } from '../../stores/connectionStore';
+import { Pill } from '../common/Pill';
+
+function useMarketStatus(symbol) {
+  const quote = useQuote(symbol);
+  const isQuiet = useIsQuoteOld(quote) || !quote;
+  const isOffline = useIsOffline();
+  return useConnectionStore(({ isTradingWeek, isFeedAlive, isSimulated }) => {
+    if (!isOffline && isQuiet && !isTradingWeek) return 'closed';
+    if (!isOffline && !isFeedAlive) return 'delayed';
+    return isSimulated ? 'simulated' : null;
+  });
+}
+
+/** Says when prices are not a live market's, judged by the quotes of `symbol`. */
+export function MarketStatus({ symbol }) {
+  const { t } = useTranslation();
+  const status = useMarketStatus(symbol);
+  return (
+    status && (
+      <Pill
+        label={t(`markets.${status}`)}
+        tint={status === 'simulated' ? 'neutral' : 'accent'}
+        className="shrink"
+      />
+    )
+  );
+}

@@ -1,0 +1,52 @@
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+
+import { useInstruments } from '../../hooks/useInstruments';
+import { useQuoteSubscription } from '../../hooks/useQuotes';
+import { QueryBoundary } from '../common/QueryBoundary';
+import { Skeleton, SkeletonBlock } from '../common/Skeleton';
+import { RateCard } from './RateCard';
+
+function RateCards({ instruments }) {
+  useQuoteSubscription(instruments.map(({ symbol }) => symbol));
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      contentContainerClassName="gap-2 px-4"
+    >
+      {instruments.map((instrument) => (
+        <RateCard key={instrument.symbol} instrument={instrument} />
+      ))}
+    </ScrollView>
+  );
+}
+
+const skeleton = (
+  <Skeleton className="flex-row gap-2 overflow-hidden px-4">
+    {[0, 1, 2].map((index) => (
+      <SkeletonBlock key={index} className="h-[124px] w-40" />
+    ))}
+  </Skeleton>
+);
+
+/** A scrolling line of live rate cards, in the order of `symbols`. */
+export function RateStrip({ symbols }) {
+  const { t } = useTranslation();
+  return (
+    <QueryBoundary
+      compact
+      query={useInstruments()}
+      errorTitle={t('markets.loadError')}
+      skeleton={skeleton}
+    >
+      {(instruments) => (
+        <RateCards
+          instruments={symbols.flatMap((symbol) =>
+            instruments.filter((instrument) => instrument.symbol === symbol),
+          )}
+        />
+      )}
+    </QueryBoundary>
+  );
+}

@@ -1,0 +1,23 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+
+import { persistOptions, queryClient } from '../../services/queryClient';
+import { ThemeProvider } from './ThemeProvider';
+import { ToastHost } from './ToastHost';
+
+export function AppProviders({ children }) {
+  return (
+    <GestureHandlerRootView>
+      <KeyboardProvider>
+        <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
+          <ThemeProvider>
+            <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+            <ToastHost />
+          </ThemeProvider>
+        </PersistQueryClientProvider>
+      </KeyboardProvider>
+    </GestureHandlerRootView>
+  );
+}

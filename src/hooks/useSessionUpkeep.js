@@ -1,0 +1,36 @@
+import { router } from 'expo-router';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { updateUser } from '../services/authApi';
+import { revokeSignedOutSessions, saveUser } from '../services/session';
+import { useConnectionStore } from '../stores/connectionStore';
+import { useSessionStore } from '../stores/sessionStore';
+import { useSettingsStore } from '../stores/settingsStore';
+
+/** Opens Sign-in when the session expires, and keeps the server's copy of the user current. */
+export function useSessionUpkeep() {
+  const { language } = useTranslation().i18n;
+  const user = useSessionStore((state) => state.user);
+  const isExpired = useSessionStore((state) => state.isExpired);
+  const isConnected = useConnectionStore((state) => state.isConnected);
+  const tutorialDone = useSettingsStore((state) => state.tutorialDone);
+
+  useEffect(() => {
+    if (isExpired) router.navigate('/sign-in');
+  }, [isExpired]);
+
+  useEffect(() => {
+    if (isConnected) revokeSignedOutSessions();
+  }, [isConnected]);
+
+  useEffect(() => {
+    if (!user || !isConnected) return;
+    if (user.language === language && (user.tutorialDone || !tutorialDone)) return;
+    // After a failure the values still differ, so the next connection sends them again.
+    updateUser({ language, tutorialDone: tutorialDone || user.tutorialDone }).then(
+      saveUser,
+      () => {},
+    );
+  }, [user, isConnected, language, tutorialDone]);
+}

@@ -1,0 +1,34 @@
+import { useFonts } from 'expo-font';
+import { useEffect, useState } from 'react';
+
+import { FONT_ASSETS } from '../constants/typography';
+import { startConnection } from '../services/connection';
+import { restoreLanguage } from '../services/language';
+import { restoreMarketSnapshot } from '../services/marketSnapshot';
+import { services } from '../services/providedServices';
+import { restoreSession } from '../services/session';
+import { useSettingsStore } from '../stores/settingsStore';
+
+/** A part that cannot be restored starts empty; it must not keep the splash screen up. */
+function restoreState() {
+  return Promise.allSettled([
+    useSettingsStore.persist.rehydrate().then(restoreLanguage),
+    restoreSession(),
+    restoreMarketSnapshot(),
+    services.screenOrientation.lockPortrait(),
+  ]);
+}
+
+/** Loads fonts and stored state, then connects. Returns true once the app can render. */
+export function useStartup() {
+  const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
+  const [isRestored, setIsRestored] = useState(false);
+
+  useEffect(() => {
+    restoreState().then(() => setIsRestored(true));
+  }, []);
+
+  useEffect(() => (isRestored ? startConnection() : undefined), [isRestored]);
+
+  return isRestored && (areFontsLoaded || Boolean(fontError));
+}

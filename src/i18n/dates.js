@@ -1,0 +1,26 @@
+/** Dates in the current language and the phone's time zone. Patterns are in the locale files. */
+import { format } from 'date-fns/format';
+import { ar } from 'date-fns/locale/ar';
+import { cs } from 'date-fns/locale/cs';
+import { enUS } from 'date-fns/locale/en-US';
+import { es } from 'date-fns/locale/es';
+import { fr } from 'date-fns/locale/fr';
+import { id } from 'date-fns/locale/id';
+import { it } from 'date-fns/locale/it';
+import { ko } from 'date-fns/locale/ko';
+import { ms } from 'date-fns/locale/ms';
+import { pl } from 'date-fns/locale/pl';
+import { th } from 'date-fns/locale/th';
+import { zhCN } from 'date-fns/locale/zh-CN';
+
+import { i18n } from './index';
+
+const DATE_LOCALES = { en: enUS, zh: zhCN, ar, id, cs, fr, pl, es, it, ko, ms, th };
+
+/**
+ * @param {Date | number | string} date
+ * @param {'time' | 'dayMonth' | 'dayMonthTime' | 'weekday' | 'weekdayTime' | 'full' | 'fullTime' | 'month' | 'monthYear' | 'year'} style
+ */
+export function formatDate(date, style) {
+  return format(date, i18n.t(`datePatterns.${style}`), { locale: DATE_LOCALES[i18n.language] });
+}

@@ -1,0 +1,14 @@
+/** @typedef {import('./apiTypes').components['schemas']} Schemas */
+import { api } from './api';
+
+/** @returns {Promise<Schemas['SignIn']>} */
+export const createSession = (idToken) => api.post('/auth/google', { idToken });
+
+export const deleteSession = (token) =>
+  api.delete('/auth/session', { headers: { Authorization: `Bearer ${token}` } });
+
+/**
+ * @param {Schemas['UserUpdate']} changes
+ * @returns {Promise<Schemas['User']>}
+ */
+export const updateUser = (changes) => api.patch('/me', changes);

@@ -1,0 +1,84 @@
+/** Keeps the socket open while the app is in the foreground and has a network. */
+import NetInfo from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
+
+import { setServerTime, startClock } from '../stores/clockStore';
+import { useConnectionStore } from '../stores/connectionStore';
+import { applyQuotes } from '../stores/quoteStore';
+import { useSessionStore } from '../stores/sessionStore';
+import { saveMarketSnapshot } from './marketSnapshot';
+import { queryClient, USER_SCOPE } from './queryClient';
+import { addSocketListener, getSocket } from './socket';
+
+const SNAPSHOT_INTERVAL_MS = 15_000;
+
+// NetInfo's reachability probe calls a third party; the socket already shows reachability.
+NetInfo.configure({ reachabilityShouldRun: () => false });
+
+function updateSocket(appState = AppState.currentState) {
+  if (appState !== 'background' && useConnectionStore.getState().hasNetwork) getSocket().connect();
+  else getSocket().disconnect();
+}
+
+function handleConnect() {
+  const { hasMissedEvents } = useConnectionStore.getState();
+  useConnectionStore.setState({ isConnected: true, isUnreachable: false, hasMissedEvents: false });
+  if (hasMissedEvents) queryClient.invalidateQueries();
+}
+
+function handleDisconnect() {
+  useConnectionStore.setState({ isConnected: false, hasMissedEvents: true });
+  saveMarketSnapshot();
+}
+
+function handleConnectError() {
+  useConnectionStore.setState({ isUnreachable: true, hasMissedEvents: true });
+}
+
+function handleStatus({ serverTime, feedAlive, tradingWeek, simulated }) {
+  setServerTime(Date.parse(serverTime));
+  useConnectionStore.setState({
+    isFeedAlive: feedAlive,
+    isTradingWeek: tradingWeek,
+    isSimulated: simulated,
+    updatedAt: Date.parse(serverTime),
+  });
+}
+
+function handleNetworkChange({ isConnected }) {
+  const hasNetwork = isConnected !== false;
+  if (hasNetwork === useConnectionStore.getState().hasNetwork) return;
+  useConnectionStore.setState({ hasNetwork, hasMissedEvents: true });
+  updateSocket();
+}
+
+/** The handshake carries the token, so a new token needs a new connection. */
+function handleSessionChange(session, previousSession) {
+  if (session.token === previousSession.token) return;
+  getSocket().disconnect();
+  updateSocket();
+}
+
+/** Starts the connection and the clock, and returns the function that stops them. */
+export function startConnection() {
+  const snapshotTimer = setInterval(saveMarketSnapshot, SNAPSHOT_INTERVAL_MS);
+  const appStateSubscription = AppState.addEventListener('change', updateSocket);
+  const cleanups = [
+    () => getSocket().disconnect(),
+    () => clearInterval(snapshotTimer),
+    () => appStateSubscription.remove(),
+    startClock(),
+    addSocketListener('connect', handleConnect),
+    addSocketListener('disconnect', handleDisconnect),
+    addSocketListener('connect_error', handleConnectError),
+    addSocketListener('status', handleStatus),
+    addSocketListener('quote', (quote) => applyQuotes([quote])),
+    addSocketListener('changed', ({ resource }) =>
+      queryClient.invalidateQueries({ queryKey: [USER_SCOPE, resource] }),
+    ),
+    NetInfo.addEventListener(handleNetworkChange),
+    useSessionStore.subscribe(handleSessionChange),
+  ];
+  updateSocket();
+  return () => cleanups.forEach((cleanup) => cleanup());
+}

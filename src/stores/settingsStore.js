@@ -1,0 +1,18 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { create } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+
+/** The device's settings. `language` is null until the user chooses one. */
+export const useSettingsStore = create(
+  persist(
+    () => ({
+      language: null,
+      theme: 'system',
+      pushEnabled: true,
+      onboardingDone: false,
+      tutorialDone: false,
+      pathAfterReload: null,
+    }),
+    { name: 'settings', storage: createJSONStorage(() => AsyncStorage), skipHydration: true },
+  ),
+);
