@@ -1,0 +1,85 @@
+/** What every end-to-end test uses: `test` fails on a console error, and `openApp` starts the app. */
+const { randomUUID } = require('node:crypto');
+
+const { expect, test: baseTest } = require('@playwright/test');
+
+const { SERVER_URL, STAND_IN_URL } = require('./stack');
+
+/** Chromium itself logs every refused or failed request; the app shows those to the user. */
+const BROWSER_NETWORK_LOG = /^(Failed to load resource|WebSocket connection to)/;
+
+const test = baseTest.extend({
+  page: async ({ page }, runTest) => {
+    const errors = [];
+    page.on('pageerror', (error) => errors.push(error.message));
+    page.on('console', (message) => {
+      if (message.type() === 'error' && !BROWSER_NETWORK_LOG.test(message.text()))
+        errors.push(message.text());
+    });
+    await runTest(page);
+    expect(errors, 'console errors').toEqual([]);
+  },
+});
+
+/** Sends JSON and returns the reply's JSON; throws on any status but 2xx. */
+async function sendJson(url, { method = 'POST', body, headers } = {}) {
+  const response = await fetch(url, {
+    method,
+    headers: { 'Content-Type': 'application/json', ...headers },
+    body: body && JSON.stringify(body),
+  });
+  const text = await response.text();
+  if (!response.ok) throw new Error(`${method} ${url} returned ${response.status}: ${text}`);
+  return text ? JSON.parse(text) : null;
+}
+
+function createEmail() {
+  return `${randomUUID().slice(0, 8)}@example.test`;
+}
+
+/** Signs `email` in through the API and returns `{ token, user }`. */
+async function createSession(email = createEmail()) {
+  const body = await sendJson(`${STAND_IN_URL}/google/id-token`, { body: { email } });
+  return sendJson(`${SERVER_URL}/api/auth/google`, { body });
+}
+
+function callApi(session, method, path, body) {
+  const headers = {
+    'Idempotency-Key': randomUUID(),
+    ...(session && { Authorization: `Bearer ${session.token}` }),
+  };
+  return sendJson(`${SERVER_URL}/api${path}`, { method, body, headers });
+}
+
+/** Opens `path` on a phone that is past onboarding and, given a `session`, signed in. */
+async function openApp(page, path, { session, settings } = {}) {
+  const state = { language: 'en', onboardingDone: true, tutorialDone: true, ...settings };
+  const storedValues = {
+    settings: JSON.stringify({ state, version: 0 }),
+    direction: state.language === 'ar' ? 'rtl' : 'ltr',
+    ...(session && { 'secure.session': JSON.stringify(session) }),
+  };
+  await page.addInitScript((values) => {
+    if (localStorage.getItem('settings')) return;
+    Object.entries(values).forEach(([key, value]) => localStorage.setItem(key, value));
+  }, storedValues);
+  await page.goto(path);
+}
+
+/** Completes the Sign-in screen, which must be open. */
+async function signInOnScreen(page, email = createEmail()) {
+  await page.getByRole('button', { name: 'Continue with Google' }).click();
+  await page.getByPlaceholder('Any other @example.test address').fill(email);
+  await page.keyboard.press('Enter');
+}
+
+module.exports = {
+  callApi,
+  createEmail,
+  createSession,
+  expect,
+  openApp,
+  sendJson,
+  signInOnScreen,
+  test,
+};
