@@ -4,6 +4,7 @@ import re
 
 from tickwire.economic_calendar.countries import EURO_AREA_ADJECTIVES
 from tickwire.economic_calendar.models import EventCategory
+from tickwire.news.tokens import fold_text
 
 # The first pattern that matches decides, so the specific ones come first.
 CATEGORY_PATTERNS = {
@@ -57,11 +58,11 @@ def derive_category(source_category: str, title: str) -> EventCategory:
 
 
 def build_series_key(country: str, title: str) -> str:
-    """Ignore only case, punctuation, a reference period such as "(Jan)" and a leading "German".
+    """Ignore only case, accents, punctuation, a period such as "(Jan)" and a leading "German".
 
     Every other word separates series: "ADP", "Core", "Flash" and "y/y" each name another release.
     """
-    words = re.findall(r"\w+", REFERENCE_PERIOD.sub("", title.casefold()))
+    words = re.findall(r"\w+", REFERENCE_PERIOD.sub("", fold_text(title)))
     if words and EURO_AREA_ADJECTIVES.get(words[0]) == country:
         words = words[1:]
     return f"{country}:{'-'.join(CANONICAL_SPELLINGS.get(word, word) for word in words)}"
