@@ -55,13 +55,14 @@ class FeedProcess:
 
     def run(self) -> None:
         """Alternate between standing by and being active until `stop_event` is set."""
+        logger.info("This feed stands by until it gets the lock.")
         try:
             while feed := self._stand_by():
                 logger.info("This feed is active, with %d symbols.", len(feed.provider_symbols))
                 try:
                     self._run_active(feed)
                 except LockLostError:
-                    logger.warning("Another feed took the lock.")
+                    logger.warning("Another feed took the lock; this one stands by.")
                 finally:
                     feed.alert_monitor.close()
         finally:
@@ -69,7 +70,6 @@ class FeedProcess:
 
     def _stand_by(self) -> Feed | None:
         """Wait for the lock and return the restored feed, or None if stopped first."""
-        logger.info("This feed stands by until it gets the lock.")
         while not self._stop_event.is_set():
             try:
                 if self._lock.try_acquire():
