@@ -62,7 +62,7 @@ FOLLOWER_COUNT = Strategy.external_follower_count + (
     .scalar_subquery()
 )
 # Lists run in descending order, so the risk is negated to put the lowest first.
-SORT_VALUES = {
+SORT_VALUES: dict[SortOrder, sa.SQLColumnExpression[Any]] = {
     SortOrder.RETURN: Strategy.return_pct,
     SortOrder.RISK: -Strategy.risk,
     SortOrder.FOLLOWERS: FOLLOWER_COUNT,

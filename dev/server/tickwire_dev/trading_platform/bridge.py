@@ -45,7 +45,7 @@ class Account(Payload):
         if self.is_closed:
             return "account_closed"
         available = min(self.balance, self.balance - self.used_margin)
-        return INSUFFICIENT_FUNDS if amount > max(available, 0) else None
+        return INSUFFICIENT_FUNDS if amount > 0 and amount > available else None
 
 
 class Operation(Payload):

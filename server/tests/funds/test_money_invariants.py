@@ -1,0 +1,231 @@
+"""Whatever happens, in whatever order, the books of all three systems agree in the end."""
+
+import uuid
+from contextlib import suppress
+from decimal import Decimal
+from itertools import count
+from unittest.mock import patch
+
+import sqlalchemy as sa
+from hypothesis import settings
+from hypothesis import strategies as st
+from hypothesis.stateful import (
+    RuleBasedStateMachine,
+    initialize,
+    invariant,
+    precondition,
+    rule,
+    run_state_machine_as_test,
+)
+
+from tests.funds.support import (
+    PLATFORM,
+    PROVIDER,
+    apply_decision,
+    clear_faults,
+    fetch_all,
+    get_incidents,
+    inject_fault,
+    make_rows_due,
+    run_sweeps,
+)
+from tickwire.accounts.models import Reservation
+from tickwire.database import db
+from tickwire.funds import queues, review
+from tickwire.funds.models import OPEN_STATUSES, Stage, Transaction
+from tickwire.funds.tasks import settle_transactions
+from tickwire.gateways.payment_provider import PaymentStatus, RefundStatus
+from tickwire_dev.contract_blueprint import FaultKind
+
+STARTING_BALANCE = 100
+MAX_SETTLEMENT_ROUND_COUNT = 10
+
+amounts = st.decimals(min_value=10, max_value=90, places=2)
+indexes = st.integers(min_value=0, max_value=9)
+faults = st.fixed_dictionaries(
+    {
+        "service": st.sampled_from([PLATFORM, PROVIDER]),
+        "kind": st.sampled_from([FaultKind.TIMEOUT_AFTER, *FaultKind]),
+        "count": st.sampled_from([1, 0, 3]),
+    }
+)
+
+
+class WorkerKilledError(Exception):
+    pass
+
+
+def pick_item(items, index):
+    return items[index % len(items)]
+
+
+def sweep_until_killed(commit_count):
+    """Run the sweep, and kill it in place of the commit that follows `commit_count` commits."""
+    commit, commit_indexes = db.session.commit, count()
+
+    def commit_or_die():
+        if next(commit_indexes) == commit_count:
+            raise WorkerKilledError
+        commit()
+
+    with patch.object(db.session, "commit", commit_or_die), suppress(WorkerKilledError):
+        settle_transactions()
+    db.session.remove()
+
+
+class MoneyMachine(RuleBasedStateMachine):
+    def __init__(self, trader, environment):
+        super().__init__()
+        self.trader = trader
+        self.user_id = trader.user.id
+        self.environment = environment
+        self.trading_result = Decimal(0)
+        self.bank_balance = Decimal(0)
+        self.requests = []
+        self.callbacks = []
+
+    def get_transactions(self, *conditions, **filters):
+        statement = sa.select(Transaction).filter_by(user_id=self.user_id, **filters)
+        return fetch_all(statement.where(*conditions).order_by(Transaction.created_at))
+
+    def get_checkout_ids(self):
+        return [each.id for each in self.get_transactions(Transaction.checkout_url.is_not(None))]
+
+    def send_request(self, kind, amount, **fields):
+        key = str(uuid.uuid4())
+        self.requests.append(lambda: self.trader.post_transaction(kind, amount, key, **fields))
+        return self.requests[-1]()
+
+    @initialize(amount=amounts)
+    def fund_by_card(self, amount):
+        self.trader.complete_card_deposit(amount)
+
+    @rule(
+        amount=amounts,
+        outcome=st.sampled_from(["paid", "paid", "declined", "cancelled"]),
+        refund_status=st.sampled_from(RefundStatus),
+        is_callback_lost=st.booleans(),
+    )
+    def deposit_by_card(self, amount, outcome, refund_status, is_callback_lost):
+        response = self.send_request("deposit", amount, method="card")
+        if response.status_code == 201:
+            checkout = self.trader.provider.override_payment(
+                uuid.UUID(response.json["id"]), refund_status, status=PaymentStatus(outcome)
+            )
+            self.callbacks.append(checkout.payment)
+            if not is_callback_lost:
+                self.trader.deliver_callback(checkout.payment)
+
+    @rule(index=indexes, amount=amounts)
+    def charge_late_or_with_another_amount(self, index, amount):
+        deposit_id = pick_item(self.get_checkout_ids(), index)
+        if self.trader.provider.read_checkout(deposit_id).payment.status != PaymentStatus.PAID:
+            self.trader.report_payment(deposit_id, "paid", amount=amount)
+
+    @precondition(lambda self: self.callbacks)
+    @rule(index=indexes)
+    def repeat_callback(self, index):
+        assert self.trader.deliver_callback(pick_item(self.callbacks, index)).status_code == 204
+
+    @rule(amount=amounts, arrived_amount=amounts)
+    def deposit_by_bank(self, amount, arrived_amount):
+        response = self.send_request("deposit", amount, method="bank")
+        if response.status_code == 201:
+            self.bank_balance += arrived_amount
+            deposit_id = uuid.UUID(response.json["id"])
+            apply_decision(review.confirm_bank_deposit, deposit_id, arrived_amount)
+
+    @rule(amount=amounts, is_approved=st.booleans())
+    def withdraw(self, amount, is_approved):
+        bank_account = {"accountNumber": "12345678", "bic": "BKKBTHBK"}
+        response = self.send_request("withdrawal", amount, bankAccount=bank_account)
+        if response.status_code == 201 and is_approved:
+            apply_decision(review.approve_withdrawal, uuid.UUID(response.json["id"]))
+
+    @precondition(lambda self: self.requests)
+    @rule(index=indexes)
+    def repeat_request(self, index):
+        pick_item(self.requests, index)()
+        assert len(self.get_transactions()) <= len(self.requests) + 1
+
+    @rule(index=indexes)
+    def cancel(self, index):
+        self.trader.cancel_transaction(pick_item(self.get_transactions()[::-1], index).id)
+
+    @rule(is_paid=st.booleans())
+    def make_bank_transfers(self, is_paid):
+        decision = review.record_bank_transfer if is_paid else review.fail_bank_transfer
+        for withdrawal in fetch_all(queues.select_bank_transfers()):
+            self.bank_balance -= withdrawal.bank_payout.amount if is_paid else 0
+            apply_decision(decision, withdrawal.id, "Statement line")
+
+    @rule(amount=st.decimals(min_value=-150, max_value=50, places=2))
+    def trade(self, amount):
+        self.trader.bridge.post_trading_result(self.trader.account_id, amount)
+        self.trading_result += amount
+
+    @rule(fault=faults, commit_count=st.none() | st.integers(min_value=1, max_value=8))
+    def sweep(self, fault, commit_count):
+        inject_fault(self.environment, **fault)
+        make_rows_due()
+        sweep_until_killed(commit_count)
+
+    @invariant()
+    def check_that_only_undebited_withdrawals_are_reserved(self):
+        is_undebited = Transaction.stage.in_([Stage.AWAITING_REVIEW, Stage.DEBITING])
+        expected = db.session.execute(
+            sa.select(Transaction.id, Transaction.amount).where(is_undebited)
+        )
+        reserved = db.session.execute(sa.select(Reservation.id, Reservation.amount))
+        assert set(reserved) == set(expected)
+
+    def settle_everything(self):
+        """Every system recovers, the client abandons open checkouts, and staff empty the queues."""
+        for withdrawal in fetch_all(queues.select_withdrawals()):
+            apply_decision(review.approve_withdrawal, withdrawal.id)
+        inject_fault(self.environment, PROVIDER, kind=FaultKind.TIMEOUT_AFTER)
+        run_sweeps()
+        clear_faults(self.environment)
+        for _ in range(MAX_SETTLEMENT_ROUND_COUNT):
+            for deposit_id in self.get_checkout_ids():
+                self.trader.provider.finish_checkout(deposit_id, PaymentStatus.CANCELLED)
+                self.trader.provider.override_payment(deposit_id, RefundStatus.PAID)
+            for incident in get_incidents():
+                apply_decision(review.credit_incident, incident.id)
+            self.make_bank_transfers(is_paid=True)
+            run_sweeps()
+            if not self.get_transactions(Transaction.status.in_(OPEN_STATUSES)):
+                return
+        raise AssertionError(f"Transactions are open after {MAX_SETTLEMENT_ROUND_COUNT} rounds")
+
+    def teardown(self):
+        self.settle_everything()
+        deposits = self.get_transactions(kind="deposit", status="completed")
+        withdrawals = self.get_transactions(kind="withdrawal", status="completed")
+        payouts = [each for row in withdrawals for each in row.payouts if each.status == "paid"]
+        checkouts = [self.trader.provider.read_checkout(each) for each in self.get_checkout_ids()]
+        charges = [each.payment for each in checkouts if each.payment.status == PaymentStatus.PAID]
+
+        balance = self.trader.get_platform_balance()
+        net_funding = sum_amounts(deposits) - sum_amounts(withdrawals)
+        assert balance == STARTING_BALANCE + net_funding + self.trading_result
+        assert Decimal(self.trader.get_account()["balance"]) == balance
+        assert sum_amounts(charges) == sum_amounts(deposits, "card")
+        assert sum(each.refunded_amount for each in checkouts) == sum_amounts(payouts, "card")
+        assert self.bank_balance == sum_amounts(deposits, "bank") - sum_amounts(payouts, "bank")
+        assert sum_amounts(payouts) == sum_amounts(withdrawals)
+
+
+def sum_amounts(rows, method=None):
+    return sum(row.amount for row in rows if method is None or row.method == method)
+
+
+def test_no_money_is_lost_or_created(create_trader, environment):
+    def create_machine():
+        db.session.execute(sa.text("UPDATE trading_accounts SET next_attempt_at = NULL"))
+        email = f"{uuid.uuid4()}@example.test"
+        return MoneyMachine(create_trader(STARTING_BALANCE, email), environment)
+
+    run_state_machine_as_test(
+        create_machine, settings=settings(max_examples=10, stateful_step_count=25)
+    )
