@@ -33,6 +33,16 @@ module.exports = {
     'expo-router',
     'expo-font',
     'expo-localization',
+    [
+      'expo-camera',
+      {
+        cameraPermission: 'Tickwire uses the camera to photograph your verification documents.',
+        microphonePermission: false,
+        recordAudioAndroid: false,
+      },
+    ],
+    ['expo-notifications', { icon: resolveAsset('notification.png'), color: dark.accent }],
+    ['expo-secure-store', { faceIDPermission: false }],
     ['expo-screen-orientation', { initialOrientation: 'PORTRAIT_UP' }],
     [
       'expo-splash-screen',

@@ -2,8 +2,8 @@
 import { compactSymbol } from '../utils/symbols';
 import { i18n } from './index';
 
-export function getCountryName(countryCode) {
-  return i18n.t(`countries.${countryCode}`, { defaultValue: countryCode });
+export function getCountryName(countryCode, language = i18n.language) {
+  return i18n.t(`countries.${countryCode}`, { defaultValue: countryCode, lng: language });
 }
 
 export function listCountryCodes() {

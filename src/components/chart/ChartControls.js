@@ -1,0 +1,33 @@
+import ChartCandlestick from 'lucide-react-native/icons/chart-candlestick';
+import ChartLine from 'lucide-react-native/icons/chart-line';
+import ChartNoAxesColumn from 'lucide-react-native/icons/chart-no-axes-column';
+import { useTranslation } from 'react-i18next';
+
+import { useChartStore } from '../../stores/chartStore';
+import { FRAME_DURATIONS } from '../../utils/frames';
+import { SegmentedControl } from '../common/SegmentedControl';
+
+const FRAME_OPTIONS = Object.keys(FRAME_DURATIONS).map((frame) => ({ value: frame, label: frame }));
+const STYLE_ICONS = { bar: ChartNoAxesColumn, line: ChartLine, candlestick: ChartCandlestick };
+
+export function FrameControl(props) {
+  return <SegmentedControl numeric options={FRAME_OPTIONS} {...props} />;
+}
+
+export function StyleControl({ className }) {
+  const { t } = useTranslation();
+  const style = useChartStore((state) => state.style);
+  const options = Object.entries(STYLE_ICONS).map(([value, icon]) => ({
+    value,
+    icon,
+    label: t(`chart.styles.${value}`),
+  }));
+  return (
+    <SegmentedControl
+      options={options}
+      value={style}
+      onChange={(value) => useChartStore.setState({ style: value })}
+      className={className}
+    />
+  );
+}

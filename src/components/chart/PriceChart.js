@@ -1,0 +1,103 @@
+import ChartCandlestick from 'lucide-react-native/icons/chart-candlestick';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { LEFT_TO_RIGHT } from '../../constants/typography';
+import { CANDLE_PAGE_SIZE, useCandleHistory, useCandleSeries } from '../../hooks/useCandles';
+import { getServerTime } from '../../stores/clockStore';
+import { FRAME_DURATIONS } from '../../utils/frames';
+import { EmptyState } from '../common/EmptyState';
+import { Notice } from '../common/Notice';
+import { QueryBoundary } from '../common/QueryBoundary';
+import { Skeleton } from '../common/Skeleton';
+import { ChartPlot } from './ChartPlot';
+
+const NO_CANDLES = [];
+
+const skeleton = (
+  <View className="flex-1 justify-center overflow-hidden px-4">
+    <Skeleton className="flex-row gap-2">
+      {Array.from({ length: 22 }, (_, index) => (
+        <View
+          key={index}
+          className="w-2 rounded-sm bg-border"
+          style={{
+            height: 50 + 22 * Math.cos(index * 1.7),
+            marginTop: 70 + 60 * Math.sin(index / 2.6),
+          }}
+        />
+      ))}
+    </Skeleton>
+  </View>
+);
+
+/** Returns where the history around `moment` ends, or null when that reaches the present. */
+function getHistoryEnd(moment, frame) {
+  const end = moment + (CANDLE_PAGE_SIZE / 2) * FRAME_DURATIONS[frame];
+  return moment && end < getServerTime() ? new Date(end).toISOString() : null;
+}
+
+/** Loads and draws the candles of one instrument and frame; give it a `key` of both and `moment`. */
+export function PriceChart({ instrument, frame, moment, onLeaveMoment, ...plotProps }) {
+  const { t } = useTranslation();
+  const { symbol } = instrument;
+  const [size, setSize] = useState(null);
+  const [before] = useState(() => getHistoryEnd(moment, frame));
+  const query = useCandleHistory({ symbol, frame, before });
+  const series = useCandleSeries({
+    symbol,
+    frame,
+    history: query.data ?? NO_CANDLES,
+    isLive: !before,
+  });
+
+  function loadOlderCandles() {
+    if (query.hasNextPage && !query.isFetching && !query.isError) query.fetchNextPage();
+  }
+
+  function renderPlot() {
+    if (series.length > 0) {
+      return (
+        size && (
+          <ChartPlot
+            {...plotProps}
+            instrument={instrument}
+            frame={frame}
+            series={series}
+            size={size}
+            moment={moment}
+            onNearOldest={loadOlderCandles}
+            onLeaveMoment={onLeaveMoment}
+          />
+        )
+      );
+    }
+    const action = moment
+      ? { label: t('chart.showLatest'), onPress: onLeaveMoment }
+      : { label: t('common.retry'), onPress: () => query.refetch() };
+    return (
+      <EmptyState icon={ChartCandlestick} title={t('chart.empty', { frame })} action={action} />
+    );
+  }
+
+  return (
+    <View
+      testID="chart"
+      className="flex-1"
+      style={LEFT_TO_RIGHT}
+      onLayout={(event) => setSize(event.nativeEvent.layout)}
+    >
+      <QueryBoundary query={query} errorTitle={t('chart.loadError')} skeleton={skeleton}>
+        {renderPlot}
+      </QueryBoundary>
+      {query.isFetchNextPageError && (
+        <Notice
+          message={t('chart.olderError')}
+          action={{ label: t('common.retry'), onPress: () => query.fetchNextPage() }}
+          className="mx-4 mt-7"
+        />
+      )}
+    </View>
+  );
+}
