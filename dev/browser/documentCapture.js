@@ -1,1 +1,12 @@
-export const documentCapture = {};
+import { documentCapture as nativeCapture } from '../../src/services/device/documentCapture';
+
+/** Expo's camera and picker run in a browser; file parts, the file system and settings do not. */
+export const documentCapture = {
+  ...nativeCapture,
+  async createFilePart({ uri, name, mimeType }) {
+    const response = await fetch(uri);
+    return new File([await response.blob()], name, { type: mimeType });
+  },
+  deleteFile: ({ uri }) => URL.revokeObjectURL(uri),
+  openSettings: async () => alert('A phone opens the settings of Tickwire here.'),
+};

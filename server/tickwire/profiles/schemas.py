@@ -9,7 +9,8 @@ from tickwire.api.schemas import ApiSchema
 # Persian and Indic names are spelled with the zero-width non-joiner and joiner.
 JOINERS = "\u200c\u200d"
 NAME_PUNCTUATION = " .,-/@'\u2018\u2019\u00b7\u30fb" + JOINERS
-INHABITED_COUNTRIES = sorted(phonenumbers.SUPPORTED_REGIONS)
+COUNTRIES_WITHOUT_NUMBERING_PLAN = {"AQ", "BV", "GS", "HM", "PN", "TF", "UM"}
+COUNTRIES = sorted(phonenumbers.SUPPORTED_REGIONS | COUNTRIES_WITHOUT_NUMBERING_PLAN)
 
 
 class LineField(fields.String):
@@ -48,7 +49,7 @@ class ProfileUpdateSchema(ApiSchema):
     dob = fields.Date(required=True)
     country = CountryField(
         required=True,
-        validate=validate.OneOf(INHABITED_COUNTRIES, error="Must be an ISO 3166-1 alpha-2 code."),
+        validate=validate.OneOf(COUNTRIES, error="Must be an ISO 3166-1 alpha-2 code."),
     )
     phone = LineField(required=True, validate=validate.Length(1, 40))
     address_line = LineField(required=True, validate=validate.Length(1, 200))

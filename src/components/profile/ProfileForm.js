@@ -1,0 +1,90 @@
+import { useEffect, useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+
+import { useIsOffline } from '../../hooks/useConnection';
+import { useSaveProfile } from '../../hooks/useVerification';
+import { getErrorMessage } from '../../i18n/errors';
+import { showSuccess } from '../../services/feedback';
+import { goBack } from '../../services/navigation';
+import { isNewProofOfAddressNeeded } from '../../utils/verification';
+import { Button } from '../common/Button';
+import { ConfirmDialog } from '../common/ConfirmDialog';
+import { FieldError } from '../common/Field';
+import { ScrollBody } from '../common/ScrollBody';
+import { DiscardChangesDialog } from './DiscardChangesDialog';
+import { ProfileFields } from './ProfileFields';
+
+const FIELDS_BY_REASON = { underage: 'dob', invalid_dob: 'dob', invalid_phone: 'phone' };
+
+/** Returns `[fieldName, message]` for each field that `error` is about; `root` if it names none. */
+function listFieldErrors(error, t) {
+  const invalidFields = Object.keys(error.details?.fields ?? {});
+  if (invalidFields.length > 0) {
+    return invalidFields.map((name) => [name, t(`profile.errors.${name}`)]);
+  }
+  return [[FIELDS_BY_REASON[error.reason] ?? 'root', getErrorMessage(error)]];
+}
+
+export function ProfileForm({ profile, documents }) {
+  const { t } = useTranslation();
+  const isOffline = useIsOffline();
+  const { complete, identityLocked, ...savedDetails } = profile;
+  const form = useForm({ values: savedDetails, resetOptions: { keepDirtyValues: true } });
+  const { isDirty, errors } = form.formState;
+  const { mutate, isPending, isSuccess } = useSaveProfile();
+  const [unconfirmedDetails, setUnconfirmedDetails] = useState(null);
+
+  // In an effect, so that DiscardChangesDialog has seen the success and lets the screen go.
+  useEffect(() => {
+    if (isSuccess) goBack();
+  }, [isSuccess]);
+
+  function saveDetails(details) {
+    setUnconfirmedDetails(null);
+    mutate(details, {
+      onSuccess: () => showSuccess(t('profile.saved')),
+      onError(error) {
+        for (const [name, message] of listFieldErrors(error, t)) {
+          form.setError(name, { message }, { shouldFocus: true });
+        }
+      },
+    });
+  }
+
+  function submitDetails(details) {
+    Keyboard.dismiss();
+    if (isNewProofOfAddressNeeded(profile, details, documents)) setUnconfirmedDetails(details);
+    else saveDetails(details);
+  }
+
+  const footer = (
+    <>
+      {errors.root && <FieldError message={errors.root.message} />}
+      <Button
+        label={t('common.save')}
+        disabled={isOffline || (complete && !isDirty)}
+        loading={isPending}
+        onPress={form.handleSubmit(submitDetails)}
+      />
+    </>
+  );
+
+  return (
+    <>
+      <ScrollBody footer={footer}>
+        <ProfileFields form={form} isIdentityLocked={identityLocked} />
+      </ScrollBody>
+      <ConfirmDialog
+        visible={unconfirmedDetails !== null}
+        title={t('profile.newProof.title')}
+        message={t('profile.newProof.message')}
+        confirmLabel={t('profile.newProof.confirm')}
+        onConfirm={() => saveDetails(unconfirmedDetails)}
+        onCancel={() => setUnconfirmedDetails(null)}
+      />
+      <DiscardChangesDialog hasChanges={isDirty && !isSuccess} />
+    </>
+  );
+}

@@ -1,0 +1,11 @@
+/** @typedef {import('./apiTypes').components['schemas']} Schemas */
+import { api } from './api';
+
+/** @returns {Promise<Schemas['Profile']>} */
+export const fetchProfile = () => api.get('/profile');
+
+/**
+ * @param {Schemas['ProfileUpdate']} details
+ * @returns {Promise<Schemas['Profile']>}
+ */
+export const saveProfile = (details) => api.put('/profile', details);
