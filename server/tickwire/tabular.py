@@ -14,7 +14,7 @@ from typing import NamedTuple
 
 from tickwire.errors import ImportFileError
 
-SEPARATORS = ",;\t|"
+SEPARATORS = "\t;|,"
 MAX_LEADING_LINES = 20
 MAX_LINE_LENGTH = 100_000
 
@@ -70,7 +70,8 @@ def read_rows(
     lines = iter(lines)
     leading_lines = list(islice(lines, MAX_LEADING_LINES))
     for index, line in enumerate(leading_lines):
-        for separator in sorted(SEPARATORS, key=line.count, reverse=True):
+        # The comma is tried last, because it may be a decimal mark.
+        for separator in SEPARATORS:
             if any(is_first_row(row.cells) for row in split_lines([line], separator, index)):
                 return split_lines(chain(leading_lines[index:], lines), separator, index)
     raise ImportFileError(

@@ -59,6 +59,12 @@ def test_utf16_daily_export_is_dated_by_trading_day(import_text):
     assert list_candles(Frame.D1)[0].t == datetime(2025, 3, 12, 21, tzinfo=UTC)
 
 
+@pytest.mark.parametrize("first_row", [f"2025-03,14:00,{PRICES}\n", "2025.03.13,13:00,1.2\n"])
+def test_damaged_first_row_is_not_skipped_as_a_title(read_text, first_row):
+    with pytest.raises(ImportFileError, match="line 1: "):
+        read_text(first_row + VALID_ROW, Frame.H1, "server")
+
+
 def test_later_row_settles_the_date_order(import_text):
     import_text(f"03/04/2025,{PRICES}\n03/13/2025,{PRICES}\n", "D1")
 

@@ -63,6 +63,8 @@ def rebuild_frames(
     }
     yield from changes.values()
     for part_frame, frame in pairwise(list_frames_from(imported_frame)):
+        if not changes:
+            return
         previous_aggregates = aggregate_series(stored[part_frame], frame)
         aggregates = aggregate_series({**stored[part_frame], **changes}, frame)
         changes = {}

@@ -4,6 +4,7 @@ import math
 import re
 from collections.abc import Iterator
 from datetime import UTC, datetime, time, tzinfo
+from functools import lru_cache
 from itertools import chain
 from pathlib import Path
 from typing import Literal, NamedTuple
@@ -12,12 +13,17 @@ from tickwire.database import get_utc_now
 from tickwire.errors import ImportFileError
 from tickwire.market.cell_parsers import (
     AMBIGUOUS_DATE_PATTERN,
-    DATE_PATTERN,
     detect_day_first,
     parse_number,
     parse_timestamp,
 )
-from tickwire.market.trading_clock import Frame, convert_from_server_time, get_candle_start
+from tickwire.market.trading_clock import (
+    HOUR,
+    Frame,
+    convert_from_server_time,
+    get_candle_start,
+    round_down,
+)
 from tickwire.tabular import Row, find_columns, read_lines, read_rows
 
 FileTimeZone = tzinfo | Literal["server"]
@@ -33,6 +39,7 @@ COLUMN_NAMES = {
 TIMESTAMP_FIELDS = ["date", "time", "utc_time"]
 TIME_CELL_PATTERN = re.compile(r"\d\d?:\d\d")
 DATED_FRAMES = (Frame.D1, Frame.W1)
+MIN_NUMERIC_CELLS = 3
 MIN_YEAR = 1970
 MAX_YEAR = 2199
 
@@ -56,9 +63,14 @@ class Layout(NamedTuple):
     stated_zone: tzinfo | None = None
 
 
+def is_data_row(cells: list[str]) -> bool:
+    """Tolerates a damaged row, which must be reported rather than skipped as a title."""
+    return sum(cell[:1].isdigit() for cell in cells) >= MIN_NUMERIC_CELLS
+
+
 def find_layout(cells: list[str]) -> Layout | None:
     """Return the layout if `cells` are a header, or the first row of a file without one."""
-    if DATE_PATTERN.match(cells[0]) and sum(map(bool, cells)) > len(PRICE_FIELDS):
+    if is_data_row(cells):
         start = 2 if TIME_CELL_PATTERN.match(cells[1]) else 1
         end = start + len(PRICE_FIELDS)
         return Layout(list(range(start)), list(range(start, end)), end)
@@ -83,7 +95,7 @@ def read_table(path: Path) -> tuple[Layout, Iterator[Row]]:
     first_row = next(rows)
     layout = find_layout(first_row.cells)
     assert layout is not None
-    if DATE_PATTERN.match(first_row.cells[0]):
+    if is_data_row(first_row.cells):
         return layout, chain([first_row], rows)
     return layout, (row for row in rows if row.cells != first_row.cells)
 
@@ -101,7 +113,7 @@ def detect_date_order(path: Path) -> bool | None:
 
 
 def parse_prices(cells: list[str], layout: Layout) -> tuple[float, float, float, float]:
-    open_price, high, low, close = (parse_number(cells[index]) for index in layout.price_indexes)
+    open_price, high, low, close = [parse_number(cells[index]) for index in layout.price_indexes]
     if not (0 < low <= open_price <= high < math.inf and low <= close <= high):
         raise ValueError(
             f"open {open_price}, high {high}, low {low} and close {close} are not "
@@ -123,6 +135,14 @@ def convert_trading_date(date: datetime, frame: Frame) -> datetime:
     return get_candle_start(convert_from_server_time(date), frame)
 
 
+@lru_cache(maxsize=1)
+def convert_hour_to_utc(local_hour: datetime, zone: FileTimeZone) -> datetime:
+    """Cached, because zone conversion is the slowest step of a row and 60 M1 rows share it."""
+    if zone == "server":
+        return convert_from_server_time(local_hour)
+    return local_hour.replace(tzinfo=zone).astimezone(UTC)
+
+
 def convert_to_candle_start(
     local_time: datetime, zone: FileTimeZone | None, frame: Frame
 ) -> datetime:
@@ -135,10 +155,8 @@ def convert_to_candle_start(
             "the file states no time zone; pass --time-zone with an IANA name "
             "(America/New_York for HistData) or `server` (most MetaTrader exports)"
         )
-    if zone == "server":
-        instant = convert_from_server_time(local_time)
-    else:
-        instant = local_time.replace(tzinfo=zone).astimezone(UTC)
+    local_hour = round_down(local_time, HOUR)
+    instant = convert_hour_to_utc(local_hour, zone) + (local_time - local_hour)
     if get_candle_start(instant, frame) != instant:
         raise ValueError(describe_misalignment(local_time, frame))
     return instant

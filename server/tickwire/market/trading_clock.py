@@ -11,6 +11,8 @@ from zoneinfo import ZoneInfo
 NEW_YORK = ZoneInfo("America/New_York")
 SERVER_TIME_SHIFT = timedelta(hours=7)
 FIRST_SUNDAY = datetime(1970, 1, 4)
+UNIX_EPOCH = datetime(1970, 1, 1, tzinfo=UTC)
+HOUR = timedelta(hours=1)
 SATURDAY = 5
 
 
@@ -52,10 +54,9 @@ def round_down(naive_time: datetime, duration: timedelta) -> datetime:
 def get_candle_start(instant: datetime, frame: Frame) -> datetime:
     """Return the UTC start of the candle of `frame` that contains `instant`."""
     duration = FRAME_DURATIONS[frame]
-    if duration <= timedelta(hours=1):
+    if duration <= HOUR:
         # Server time is whole hours from UTC, and UTC repeats no hour when summer time ends.
-        utc_time = instant.astimezone(UTC).replace(tzinfo=None)
-        return round_down(utc_time, duration).replace(tzinfo=UTC)
+        return instant.astimezone(UTC) - (instant - UNIX_EPOCH) % duration
     return convert_from_server_time(round_down(convert_to_server_time(instant), duration))
 
 

@@ -19,7 +19,7 @@ from tickwire_dev.market.prices import get_reference_price, get_volatility, spli
 
 # How many of the latest trading days have candles of each frame. W1 follows D1.
 DAY_COUNTS = {Frame.M1: 3, Frame.M5: 5, Frame.M15: 10, Frame.H1: 65, Frame.H4: 130, Frame.D1: 520}
-STEPS_PER_PERIOD = 6
+STEPS_PER_PERIOD = 4
 BUSY_UTC_HOURS = range(7, 17)
 
 
@@ -83,6 +83,7 @@ class SimulatedMarket:
     def __init__(self, periods: list[Period]) -> None:
         self._periods = periods
         self._spans = [span for frame in Frame for span in list_spans(periods, frame)]
+        self._step_seconds = list(map(get_step_seconds, periods))
         self._paths: dict[str, list[float]] = {}
 
     def generate_candles(
@@ -108,7 +109,7 @@ class SimulatedMarket:
     def _get_path(self, code: str) -> list[float]:
         if code not in self._paths:
             generator = random.Random(f"{code} {self._periods[0].start}")
-            volatilities = (get_volatility(code, get_step_seconds(p)) for p in self._periods)
+            volatilities = (get_volatility(code, seconds) for seconds in self._step_seconds)
             returns = (
                 generator.gauss(0, volatility)
                 for volatility in volatilities
