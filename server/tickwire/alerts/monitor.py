@@ -19,7 +19,7 @@ from tickwire.gateways.quote_source import Tick
 logger = logging.getLogger(__name__)
 
 # Bounds the duration of one `synchronize` call, so that quotes keep flowing after a large jump.
-MAX_FIRINGS_PER_COMMIT = 1500
+MAX_FIRINGS_PER_COMMIT = 1000
 
 
 def load_levels(alert_ids: Collection[uuid.UUID] | None = None) -> list[Level]:

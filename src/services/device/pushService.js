@@ -1,1 +1,104 @@
-export const pushService = {};
+/**
+ * PushService on expo-notifications, with the device's own APNs or FCM token.
+ *
+ * @typedef {{id: string, link: string, title: string, body: string}} PushNotification
+ */
+import * as Notifications from 'expo-notifications';
+
+import { i18n } from '../../i18n';
+
+/** The server names this Android channel in each push. */
+const CHANNEL_ID = 'alerts';
+const TOKEN_TIMEOUT_MS = 15_000;
+
+// In the foreground the app shows its own toast instead of the system's banner.
+Notifications.setNotificationHandler({
+  handleNotification: async () => ({
+    shouldShowBanner: false,
+    shouldShowList: false,
+    shouldPlaySound: false,
+    shouldSetBadge: false,
+  }),
+});
+
+/** Does nothing on iOS. */
+function createChannel() {
+  return Notifications.setNotificationChannelAsync(CHANNEL_ID, {
+    name: i18n.t('alerts.title'),
+    importance: Notifications.AndroidImportance.HIGH,
+  });
+}
+
+/** @returns {PushNotification} */
+function convertNotification({ request: { identifier, content } }) {
+  const { title, body, data } = content;
+  return { id: data?.id ?? identifier, link: data?.link, title, body };
+}
+
+/** APNs never answers while it is unreachable. */
+function requestToken() {
+  return new Promise((resolve) => {
+    const timer = setTimeout(() => resolve(null), TOKEN_TIMEOUT_MS);
+    Notifications.getDevicePushTokenAsync()
+      .then(resolve, () => resolve(null))
+      .finally(() => clearTimeout(timer));
+  });
+}
+
+export const pushService = {
+  /** @returns {Promise<'granted' | 'denied' | 'undetermined'>} */
+  async getPermission() {
+    const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
+    if (granted) return 'granted';
+    return canAskAgain ? 'undetermined' : 'denied';
+  },
+
+  async requestPermission() {
+    // Android shows its dialog only once the app has a channel.
+    await createChannel();
+    await Notifications.requestPermissionsAsync();
+  },
+
+  /** Resolves to `{ token, platform }`, or to null on a phone that gets no push token. */
+  async register() {
+    await createChannel();
+    const token = await requestToken();
+    return token && { token: token.data, platform: token.type };
+  },
+
+  /** Calls `handler` for a notification in the foreground. Returns the function that stops it. */
+  onReceive(handler) {
+    const subscription = Notifications.addNotificationReceivedListener((notification) =>
+      handler(convertNotification(notification)),
+    );
+    return () => subscription.remove();
+  },
+
+  /** Calls `handler` for a tapped notification, including the one that started the app. */
+  onOpen(handler) {
+    function handleResponse(response) {
+      Notifications.clearLastNotificationResponse();
+      handler(convertNotification(response.notification));
+    }
+
+    const initialResponse = Notifications.getLastNotificationResponse();
+    if (initialResponse) handleResponse(initialResponse);
+    const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse);
+    return () => subscription.remove();
+  },
+
+  schedule(eventId, fireAt, { title, body }) {
+    return Notifications.scheduleNotificationAsync({
+      identifier: `${eventId}:${fireAt.getTime()}`,
+      content: { title, body, sound: true, data: { link: `/event/${eventId}` } },
+      trigger: {
+        type: Notifications.SchedulableTriggerInputTypes.DATE,
+        date: fireAt,
+        channelId: CHANNEL_ID,
+      },
+    });
+  },
+
+  cancelScheduled: () => Notifications.cancelAllScheduledNotificationsAsync(),
+  dismissAll: () => Notifications.dismissAllNotificationsAsync(),
+};

@@ -1,0 +1,56 @@
+const { callApi, createSession, expect, openApp, sendJson, test } = require('./support/app');
+const { STAND_IN_URL } = require('./support/stack');
+
+async function saveAlertAboveBid(page, session) {
+  const { items } = await callApi(session, 'GET', '/quotes');
+  const { bid } = items.find(({ symbol }) => symbol === 'EUR/USD');
+  await page.getByLabel('Alert price').fill((bid + 0.0005).toFixed(5));
+  await page.getByRole('tab', { name: 'Rises above' }).click();
+  const reply = page.waitForResponse(
+    (response) => response.url().endsWith('/alerts') && response.request().method() === 'POST',
+  );
+  await page.getByRole('button', { name: 'Create alert' }).click();
+  expect((await reply).status()).toBe(201);
+}
+
+test('Acceptance 7: a crossed price sends one push and the alert becomes inactive', async ({
+  page,
+}) => {
+  const session = await createSession();
+  const token = `e2e-${session.user.id}`;
+  await page.addInitScript((device) => localStorage.setItem('fakePush', JSON.stringify(device)), {
+    permission: 'granted',
+    token,
+  });
+  await openApp(page, '/alerts', { session });
+  await page.getByRole('button', { name: 'New price alert' }).click();
+  await page.getByRole('radio', { name: 'EUR/USD' }).click();
+  // The simulated market can pass the level before the request arrives, which is refused.
+  await expect(() => saveAlertAboveBid(page, session)).toPass();
+
+  await sendJson(`${STAND_IN_URL}/market/move`, { body: { symbol: 'EUR/USD', pips: 20 } });
+
+  await expect(page.getByRole('alert').getByText(/^EUR\/USD rose above/)).toBeVisible();
+  await expect(page.getByText(/^Triggered/)).toBeVisible();
+  await expect(page.getByRole('switch', { name: /^EUR\/USD, Above/ })).not.toBeChecked();
+  const pushes = await sendJson(`${STAND_IN_URL}/push-relay/pushes?token=${token}`, {
+    method: 'GET',
+  });
+  expect(pushes.items).toHaveLength(1);
+});
+
+test('a swipe deletes an alert', async ({ page }) => {
+  const session = await createSession();
+  const alert = { type: 'price', symbol: 'EUR/USD', condition: 'above', price: 9 };
+  await callApi(session, 'POST', '/alerts', alert);
+  await openApp(page, '/alerts', { session });
+
+  const { y } = await page.getByText('Above 9.00000').boundingBox();
+  await page.mouse.move(220, y);
+  await page.mouse.down();
+  await page.mouse.move(60, y, { steps: 10 });
+  await page.mouse.up();
+  await page.getByRole('button', { name: 'Delete', exact: true }).click();
+
+  await expect(page.getByText('No alerts yet')).toBeVisible();
+});

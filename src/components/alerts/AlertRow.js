@@ -1,0 +1,112 @@
+import { router } from 'expo-router';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+
+import { useAlertSwitch } from '../../hooks/useAlerts';
+import { formatDate } from '../../i18n/dates';
+import { showError } from '../../services/feedback';
+import { Icon } from '../common/Icon';
+import { IconButton } from '../common/IconButton';
+import { Switch } from '../common/Switch';
+import { Text } from '../common/Text';
+import { Touchable } from '../common/Touchable';
+import { DeleteAlertDialog } from './DeleteAlertDialog';
+
+function renderDeleteBackground() {
+  return (
+    <View className="w-20 items-center justify-center bg-negativeContainer">
+      <Icon icon={Trash2} tone="negative" />
+    </View>
+  );
+}
+
+/** A swipe, or the screen reader's Delete action, asks to delete the alert. */
+function useDeletion(alert) {
+  const { t } = useTranslation();
+  const swipeableRef = useRef(null);
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  function closeDialog() {
+    setIsConfirming(false);
+    swipeableRef.current?.close();
+  }
+
+  return {
+    swipeableProps: { ref: swipeableRef, onSwipeableWillOpen: () => setIsConfirming(true) },
+    accessibilityProps: {
+      accessibilityActions: [{ name: 'delete', label: t('common.delete') }],
+      onAccessibilityAction: () => setIsConfirming(true),
+    },
+    dialog: isConfirming && (
+      <DeleteAlertDialog alert={alert} onCancel={closeDialog} onDeleted={closeDialog} />
+    ),
+  };
+}
+
+/** The frame of every alert's row. A tap opens `link`; `children` are further lines of text. */
+export function AlertRow({
+  alert,
+  leading,
+  title,
+  subtitle,
+  link,
+  onEdit,
+  onSwitchError = showError,
+  children,
+}) {
+  const { t } = useTranslation();
+  const switchProps = useAlertSwitch(alert, onSwitchError);
+  const { swipeableProps, accessibilityProps, dialog } = useDeletion(alert);
+  const name = `${title}, ${subtitle}`;
+  const firedTime = alert.firedAt && formatDate(alert.firedAt, 'dayMonthTime');
+
+  return (
+    <View className="-mx-4">
+      <Swipeable
+        {...swipeableProps}
+        overshootRight={false}
+        renderRightActions={renderDeleteBackground}
+      >
+        <View className="flex-row items-center gap-1 bg-card px-4">
+          <Touchable
+            {...accessibilityProps}
+            onPress={() => router.push(link)}
+            className="min-h-[72px] flex-1 flex-row items-center gap-3 py-2.5"
+          >
+            <View className={alert.active ? 'opacity-100' : 'opacity-50'}>{leading}</View>
+            <View className="flex-1 gap-0.5">
+              <Text weight="semibold" tone={alert.active ? 'text' : 'textSecondary'}>
+                {title}
+              </Text>
+              <Text variant="secondary" tone={alert.active ? 'text' : 'textSecondary'}>
+                {subtitle}
+              </Text>
+              {children}
+              {Boolean(firedTime) && (
+                <Text variant="caption" weight="semibold" tone="accentText">
+                  {alert.type === 'price'
+                    ? t('alerts.firedAt', { time: firedTime })
+                    : t('alerts.sentAt', { time: firedTime })}
+                </Text>
+              )}
+            </View>
+          </Touchable>
+          <IconButton
+            plain
+            icon={Pencil}
+            size={18}
+            tone="textSecondary"
+            label={t('alerts.editLabel', { name })}
+            onPress={onEdit}
+          />
+          <Switch label={name} {...switchProps} />
+        </View>
+      </Swipeable>
+      {dialog}
+    </View>
+  );
+}

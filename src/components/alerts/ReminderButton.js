@@ -1,0 +1,38 @@
+import BellPlus from 'lucide-react-native/icons/bell-plus';
+import BellRing from 'lucide-react-native/icons/bell-ring';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useAlerts } from '../../hooks/useAlerts';
+import { useClockStore } from '../../stores/clockStore';
+import { canSetReminder } from '../../utils/reminders';
+import { Button } from '../common/Button';
+import { describeTiming } from './alertText';
+import { ReminderSheet } from './ReminderSheet';
+
+/** "Remind me", or the reminder that is set. An event that is over or cancelled has no button. */
+export function ReminderButton({ event }) {
+  const { t } = useTranslation();
+  const [isOpen, setIsOpen] = useState(false);
+  const isAvailable = useClockStore(({ now }) => canSetReminder(event, now));
+  const alert = useAlerts().data?.find(({ eventId }) => eventId === event.id);
+  const buttonProps = alert?.active
+    ? {
+        variant: 'secondary',
+        icon: BellRing,
+        label: t('alerts.reminderSet', { timing: describeTiming(alert) }),
+      }
+    : { icon: BellPlus, label: t('alerts.remindMe') };
+
+  return (
+    <>
+      {isAvailable && <Button {...buttonProps} onPress={() => setIsOpen(true)} />}
+      <ReminderSheet
+        event={event}
+        alert={alert}
+        visible={isOpen}
+        onClose={() => setIsOpen(false)}
+      />
+    </>
+  );
+}

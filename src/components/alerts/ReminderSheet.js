@@ -1,0 +1,141 @@
+import BellPlus from 'lucide-react-native/icons/bell-plus';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useSaveAlert } from '../../hooks/useAlerts';
+import { SECOND_MS, useNow } from '../../hooks/useClock';
+import { formatDate } from '../../i18n/dates';
+import { getErrorMessage } from '../../i18n/errors';
+import {
+  canSetReminder,
+  isFigureAhead,
+  LEAD_MINUTES,
+  listAvailableLeads,
+} from '../../utils/reminders';
+import { Button } from '../common/Button';
+import { Chip, ChipGroup } from '../common/Chip';
+import { Field, FieldError } from '../common/Field';
+import { Flag } from '../common/Flag';
+import { ListRow } from '../common/ListRow';
+import { Notice } from '../common/Notice';
+import { Sheet } from '../common/Sheet';
+import { Switch } from '../common/Switch';
+import { Text } from '../common/Text';
+import { DeleteAlertButton } from './DeleteAlertDialog';
+
+const DEFAULT_LEAD_MINUTES = 15;
+
+function ReminderForm({ alert, fixedValues, leads, hasFigure, onClose }) {
+  const { t } = useTranslation();
+  const [chosenLead, setChosenLead] = useState(alert?.leadMinutes ?? DEFAULT_LEAD_MINUTES);
+  const [isFigureChosen, setIsFigureChosen] = useState(alert?.sendsFigure ?? false);
+  const { save, isPending, error } = useSaveAlert({
+    alert,
+    fixedValues,
+    successMessage: t('alerts.reminderSaved'),
+    onClose,
+  });
+  const leadMinutes = leads.findLast((minutes) => minutes <= chosenLead) ?? null;
+  const sendsFigure = leadMinutes === null || (hasFigure && isFigureChosen);
+
+  return (
+    <>
+      {leadMinutes === null ? (
+        <Notice message={t('alerts.figureOnly')} />
+      ) : (
+        <Field label={t('alerts.leadLabel')}>
+          <ChipGroup>
+            {leads.map((minutes) => (
+              <Chip
+                key={minutes}
+                label={t('alerts.minutes', { minutes })}
+                selected={minutes === leadMinutes}
+                onPress={() => setChosenLead(minutes)}
+              />
+            ))}
+          </ChipGroup>
+        </Field>
+      )}
+      {hasFigure && leadMinutes !== null && (
+        <ListRow
+          title={t('alerts.sendFigure')}
+          subtitle={t('alerts.sendFigureHint')}
+          trailing={
+            <Switch
+              label={t('alerts.sendFigure')}
+              value={sendsFigure}
+              onValueChange={setIsFigureChosen}
+            />
+          }
+        />
+      )}
+      {error && <FieldError message={getErrorMessage(error)} />}
+      <Button
+        icon={alert ? undefined : BellPlus}
+        label={alert ? t('common.save') : t('alerts.setReminder')}
+        loading={isPending}
+        onPress={() => save({ leadMinutes, sendsFigure })}
+      />
+    </>
+  );
+}
+
+function EventReminderFields({ event, ...formProps }) {
+  const { t } = useTranslation();
+  const now = useNow(SECOND_MS);
+  return (
+    <>
+      <ListRow
+        leading={<Flag country={event.country} size={34} />}
+        title={event.title}
+        subtitle={formatDate(event.time, 'weekdayTime')}
+      />
+      {canSetReminder(event, now) ? (
+        <ReminderForm
+          {...formProps}
+          fixedValues={{ type: 'event', eventId: event.id }}
+          leads={listAvailableLeads(event, now)}
+          hasFigure={isFigureAhead(event, now)}
+        />
+      ) : (
+        <Notice message={event.cancelled ? t('refusals.event_cancelled') : t('alerts.tooLate')} />
+      )}
+    </>
+  );
+}
+
+function StandingReminderFields(formProps) {
+  const { t } = useTranslation();
+  return (
+    <>
+      <Text tone="textSecondary">{t('alerts.standing.description')}</Text>
+      <ReminderForm
+        {...formProps}
+        hasFigure
+        fixedValues={{ type: 'portfolio' }}
+        leads={LEAD_MINUTES}
+      />
+    </>
+  );
+}
+
+/** Creates or edits the reminder of `event`; without an event, the standing reminder. */
+export function ReminderSheet({ event, alert, visible, onClose }) {
+  const { t } = useTranslation();
+  const Fields = event ? EventReminderFields : StandingReminderFields;
+  return (
+    <Sheet
+      visible={visible}
+      title={event ? t('alerts.reminder') : t('alerts.standing.title')}
+      onClose={onClose}
+    >
+      <Fields event={event} alert={alert} onClose={onClose} />
+      {alert && (
+        <View className="-mt-2">
+          <DeleteAlertButton alert={alert} onDeleted={onClose} />
+        </View>
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,23 @@
+/** @typedef {import('./apiTypes').components['schemas']} Schemas */
+import { api } from './api';
+
+/** @returns {Promise<Schemas['AlertPage']>} */
+export const fetchAlerts = () => api.get('/alerts');
+
+/**
+ * @param {Schemas['AlertCreation']} values
+ * @returns {Promise<Schemas['Alert']>}
+ */
+export const createAlert = (values) => api.post('/alerts', values);
+
+/**
+ * @param {string} id
+ * @param {Schemas['AlertUpdate']} changes
+ * @returns {Promise<Schemas['Alert']>}
+ */
+export const updateAlert = (id, changes) => api.patch(`/alerts/${id}`, changes);
+
+export const deleteAlert = (id) => api.delete(`/alerts/${id}`);
+
+/** @returns {Promise<Schemas['ScheduledReminderPage']>} */
+export const fetchReminderSchedule = () => api.get('/alerts/schedule');

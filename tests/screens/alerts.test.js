@@ -1,0 +1,155 @@
+import { fireEvent, screen } from 'expo-router/testing-library';
+
+import { createAlertEvent, createPriceAlert, createReminder } from '../support/alertFixtures';
+import { createPage } from '../support/fixtures';
+import { advanceTime, renderApp, server } from '../support/renderApp';
+
+const PASSED_LEVEL = { reason: 'level_already_passed', details: { bid: 1.1 } };
+
+function renderAlerts(...alerts) {
+  server.onGet('/alerts').reply(200, createPage(alerts));
+  return renderApp('/alerts', { signedIn: true });
+}
+
+async function press(name, role = 'button') {
+  fireEvent.press(screen.getByRole(role, { name }));
+  await advanceTime();
+}
+
+async function openNewAlert() {
+  await press('New price alert');
+  await press('EUR/USD', 'radio');
+}
+
+function getSentBody(method, url) {
+  const request = server.history[method].findLast((other) => other.url === url);
+  return request && JSON.parse(request.data);
+}
+
+beforeEach(() => {
+  server.onPost('/alerts').reply(201, {});
+  server.onPatch('/alerts/alert-1').reply(200, {});
+  server.onDelete('/alerts/alert-1').reply(204);
+});
+
+test('a new alert opens at the current bid', async () => {
+  await renderAlerts();
+
+  await openNewAlert();
+
+  expect(screen.getByLabelText('Alert price')).toHaveDisplayValue('1.08412');
+});
+
+test.each([
+  ['1,085', { condition: 'above', price: 1.085 }],
+  ['1.08', { condition: 'below', price: 1.08 }],
+])('typing %s creates the alert on that side of the bid', async (text, expectedValues) => {
+  await renderAlerts();
+  await openNewAlert();
+
+  fireEvent.changeText(screen.getByLabelText('Alert price'), text);
+  await press('Create alert');
+
+  expect(getSentBody('post', '/alerts')).toEqual({
+    type: 'price',
+    symbol: 'EUR/USD',
+    ...expectedValues,
+  });
+});
+
+test('an invalid price shows an inline message and is not sent', async () => {
+  await renderAlerts();
+  await openNewAlert();
+
+  fireEvent.changeText(screen.getByLabelText('Alert price'), '0');
+  await press('Create alert');
+
+  expect(screen.getByText('Enter a number above zero.')).toBeOnTheScreen();
+  expect(getSentBody('post', '/alerts')).toBeUndefined();
+});
+
+test('a refusal is shown in the sheet, which keeps the typed price', async () => {
+  await renderAlerts();
+  server.onPost('/alerts').reply(422, { reason: 'too_many_alerts', details: { limit: 50 } });
+  await openNewAlert();
+
+  await press('One pip higher');
+  await press('Create alert');
+
+  expect(screen.getByText(/limit of 50 alerts/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Alert price')).toHaveDisplayValue('1.08422');
+});
+
+test('permission is asked for with the first alert, not before', async () => {
+  const { services } = await renderAlerts();
+  await openNewAlert();
+  expect(services.pushService.requestPermission).not.toHaveBeenCalled();
+
+  await press('Create alert');
+
+  expect(services.pushService.requestPermission).toHaveBeenCalledTimes(1);
+});
+
+test('a fired alert is off and shows when it fired', async () => {
+  await renderAlerts(createPriceAlert({ active: false, firedAt: '2027-01-08T12:30:00Z' }));
+
+  expect(screen.getByRole('switch', { name: 'EUR/USD, Above 1.09000' })).not.toBeChecked();
+  expect(screen.getByText(/^Triggered 8 Jan, \d\d:\d\d$/)).toBeOnTheScreen();
+});
+
+test('switching on past the level asks for a new level', async () => {
+  await renderAlerts(createPriceAlert({ active: false }));
+  server.onPatch('/alerts/alert-1').reply(422, PASSED_LEVEL);
+
+  fireEvent(screen.getByRole('switch'), 'valueChange', true);
+  await advanceTime();
+
+  expect(screen.getByText(/Choose a new level/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Alert price')).toHaveDisplayValue('1.09000');
+});
+
+test('a screen reader deletes an alert without swiping', async () => {
+  await renderAlerts(createPriceAlert());
+  server.onGet('/alerts').reply(200, createPage([]));
+
+  fireEvent(screen.getByText('Above 1.09000'), 'accessibilityAction', {
+    nativeEvent: { actionName: 'delete' },
+  });
+  await press('Delete');
+
+  expect(server.history.delete.map(({ url }) => url)).toEqual(['/alerts/alert-1']);
+  expect(screen.getByText('No alerts yet')).toBeOnTheScreen();
+});
+
+test('the standing reminder can also send the figure', async () => {
+  await renderAlerts();
+  await press(/Big events for my pairs/);
+
+  await press('60 min', 'radio');
+  fireEvent(screen.getByRole('switch', { name: 'Also send the figure' }), 'valueChange', true);
+  await press('Set reminder');
+
+  expect(getSentBody('post', '/alerts')).toEqual({
+    type: 'portfolio',
+    leadMinutes: 60,
+    sendsFigure: true,
+  });
+});
+
+test.each([
+  [10, { leadMinutes: 5, sendsFigure: false }],
+  [3, { leadMinutes: null, sendsFigure: true }],
+])('%d minutes before the event, only what is ahead is offered', async (minutes, expected) => {
+  await renderAlerts(createReminder(createAlertEvent(minutes), { active: false }));
+  await press(/^Edit Payrolls/);
+
+  await press('Save');
+
+  expect(getSentBody('patch', '/alerts/alert-1')).toEqual(expected);
+});
+
+test('the reminder of a cancelled event says so', async () => {
+  await renderAlerts(createReminder(createAlertEvent(90, { cancelled: true }), { active: false }));
+
+  expect(screen.getByText('Event cancelled')).toBeOnTheScreen();
+});
