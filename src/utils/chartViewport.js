@@ -4,16 +4,13 @@
  * candle opens. With a null `anchorTime` it follows the latest candle.
  */
 import { findCandleIndex } from './candleSeries';
+import { clamp } from './clamp';
 
 const MIN_CANDLE_WIDTH = 2;
 const MAX_CANDLE_WIDTH = 40;
 const MIN_VISIBLE_CANDLES = 5;
 
 export const LATEST_VIEWPORT = { anchorTime: null, offset: 2.5, candleWidth: 8 };
-
-export function clamp(value, min, max) {
-  return Math.min(Math.max(value, min), max);
-}
 
 /** Returns the fractional index of the series at the plot's right edge. */
 export function getEndIndex({ anchorTime, offset }, series) {

@@ -3,7 +3,7 @@ import Svg, { Line } from 'react-native-svg';
 
 import { useTheme } from '../../hooks/useTheme';
 import { formatDate } from '../../i18n/dates';
-import { clamp } from '../../utils/chartViewport';
+import { clamp } from '../../utils/clamp';
 import { getLabelDate, isIntraday } from '../../utils/frames';
 import { Text } from '../common/Text';
 import { PriceLine } from './PriceLine';

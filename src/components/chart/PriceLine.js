@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
 
 import { useTheme } from '../../hooks/useTheme';
-import { clamp } from '../../utils/chartViewport';
+import { clamp } from '../../utils/clamp';
 import { formatPrice } from '../../utils/prices';
 import { Text } from '../common/Text';
 import { PRICE_AXIS_WIDTH } from './Axes';

@@ -1,0 +1,62 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { LEFT_TO_RIGHT } from '../../constants/typography';
+import { useIsOffline } from '../../hooks/useConnection';
+import { useIsQuoteOld } from '../../hooks/useQuotes';
+import { formatDate } from '../../i18n/dates';
+import { Card } from '../common/Card';
+import { Pill } from '../common/Pill';
+import { Text } from '../common/Text';
+
+/**
+ * Shows a `result` of `{ figure, unit, detail, tone? }`, or of `{ detail }` alone. Without one it
+ * says why: `exchange`, from useExchangeRate, has no rate, or else a field is invalid.
+ */
+export function ResultCard({ title, result, exchange }) {
+  const { t } = useTranslation();
+  const { from, to, rate, oldestQuote } = exchange;
+  const isOld = useIsQuoteOld(oldestQuote);
+  const isOffline = useIsOffline();
+  const missingReason = rate ? t('calculators.incomplete') : t('calculators.noRate', { from, to });
+
+  return (
+    <Card testID="result" className="min-h-[124px] items-center justify-center gap-1 p-4">
+      <Text variant="secondary" tone="textSecondary">
+        {title}
+      </Text>
+      {result?.figure && (
+        <View
+          accessible
+          aria-label={`${result.figure} ${result.unit}`}
+          className="max-w-full flex-row items-baseline gap-1.5"
+          style={LEFT_TO_RIGHT}
+        >
+          <Text
+            numeric
+            variant="display"
+            tone={result.tone}
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            className="shrink"
+          >
+            {result.figure}
+          </Text>
+          <Text weight="semibold" tone="textSecondary">
+            {result.unit}
+          </Text>
+        </View>
+      )}
+      <Text variant="secondary" tone={result?.figure ? 'textSecondary' : 'text'} align="center">
+        {result?.detail ?? missingReason}
+      </Text>
+      {result && oldestQuote && (isOld || isOffline) && (
+        <Pill
+          tint="accent"
+          label={t('calculators.oldRates', { time: formatDate(oldestQuote.time, 'dayMonthTime') })}
+          className="mt-1"
+        />
+      )}
+    </Card>
+  );
+}

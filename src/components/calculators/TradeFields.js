@@ -1,0 +1,99 @@
+/** The fields that several calculators share. */
+import Big from 'big.js';
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useQuoteSubscription } from '../../hooks/useQuotes';
+import { LOT_RULES } from '../../utils/calculators';
+import { clamp } from '../../utils/clamp';
+import { parseNumber } from '../../utils/parseNumber';
+import { Field } from '../common/Field';
+import { IconButton } from '../common/IconButton';
+import { NumberField } from '../common/NumberField';
+import { SegmentedControl } from '../common/SegmentedControl';
+import { SelectField } from '../common/SelectField';
+import { InstrumentIcon } from '../market/InstrumentIcon';
+import { InstrumentSheet } from '../market/InstrumentSheet';
+import { Price } from '../market/Price';
+
+const CURRENCY_OPTIONS = ['USD', 'EUR', 'GBP'].map((currency) => ({
+  value: currency,
+  label: currency,
+}));
+
+export function InstrumentField({ instrument, onSelect }) {
+  const { t } = useTranslation();
+  const [isOpen, setIsOpen] = useState(false);
+  const { symbol } = instrument;
+  useQuoteSubscription([symbol]);
+
+  return (
+    <>
+      <SelectField
+        label={t('markets.instrument')}
+        value={symbol}
+        leading={<InstrumentIcon symbol={symbol} size={28} />}
+        trailing={<Price instrument={instrument} />}
+        onPress={() => setIsOpen(true)}
+      />
+      <InstrumentSheet
+        visible={isOpen}
+        title={t('markets.instrument')}
+        selectedValues={[symbol]}
+        onSelect={onSelect}
+        onClose={() => setIsOpen(false)}
+      />
+    </>
+  );
+}
+
+/** The `lots` field of a useNumberForm `form`. Its buttons step by 0.01 up to 0.10, then by 0.10. */
+export function LotsField({ form }) {
+  const { t } = useTranslation();
+
+  function stepLots(direction) {
+    const lots = parseNumber(form.getText('lots')).value ?? new Big(0);
+    const isFineStep = direction > 0 ? lots.lt(0.1) : lots.lte(0.1);
+    const nextLots = lots.plus(direction * (isFineStep ? 0.01 : 0.1)).toNumber();
+    form.setText('lots', clamp(nextLots, LOT_RULES.min, LOT_RULES.max).toFixed(2));
+  }
+
+  return (
+    <NumberField
+      {...form.getFieldProps('lots')}
+      centered
+      label={t('calculators.lots')}
+      leading={
+        <IconButton
+          plain
+          icon={Minus}
+          tone="accentText"
+          label={t('calculators.fewerLots')}
+          onPress={() => stepLots(-1)}
+          className="-ms-3"
+        />
+      }
+      trailing={
+        <IconButton
+          plain
+          icon={Plus}
+          tone="accentText"
+          label={t('calculators.moreLots')}
+          onPress={() => stepLots(1)}
+          className="-me-3"
+        />
+      }
+    />
+  );
+}
+
+export function AccountCurrencyField({ currency, onChange }) {
+  const { t } = useTranslation();
+  return (
+    <Field label={t('calculators.accountCurrency')}>
+      <SegmentedControl numeric options={CURRENCY_OPTIONS} value={currency} onChange={onChange} />
+    </Field>
+  );
+}

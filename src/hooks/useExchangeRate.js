@@ -1,0 +1,31 @@
+import { useShallow } from 'zustand/react/shallow';
+
+import { useQuoteStore } from '../stores/quoteStore';
+import { calculateRate, findConversionLegs } from '../utils/calculators';
+import { useInstruments } from './useInstruments';
+import { useQuoteSubscription } from './useQuotes';
+
+/**
+ * Returns the live `rate` from one currency to another, which is null without the quotes that it
+ * needs, and `oldestQuote`, the oldest of those.
+ */
+export function useExchangeRate(from, to) {
+  const catalogueSymbols = (useInstruments().data ?? []).map(({ symbol }) => symbol);
+  const quotedSymbols = useQuoteStore(
+    useShallow(({ quotes }) => catalogueSymbols.filter((symbol) => quotes[symbol])),
+  );
+  const legs = findConversionLegs(from, to, quotedSymbols);
+  const symbols = (legs ?? findConversionLegs(from, to, catalogueSymbols) ?? []).map(
+    ({ symbol }) => symbol,
+  );
+  const legQuotes = useQuoteStore(
+    useShallow(({ quotes }) =>
+      Object.fromEntries(symbols.map((symbol) => [symbol, quotes[symbol]])),
+    ),
+  );
+  useQuoteSubscription(symbols);
+
+  if (!legs) return { from, to, rate: null };
+  const [oldestQuote] = Object.values(legQuotes).sort((a, b) => a.time - b.time);
+  return { from, to, rate: calculateRate(legs, legQuotes), oldestQuote };
+}
