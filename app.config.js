@@ -27,6 +27,7 @@ module.exports = {
   ios: { bundleIdentifier: applicationId },
   android: {
     package: applicationId,
+    googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
     adaptiveIcon: { foregroundImage: resolveAsset('glyph.png'), backgroundColor: dark.accent },
   },
   plugins: [
@@ -41,7 +42,10 @@ module.exports = {
         recordAudioAndroid: false,
       },
     ],
-    ['expo-notifications', { icon: resolveAsset('notification.png'), color: dark.accent }],
+    [
+      'expo-notifications',
+      { icon: resolveAsset('notification.png'), color: dark.accent, defaultChannel: 'alerts' },
+    ],
     ['expo-secure-store', { faceIDPermission: false }],
     ['expo-screen-orientation', { initialOrientation: 'PORTRAIT_UP' }],
     [

@@ -1,5 +1,10 @@
+import { router } from 'expo-router';
+import Bell from 'lucide-react-native/icons/bell';
+import Settings from 'lucide-react-native/icons/settings';
 import { useTranslation } from 'react-i18next';
 
+import { IconButton } from '../../src/components/common/IconButton';
+import { QuickAccess } from '../../src/components/dashboard/QuickAccess';
 import { Logo } from '../../src/components/common/Logo';
 import { Screen } from '../../src/components/common/Screen';
 import { ScrollBody } from '../../src/components/common/ScrollBody';
@@ -8,10 +13,26 @@ import { queryClient } from '../../src/services/queryClient';
 
 export default function DashboardScreen() {
   const { t } = useTranslation();
+  const actions = (
+    <>
+      <IconButton
+        icon={Bell}
+        label={t('dashboard.alerts')}
+        onPress={() => router.push('/alerts')}
+      />
+      <IconButton
+        icon={Settings}
+        label={t('settings.title')}
+        onPress={() => router.push('/settings')}
+      />
+    </>
+  );
+
   return (
-    <Screen tab title={t('common.appName')} leading={<Logo />}>
+    <Screen tab title={t('common.appName')} leading={<Logo />} actions={actions}>
       <ScrollBody className="gap-2" onRefresh={() => queryClient.invalidateQueries()}>
         <DashboardRates />
+        <QuickAccess />
       </ScrollBody>
     </Screen>
   );

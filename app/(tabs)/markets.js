@@ -20,6 +20,8 @@ import { matchesQuery } from '../../src/utils/search';
 
 const GROUPS = ['major', 'minor', 'exotic', 'metal'];
 
+const renderStar = (symbol) => <PortfolioStar symbol={symbol} />;
+
 export default function MarketsScreen() {
   const { t } = useTranslation();
   const instrumentsQuery = useInstruments();
@@ -74,7 +76,7 @@ export default function MarketsScreen() {
             <MarketList
               key={isSearching ? 'search' : group}
               instruments={instruments}
-              Action={PortfolioStar}
+              renderAction={renderStar}
             />
           ) : (
             <EmptyState icon={SearchX} {...emptyState} />

@@ -20,11 +20,17 @@ const PREVIEW_CSS = `
   [dir='rtl'] .text-right { text-align: left; }
 `;
 
+/** A browser scrolls to a focused input, even inside a sheet that is still sliding in. */
+function focusWithoutScrolling() {
+  HTMLElement.prototype.focus.call(this, { preventScroll: true });
+}
+
 export function BrowserPreview() {
   const direction = browserServices.layoutDirection.isRightToLeft() ? 'rtl' : 'ltr';
 
   useLayoutEffect(() => {
     document.documentElement.dir = direction;
+    HTMLInputElement.prototype.focus = focusWithoutScrolling;
     // The bottom sheet's input calls this, which react-native-web has only under its old name.
     TextInput.State.currentlyFocusedInput = TextInput.State.currentlyFocusedField;
   }, [direction]);

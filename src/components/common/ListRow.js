@@ -10,6 +10,7 @@ export function ListRow({
   icon,
   leading,
   title,
+  script,
   subtitle,
   value,
   trailing,
@@ -27,7 +28,7 @@ export function ListRow({
     >
       {icon ? <Icon icon={icon} tone={tone === 'text' ? 'accentText' : tone} /> : leading}
       <View className="flex-1">
-        <Text weight="medium" tone={tone}>
+        <Text weight="medium" tone={tone} script={script}>
           {title}
         </Text>
         {Boolean(subtitle) && (

@@ -38,7 +38,7 @@ function SearchableOptions({ options, searchLabel, renderOption }) {
 }
 
 /**
- * A sheet of `options` of `{ value, label, subtitle?, leading?, searchText? }`. With `searchLabel`
+ * A sheet of `options` of `{ value, label, subtitle?, leading?, searchText?, script? }`. With `searchLabel`
  * it is searchable. It closes on a choice, unless `multiple`.
  */
 export function OptionSheet({
@@ -47,6 +47,7 @@ export function OptionSheet({
   multiple = false,
   searchLabel,
   onSelect,
+  footer,
   ...sheetProps
 }) {
   function selectOption(option) {
@@ -64,6 +65,7 @@ export function OptionSheet({
         label={option.label}
         aria-checked={isSelected}
         title={option.label}
+        script={option.script}
         subtitle={option.subtitle}
         leading={option.leading}
         trailing={isSelected && <Icon icon={Check} tone="accentText" />}
@@ -84,6 +86,7 @@ export function OptionSheet({
       ) : (
         <View>{options.map(renderOption)}</View>
       )}
+      {footer}
     </Sheet>
   );
 }

@@ -68,7 +68,12 @@ function PresentedSheet({ title, tall, onClose, children }) {
       snapPoints={tall ? TALL_SNAP_POINTS : undefined}
       keyboardBlurBehavior="restore"
       backdropComponent={Backdrop}
-      backgroundStyle={{ backgroundColor: colors.card, borderRadius: 24 }}
+      backgroundStyle={{
+        backgroundColor: colors.card,
+        borderTopLeftRadius: 24,
+        borderTopRightRadius: 24,
+        borderRadius: 0,
+      }}
       handleIndicatorStyle={{ backgroundColor: colors.textSecondary, width: 36 }}
     >
       <InsideSheetContext value>

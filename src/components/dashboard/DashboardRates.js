@@ -1,25 +1,41 @@
 import { router } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useInstruments } from '../../hooks/useInstruments';
+import { useMajorSymbols, usePortfolios } from '../../hooks/usePortfolios';
+import { Button } from '../common/Button';
 import { SectionHeader } from '../common/SectionHeader';
 import { MarketStatus } from '../market/MarketStatus';
 import { RateStrip } from '../market/RateStrip';
 
+/** The rate strip of the first portfolio, or of the majors when there is none. */
 export function DashboardRates() {
   const { t } = useTranslation();
-  const { data: instruments = [] } = useInstruments();
-  const symbols = instruments.filter(({ group }) => group === 'major').map(({ symbol }) => symbol);
+  const majorSymbols = useMajorSymbols();
+  const portfolio = usePortfolios().data?.[0];
+  const symbols = portfolio?.symbols ?? majorSymbols;
+  const openList = () => router.navigate(portfolio ? `/portfolio/${portfolio.id}` : '/markets');
+
   return (
-    <View>
+    <View testID="rateStrip">
       <SectionHeader
-        title={t('markets.groups.major')}
-        badge={<MarketStatus symbol={symbols[0]} />}
-        action={{ label: t('common.seeAll'), onPress: () => router.navigate('/markets') }}
+        title={portfolio?.name ?? t('markets.groups.major')}
+        badge={symbols.length > 0 && <MarketStatus symbol={symbols[0]} />}
+        action={{ label: t('common.seeAll'), onPress: openList }}
         className="px-4"
       />
-      <RateStrip symbols={symbols} />
+      {portfolio?.symbols.length === 0 ? (
+        <Button
+          variant="secondary"
+          icon={Plus}
+          label={t('portfolios.addInstruments')}
+          onPress={openList}
+          className="mx-4"
+        />
+      ) : (
+        <RateStrip symbols={symbols} />
+      )}
     </View>
   );
 }

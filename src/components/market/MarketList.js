@@ -30,8 +30,8 @@ function ColumnTitles() {
   );
 }
 
-/** Live rows of `instruments`, each ending in `Action` (see MarketRow). */
-export function MarketList({ instruments, Action }) {
+/** Live rows of `instruments`, each ending in `renderAction(symbol)`. */
+export function MarketList({ instruments, renderAction }) {
   useQuoteSubscription(instruments.map(({ symbol }) => symbol));
   return (
     <>
@@ -39,7 +39,7 @@ export function MarketList({ instruments, Action }) {
       <FlashList
         data={instruments}
         keyExtractor={({ symbol }) => symbol}
-        renderItem={({ item }) => <MarketRow instrument={item} Action={Action} />}
+        renderItem={({ item }) => <MarketRow instrument={item} renderAction={renderAction} />}
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"

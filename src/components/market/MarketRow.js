@@ -23,8 +23,8 @@ export function useRowLayout() {
   };
 }
 
-/** One instrument's live row. `Action` is a 44-point control that takes `symbol`. */
-export const MarketRow = memo(function MarketRow({ instrument, Action }) {
+/** One instrument's live row. `renderAction(symbol)` returns the 44-point control at its end. */
+export const MarketRow = memo(function MarketRow({ instrument, renderAction }) {
   const { symbol } = instrument;
   const { priceColumnsWidth, hasSparkline } = useRowLayout();
   return (
@@ -53,9 +53,7 @@ export const MarketRow = memo(function MarketRow({ instrument, Action }) {
           <Spread instrument={instrument} />
         </View>
       </ChartLink>
-      <View className="-me-3">
-        <Action symbol={symbol} />
-      </View>
+      <View className="-me-3">{renderAction(symbol)}</View>
     </View>
   );
 });

@@ -3,6 +3,7 @@ import { ScrollView } from 'react-native';
 
 import { useInstruments } from '../../hooks/useInstruments';
 import { useQuoteSubscription } from '../../hooks/useQuotes';
+import { selectInstruments } from '../../utils/symbols';
 import { QueryBoundary } from '../common/QueryBoundary';
 import { Skeleton, SkeletonBlock } from '../common/Skeleton';
 import { RateCard } from './RateCard';
@@ -40,13 +41,7 @@ export function RateStrip({ symbols }) {
       errorTitle={t('markets.loadError')}
       skeleton={skeleton}
     >
-      {(instruments) => (
-        <RateCards
-          instruments={symbols.flatMap((symbol) =>
-            instruments.filter((instrument) => instrument.symbol === symbol),
-          )}
-        />
-      )}
+      {(instruments) => <RateCards instruments={selectInstruments(instruments, symbols)} />}
     </QueryBoundary>
   );
 }

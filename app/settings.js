@@ -1,0 +1,58 @@
+import Constants from 'expo-constants';
+import Bell from 'lucide-react-native/icons/bell';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { ListCard } from '../src/components/common/Card';
+import { ListRow } from '../src/components/common/ListRow';
+import { Screen } from '../src/components/common/Screen';
+import { ScrollBody } from '../src/components/common/ScrollBody';
+import { SectionHeader } from '../src/components/common/SectionHeader';
+import { SegmentedControl } from '../src/components/common/SegmentedControl';
+import { Switch } from '../src/components/common/Switch';
+import { Text } from '../src/components/common/Text';
+import { AccountSection } from '../src/components/settings/AccountSection';
+import { LanguageRow } from '../src/components/settings/LanguageRow';
+import { LegalLinks } from '../src/components/settings/LegalLinks';
+import { useSettingsStore } from '../src/stores/settingsStore';
+
+const THEMES = ['system', 'dark', 'light'];
+
+export default function SettingsScreen() {
+  const { t } = useTranslation();
+  const { theme, pushEnabled } = useSettingsStore();
+  const pushSwitch = (
+    <Switch
+      label={t('settings.push')}
+      value={pushEnabled}
+      onValueChange={(value) => useSettingsStore.setState({ pushEnabled: value })}
+    />
+  );
+
+  return (
+    <Screen title={t('settings.title')}>
+      <ScrollBody>
+        <AccountSection />
+        <ListCard>
+          <LanguageRow />
+          <ListRow icon={Bell} title={t('settings.push')} trailing={pushSwitch} />
+        </ListCard>
+        <View>
+          <SectionHeader title={t('settings.appearance')} />
+          <SegmentedControl
+            options={THEMES.map((value) => ({ value, label: t(`settings.themes.${value}`) }))}
+            value={theme}
+            onChange={(value) => useSettingsStore.setState({ theme: value })}
+          />
+        </View>
+        <View>
+          <SectionHeader title={t('settings.legal')} />
+          <LegalLinks />
+        </View>
+        <Text variant="caption" tone="textSecondary" align="center">
+          {t('settings.version', { version: Constants.expoConfig?.version })}
+        </Text>
+      </ScrollBody>
+    </Screen>
+  );
+}

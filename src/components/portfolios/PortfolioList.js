@@ -1,0 +1,63 @@
+import { router } from 'expo-router';
+import Briefcase from 'lucide-react-native/icons/briefcase';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { usePortfolioMutation } from '../../hooks/usePortfolios';
+import { showError } from '../../services/feedback';
+import { reorderPortfolios } from '../../services/portfoliosApi';
+import { Button } from '../common/Button';
+import { EmptyState } from '../common/EmptyState';
+import { Notice } from '../common/Notice';
+import { ScrollBody } from '../common/ScrollBody';
+import { PortfolioCard } from './PortfolioCard';
+import { PortfolioNameSheet } from './PortfolioNameSheet';
+
+export function PortfolioList({ portfolios, isReordering, onRefresh }) {
+  const { t } = useTranslation();
+  const [isCreating, setIsCreating] = useState(false);
+  const reorder = usePortfolioMutation(reorderPortfolios, { onError: showError });
+  const createAction = {
+    label: t('portfolios.new'),
+    icon: Plus,
+    onPress: () => setIsCreating(true),
+  };
+
+  function movePortfolio(index, step) {
+    const ids = portfolios.map(({ id }) => id);
+    ids.splice(index + step, 0, ...ids.splice(index, 1));
+    reorder.mutate(ids);
+  }
+
+  return (
+    <>
+      {portfolios.length === 0 ? (
+        <EmptyState
+          icon={Briefcase}
+          title={t('portfolios.emptyTitle')}
+          message={t('portfolios.emptyMessage')}
+          action={createAction}
+        />
+      ) : (
+        <ScrollBody onRefresh={onRefresh} footer={<Button {...createAction} />}>
+          {isReordering && <Notice tint="neutral" message={t('portfolios.orderHint')} />}
+          {portfolios.map((portfolio, index) => (
+            <PortfolioCard
+              key={portfolio.id}
+              portfolio={portfolio}
+              isFirst={index === 0}
+              isLast={index === portfolios.length - 1}
+              onMove={isReordering ? (step) => movePortfolio(index, step) : undefined}
+            />
+          ))}
+        </ScrollBody>
+      )}
+      <PortfolioNameSheet
+        visible={isCreating}
+        onClose={() => setIsCreating(false)}
+        onSaved={({ id }) => router.push(`/portfolio/${id}`)}
+      />
+    </>
+  );
+}
