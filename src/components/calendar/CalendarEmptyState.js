@@ -1,0 +1,31 @@
+import CalendarOff from 'lucide-react-native/icons/calendar-off';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useTranslation } from 'react-i18next';
+
+import { clearCalendarFilter, updateCalendarFilter } from '../../stores/calendarFilterStore';
+import { countActiveFilters } from '../../utils/calendarFilter';
+import { EmptyState } from '../common/EmptyState';
+
+export function CalendarEmptyState({ filter }) {
+  const { t } = useTranslation();
+  if (countActiveFilters(filter) > 0) {
+    return (
+      <EmptyState
+        icon={SearchX}
+        title={t('calendar.noMatches')}
+        action={{ label: t('calendar.clearFilters'), onPress: clearCalendarFilter }}
+      />
+    );
+  }
+  const [range, label] =
+    filter.range === 'thisWeek'
+      ? ['nextWeek', t('calendar.showNextWeek')]
+      : ['thisWeek', t('calendar.showThisWeek')];
+  return (
+    <EmptyState
+      icon={CalendarOff}
+      title={t('calendar.empty')}
+      action={{ label, onPress: () => updateCalendarFilter({ range }) }}
+    />
+  );
+}

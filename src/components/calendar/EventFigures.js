@@ -1,0 +1,78 @@
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { describeSurprise, FIGURE_NAMES, formatFigure } from '../../i18n/events';
+import { Card } from '../common/Card';
+import { Icon } from '../common/Icon';
+import { Pill } from '../common/Pill';
+import { Text } from '../common/Text';
+
+const OUTCOME_TONES = { better: 'positive', worse: 'negative' };
+const ARROWS = { above: ArrowUp, below: ArrowDown };
+
+export const hasFigures = (event) => FIGURE_NAMES.some((name) => event[name]);
+
+/** One of an event's figures. The actual's arrow says above or below; its colour, better or worse. */
+export function Figure({ event, name, large = false }) {
+  const isActual = name === 'actual';
+  const surprise = isActual ? event.surprise : null;
+  const tone = event[name] ? (OUTCOME_TONES[surprise?.outcome] ?? 'text') : 'textSecondary';
+  const arrow = ARROWS[surprise?.comparison];
+  return (
+    <View className="max-w-full shrink flex-row items-center">
+      <Text
+        numeric
+        variant={large ? 'headline' : 'caption'}
+        weight={isActual || large ? 'bold' : 'medium'}
+        tone={tone}
+        className="shrink"
+      >
+        {formatFigure(event[name])}
+      </Text>
+      {arrow && <Icon icon={arrow} size={large ? 18 : 12} tone={tone} />}
+    </View>
+  );
+}
+
+/** Actual, forecast and previous in three small columns. */
+export function FigureLine({ event }) {
+  const { t } = useTranslation();
+  return (
+    <View className="flex-row gap-1">
+      {FIGURE_NAMES.map((name) => (
+        <View key={name} className="flex-1 flex-row flex-wrap items-center gap-x-1">
+          <Text variant="caption" tone="textSecondary">
+            {t(`calendar.shortFigures.${name}`)}
+          </Text>
+          <Figure event={event} name={name} />
+        </View>
+      ))}
+    </View>
+  );
+}
+
+export function SurprisePill({ surprise, className }) {
+  const tint = OUTCOME_TONES[surprise.outcome] ?? 'neutral';
+  return <Pill label={describeSurprise(surprise)} tint={tint} className={className} />;
+}
+
+export function FiguresCard({ event }) {
+  const { t } = useTranslation();
+  return (
+    <Card aria-live="polite" className="gap-3 px-2 py-3.5">
+      <View className="flex-row gap-1">
+        {FIGURE_NAMES.map((name) => (
+          <View key={name} accessible testID={`figure:${name}`} className="flex-1 items-center">
+            <Text variant="caption" tone="textSecondary" align="center">
+              {t(`event.figures.${name}`)}
+            </Text>
+            <Figure large event={event} name={name} />
+          </View>
+        ))}
+      </View>
+      {event.surprise && <SurprisePill surprise={event.surprise} className="self-center" />}
+    </Card>
+  );
+}

@@ -1,0 +1,72 @@
+import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+
+import {
+  applyEventChanges,
+  flattenEventPages,
+  getEventKey,
+  getEventListKey,
+  listCachedEvents,
+  refetchEvents,
+} from '../services/eventCache';
+import { fetchEvent, fetchEventCountries, fetchEvents } from '../services/eventsApi';
+import { PERSISTED } from '../services/queryClient';
+import { matchesEventParams } from '../utils/calendarFilter';
+import { useIsOffline } from './useConnection';
+import { useRefetchOnFocus, useRooms, useSocketEvent } from './useSocket';
+
+/** Two pages of this size fit the phone's offline budget. */
+const PAGE_SIZE = 200;
+
+const selectCountryCodes = (page) => page.items.map(({ code }) => code);
+
+/** Keeps every cached event current while the screen is focused. */
+function useEventUpdates() {
+  useRooms(['calendar']);
+  useSocketEvent('calendar', applyEventChanges);
+  useRefetchOnFocus(refetchEvents);
+}
+
+/**
+ * The live, paged query of the events that match `params`, the parameters of GET /events; `data`
+ * is the array of events. Offline, a list that was never fetched is built from the other lists.
+ */
+export function useEvents(params) {
+  useEventUpdates();
+  const isOffline = useIsOffline();
+  const query = useInfiniteQuery({
+    ...PERSISTED,
+    queryKey: getEventListKey(params),
+    queryFn: ({ pageParam }) => fetchEvents({ limit: PAGE_SIZE, ...params, cursor: pageParam }),
+    initialPageParam: null,
+    getNextPageParam: (page) => page.nextCursor,
+    select: flattenEventPages,
+  });
+  if (query.data || !isOffline) return query;
+
+  const cachedEvents = listCachedEvents()
+    .filter((event) => matchesEventParams(event, params))
+    .sort((first, second) => Date.parse(first.time) - Date.parse(second.time));
+  return cachedEvents.length > 0 ? { ...query, data: cachedEvents } : query;
+}
+
+/** The live query of one event. An event that a list holds shows at once, also offline. */
+export function useEvent(id) {
+  useEventUpdates();
+  return useQuery({
+    ...PERSISTED,
+    queryKey: getEventKey(id),
+    queryFn: () => fetchEvent(id),
+    initialData: () => listCachedEvents().find((event) => event.id === id),
+    initialDataUpdatedAt: 0,
+  });
+}
+
+/** The query of the countries that have events; `data` is the array of their codes. */
+export function useEventCountries() {
+  return useQuery({
+    ...PERSISTED,
+    queryKey: ['eventCountries'],
+    queryFn: fetchEventCountries,
+    select: selectCountryCodes,
+  });
+}

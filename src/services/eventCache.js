@@ -1,0 +1,76 @@
+/** Keeps the cached event lists and details in step with the `calendar` room. */
+import { matchesEventParams } from '../utils/calendarFilter';
+import { queryClient } from './queryClient';
+
+const EVENTS_KEY = ['events'];
+const LISTS_KEY = [...EVENTS_KEY, 'list'];
+
+export const getEventListKey = (params) => [...LISTS_KEY, params];
+export const getEventKey = (id) => [...EVENTS_KEY, 'detail', id];
+
+export function flattenEventPages(data) {
+  // An event that moves between the requests for two pages is in both.
+  return dedupeEvents(data?.pages.flatMap((page) => page.items) ?? []);
+}
+
+function dedupeEvents(events) {
+  return [...new Map(events.map((event) => [event.id, event])).values()];
+}
+
+/** Every event of the cached lists, each in its most recently fetched version. */
+export function listCachedEvents() {
+  const states = queryClient
+    .getQueryCache()
+    .findAll({ queryKey: LISTS_KEY })
+    .map((query) => query.state)
+    .sort((first, second) => first.dataUpdatedAt - second.dataUpdatedAt);
+  return dedupeEvents(states.flatMap((state) => flattenEventPages(state.data)));
+}
+
+/** A request in flight may have been answered before the change, so it is cancelled first. */
+export async function refetchEvents(queryKey = EVENTS_KEY) {
+  await queryClient.cancelQueries({ queryKey });
+  await queryClient.invalidateQueries({ queryKey });
+}
+
+function replaceListedEvent(data, event) {
+  const pages = data.pages.map((page) => ({
+    ...page,
+    items: page.items.map((item) => (item.id === event.id ? event : item)),
+  }));
+  return { ...data, pages };
+}
+
+/** Replaces the listed events, and refetches only if one joins, leaves or moves within the list. */
+function updateList({ queryKey, state }, events) {
+  const listedTimes = new Map(flattenEventPages(state.data).map(({ id, time }) => [id, time]));
+  const listedEvents = events.filter(({ id }) => listedTimes.has(id));
+  const isRearranged = events.some((event) =>
+    matchesEventParams(event, queryKey.at(-1))
+      ? listedTimes.get(event.id) !== event.time
+      : listedTimes.has(event.id),
+  );
+  if (listedEvents.length > 0) {
+    queryClient.setQueryData(queryKey, listedEvents.reduce(replaceListedEvent, state.data));
+  }
+  if (isRearranged || state.fetchStatus === 'fetching') refetchEvents(queryKey);
+}
+
+function updateDetail(event) {
+  const queryKey = getEventKey(event.id);
+  const state = queryClient.getQueryState(queryKey);
+  if (!state) return;
+  queryClient.setQueryData(queryKey, event);
+  if (state.fetchStatus === 'fetching') refetchEvents(queryKey);
+}
+
+export function applyEventChanges({ items, truncated }) {
+  if (truncated) {
+    refetchEvents();
+    return;
+  }
+  items.forEach(updateDetail);
+  for (const query of queryClient.getQueryCache().findAll({ queryKey: LISTS_KEY })) {
+    updateList(query, items);
+  }
+}

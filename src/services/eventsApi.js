@@ -1,0 +1,11 @@
+/** @typedef {import('./apiTypes').components['schemas']} Schemas */
+import { api } from './api';
+
+/** @returns {Promise<Schemas['EventPage']>} */
+export const fetchEvents = (params) => api.get('/events', { params });
+
+/** @returns {Promise<Schemas['Event']>} */
+export const fetchEvent = (id) => api.get(`/events/${encodeURIComponent(id)}`);
+
+/** @returns {Promise<Schemas['EventCountryPage']>} */
+export const fetchEventCountries = () => api.get('/events/countries');

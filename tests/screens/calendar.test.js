@@ -1,0 +1,176 @@
+import { fireEvent, screen } from 'expo-router/testing-library';
+
+import { updateCalendarFilter } from '../../src/stores/calendarFilterStore';
+import { DEFAULT_FILTER } from '../../src/utils/calendarFilter';
+import { createEvent } from '../support/eventFixtures';
+import { socketServer } from '../support/fakeSocket';
+import { createPage } from '../support/fixtures';
+import { advanceTime, renderApp, sendSocketEvent, server, stopServer } from '../support/renderApp';
+
+const PAYROLLS = createEvent();
+const RELEASED_PAYROLLS = createEvent({
+  actual: '256K',
+  surprise: { comparison: 'above', outcome: 'better' },
+});
+const HOLIDAY = createEvent({
+  id: 'holiday',
+  time: '2027-01-09T12:00:00Z',
+  allDay: true,
+  country: 'JP',
+  title: 'Bank Holiday',
+  category: 'holiday',
+  impact: 1,
+  forecast: null,
+  previous: null,
+});
+
+const listEventRequests = () => server.history.get.filter(({ url }) => url === '/events');
+const serveEvents = (...events) => server.onGet('/events').reply(200, createPage(events));
+
+async function press(role, name) {
+  fireEvent.press(screen.getByRole(role, { name }));
+  await advanceTime();
+}
+
+async function sendChanges(items, truncated = false) {
+  await sendSocketEvent('calendar', { items, truncated });
+  await advanceTime();
+}
+
+beforeEach(() => {
+  updateCalendarFilter(DEFAULT_FILTER);
+  serveEvents(PAYROLLS, HOLIDAY);
+  server.onGet('/events/countries').reply(200, createPage([{ code: 'JP' }, { code: 'US' }]));
+  server.onGet('/events/payrolls').reply(200, PAYROLLS);
+});
+
+test('a row reads as one phrase', async () => {
+  await renderApp('/calendar');
+
+  expect(
+    screen.getByLabelText(
+      '13:30, United States, Payrolls, High volatility, forecast 160K, previous 212K',
+    ),
+  ).toBeOnTheScreen();
+});
+
+test('a holiday is shown as one, without a time', async () => {
+  await renderApp('/calendar');
+
+  expect(screen.getByLabelText(/^All day, Japan/)).toHaveTextContent('All dayBank HolidayHoliday');
+});
+
+test('an actual appears without a request', async () => {
+  await renderApp('/calendar');
+
+  await sendChanges([RELEASED_PAYROLLS]);
+
+  expect(socketServer.rooms).toContain('calendar');
+  expect(screen.getByLabelText(/actual 256K.*Better than forecast/)).toBeOnTheScreen();
+  expect(listEventRequests()).toHaveLength(1);
+});
+
+test.each([
+  ['a cancellation', [{ ...PAYROLLS, cancelled: true }], false],
+  ['a move to another week', [{ ...PAYROLLS, time: '2027-01-15T13:30:00Z' }], false],
+  ['a truncated change', [], true],
+])('%s refreshes the list', async (_, items, truncated) => {
+  await renderApp('/calendar');
+  serveEvents(HOLIDAY);
+
+  await sendChanges(items, truncated);
+
+  expect(screen.queryByText('Payrolls')).toBeNull();
+});
+
+test('a slow reply does not remove a newer actual', async () => {
+  server.onGet('/events').reply(async () => {
+    await new Promise((resolve) => setTimeout(resolve, 1000));
+    return [200, createPage([PAYROLLS])];
+  });
+  await renderApp('/calendar');
+  serveEvents(RELEASED_PAYROLLS);
+
+  await sendChanges([RELEASED_PAYROLLS]);
+  await advanceTime(2000);
+
+  expect(screen.getByText('256K')).toBeOnTheScreen();
+});
+
+test('the sheet sends its choices to the server and counts them', async () => {
+  await renderApp('/calendar');
+
+  await press('button', 'Filters');
+  await press('checkbox', 'High');
+  await press('checkbox', 'United States');
+  await press('checkbox', 'Inflation');
+  fireEvent.changeText(screen.getByLabelText('Keyword'), ' cpi ');
+  await advanceTime(500);
+
+  expect(listEventRequests().at(-1).params).toMatchObject({
+    impact: [3],
+    country: ['US'],
+    category: ['inflation'],
+    q: 'cpi',
+  });
+  expect(screen.getByText('4 filters on')).toBeOnTheScreen();
+});
+
+test('a filter without matches offers to clear it', async () => {
+  updateCalendarFilter({ countries: ['CH'] });
+  serveEvents();
+  await renderApp('/calendar');
+  serveEvents(PAYROLLS);
+
+  await press('button', 'Clear filters');
+
+  expect(screen.getByText('Payrolls')).toBeOnTheScreen();
+});
+
+test('a failed request can be retried', async () => {
+  server.onGet('/events').timeout();
+  await renderApp('/calendar');
+  serveEvents(PAYROLLS);
+
+  await press('button', 'Retry');
+
+  expect(screen.getByText('Payrolls')).toBeOnTheScreen();
+});
+
+test('offline, another range is built from the cached week', async () => {
+  await renderApp('/calendar');
+  server.onGet('/events').networkError();
+  await stopServer();
+  await advanceTime(10_000);
+
+  await press('radio', 'Tomorrow');
+
+  expect(screen.getAllByTestId('eventRow')).toHaveLength(1);
+  expect(screen.getByText('Bank Holiday')).toBeOnTheScreen();
+});
+
+test('a listed event opens even if its own request fails', async () => {
+  server.onGet('/events/payrolls').networkError();
+  await renderApp('/calendar');
+
+  await press('button', /Payrolls/);
+
+  expect(screen.getByText('Fri 8 Jan, 13:30 GMT')).toBeOnTheScreen();
+});
+
+test('the Event screen shows the actual and its surprise when it arrives', async () => {
+  await renderApp('/event/payrolls');
+
+  await sendChanges([RELEASED_PAYROLLS]);
+
+  expect(screen.getByTestId('figure:actual')).toHaveTextContent('Actual256K');
+  expect(screen.getByText('Better than forecast')).toBeOnTheScreen();
+});
+
+test('the Event screen says that an event is cancelled', async () => {
+  server.onGet('/events/payrolls').reply(200, { ...PAYROLLS, cancelled: true });
+
+  await renderApp('/event/payrolls');
+
+  expect(screen.getByText(/^This event was cancelled/)).toBeOnTheScreen();
+});
