@@ -2,6 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import { useTranslation } from 'react-i18next';
 
+import { ReminderButton } from '../../src/components/alerts/ReminderButton';
 import { FiguresCard, hasFigures } from '../../src/components/calendar/EventFigures';
 import { EventHeader } from '../../src/components/calendar/EventHeader';
 import { EventSkeleton } from '../../src/components/calendar/EventSkeleton';
@@ -24,7 +25,7 @@ export default function EventScreen() {
         skeleton={<EventSkeleton />}
       >
         {(event) => (
-          <ScrollBody onRefresh={eventQuery.refetch}>
+          <ScrollBody onRefresh={eventQuery.refetch} footer={<ReminderButton event={event} />}>
             <EventHeader event={event} />
             {event.cancelled && (
               <Notice tint="negative" icon={CalendarOff} message={t('event.cancelled')} />

@@ -2,6 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useRemindedEventIds } from '../../hooks/useAlerts';
 import { useNow } from '../../hooks/useClock';
 import { buildCalendarRows, findInitialRowIndex } from '../../utils/calendarDays';
 import { Notice } from '../common/Notice';
@@ -28,6 +29,7 @@ function NextPageFooter({ query }) {
 /** The events of a `useEvents` query by day. It opens at the present. */
 export function CalendarList({ query, days: { firstDay, lastDay }, emptyState }) {
   const now = useNow();
+  const remindedEventIds = useRemindedEventIds();
   const rows = useMemo(
     () => buildCalendarRows(query.data, { firstDay, lastDay }, now),
     [query.data, firstDay, lastDay, now],
@@ -40,7 +42,9 @@ export function CalendarList({ query, days: { firstDay, lastDay }, emptyState })
       data={rows}
       keyExtractor={(row) => row.key}
       getItemType={(row) => row.type}
-      renderItem={({ item }) => <CalendarRow row={item} now={now} />}
+      renderItem={({ item }) => (
+        <CalendarRow row={item} now={now} hasReminder={remindedEventIds.has(item.key)} />
+      )}
       stickyHeaderIndices={rows.flatMap((row, index) => (row.type === 'day' ? [index] : []))}
       initialScrollIndex={initialRowIndex || undefined}
       onEndReached={() => query.hasNextPage && query.fetchNextPage({ cancelRefetch: false })}
