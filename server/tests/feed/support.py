@@ -1,6 +1,8 @@
 """Helpers for the tests of the feed and of the FIX client."""
 
+import os
 import queue
+import sys
 import threading
 from contextlib import closing, contextmanager
 from datetime import datetime
@@ -101,6 +103,17 @@ def run_feed_thread(app, source):
     finally:
         stop_event.set()
         thread.join()
+
+
+def build_process_variables(environment):
+    """Return the environment variables with which a child process runs on `environment`."""
+    return {
+        **os.environ,
+        **{f"DEV_{name.upper()}": str(value) for name, value in environment},
+        "DATABASE_URL": environment.database_url,
+        "REDIS_URL": environment.redis_url,
+        "PYTHONPATH": os.pathsep.join(sys.path),
+    }
 
 
 def create_fix_settings(**overrides):

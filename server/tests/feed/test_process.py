@@ -1,4 +1,3 @@
-import os
 import select
 import subprocess
 import sys
@@ -9,6 +8,7 @@ import sqlalchemy as sa
 from tests.feed.support import (
     QueueQuoteSource,
     add_alert,
+    build_process_variables,
     create_tick,
     get_cached_quote,
     list_candles,
@@ -32,15 +32,9 @@ def get_lock_holder():
 
 @contextmanager
 def run_feed_command(environment):
-    variables = {f"DEV_{name.upper()}": str(value) for name, value in environment} | {
-        "DATABASE_URL": environment.database_url,
-        "REDIS_URL": environment.redis_url,
-        "PYTHONPATH": os.pathsep.join(sys.path),
-    }
+    variables = build_process_variables(environment)
     command = [sys.executable, "-m", "flask", "--app=tickwire_dev.entry", "feed", "run"]
-    with subprocess.Popen(
-        command, env=os.environ | variables, stderr=subprocess.PIPE, bufsize=0
-    ) as child:
+    with subprocess.Popen(command, env=variables, stderr=subprocess.PIPE, bufsize=0) as child:
         try:
             yield child
         finally:
@@ -102,6 +96,19 @@ def test_alert_fires_when_the_bid_returns_between_two_flushes(app, client):
 
     db.session.refresh(alert)
     assert alert.fired_at == create_tick("12:30:00", 1).time
+
+
+def test_quotes_flow_while_a_fired_alert_waits_to_commit(app, client):
+    alert = add_alert(client.user, "EUR/USD", "above", "1.2")
+
+    with run_feed_thread(app, QueueQuoteSource()) as source:
+        db.session.refresh(alert, with_for_update=True)
+        for bid in (1.21, 1.22):
+            source.send_ticks(create_tick("12:30:00", bid))
+            wait_until(lambda bid=bid: get_cached_quote().get("bid") == bid)
+        db.session.rollback()
+
+    assert not alert.active
 
 
 def test_standby_process_takes_over_after_kill_9_and_exits_cleanly_on_sigterm(app, environment):

@@ -10,6 +10,7 @@ from redis import RedisError
 from sqlalchemy.exc import SQLAlchemyError
 
 from tickwire.database import db
+from tickwire.feed.alert_thread import AlertThread
 from tickwire.feed.lock import FeedLock
 from tickwire.feed.service import Feed
 from tickwire.feed.throttled_log import ThrottledLog
@@ -63,8 +64,6 @@ class FeedProcess:
                     self._run_active(feed)
                 except LockLostError:
                     logger.warning("Another feed took the lock; this one stands by.")
-                finally:
-                    feed.alert_monitor.close()
         finally:
             self._lock.release()
 
@@ -91,35 +90,38 @@ class FeedProcess:
                 return
 
     def _run_active(self, feed: Feed) -> None:
-        self._flush(feed, save=False)
-        while not self._stop_event.is_set():
-            self._read_source(feed)
-        self._flush(feed, save=True)
+        with closing(AlertThread(feed.alert_monitor)) as alerts:
+            with self._tolerate_outage():
+                alerts.synchronize_now()
+            while not self._stop_event.is_set():
+                self._read_source(feed, alerts)
+            with self._tolerate_outage():
+                self._flush(feed, save=True)
+                alerts.synchronize_now()
 
-    def _read_source(self, feed: Feed) -> None:
+    def _read_source(self, feed: Feed, alerts: AlertThread) -> None:
         """Return when the process must stop or the catalogue has changed."""
         provider_symbols = feed.provider_symbols
         with closing(self._source.stream_ticks(provider_symbols)) as batches:
             for batch in batches:
                 feed.process_batch(batch)
                 if self._flush_timer.consume_if_due():
-                    self._flush(feed, save=self._save_timer.consume_if_due())
+                    with self._tolerate_outage():
+                        self._flush(feed, save=self._save_timer.consume_if_due())
+                        alerts.start_synchronization()
                 if self._stop_event.is_set() or feed.provider_symbols != provider_symbols:
                     return
 
     def _flush(self, feed: Feed, *, save: bool) -> None:
         """Nothing is written, to Redis either, unless the lock is confirmed first."""
+        if not self._lock.try_acquire():
+            raise LockLostError
         with self._tolerate_outage():
-            if not self._lock.try_acquire():
-                raise LockLostError
-            with self._tolerate_outage():
-                feed.publish_changes()
-            with self._tolerate_outage():
-                feed.alert_monitor.synchronize()
-            if save:
-                feed.save_state()
-            if self._reload_timer.consume_if_due():
-                feed.reload_state()
+            feed.publish_changes()
+        if save:
+            feed.save_state()
+        if self._reload_timer.consume_if_due():
+            feed.reload_state()
 
     @contextmanager
     def _tolerate_outage(self) -> Iterator[None]:
