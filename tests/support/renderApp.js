@@ -1,13 +1,14 @@
 /** The one way to render a screen in a test: the whole app, with a mocked API and socket. */
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import MockAdapter from 'axios-mock-adapter';
-import { act, renderRouter, screen } from 'expo-router/testing-library';
+import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 
 import { api } from '../../src/services/api';
 import { provideServices } from '../../src/services/providedServices';
 import { queryClient } from '../../src/services/queryClient';
 import { useClockStore } from '../../src/stores/clockStore';
 import { useConnectionStore } from '../../src/stores/connectionStore';
+import { usePushStore } from '../../src/stores/pushStore';
 import { useQuoteStore } from '../../src/stores/quoteStore';
 import { useSessionStore } from '../../src/stores/sessionStore';
 import { useSettingsStore } from '../../src/stores/settingsStore';
@@ -43,7 +44,13 @@ export function closeApp() {
 
 function resetMemory() {
   queryClient.clear();
-  for (const store of [useClockStore, useConnectionStore, useQuoteStore, useSessionStore]) {
+  for (const store of [
+    useClockStore,
+    useConnectionStore,
+    usePushStore,
+    useQuoteStore,
+    useSessionStore,
+  ]) {
     store.setState(store.getInitialState(), true);
   }
 }
@@ -65,6 +72,11 @@ beforeEach(async () => {
 /** Advances the fake clock, and lets requests and renders finish. */
 export async function advanceTime(milliseconds = 50) {
   await act(() => jest.advanceTimersByTimeAsync(milliseconds));
+}
+
+export async function press(name, role = 'button') {
+  fireEvent.press(screen.getByRole(role, { name }));
+  await advanceTime();
 }
 
 export async function sendSocketEvent(eventName, payload) {

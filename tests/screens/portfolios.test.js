@@ -1,0 +1,84 @@
+import { fireEvent, screen, within } from 'expo-router/testing-library';
+
+import { createPage } from '../support/fixtures';
+import { press, renderApp, server } from '../support/renderApp';
+
+const ASIA = { id: 'p1', name: 'Asia', symbols: ['USD/JPY'], position: 0 };
+const METALS = { id: 'p2', name: 'Gold and silver', symbols: ['XAU/USD'], position: 1 };
+
+function renderWithPortfolios(path, portfolios) {
+  server.onGet('/portfolios').reply(200, createPage(portfolios));
+  return renderApp(path, { signedIn: true });
+}
+
+test('a new user is invited to create a portfolio', async () => {
+  await renderWithPortfolios('/portfolios', []);
+
+  expect(screen.getByText('Create your first portfolio')).toBeOnTheScreen();
+});
+
+test('the first portfolio feeds the Dashboard', async () => {
+  await renderWithPortfolios('/', [METALS, ASIA]);
+
+  const prices = within(screen.getByTestId('rateStrip')).getAllByTestId(/^bid:/);
+
+  expect(prices.map(({ props }) => props.testID)).toEqual(['bid:XAU/USD']);
+});
+
+test('a duplicate name is refused at its field', async () => {
+  server.onPost('/portfolios').reply(409, { reason: 'duplicate_portfolio_name', details: {} });
+  await renderWithPortfolios('/portfolios', [ASIA]);
+  await press('New portfolio');
+  fireEvent.changeText(screen.getByLabelText('Name'), ' asia ');
+
+  await press('Create');
+
+  expect(screen.getByText('You already have a portfolio with this name.')).toBeOnTheScreen();
+});
+
+test('moving a portfolio up sends the new order', async () => {
+  server.onPut('/portfolios/order').reply(200, createPage([]));
+  await renderWithPortfolios('/portfolios', [ASIA, METALS]);
+  await press('Reorder');
+
+  await press('Move Gold and silver up');
+
+  expect(JSON.parse(server.history.put.at(-1).data)).toEqual({ ids: ['p2', 'p1'] });
+});
+
+test('renaming sends the new name', async () => {
+  server.onPatch('/portfolios/p1').reply(200, ASIA);
+  await renderWithPortfolios('/portfolio/p1', [ASIA]);
+  await press('Rename');
+  fireEvent.changeText(screen.getByLabelText('Name'), 'Tokyo');
+
+  await press('Save');
+
+  expect(JSON.parse(server.history.patch[0].data)).toEqual({ name: 'Tokyo' });
+});
+
+test('deleting asks first', async () => {
+  await renderWithPortfolios('/portfolio/p1', [ASIA]);
+
+  await press('Delete');
+
+  expect(screen.getByText('Delete Asia?')).toBeOnTheScreen();
+  expect(server.history.delete).toEqual([]);
+});
+
+test('the first star creates a portfolio', async () => {
+  server.onPost('/portfolios').reply(201, { ...ASIA, name: 'Favourites' });
+  await renderWithPortfolios('/markets', []);
+
+  await press('Add USD/JPY to a portfolio');
+
+  expect(screen.getByText('USD/JPY added to Favourites')).toBeOnTheScreen();
+});
+
+test('with several portfolios the star asks which', async () => {
+  await renderWithPortfolios('/markets', [ASIA, METALS]);
+
+  await press('USD/JPY is in a portfolio');
+
+  expect(screen.getByRole('checkbox', { name: 'Asia' })).toBeChecked();
+});

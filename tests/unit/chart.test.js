@@ -1,0 +1,119 @@
+import { createSeries, parseCandle } from '../../src/utils/candleSeries';
+import { createGeometry } from '../../src/utils/chartGeometry';
+import { listPriceTicks, listTimeTicks } from '../../src/utils/chartTicks';
+import {
+  centerViewport,
+  LATEST_VIEWPORT,
+  panViewport,
+  zoomViewport,
+} from '../../src/utils/chartViewport';
+import { getLabelDate } from '../../src/utils/frames';
+import { createCandles, MINUTE_MS } from '../support/candles';
+import { NOW } from '../support/fixtures';
+
+const WIDTH = 320;
+
+const buildSeries = (count, live = {}) =>
+  createSeries({ history: createCandles(count).map(parseCandle), frame: 'M1', ...live });
+const buildGeometry = (series, viewport = LATEST_VIEWPORT) =>
+  createGeometry({ series, viewport, width: WIDTH, height: 400, pipSize: 0.0001 });
+const listVisibleTimes = (series, viewport) =>
+  buildGeometry(series, viewport).candles.map(({ time }) => time);
+const createLiveCandle = (time) => ({ time, o: 1.084, h: 1.085, l: 1.083, c: 1.0845 });
+
+describe('series', () => {
+  test('a quote moves the open candle', () => {
+    const series = buildSeries(3, { quote: { bid: 1.09, time: NOW + 1000 } });
+
+    expect(series.getCandle(2)).toMatchObject({ h: 1.09, c: 1.09 });
+  });
+
+  test('a quote after a gap leaves the last candle alone', () => {
+    const series = buildSeries(3, { quote: { bid: 1.09, time: NOW + 5 * MINUTE_MS } });
+
+    expect(series.getCandle(2)).toEqual(buildSeries(3).getCandle(2));
+  });
+
+  test('live candles that the history already holds are not repeated', () => {
+    const liveCandles = [NOW - MINUTE_MS, NOW, NOW + MINUTE_MS].map(createLiveCandle);
+
+    expect(buildSeries(3, { liveCandles }).length).toBe(4);
+  });
+});
+
+describe('viewport', () => {
+  const pannedViewport = panViewport(LATEST_VIEWPORT, 400, buildSeries(300), WIDTH);
+  const pannedTimes = listVisibleTimes(buildSeries(300), pannedViewport);
+
+  test('stays still when older history loads', () => {
+    expect(listVisibleTimes(buildSeries(600), pannedViewport)).toEqual(pannedTimes);
+  });
+
+  test('stays still when a candle opens', () => {
+    const series = buildSeries(300, { liveCandles: [createLiveCandle(NOW + MINUTE_MS)] });
+
+    expect(listVisibleTimes(series, pannedViewport)).toEqual(pannedTimes);
+  });
+
+  test('follows the latest candle after panning back to it', () => {
+    expect(panViewport(pannedViewport, -5000, buildSeries(300), WIDTH).anchorTime).toBeNull();
+  });
+
+  test('stops at the oldest candles', () => {
+    const series = buildSeries(300);
+
+    expect(listVisibleTimes(series, panViewport(LATEST_VIEWPORT, 1e6, series, WIDTH))).toHaveLength(
+      6,
+    );
+  });
+
+  test('zooming keeps the candle under the fingers', () => {
+    const series = buildSeries(300);
+    const zoomedViewport = zoomViewport(pannedViewport, 2, 100, series, WIDTH);
+
+    expect(buildGeometry(series, zoomedViewport).getCandleAt(100).time).toBe(
+      buildGeometry(series, pannedViewport).getCandleAt(100).time,
+    );
+  });
+
+  test('can centre on a moment', () => {
+    const series = buildSeries(300);
+    const moment = NOW - 150 * MINUTE_MS;
+
+    expect(
+      buildGeometry(series, centerViewport(moment, series, WIDTH)).getCandleAt(WIDTH / 2).time,
+    ).toBe(moment);
+  });
+});
+
+describe('geometry', () => {
+  test('the visible candles do not grow with the history', () => {
+    expect(listVisibleTimes(buildSeries(50_000))).toEqual(listVisibleTimes(buildSeries(500)));
+  });
+
+  test('a single flat candle has a finite position', () => {
+    const series = createSeries({ history: [{ time: NOW, o: 1, h: 1, l: 1, c: 1 }], frame: 'M1' });
+
+    expect(buildGeometry(series).getY(1)).toBeCloseTo(189);
+  });
+
+  test('price ticks are round prices', () => {
+    const prices = listPriceTicks(buildGeometry(buildSeries(300)), 5).map(({ price }) =>
+      price.toFixed(4),
+    );
+
+    expect(prices).toEqual(['1.0825', '1.0830', '1.0835', '1.0840', '1.0845', '1.0850']);
+  });
+
+  test('time ticks are round times', () => {
+    const minutes = listTimeTicks(buildGeometry(buildSeries(300)), 'M1').map(({ date }) =>
+      date.getMinutes(),
+    );
+
+    expect(minutes).toEqual([15, 30]);
+  });
+
+  test('a daily candle is labelled with its trading date', () => {
+    expect(getLabelDate(Date.parse('2026-03-09T21:00Z'), 'D1')).toEqual(new Date(2026, 2, 10));
+  });
+});
