@@ -116,6 +116,14 @@ def test_filters_select_articles(guest, parameters, expected_headlines):
     assert list_headlines(guest, **parameters) == expected_headlines
 
 
+def test_old_article_must_match_both_a_common_and_a_rare_word(guest):
+    common_items = [build_aged_item(f"Dollar {index}", 175) for index in range(40)]
+    rare_items = [build_aged_item("Brexit dollar", 900), build_aged_item("Brexit vote", 900)]
+    import_items(build_aged_item("Latest", 0), *common_items, *rare_items)
+
+    assert list_headlines(guest, q="dollar brexit") == ["Brexit dollar"]
+
+
 def test_list_omits_the_body(guest):
     import_items(build_item("Outlook", description="Text"))
 

@@ -37,11 +37,16 @@ def lock_source(source: str) -> None:
 
 def lock_candidates(keys_by_item: Sequence[list[int]]) -> Sequence[Article]:
     keys = [key for item_keys in keys_by_item for key in item_keys]
-    # One index probe for each key; given one long array, the planner would scan the table.
+    # A join probes the index once for each key. With `&&` and one long array, the planner
+    # expects most rows to match and scans the table.
     key = sa.func.unnest(sa.cast(keys, Article.identity_keys.type)).column_valued()
-    candidate_ids = sa.select(Article.id).where(Article.identity_keys.contains(array([key])))
-    statement = sa.select(Article).where(Article.id.in_(candidate_ids)).with_for_update(of=Article)
-    return db.session.scalars(statement, execution_options={"populate_existing": True}).all()
+    statement = (
+        sa.select(Article)
+        .where(Article.identity_keys.contains(array([key])))
+        .with_for_update(of=Article)
+    )
+    articles = db.session.scalars(statement, execution_options={"populate_existing": True})
+    return articles.unique().all()
 
 
 def choose_category(item: FeedItem, source: NewsSource) -> Category:

@@ -13,7 +13,7 @@ from tickwire.database import db
 from tickwire.errors import NotFoundError
 from tickwire.market.instruments import get_instrument, list_instruments
 from tickwire.news.models import Article, ArticleStatus, FeedPreferences
-from tickwire.news.search import ArticleFilter, build_query_template, find_article_ids
+from tickwire.news.search import ArticleFilter, build_clauses, find_article_ids
 from tickwire.realtime.bus import publish_user_change
 
 SORT_COLUMNS = [Article.published_at, Article.id]
@@ -37,8 +37,8 @@ def list_articles(
         conditions.append(Article.published_at < end_time)
     if cursor:
         conditions.append(sa.tuple_(*SORT_COLUMNS) < decode_cursor(cursor, SORT_COLUMNS))
-    if query_template := build_query_template(article_filter):
-        conditions = [Article.id.in_(find_article_ids(query_template, conditions, limit + 1))]
+    if clauses := build_clauses(article_filter):
+        conditions = [Article.id.in_(find_article_ids(clauses, conditions, limit + 1))]
     statement = (
         sa.select(Article)
         .options(defer(Article.body), defer(Article.identity_keys))
