@@ -1,0 +1,106 @@
+import { FlashList } from '@shopify/flash-list';
+import { useScrollToTop } from 'expo-router';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import Animated, { FadeInUp } from 'react-native-reanimated';
+
+import { useNewsList } from '../../hooks/useNews';
+import { useQuoteSubscription } from '../../hooks/useQuotes';
+import { useShownArticles } from '../../hooks/useShownArticles';
+import { Icon } from '../common/Icon';
+import { PullToRefresh } from '../common/PullToRefresh';
+import { QueryBoundary } from '../common/QueryBoundary';
+import { Text } from '../common/Text';
+import { Touchable } from '../common/Touchable';
+import { getTeaserSymbols } from './ArticleTeaser';
+import { NewsSkeleton, NextPageStatus, NoNews } from './NewsListStates';
+
+const SCROLLED_OFFSET = 24;
+
+function NewArticlesPill({ count, onPress }) {
+  const { t } = useTranslation();
+  return (
+    <Touchable
+      aria-live="polite"
+      onPress={onPress}
+      className="absolute top-1 min-h-11 justify-center self-center"
+    >
+      <View className="flex-row items-center gap-1.5 rounded-full bg-accent px-4 py-2">
+        <Icon icon={ArrowUp} size={16} tone="onAccent" />
+        <Text variant="secondary" weight="semibold" tone="onAccent">
+          {t('news.newCount', { count })}
+        </Text>
+      </View>
+    </Touchable>
+  );
+}
+
+function ArticleRows({ query, Row }) {
+  const listRef = useRef(null);
+  const [isScrolled, setIsScrolled] = useState(false);
+  const { shownArticles, heldCount, enteringIds } = useShownArticles(query.data, isScrolled);
+  useScrollToTop(listRef);
+  useQuoteSubscription(shownArticles.flatMap(getTeaserSymbols).sort());
+
+  async function loadNextPage() {
+    if (!query.hasNextPage || query.isError) return;
+    // Waits for a running refetch, which fetchNextPage would cancel or be absorbed by.
+    if (query.isRefetching) await query.refetch({ cancelRefetch: false });
+    query.fetchNextPage({ cancelRefetch: false });
+  }
+
+  function renderRow({ item }) {
+    if (!enteringIds.includes(item.id)) return <Row article={item} />;
+    // The key remounts a recycled cell, which starts the animation.
+    return (
+      <Animated.View key={item.id} entering={FadeInUp}>
+        <Row article={item} />
+      </Animated.View>
+    );
+  }
+
+  return (
+    <View className="flex-1">
+      <FlashList
+        ref={listRef}
+        testID="news-list"
+        data={shownArticles}
+        keyExtractor={({ id }) => id}
+        renderItem={renderRow}
+        maintainVisibleContentPosition={{ disabled: true }}
+        onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > SCROLLED_OFFSET)}
+        onEndReached={loadNextPage}
+        onEndReachedThreshold={1}
+        ListFooterComponent={<NextPageStatus query={query} />}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        refreshControl={<PullToRefresh onRefresh={() => query.refetch()} />}
+      />
+      {heldCount > 0 && (
+        <NewArticlesPill
+          count={heldCount}
+          onPress={() => listRef.current.scrollToTop({ animated: true })}
+        />
+      )}
+    </View>
+  );
+}
+
+/** The endless live list of the articles that match `filter`, each drawn by `Row`. */
+export function NewsList({ filter, Row, emptyState }) {
+  const { t } = useTranslation();
+  const query = useNewsList(filter);
+  return (
+    <QueryBoundary query={query} errorTitle={t('news.loadError')} skeleton={<NewsSkeleton />}>
+      {(articles) =>
+        articles.length > 0 ? (
+          <ArticleRows key={JSON.stringify(filter)} query={query} Row={Row} />
+        ) : (
+          (emptyState ?? <NoNews query={query} />)
+        )
+      }
+    </QueryBoundary>
+  );
+}

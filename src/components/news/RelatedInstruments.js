@@ -1,0 +1,57 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useInstruments } from '../../hooks/useInstruments';
+import { useQuoteSubscription } from '../../hooks/useQuotes';
+import { ListCard } from '../common/Card';
+import { Icon } from '../common/Icon';
+import { SectionHeader } from '../common/SectionHeader';
+import { Text } from '../common/Text';
+import { DayChange } from '../market/Change';
+import { ChartLink } from '../market/ChartLink';
+import { InstrumentIcon } from '../market/InstrumentIcon';
+import { Price } from '../market/Price';
+import { InstrumentSparkline } from '../market/Sparkline';
+
+function InstrumentRow({ instrument }) {
+  const { symbol } = instrument;
+  return (
+    <ChartLink instrument={instrument} className="min-h-16 flex-row items-center gap-2 py-2">
+      <InstrumentIcon symbol={symbol} size={32} />
+      <View className="flex-1 items-start">
+        <Text numeric variant="label" weight="bold">
+          {symbol}
+        </Text>
+        <DayChange symbol={symbol} />
+      </View>
+      <InstrumentSparkline symbol={symbol} width={52} height={24} />
+      <View className="min-w-20 items-end">
+        <Price instrument={instrument} />
+      </View>
+      <Icon icon={ChevronRight} size={18} tone="textSecondary" directional />
+    </ChartLink>
+  );
+}
+
+/** Live rows of the `symbols` that are still in the catalogue. */
+export function RelatedInstruments({ symbols }) {
+  const { t } = useTranslation();
+  const { data: catalogue = [] } = useInstruments();
+  const instruments = symbols.flatMap((symbol) =>
+    catalogue.filter((instrument) => instrument.symbol === symbol),
+  );
+  useQuoteSubscription(instruments.map(({ symbol }) => symbol));
+  if (instruments.length === 0) return null;
+
+  return (
+    <View>
+      <SectionHeader title={t('news.article.related')} />
+      <ListCard>
+        {instruments.map((instrument) => (
+          <InstrumentRow key={instrument.symbol} instrument={instrument} />
+        ))}
+      </ListCard>
+    </View>
+  );
+}

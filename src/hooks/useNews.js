@@ -1,0 +1,44 @@
+import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
+
+import { fetchArticle, fetchNews } from '../services/newsApi';
+import { getArticleKey, getNewsListKey, subscribeToNews } from '../services/newsCache';
+import { PERSISTED } from '../services/queryClient';
+import { flattenPages } from '../utils/newsLists';
+
+/**
+ * The live list for `filter`, the parameters of `GET /news`; `data` is the array of articles.
+ * It stays subscribed beneath other screens, so that going back reloads no pages.
+ */
+export function useNewsList(filter) {
+  useEffect(() => subscribeToNews(), []);
+  return useInfiniteQuery({
+    ...(!filter.q && PERSISTED),
+    queryKey: getNewsListKey(filter),
+    queryFn: ({ pageParam }) => fetchNews({ ...filter, cursor: pageParam }),
+    initialPageParam: null,
+    getNextPageParam: (page) => page.nextCursor,
+    select: flattenPages,
+    // A list receives no new articles while no screen shows it.
+    staleTime: 0,
+  });
+}
+
+async function fetchArticleOrNull(id) {
+  try {
+    return await fetchArticle(id);
+  } catch (error) {
+    if (error.reason === 'not_found') return null;
+    throw error;
+  }
+}
+
+/** `data` is null for an article that is retracted or does not exist. */
+export function useArticle(id) {
+  useEffect(() => subscribeToNews(), []);
+  return useQuery({
+    ...PERSISTED,
+    queryKey: getArticleKey(id),
+    queryFn: () => fetchArticleOrNull(id),
+  });
+}

@@ -1,0 +1,76 @@
+/** Applies the events of the `news` room to the cached lists and articles. */
+import { flattenPages, matchesFilter, removeArticle, upsertArticle } from '../utils/newsLists';
+import { queryClient } from './queryClient';
+import { addSocketListener, joinRooms } from './socket';
+
+// Past this length, a first page that has grown by live items is fetched anew.
+const MAX_FIRST_PAGE_LENGTH = 100;
+
+export const getNewsListKey = (filter) => ['news', filter];
+export const getArticleKey = (id) => ['article', id];
+
+let subscriberCount = 0;
+let cleanups = [];
+
+function updateQueries(queryKey, updateData) {
+  for (const query of queryClient.getQueryCache().findAll({ queryKey })) {
+    const applyUpdate = () =>
+      queryClient.setQueryData(query.queryKey, (data) =>
+        data === undefined ? undefined : updateData(data, query),
+      );
+    // A reply that is in flight may predate the event, so the event is applied to it too.
+    if (query.state.fetchStatus === 'fetching') query.promise.then(applyUpdate, () => {});
+    applyUpdate();
+  }
+}
+
+function findArticle(data, id) {
+  return data && flattenPages(data).find((article) => article.id === id);
+}
+
+function handleArticle(article) {
+  const { body, url, ...summary } = article;
+  updateQueries(getArticleKey(article.id), () => article);
+  updateQueries(['news'], (data, query) => {
+    const [, filter] = query.queryKey;
+    const acceptsNewArticles = query.isActive() && !filter.q;
+    if (!acceptsNewArticles && !findArticle(data, article.id)) return undefined;
+    return matchesFilter(article, filter)
+      ? upsertArticle(data, summary)
+      : removeArticle(data, article.id);
+  });
+  queryClient.invalidateQueries({
+    queryKey: ['news'],
+    fetchStatus: 'idle',
+    predicate: ({ state }) => state.data?.pages[0].items.length > MAX_FIRST_PAGE_LENGTH,
+  });
+}
+
+function handleRetraction({ id }) {
+  updateQueries(getArticleKey(id), () => null);
+  updateQueries(['news'], (data) => removeArticle(data, id));
+}
+
+/** Keeps the cache current, and returns the function that ends the subscription. */
+export function subscribeToNews() {
+  subscriberCount += 1;
+  if (subscriberCount === 1) {
+    cleanups = [
+      joinRooms(['news']),
+      addSocketListener('news', handleArticle),
+      addSocketListener('newsRetracted', handleRetraction),
+    ];
+  }
+  return () => {
+    subscriberCount -= 1;
+    if (subscriberCount === 0) cleanups.forEach((cleanup) => cleanup());
+  };
+}
+
+/** Returns the article as a cached list has it, without `body` and `url`. */
+export function findCachedSummary(id) {
+  return queryClient
+    .getQueriesData({ queryKey: ['news'] })
+    .map(([, data]) => findArticle(data, id))
+    .find(Boolean);
+}

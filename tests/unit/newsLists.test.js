@@ -1,0 +1,51 @@
+import {
+  flattenPages,
+  holdBackArticles,
+  matchesFilter,
+  upsertArticle,
+} from '../../src/utils/newsLists';
+import { createPage } from '../support/fixtures';
+import { createSummary } from '../support/newsFixtures';
+
+const [A, B, C, D] = ['a', 'b', 'c', 'd'].map((id, index) => createSummary(id, (index + 1) * 10));
+const DATA = { pages: [createPage([A, B], 'cursor-1'), createPage([C, D], 'cursor-2')] };
+
+const joinIds = (articles) => articles.map(({ id }) => id).join('');
+
+test.each([
+  ['a new article goes first', createSummary('x', 0), 'xabcd'],
+  ['a late article goes to its time', createSummary('x', 25), 'abxcd'],
+  ['an article of an unloaded page is left out', createSummary('x', 50), 'abcd'],
+  ['the last loaded article is replaced', D, 'abcd'],
+  ['an article with a corrected time moves', createSummary('c', 0), 'cabd'],
+])('%s', (_, article, expectedIds) => {
+  expect(joinIds(flattenPages(upsertArticle(DATA, article)))).toBe(expectedIds);
+});
+
+test('an empty list takes an article', () => {
+  expect(flattenPages(upsertArticle({ pages: [createPage([])] }, A))).toEqual([A]);
+});
+
+test('an article on two pages is listed once', () => {
+  expect(joinIds(flattenPages({ pages: [createPage([A, B]), createPage([B, C])] }))).toBe('abc');
+});
+
+test.each([
+  [{}, true],
+  [{ kind: 'analysis' }, false],
+  [{ category: 'metals' }, false],
+  [{ feedCategory: ['metals'], feedSymbol: ['EUR/USD'] }, true],
+  [{ feedCategory: ['forex'], feedSymbol: [] }, true],
+  [{ feedCategory: ['metals'], feedSymbol: ['USD/JPY'] }, false],
+])('a forex story on EUR/USD matches %j: %s', (filter, expected) => {
+  expect(matchesFilter({ ...A, symbols: ['EUR/USD'] }, filter)).toBe(expected);
+});
+
+test.each([
+  ['newer articles are held back', [B, D], [A, B, C, D], 'bd'],
+  ['older pages are appended', [A, B], [A, B, C, D], 'abcd'],
+  ['a retracted article leaves', [A, B, C], [A, C], 'ac'],
+  ['rows past the refetched pages stay', [C, D], [A, B], 'cd'],
+])('while scrolled, %s', (_, shownArticles, articles, expectedIds) => {
+  expect(joinIds(holdBackArticles(shownArticles, articles))).toBe(expectedIds);
+});
