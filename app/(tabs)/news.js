@@ -13,7 +13,7 @@ import { NewsActions } from '../../src/components/news/NewsActions';
 import { NewsList } from '../../src/components/news/NewsList';
 import { NewsRow } from '../../src/components/news/NewsRow';
 import { TopicChips } from '../../src/components/news/TopicChips';
-import { useSearchQuery } from '../../src/hooks/useSearchQuery';
+import { useDebouncedValue } from '../../src/hooks/useDebouncedValue';
 import { requireSignIn, useIsSignedIn } from '../../src/hooks/useSession';
 import { useNewsStore } from '../../src/stores/newsStore';
 
@@ -26,7 +26,7 @@ export default function NewsScreen() {
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
   const [topic, setTopic] = useState({});
-  const query = useSearchQuery(searchText);
+  const query = useDebouncedValue(searchText.trim());
   const isSignedIn = useIsSignedIn();
   const isMyFeedOn = useNewsStore((state) => state.isMyFeedOn) && isSignedIn;
   const isFiltered = Boolean(query || topic.category || topic.kind || isMyFeedOn);
