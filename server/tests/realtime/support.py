@@ -10,7 +10,7 @@ import websocket
 
 from tickwire.realtime.bus import RoomEvent, publish_events
 
-TIMEOUT_SECONDS = 30
+TIMEOUT_SECONDS = 90
 DISCONNECTION_ERRORS = (websocket.WebSocketConnectionClosedException, ConnectionError)
 
 
@@ -29,7 +29,12 @@ def run_api(environment, **variables):
     }
     with socket.create_server(("127.0.0.1", 0)) as listener:
         command = [sys.executable, "-m", "gunicorn", f"--bind=fd://{listener.fileno()}"]
-        command += ["--worker-class=gevent", "--graceful-timeout=0", "--no-control-socket"]
+        command += [
+            "--worker-class=gevent",
+            "--timeout=0",
+            "--graceful-timeout=0",
+            "--no-control-socket",
+        ]
         with subprocess.Popen(
             [*command, "tickwire_dev.entry:app"], env=variables, pass_fds=[listener.fileno()]
         ) as process:

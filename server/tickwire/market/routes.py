@@ -21,7 +21,7 @@ def get_instruments() -> Page[Instrument]:
 
 
 @blueprint.get("/quotes")
-@blueprint.arguments(schemas.QuoteQuerySchema, location="query", as_kwargs=True)
+@blueprint.arguments(schemas.QuoteQuerySchema(), location="query", as_kwargs=True)
 @blueprint.response(200, schemas.QuotePageSchema)
 def get_quotes(symbols: list[str]) -> Page[Quote]:
     """List the latest quote of each given symbol, or of all. A symbol without one is omitted."""
@@ -29,7 +29,7 @@ def get_quotes(symbols: list[str]) -> Page[Quote]:
 
 
 @blueprint.get("/candles")
-@blueprint.arguments(schemas.CandleQuerySchema, location="query", as_kwargs=True)
+@blueprint.arguments(schemas.CandleQuerySchema(), location="query", as_kwargs=True)
 @blueprint.response(200, schemas.CandlePageSchema)
 def get_candles(
     symbol: str, frame: Frame, before: datetime | None, cursor: datetime | None, limit: int
