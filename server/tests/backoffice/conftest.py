@@ -1,6 +1,7 @@
 import pytest
 
 from tests.backoffice.support import ConsoleClient
+from tests.funds.support import FundedClient
 from tickwire.backoffice.models import Role
 from tickwire.backoffice.staff import grant_roles
 
@@ -27,3 +28,9 @@ def create_console(app):
 @pytest.fixture
 def console(create_console):
     return create_console("staff@example.test")
+
+
+@pytest.fixture
+def trader(app, environment):
+    """A verified client whose live USD account has a balance of 100."""
+    return FundedClient(app, environment, "trader@example.test", 100)

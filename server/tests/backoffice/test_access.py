@@ -9,10 +9,10 @@ from tests.backoffice.support import get_text
 from tickwire.backoffice.models import Role
 
 EXPECTED_SLUGS = {
-    Role.REVIEWER: set(),
-    Role.FINANCE: set(),
-    Role.EDITOR: set(),
-    Role.AUDITOR: {"audit"},
+    Role.REVIEWER: {"documents", "withdrawals", "clients"},
+    Role.FINANCE: {"withdrawals", "transfers", "deposits", "payments", "clients"},
+    Role.EDITOR: {"articles", "events", "seminars", "feeds"},
+    Role.AUDITOR: {"audit", "clients"},
 }
 
 

@@ -69,4 +69,4 @@ def test_next_page_keeps_the_filter(console, add_rejection):
     second_page = console.get(f"/audit/{query}")
 
     assert "note-0." in get_text(second_page)
-    assert second_page.text.count('class="pill"') == 1
+    assert second_page.text.count('class="pill ') == 1

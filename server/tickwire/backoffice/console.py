@@ -5,13 +5,28 @@ from flask_wtf.csrf import generate_csrf
 
 from tickwire.backoffice.formatting import FILTERS
 from tickwire.backoffice.security import BASE_PATH, configure_cookie
+from tickwire.backoffice.views import funds
+from tickwire.backoffice.views.articles import ArticleView
 from tickwire.backoffice.views.audit_log import AuditLogView
 from tickwire.backoffice.views.base import Console, ConsoleView
+from tickwire.backoffice.views.clients import ClientView
+from tickwire.backoffice.views.documents import DocumentQueueView
+from tickwire.backoffice.views.events import EventView
+from tickwire.backoffice.views.feeds import FeedStatusView
 from tickwire.backoffice.views.overview import OverviewView
+from tickwire.backoffice.views.seminars import SeminarView
 from tickwire.backoffice.views.session import SessionView
 
 VIEWS_BY_CATEGORY: dict[str, list[type[ConsoleView]]] = {
-    "Records": [AuditLogView],
+    "Queues": [
+        DocumentQueueView,
+        funds.WithdrawalQueueView,
+        funds.TransferQueueView,
+        funds.DepositQueueView,
+        funds.IncidentQueueView,
+    ],
+    "Publishing": [ArticleView, EventView, SeminarView, FeedStatusView],
+    "Records": [ClientView, AuditLogView],
 }
 
 assets = Blueprint("backoffice", __name__, template_folder="templates", static_folder="static")

@@ -1,23 +1,40 @@
-"""Jinja filters of the console. Times are in UTC."""
+"""Jinja filters of the console."""
 
-from datetime import UTC, date, datetime
+from datetime import date, datetime
 from decimal import Decimal
+from zoneinfo import ZoneInfo
 
 from babel import Locale
 from babel.dates import format_timedelta
 
 from tickwire.database import get_utc_now
+from tickwire.economic_calendar.countries import COUNTRY_NAMES
 
 ENGLISH = Locale("en")
+
+STATUSES_BY_TONE = {
+    "positive": "active approved completed confirmed credited healthy open paid published recorded"
+    " verified",
+    "accent": "corrected created full live pending processing review running scheduled",
+    "negative": "chargeback failed failing rejected retracted revoked",
+}
+TONES_BY_STATUS = {
+    status: tone for tone, statuses in STATUSES_BY_TONE.items() for status in statuses.split()
+}
+
+
+def get_tone(status: str) -> str:
+    """Return the colour class of a status or an audit action, by its last word."""
+    return TONES_BY_STATUS.get(status.rpartition("_")[2], "neutral")
 
 
 def format_date(value: date) -> str:
     return f"{value.day} {value:%b %Y}"
 
 
-def format_time(value: datetime) -> str:
-    utc_value = value.astimezone(UTC)
-    return f"{format_date(utc_value)}, {utc_value:%H:%M} UTC"
+def format_time(value: datetime, time_zone: str = "UTC") -> str:
+    local_time = value.astimezone(ZoneInfo(time_zone))
+    return f"{format_date(local_time)}, {local_time:%H:%M %Z}"
 
 
 def format_age(value: datetime) -> str:
@@ -34,7 +51,7 @@ def format_label(value: str) -> str:
 
 
 def format_country(code: str) -> str:
-    return str(ENGLISH.territories.get(code, code))
+    return str(COUNTRY_NAMES.get(code, code))
 
 
 def format_language(code: str) -> str:
@@ -42,6 +59,7 @@ def format_language(code: str) -> str:
 
 
 FILTERS = {
+    "tone": get_tone,
     "date": format_date,
     "time": format_time,
     "age": format_age,

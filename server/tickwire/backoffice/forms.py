@@ -1,24 +1,37 @@
 """The base form and the field types that the console's pages share."""
 
-from collections.abc import Iterator
+import re
+from collections.abc import Callable, Iterable, Iterator
 from contextlib import contextmanager
-from datetime import UTC, datetime
+from datetime import UTC, datetime, tzinfo
+from decimal import Decimal
+from enum import StrEnum
 from typing import Any
 
 from flask_wtf import FlaskForm
-from wtforms import DateTimeLocalField, Field, ValidationError
+from wtforms import DateTimeLocalField, SelectChoice, StringField, ValidationError
 
 from tickwire.api.schemas import MAX_TIME, MIN_TIME
 from tickwire.backoffice.refusals import describe_refusal
 from tickwire.database import db
 from tickwire.errors import RefusalError
 
+MINUTE_FORMAT = "%Y-%m-%dT%H:%M"
+# Thousands separators need cents after them, because "1,000" and "1.000" are ambiguous.
+AMOUNT_PATTERN = re.compile(
+    r"(?P<units>\d+|\d{1,3}(,\d{3})+(?=\.)|\d{1,3}(\.\d{3})+(?=,))([.,](?P<cents>\d{1,2}))?"
+)
+
 
 def normalize_text(value: Any) -> Any:
     """Strip text, undo the browser's CRLF line ends, and turn empty text into None."""
-    if not isinstance(value, str):
+    if not isinstance(value, str) or isinstance(value, StrEnum):
         return value
     return value.replace("\r\n", "\n").strip() or None
+
+
+def build_choices(values: Iterable[Any], get_label: Callable[[Any], str]) -> list[SelectChoice]:
+    return [SelectChoice(value, get_label(value)) for value in values]
 
 
 class ConsoleForm(FlaskForm):
@@ -26,7 +39,7 @@ class ConsoleForm(FlaskForm):
         # `check_request` validates the token of every write, with or without a form.
         csrf = False
 
-        def bind_field(self, form: FlaskForm, unbound_field: Any, options: dict[str, Any]) -> Field:
+        def bind_field(self, form: FlaskForm, unbound_field: Any, options: dict[str, Any]) -> Any:
             return unbound_field.bind(form=form, filters=[normalize_text], **options)
 
     def get_values(self) -> dict[str, Any]:
@@ -46,17 +59,41 @@ class ConsoleForm(FlaskForm):
                 self.form_errors.append(text)
 
 
-class UtcDateTimeField(DateTimeLocalField):
-    """A date and time that staff type in UTC."""
+class ZonedDateTimeField(DateTimeLocalField):
+    """A date and time that staff read and type in `time_zone`. `data` is in UTC."""
 
-    def __init__(self, label: str, *args: Any, **kwargs: Any) -> None:
-        formats = ["%Y-%m-%dT%H:%M", "%Y-%m-%dT%H:%M:%S"]
-        super().__init__(f"{label} (UTC)", *args, format=formats, **kwargs)
+    data: datetime | None
+    time_zone: tzinfo = UTC
 
-    def process_formdata(self, valuelist: list[str]) -> None:
-        super().process_formdata(valuelist)
-        self.data: datetime | None = self.data and self.data.replace(tzinfo=UTC)
+    def __init__(self, *args: Any, **kwargs: Any) -> None:
+        super().__init__(*args, format=[MINUTE_FORMAT], **kwargs)
+
+    def _value(self) -> str:
+        if self.raw_data:
+            return str(self.raw_data[0])
+        return self.data.astimezone(self.time_zone).strftime(MINUTE_FORMAT) if self.data else ""
 
     def pre_validate(self, form: FlaskForm) -> None:
-        if self.data and not MIN_TIME <= self.data < MAX_TIME:
+        if self.data is None:
+            return
+        local_time = self.data.replace(tzinfo=self.time_zone)
+        if not MIN_TIME <= local_time < MAX_TIME:
             raise ValidationError(f"Enter a year from {MIN_TIME.year} to {MAX_TIME.year - 1}.")
+        self.data = local_time.astimezone(UTC)
+        if self.data.astimezone(self.time_zone).time() != local_time.time():
+            raise ValidationError("The clocks skip this time. Choose another.")
+
+
+class AmountField(StringField):
+    """Money as a bank statement shows it: 1250.5, 1,250.50, 1.250,50 or 1 250,50."""
+
+    data: Any
+
+    def process_formdata(self, valuelist: list[str]) -> None:
+        match = AMOUNT_PATTERN.fullmatch(re.sub(r"\s", "", "".join(valuelist[:1])))
+        if match is None:
+            raise ValueError("Enter an amount with at most two decimals, such as 1250.50.")
+        self.data = Decimal(f"{re.sub('[.,]', '', match['units'])}.{match['cents'] or 0}")
+
+    def _value(self) -> str:
+        return str(self.raw_data[0]) if self.raw_data else ""

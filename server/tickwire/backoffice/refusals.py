@@ -28,6 +28,14 @@ TEXTS_BY_REASON = {
     "not_staff": RefusalText(
         "{email} has no access to the back office. Ask an administrator for a role."
     ),
+    "already_decided": RefusalText("This case was decided in the meantime. Nothing was changed."),
+    "profile_changed": RefusalText(
+        "The client changed their profile after you opened this page. Compare it again."
+    ),
+    "invalid_state": RefusalText("Its status changed in the meantime. Nothing was changed."),
+    "time_in_past": RefusalText("Choose a time in the future.", "publish_at"),
+    "withdrawals_blocked": RefusalText("Close this client's chargeback before you approve."),
+    "account_not_active": RefusalText("The trading account is closed. Return the money instead."),
     "invalid_id_token": RefusalText("Google did not confirm the sign-in. Try again."),
     "email_not_verified": RefusalText("Verify this account's email address with Google first."),
 }
@@ -54,7 +62,7 @@ def describe_refusal(error: RefusalError) -> tuple[str, str | None]:
     """Return the text of `error` and the name of the form field that caused it."""
     text = TEXTS_BY_REASON.get(error.reason)
     if text is None:
-        return error.message, None
+        return error.message, error.details.get("field")
     return text.template.format_map(error.details), text.field_name
 
 

@@ -110,15 +110,15 @@
   font-weight: 600;
   white-space: nowrap;
 
-  &:is([data-status='approved'], [data-status='active'], [data-status='completed'], [data-status='published'], [data-status='confirmed'], [data-status='credited'], [data-status='recorded'], [data-status='healthy'], [data-status='open']) {
+  &.positive {
     --tone: var(--positive);
   }
 
-  &:is([data-status='under_review'], [data-status='pending'], [data-status='created'], [data-status='processing'], [data-status='scheduled'], [data-status='corrected'], [data-status='live'], [data-status='full']) {
+  &.accent {
     --tone: var(--accent-text);
   }
 
-  &:is([data-status='rejected'], [data-status='failed'], [data-status='failing'], [data-status='retracted'], [data-status='revoked'], [data-status='chargeback']) {
+  &.negative {
     --tone: var(--negative);
   }
 }
@@ -215,8 +215,13 @@ tr:has(.row-link) {
   }
 }
 
+.headline {
+  margin-bottom: 4px;
+  font-size: 20px;
+  line-height: 1.3;
+}
+
 .article-body {
   font-size: 15px;
   line-height: 1.6;
-  white-space: pre-line;
 }

@@ -80,12 +80,19 @@ textarea {
   resize: vertical;
 }
 
+fieldset,
+legend {
+  padding: 0;
+  border: 0;
+}
+
 .field {
   display: grid;
   align-content: start;
   grid-template-columns: minmax(0, 1fr);
 
-  > label {
+  > label,
+  > legend {
     margin-bottom: 6px;
     font-size: 13px;
     font-weight: 600;
@@ -148,9 +155,42 @@ textarea {
 }
 
 .chip {
+  position: relative;
   min-height: 32px;
   padding: 0 12px;
   border-radius: 16px;
   font-size: 12.5px;
   font-weight: 500;
+
+  &[aria-current],
+  &:has(:checked) {
+    border-color: var(--accent);
+    background: var(--accent-container);
+    color: var(--accent-text);
+  }
+
+  &:has(:focus-visible) {
+    outline: 2px solid var(--accent-text);
+  }
+
+  input {
+    position: absolute;
+    inset: 0;
+    width: 100%;
+    min-height: 0;
+    height: 100%;
+    opacity: 0;
+    cursor: pointer;
+  }
+}
+
+.choices {
+  max-height: 136px;
+  padding: 2px;
+  overflow-y: auto;
+}
+
+form:has(#online:checked) .on-site-only,
+form:not(:has(#online:checked)) .online-only {
+  display: none;
 }

@@ -13,6 +13,7 @@ class AuditLogView(ConsoleView):
     slug = "audit"
     title = "Audit log"
     icon = "history"
+    description = "Every decision, change and document view. Entries cannot be edited or removed."
     roles = (Role.AUDITOR,)
 
     @expose("/")

@@ -1,16 +1,22 @@
 """The base classes of the console's pages."""
 
+import uuid
+from collections.abc import Collection
 from http import HTTPStatus
 from typing import Any, ClassVar
 
+import sqlalchemy as sa
 from flask import Blueprint, abort, flash, g, redirect, request, url_for
 from flask.typing import ResponseReturnValue
 from flask_admin import Admin, BaseView
 
+from tickwire.api.pagination import Page
+from tickwire.backoffice.clients import get_profiles
 from tickwire.backoffice.forms import ConsoleForm
 from tickwire.backoffice.models import Role
 from tickwire.backoffice.refusals import register_error_pages
 from tickwire.backoffice.security import add_security_headers, check_request, load_member
+from tickwire.database import db
 
 
 class Console(Admin):
@@ -30,6 +36,7 @@ class ConsoleView(BaseView):
     slug: ClassVar[str]
     title: ClassVar[str]
     icon: ClassVar[str]
+    description: ClassVar[str] = ""
     roles: ClassVar[tuple[Role, ...]] = tuple(Role)
     admin: Console
 
@@ -74,15 +81,25 @@ class ConsoleView(BaseView):
         )
         return html, HTTPStatus.UNPROCESSABLE_ENTITY if is_refused else HTTPStatus.OK
 
-    def confirm_change(self, message: str, endpoint: str, **values: Any) -> ResponseReturnValue:
+    def render_client_list(
+        self, template_name: str, page: Page[Any], user_ids: Collection[uuid.UUID], **context: Any
+    ) -> ResponseReturnValue:
+        """Render rows that name clients, whose profiles are read in one query."""
+        profiles = get_profiles(user_ids)
+        return self.render_page(template_name, page=page, profiles=profiles, **context)
+
+    def confirm_change(self, message: str, url: str | None = None) -> ResponseReturnValue:
+        """Show `message` on the page at `url`, by default this view's list."""
         flash(message, "positive")
-        return redirect(url_for(endpoint, **values), HTTPStatus.SEE_OTHER)
+        return redirect(url or f"{self.url}/", HTTPStatus.SEE_OTHER)
 
 
 class QueueView(ConsoleView):
     """Cases that wait for a decision. The menu and the overview show their number."""
 
-    description: ClassVar[str]
+    def select_cases(self) -> sa.Select[Any]:
+        raise NotImplementedError
 
     def count_cases(self) -> int:
-        raise NotImplementedError
+        statement = sa.select(sa.func.count()).select_from(self.select_cases().subquery())
+        return db.session.execute(statement).scalar_one()

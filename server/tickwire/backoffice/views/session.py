@@ -4,7 +4,7 @@ from flask import flash, g, make_response, redirect, request, session, url_for
 from flask.typing import ResponseReturnValue
 from flask_admin import expose
 from wtforms import HiddenField
-from wtforms.validators import InputRequired, Length
+from wtforms.validators import DataRequired, Length
 
 from tickwire.auth.rate_limits import limit_sign_in
 from tickwire.backoffice import security, staff
@@ -14,7 +14,7 @@ from tickwire.context import get_settings
 
 
 class SignInForm(ConsoleForm):
-    id_token = HiddenField(validators=[InputRequired(), Length(max=8000)])
+    id_token = HiddenField(validators=[DataRequired(), Length(max=8000)])
 
 
 def get_next_path() -> str:
@@ -42,7 +42,7 @@ class SessionView(ConsoleView):
         form = SignInForm()
         if form.validate_on_submit():
             with limit_sign_in, form.catch_refusal():
-                staff_session = staff.sign_in(form.id_token.raw_data[0])
+                staff_session = staff.sign_in(str(form.id_token.data))
                 session.clear()
                 session[security.SESSION_ID_KEY] = staff_session.id
                 return redirect(get_next_path(), HTTPStatus.SEE_OTHER)

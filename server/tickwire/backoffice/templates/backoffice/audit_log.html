@@ -1,5 +1,4 @@
 {% extends "backoffice/layout.html" %}
-{% block subtitle %}Every decision, change and document view, newest first. Entries cannot be edited or removed.{% endblock %}
 {% block content %}
 <form class="toolbar" role="search">
   {{ ui.search_field('staff', "Staff member's email") }}

@@ -20,7 +20,7 @@
 {% endmacro %}
 
 {% macro pill(status) -%}
-<span class="pill" data-status="{{ status }}">{{ status | label }}</span>
+<span class="pill {{ status | tone }}">{{ status | label }}</span>
 {%- endmacro %}
 
 {% macro empty_state(icon_name, heading, advice) %}
@@ -78,19 +78,21 @@
 {% for text in form.form_errors %}{{ notice(text, 'negative') }}{% endfor %}
 {% endmacro %}
 
+{% macro field_message(form_field) %}
+<div id="{{ form_field.id }}-message">
+  {% for text in form_field.errors %}
+    <small class="field-error" role="alert">{{ icon('alert') }}{{ text }}</small>
+  {% else %}
+    {% if form_field.description %}<small>{{ form_field.description }}</small>{% endif %}
+  {% endfor %}
+</div>
+{% endmacro %}
+
 {% macro field(form_field) %}
-{% set message_id = form_field.id ~ '-message' %}
-{% set is_checkbox = form_field.type == 'BooleanField' %}
-<div class="field {{ 'checkbox' if is_checkbox }}">
+<div class="field {{ 'checkbox' if form_field.type == 'BooleanField' }}">
   {{ form_field.label }}
-  {{ form_field(aria_describedby=message_id, aria_invalid='true' if form_field.errors else false, **kwargs) }}
-  <div id="{{ message_id }}">
-    {% for text in form_field.errors %}
-      <small class="field-error" role="alert">{{ icon('alert') }}{{ text }}</small>
-    {% else %}
-      {% if form_field.description %}<small>{{ form_field.description }}</small>{% endif %}
-    {% endfor %}
-  </div>
+  {{ form_field(aria_describedby=form_field.id ~ '-message', aria_invalid='true' if form_field.errors else false, **kwargs) }}
+  {{ field_message(form_field) }}
 </div>
 {% endmacro %}
 
@@ -100,10 +102,39 @@
   <tr>
     <td class="secondary nowrap">{{ entry.created_at | time }}</td>
     {% if show_staff %}<td>{{ entry.staff_email or 'Command line' }}</td>{% endif %}
-    <td><span class="pill" data-status="{{ entry.action.split('_') | last }}">{{ entry.action | label }}</span></td>
+    <td>{{ pill(entry.action) }}</td>
     <td title="{{ entry.subject_id or '' }}"><bdi>{{ entry.summary }}</bdi>{% if entry.note %}<small><bdi>{{ entry.note }}</bdi></small>{% endif %}</td>
     <td>{{ entry.client.email if entry.client else '–' }}</td>
   </tr>
   {% endfor %}
 {% endcall %}
 {% endmacro %}
+
+{% macro client_name(user, profile, url) %}
+<a class="row-link" href="{{ url }}"><bdi>{{ profile.full_name if profile else user.email }}</bdi></a>
+<small>{{ user.email if profile else 'No profile' }}</small>
+{% endmacro %}
+
+{% macro profile_facts(user, profile) %}
+{{ facts([
+  ('Name', profile.full_name),
+  ('Date of birth', profile.dob | date),
+  ('Address', profile.address_line),
+  ('City', [profile.postcode, profile.city] | select | join(' ')),
+  ('Country', profile.country | country),
+  ('Phone', profile.phone),
+  ('Email', user.email),
+] if profile else [('Email', user.email), ('Profile', 'Not completed')]) }}
+{% endmacro %}
+
+{% macro client_card(user, profile) %}
+<section class="card">
+  <div class="card-header">
+    <h2>Client</h2>
+    <a href="{{ url_for('backoffice_clients.show_client', user_id=user.id) }}">Open client page</a>
+  </div>
+  {{ profile_facts(user, profile) }}
+</section>
+{% endmacro %}
+
+{% macro own_case_notice() %}{{ notice('This is your own case. A colleague has to decide it.') }}{% endmacro %}

@@ -1,0 +1,91 @@
+import pytest
+
+from tests.backoffice.support import get_text, list_staff_actions
+from tests.support import capture_room_events
+
+FIELDS = {
+    "headline": "Sterling outlook",
+    "kind": "analysis",
+    "category": "forex",
+    "author_role": "Senior analyst",
+    "body": "First <b>level</b>.\r\nSecond level.",
+    "symbols": ["GBP/USD"],
+}
+
+
+@pytest.fixture
+def path(console):
+    """The console's path of a draft."""
+    return console.post("/articles/new", **FIELDS).location.removeprefix("/backoffice")
+
+
+def list_headlines(guest):
+    return [item["headline"] for item in guest.get("/news").json["items"]]
+
+
+def test_preview_shows_markup_as_text_and_saves_nothing(console):
+    response = console.post("/articles/new", preview="", **FIELDS)
+
+    assert ">First &lt;b&gt;level&lt;/b&gt;.</p>" in response.text
+    assert "No articles yet" in get_text(console.get("/articles/"))
+
+
+def test_draft_is_not_public(guest, path):
+    assert list_headlines(guest) == []
+
+
+def test_published_article_reaches_open_apps(console, path):
+    with capture_room_events() as events:
+        console.post(f"{path}/publish")
+
+    assert [event.room for event in events] == ["news"]
+    assert list_staff_actions() == ["article_saved", "article_published"]
+
+
+def test_edit_of_a_published_article_reaches_readers(console, guest, path):
+    console.post(f"{path}/publish")
+
+    console.post(f"{path}/edit", **FIELDS | {"headline": "Corrected"})
+
+    assert list_headlines(guest) == ["Corrected"]
+
+
+def test_editor_keeps_the_saved_instruments(console, path):
+    assert 'value="GBP/USD" checked' in console.get(f"{path}/edit").text
+
+
+def test_retracted_article_leaves_the_app(console, guest, path):
+    console.post(f"{path}/publish")
+
+    console.post(f"{path}/retract")
+
+    assert list_headlines(guest) == []
+
+
+def test_scheduled_article_is_listed_with_its_time(console, path):
+    console.post(f"{path}/schedule", publish_at="2099-01-20T07:30")
+
+    assert "20 Jan 2099, 07:30 UTC" in get_text(console.get("/articles/", status="scheduled"))
+
+
+def test_time_in_the_past_is_refused_and_kept(console, path):
+    response = console.post(f"{path}/schedule", publish_at="2020-01-20T07:30")
+
+    assert "Choose a time in the future." in get_text(response)
+    assert 'value="2020-01-20T07:30"' in response.text
+
+
+def test_published_article_cannot_be_deleted(console, guest, path):
+    console.post(f"{path}/publish")
+
+    assert console.post(f"{path}/delete").status_code == 422
+    assert list_headlines(guest) == ["Sterling outlook"]
+
+
+def test_refused_form_keeps_the_body(console):
+    symbols = ["EUR/USD", "GBP/USD", "USD/JPY", "USD/CHF", "AUD/USD", "USD/CAD", "NZD/USD"]
+
+    response = console.post("/articles/new", **FIELDS | {"symbols": symbols})
+
+    assert "Choose at most 6 instruments." in get_text(response)
+    assert "Second level.</textarea>" in response.text

@@ -1,0 +1,17 @@
+{% extends "backoffice/layout.html" %}
+{% block content %}
+{% if statuses %}
+  {% call ui.table(['Feed', 'Status', 'Last success', 'Last error']) %}
+    {% for status in statuses %}
+    <tr>
+      <td><strong>{{ status.name }}</strong><small>{{ status.kind | label }}</small></td>
+      <td>{{ ui.pill('failing' if status.is_failing else 'healthy' if status.last_success_at else 'pending') }}</td>
+      <td>{% if status.last_success_at %}{{ ui.age(status.last_success_at) }} ago<small>{{ status.last_success_at | time }}</small>{% else %}<span class="secondary">Never</span>{% endif %}</td>
+      <td>{% if status.last_error_at %}{{ status.last_error }}<small>{{ status.last_error_at | time }}</small>{% else %}<span class="secondary">None</span>{% endif %}</td>
+    </tr>
+    {% endfor %}
+  {% endcall %}
+{% else %}
+  {{ ui.empty_state('feed', 'No feed has been polled yet', 'Check that feeds are configured and that the worker is running.') }}
+{% endif %}
+{% endblock %}

@@ -1,0 +1,29 @@
+{% extends "backoffice/transaction.html" %}
+{% set is_incident = case is not sameas transaction %}
+{% block title %}{{ case.kind | label if is_incident else super() }}{% endblock %}
+{% block amount %}{{ admin_view.describe_amount(case) }}{% endblock %}
+
+{% block notices %}
+{% if form %}{{ ui.form_errors(form) }}{% endif %}
+{% if is_incident and case.resolved_at %}
+  {{ ui.notice('Resolved by %s on %s. %s' % (case.staff_email, case.resolved_at | time, case.note or '')) }}
+{% elif is_incident %}
+  {{ ui.notice(admin_view.advice_by_kind[case.kind]) }}
+{% elif has_chargeback %}
+  {{ ui.notice('This client has an open chargeback. Pay nothing out until it is closed.', 'negative') }}
+{% endif %}
+{% endblock %}
+
+{% block decisions %}
+{% if decisions and is_own_case %}
+  {{ ui.own_case_notice() }}
+{% else %}
+  {% for name, offered in decisions.items() %}
+  <form class="card stack" method="post" action="{{ url_for('.decide_case', case_id=case.id, decision_name=name) }}">
+    {{ ui.csrf_field() }}
+    {% for field in (form if offered == decision else offered.form_class(none)) %}{{ ui.field(field, autocomplete='off') }}{% endfor %}
+    <button class="button {{ 'primary' if offered.is_primary else 'destructive' }}">{{ offered.label }}</button>
+  </form>
+  {% endfor %}
+{% endif %}
+{% endblock %}

@@ -1,0 +1,24 @@
+{% extends "backoffice/layout.html" %}
+{% block content %}
+{% if page.items %}
+  {% call ui.table(['Client', 'Case', 'Account', 'Amount', 'Waiting'], numeric=['Amount', 'Waiting']) %}
+    {% for case in page.items %}
+    {% set transaction = admin_view.get_transaction(case) %}
+    <tr>
+      <td>{{ ui.client_name(transaction.user, profiles.get(transaction.user_id), url_for('.show_case', case_id=case.id)) }}</td>
+      <td>
+        {% if case is not sameas transaction %}{{ ui.pill(case.kind) }}
+        {% elif case.transfer_reference %}{{ case.transfer_reference }}<small>{{ (case.reason or case.stage) | label }}</small>
+        {% else %}To {{ case.payouts | map(attribute='method') | unique | join(' and ') }}{% endif %}
+      </td>
+      <td>{{ transaction.account.login }}<small>{{ transaction.account.platform }}</small></td>
+      <td class="numeric"><strong>{{ admin_view.describe_amount(case) }}</strong></td>
+      <td class="numeric">{{ ui.age(case.created_at) }}</td>
+    </tr>
+    {% endfor %}
+  {% endcall %}
+  {{ ui.pager(page) }}
+{% else %}
+  {% block empty %}{{ ui.empty_state('check', 'This queue is clear', admin_view.empty_text) }}{% endblock %}
+{% endif %}
+{% endblock %}

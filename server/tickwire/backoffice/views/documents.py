@@ -1,0 +1,134 @@
+import mimetypes
+import uuid
+from typing import Any
+
+import sqlalchemy as sa
+from flask import Response, request
+from flask.typing import ResponseReturnValue
+from flask_admin import expose
+from wtforms import IntegerField, TextAreaField
+from wtforms.validators import DataRequired, InputRequired, Length
+
+from tickwire.backoffice import audit, security
+from tickwire.backoffice.forms import ConsoleForm
+from tickwire.backoffice.models import AuditAction, Role
+from tickwire.backoffice.security import get_current_member
+from tickwire.backoffice.views.base import QueueView
+from tickwire.database import db
+from tickwire.documents import review
+from tickwire.documents.models import Document, DocumentKind
+from tickwire.documents.service import read_document_file
+from tickwire.documents.verification import find_profile
+
+SUGGESTED_REASONS = {
+    DocumentKind.IDENTITY: {
+        "Unreadable": "We could not read the document. Please send a sharp photo of all of it.",
+        "Expired": "The document has expired. Please send a valid one.",
+        "Details differ": "The name or date of birth differs from your profile.",
+    },
+    DocumentKind.ADDRESS: {
+        "Unreadable": "We could not read the document. Please send a sharp photo of all of it.",
+        "Too old": "The document is older than three months. Please send a recent one.",
+        "Details differ": "The name or address differs from your profile.",
+    },
+}
+
+
+class ApprovalForm(ConsoleForm):
+    profile_revision = IntegerField(validators=[InputRequired()])
+
+
+class RejectionForm(ApprovalForm):
+    reason = TextAreaField(
+        "Reason for rejecting",
+        [DataRequired("Tell the client what to correct."), Length(max=review.MAX_REASON_LENGTH)],
+        description="The client reads this as you write it.",
+    )
+
+
+def describe_document(document: Document) -> str:
+    return f"Proof of {document.kind}"
+
+
+def add_decision(document: Document, action: AuditAction, note: str | None = None) -> None:
+    audit.add_decision(
+        get_current_member(),
+        action,
+        describe_document(document),
+        subject_id=document.id,
+        client=document.user,
+        note=note,
+    )
+
+
+class DocumentQueueView(QueueView):
+    slug = "documents"
+    title = "Documents"
+    icon = "identity"
+    description = "Proofs of identity and address that wait for review, oldest first."
+    roles = (Role.REVIEWER,)
+
+    def select_cases(self) -> sa.Select[Any]:
+        return review.select_review_queue()
+
+    @expose("/")
+    def list_cases(self) -> ResponseReturnValue:
+        page = review.fetch_review_queue(cursor=request.args.get("cursor"))
+        return self.render_client_list(
+            "documents", page, [document.user_id for document in page.items]
+        )
+
+    @expose("/<uuid:document_id>")
+    def show_document(self, document_id: uuid.UUID) -> ResponseReturnValue:
+        return self.render_document(document_id, RejectionForm())
+
+    @expose("/<uuid:document_id>/file")
+    def send_file(self, document_id: uuid.UUID) -> ResponseReturnValue:
+        """The view is committed to the audit log before any byte is sent."""
+        document = review.get_submitted_document(document_id)
+        response = Response(read_document_file(document), mimetype=document.mime)
+        audit.add_entry(
+            get_current_member(),
+            AuditAction.DOCUMENT_VIEWED,
+            describe_document(document),
+            subject_id=document.id,
+            client=document.user,
+        )
+        db.session.commit()
+        file_name = f"{document.kind}{mimetypes.guess_extension(document.mime)}"
+        response.headers.set("Content-Disposition", "inline", filename=file_name)
+        return security.set_policy(response, security.FILE_POLICY)
+
+    @expose("/<uuid:document_id>/approve", methods=("POST",))
+    def approve_document(self, document_id: uuid.UUID) -> ResponseReturnValue:
+        document = review.get_submitted_document(document_id)
+        form = ApprovalForm()
+        if form.validate():
+            with form.catch_refusal():
+                add_decision(document, AuditAction.DOCUMENT_APPROVED)
+                review.approve_document(document_id, **form.get_values())
+                return self.confirm_change(f"{describe_document(document)} approved.")
+        return self.render_document(document_id, form)
+
+    @expose("/<uuid:document_id>/reject", methods=("POST",))
+    def reject_document(self, document_id: uuid.UUID) -> ResponseReturnValue:
+        document = review.get_submitted_document(document_id)
+        form = RejectionForm()
+        if form.validate():
+            with form.catch_refusal():
+                add_decision(document, AuditAction.DOCUMENT_REJECTED, form.reason.data)
+                review.reject_document(document_id, **form.get_values())
+                return self.confirm_change(f"{describe_document(document)} rejected.")
+        return self.render_document(document_id, form)
+
+    def render_document(self, document_id: uuid.UUID, form: ConsoleForm) -> ResponseReturnValue:
+        document = review.get_submitted_document(document_id)
+        return self.render_page(
+            "document",
+            document=document,
+            profile=find_profile(document.user_id),
+            is_own_case=audit.is_own_case(get_current_member(), document.user),
+            form=form,
+            rejection_form=form if isinstance(form, RejectionForm) else RejectionForm(None),
+            suggested_reasons=SUGGESTED_REASONS[document.kind],
+        )
