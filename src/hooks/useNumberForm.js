@@ -7,7 +7,7 @@ import { parseNumber } from '../utils/parseNumber';
  * number rules. `values` holds each field's Big, or is null while any field is invalid.
  */
 export function useNumberForm(rulesByName, defaultValues) {
-  const { control, setValue, getValues } = useForm({ mode: 'onChange', defaultValues });
+  const { control, setValue, getValues, reset } = useForm({ mode: 'onChange', defaultValues });
   const texts = useWatch({ control });
   const entries = Object.entries(rulesByName).map(([name, rules]) => [
     name,
@@ -16,6 +16,7 @@ export function useNumberForm(rulesByName, defaultValues) {
 
   return {
     values: entries.every(([, value]) => value) ? Object.fromEntries(entries) : null,
+    reset,
     getText: getValues,
     setText: (name, text) => setValue(name, text, { shouldValidate: true }),
     getFieldProps: (name) => ({ control, name, numberRules: rulesByName[name] }),

@@ -55,3 +55,7 @@ api.interceptors.response.use(
     throw apiError;
   },
 );
+
+export function withIdempotencyKey(key) {
+  return { headers: { 'Idempotency-Key': key } };
+}

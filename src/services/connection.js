@@ -37,6 +37,8 @@ function handleConnectError() {
 
 function handleStatus({ serverTime, feedAlive, tradingWeek, simulated }) {
   setServerTime(Date.parse(serverTime));
+  // Events may have been lost while the feed, or the Redis that carries it, was down.
+  if (feedAlive && !useConnectionStore.getState().isFeedAlive) queryClient.invalidateQueries();
   useConnectionStore.setState({
     isFeedAlive: feedAlive,
     isTradingWeek: tradingWeek,

@@ -29,7 +29,7 @@ function serializeClient(client) {
   return JSON.stringify({ ...client, clientState: { mutations: [], queries } });
 }
 
-export const persistOptions = {
+export const createPersistOptions = () => ({
   persister: createAsyncStoragePersister({
     storage: AsyncStorage,
     key: 'queries',
@@ -41,4 +41,4 @@ export const persistOptions = {
     shouldDehydrateQuery: ({ meta, state }) => Boolean(meta?.persist) && state.data !== undefined,
   },
   hydrateOptions: { defaultOptions: { queries: { gcTime: MAX_CACHE_AGE_MS } } },
-};
+});

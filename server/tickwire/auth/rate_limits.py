@@ -20,9 +20,9 @@ def get_rate_limit_key() -> str:
 limiter = Limiter(
     get_rate_limit_key,
     application_limits=[lambda: get_settings().write_rate_limit],
-    application_limits_exempt_when=lambda: request.method in READ_METHODS,
     in_memory_fallback_enabled=True,
 )
+limiter.request_filter(lambda: request.method in READ_METHODS)
 
 limit_sign_in = limiter.limit(
     lambda: get_settings().sign_in_rate_limit, key_func=get_remote_address

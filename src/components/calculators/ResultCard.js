@@ -1,11 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import { LEFT_TO_RIGHT } from '../../constants/typography';
 import { useIsOffline } from '../../hooks/useConnection';
 import { useIsQuoteOld } from '../../hooks/useQuotes';
 import { formatDate } from '../../i18n/dates';
 import { Card } from '../common/Card';
+import { Figure } from '../common/Figure';
 import { Pill } from '../common/Pill';
 import { Text } from '../common/Text';
 
@@ -25,28 +24,7 @@ export function ResultCard({ title, result, exchange }) {
       <Text variant="secondary" tone="textSecondary">
         {title}
       </Text>
-      {result?.figure && (
-        <View
-          accessible
-          aria-label={`${result.figure} ${result.unit}`}
-          className="max-w-full flex-row items-baseline gap-1.5"
-          style={LEFT_TO_RIGHT}
-        >
-          <Text
-            numeric
-            variant="display"
-            tone={result.tone}
-            numberOfLines={1}
-            adjustsFontSizeToFit
-            className="shrink"
-          >
-            {result.figure}
-          </Text>
-          <Text weight="semibold" tone="textSecondary">
-            {result.unit}
-          </Text>
-        </View>
-      )}
+      {result?.figure && <Figure value={result.figure} unit={result.unit} tone={result.tone} />}
       <Text variant="secondary" tone={result?.figure ? 'textSecondary' : 'text'} align="center">
         {result?.detail ?? missingReason}
       </Text>

@@ -6,16 +6,19 @@ import { requireSignIn, useUser } from '../../hooks/useSession';
 import { EmptyState } from './EmptyState';
 
 /** Shows a guest what signing in gives. Its children remount for another user. */
-export function SignInGate({ icon, title, message, children }) {
+export function SignInGate({ children, ...emptyStateProps }) {
   const { t } = useTranslation();
   const user = useUser();
   if (user) return <Fragment key={user.id}>{children}</Fragment>;
   return (
     <EmptyState
-      icon={icon}
-      title={title}
-      message={message}
-      action={{ label: t('signIn.title'), icon: LogIn, onPress: () => requireSignIn() }}
+      {...emptyStateProps}
+      action={{
+        label: t('signIn.title'),
+        icon: LogIn,
+        variant: 'primary',
+        onPress: () => requireSignIn(),
+      }}
     />
   );
 }

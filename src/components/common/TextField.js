@@ -5,13 +5,14 @@ import { View } from 'react-native';
 import { Field, getControlClassName } from './Field';
 import { Input } from './Input';
 
-/** A text input of a react-hook-form form. `rules` return translated messages. */
+/** A text input of a react-hook-form form. `rules` return translated messages; `error` is the server's. */
 export function TextField({
   control,
   name,
   rules,
   label,
   hint,
+  error,
   leading,
   trailing,
   className,
@@ -19,8 +20,9 @@ export function TextField({
 }) {
   const {
     field: { ref, value, onChange, onBlur },
-    fieldState: { error },
+    fieldState,
   } = useController({ control, name, rules });
+  const errorMessage = fieldState.error?.message ?? error;
   const [isFocused, setIsFocused] = useState(false);
 
   function handleBlur() {
@@ -29,9 +31,9 @@ export function TextField({
   }
 
   return (
-    <Field label={label} hint={hint} error={error?.message} className={className}>
+    <Field label={label} hint={hint} error={errorMessage} className={className}>
       <View
-        className={`${getControlClassName({ hasError: Boolean(error), isFocused })} ${inputProps.editable === false ? 'opacity-60' : 'opacity-100'}`}
+        className={`${getControlClassName({ hasError: Boolean(errorMessage), isFocused })} ${inputProps.editable === false ? 'opacity-60' : 'opacity-100'}`}
       >
         {leading}
         <Input

@@ -18,9 +18,9 @@ export function QuickAccess() {
   const tiles = [
     { path: '/calendar', icon: CalendarDays, label: t('tabs.calendar') },
     { path: '/news', icon: Newspaper, label: t('tabs.news') },
-    { path: '/calculators', icon: Calculator, label: t('dashboard.calculators') },
-    { path: '/funds', icon: Wallet, label: t('dashboard.funds') },
-    { path: '/platforms', icon: MonitorSmartphone, label: t('dashboard.platforms') },
+    { path: '/calculators', icon: Calculator, label: t('calculators.title') },
+    { path: '/funds', icon: Wallet, label: t('funds.title') },
+    { path: '/platforms', icon: MonitorSmartphone, label: t('platforms.title') },
     { path: '/account', icon: CircleUser, label: t('tabs.account') },
   ];
 

@@ -1,13 +1,15 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
+import { useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
-import { persistOptions, queryClient } from '../../services/queryClient';
+import { createPersistOptions, queryClient } from '../../services/queryClient';
 import { ThemeProvider } from './ThemeProvider';
 import { ToastHost } from './ToastHost';
 
 export function AppProviders({ children }) {
+  const [persistOptions] = useState(createPersistOptions);
   return (
     <GestureHandlerRootView>
       <KeyboardProvider>

@@ -1,0 +1,22 @@
+import { useTranslation } from 'react-i18next';
+
+import { Pill } from '../common/Pill';
+
+const STATUS_TINTS = { pending: 'accent', active: 'positive', closed: 'neutral' };
+
+export function AccountTypePill({ account }) {
+  const { t } = useTranslation();
+  return (
+    <Pill
+      label={t(`accounts.types.${account.type}`)}
+      tint={account.type === 'live' ? 'accent' : 'neutral'}
+    />
+  );
+}
+
+export function AccountStatusPill({ account }) {
+  const { t } = useTranslation();
+  return (
+    <Pill label={t(`accounts.statuses.${account.status}`)} tint={STATUS_TINTS[account.status]} />
+  );
+}

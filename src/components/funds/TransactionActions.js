@@ -1,0 +1,56 @@
+import { router } from 'expo-router';
+import CreditCard from 'lucide-react-native/icons/credit-card';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useIsOffline } from '../../hooks/useConnection';
+import { useCancelTransaction } from '../../hooks/useTransactions';
+import { showError } from '../../services/feedback';
+import { Button } from '../common/Button';
+import { ConfirmDialog } from '../common/ConfirmDialog';
+
+/** Pay for an unpaid card deposit, or Cancel for what can still be cancelled. */
+export function TransactionActions({ transaction }) {
+  const { t } = useTranslation();
+  const { id, kind, checkoutUrl } = transaction;
+  const isOffline = useIsOffline();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const cancellation = useCancelTransaction();
+
+  if (checkoutUrl) {
+    return (
+      <Button
+        icon={CreditCard}
+        label={t('funds.confirmDeposit.card')}
+        disabled={isOffline}
+        onPress={() => router.push(`/checkout/${id}`)}
+      />
+    );
+  }
+  return (
+    <>
+      <Button
+        variant="danger"
+        label={t(`funds.cancel.${kind}`)}
+        disabled={isOffline}
+        onPress={() => setIsConfirming(true)}
+      />
+      <ConfirmDialog
+        destructive
+        visible={isConfirming}
+        title={t(`funds.cancel.${kind}`)}
+        message={t(`funds.cancelMessages.${kind}`)}
+        confirmLabel={t('funds.confirmCancel')}
+        cancelLabel={t('funds.keep')}
+        loading={cancellation.isPending}
+        onConfirm={() =>
+          cancellation
+            .mutateAsync(id)
+            .catch(showError)
+            .finally(() => setIsConfirming(false))
+        }
+        onCancel={() => setIsConfirming(false)}
+      />
+    </>
+  );
+}

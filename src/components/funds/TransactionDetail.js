@@ -1,0 +1,75 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { formatDate } from '../../i18n/dates';
+import { formatMoney } from '../../i18n/numbers';
+import { ListCard } from '../common/Card';
+import { CopyRow } from '../common/CopyRow';
+import { DetailRow } from '../common/DetailRow';
+import { Figure } from '../common/Figure';
+import { Notice } from '../common/Notice';
+import { Pill } from '../common/Pill';
+import { ScrollBody } from '../common/ScrollBody';
+import { PayoutList } from './PayoutList';
+import { TransactionActions } from './TransactionActions';
+import { describeMethod, formatTransactionAmount, STATUS_TINTS } from './transactionText';
+import { TransactionTimeline } from './TransactionTimeline';
+
+const BANK_DETAIL_NAMES = ['reference', 'beneficiary', 'accountNumber', 'bic', 'bankName'];
+
+function BankInstructions({ transaction: { bankDetails, expiresAt } }) {
+  const { t } = useTranslation();
+  return (
+    <>
+      <Notice message={t('funds.bankInstructions', { date: formatDate(expiresAt, 'full') })} />
+      <ListCard>
+        {BANK_DETAIL_NAMES.map((name) => (
+          <CopyRow
+            key={name}
+            label={t(`funds.bankFields.${name}`)}
+            value={bankDetails[name]}
+            tone={name === 'reference' ? 'accentText' : 'text'}
+          />
+        ))}
+      </ListCard>
+    </>
+  );
+}
+
+export function TransactionDetail({ transaction, onRefresh }) {
+  const { t } = useTranslation();
+  const { id, status, currency, reason, note, payouts, amount, requestedAmount, lastDigits } =
+    transaction;
+  const hasAction = transaction.checkoutUrl || transaction.isCancellable;
+  return (
+    <ScrollBody
+      onRefresh={onRefresh}
+      footer={hasAction && <TransactionActions transaction={transaction} />}
+    >
+      <View testID="transactionSummary" className="items-center gap-2 py-4">
+        <Figure value={formatTransactionAmount(transaction)} unit={currency} />
+        <Pill label={t(`funds.statuses.${status}`)} tint={STATUS_TINTS[status]} />
+      </View>
+      {reason && (
+        <Notice
+          tint={status === 'failed' ? 'negative' : 'accent'}
+          message={[t(`funds.reasons.${reason}`), note].filter(Boolean).join('\n')}
+        />
+      )}
+      {transaction.bankDetails && <BankInstructions transaction={transaction} />}
+      {payouts.length > 0 && <PayoutList payouts={payouts} currency={currency} />}
+      <TransactionTimeline history={transaction.history} />
+      <ListCard>
+        {amount !== requestedAmount && (
+          <DetailRow
+            numeric
+            label={t('funds.requestedAmount')}
+            value={formatMoney(requestedAmount, currency)}
+          />
+        )}
+        {lastDigits && <DetailRow label={t('funds.method')} value={describeMethod(transaction)} />}
+        <CopyRow label={t('funds.transactionId')} value={id} />
+      </ListCard>
+    </ScrollBody>
+  );
+}

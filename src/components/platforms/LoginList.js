@@ -1,0 +1,54 @@
+import { router } from 'expo-router';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import Plus from 'lucide-react-native/icons/plus';
+import { useTranslation } from 'react-i18next';
+
+import { useAccounts } from '../../hooks/useAccounts';
+import { EmptyState } from '../common/EmptyState';
+import { QueryBoundary } from '../common/QueryBoundary';
+import { SignInGate } from '../common/SignInGate';
+import { ListSkeleton } from '../common/Skeleton';
+import { LoginCard } from './LoginCard';
+
+export function LoginList() {
+  const { t } = useTranslation();
+  const query = useAccounts();
+
+  function renderLogins(accounts) {
+    const activeAccounts = accounts.filter(({ status }) => status === 'active');
+    if (activeAccounts.length > 0)
+      return activeAccounts.map((account) => <LoginCard key={account.id} account={account} />);
+    const action = {
+      icon: Plus,
+      label: t('accounts.openDemo'),
+      onPress: () => router.push('/open-account?type=demo'),
+    };
+    return (
+      <EmptyState
+        compact
+        icon={KeyRound}
+        title={t('platforms.emptyTitle')}
+        message={t('platforms.emptyMessage')}
+        action={action}
+      />
+    );
+  }
+
+  return (
+    <SignInGate
+      compact
+      icon={KeyRound}
+      title={t('accounts.guestTitle')}
+      message={t('platforms.guestMessage')}
+    >
+      <QueryBoundary
+        compact
+        query={query}
+        errorTitle={t('accounts.loadError')}
+        skeleton={<ListSkeleton rowCount={2} />}
+      >
+        {renderLogins}
+      </QueryBoundary>
+    </SignInGate>
+  );
+}

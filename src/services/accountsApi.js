@@ -1,0 +1,19 @@
+/** @typedef {import('./apiTypes').components['schemas']} Schemas */
+import { api, withIdempotencyKey } from './api';
+
+/** @returns {Promise<Schemas['AccountOptions']>} */
+export const fetchAccountOptions = () => api.get('/account-options');
+
+/** @returns {Promise<Schemas['AccountPage']>} */
+export const fetchAccounts = () => api.get('/accounts', { params: { limit: 200 } });
+
+/**
+ * @param {Schemas['AccountRequest']} terms
+ * @returns {Promise<Schemas['Account']>}
+ */
+export const openAccount = (terms, key) => api.post('/accounts', terms, withIdempotencyKey(key));
+
+export const closeAccount = (id) => api.delete(`/accounts/${id}`);
+
+/** @returns {Promise<Schemas['TradingPassword']>} */
+export const resetTradingPassword = (id) => api.post(`/accounts/${id}/password`);
