@@ -162,8 +162,8 @@ class Transaction(ClientRecord):
     expires_at: Mapped[datetime | None]
     received_at: Mapped[datetime | None]
 
-    user: Mapped[User] = relationship(lazy="selectin")
-    account: Mapped[TradingAccount] = relationship(lazy="selectin")
+    user: Mapped[User] = relationship(lazy="joined", innerjoin=True)
+    account: Mapped[TradingAccount] = relationship(lazy="joined", innerjoin=True)
     payouts: Mapped[list[Payout]] = relationship(
         lazy="selectin",
         foreign_keys=Payout.transaction_id,
@@ -212,7 +212,7 @@ class PaymentIncident(Model):
     note: Mapped[str | None]
     created_at: Mapped[CreatedAt]
 
-    transaction: Mapped[Transaction] = relationship(lazy="selectin")
+    transaction: Mapped[Transaction] = relationship(lazy="joined", innerjoin=True)
 
     @property
     def is_creditable(self) -> bool:

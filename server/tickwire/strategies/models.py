@@ -88,5 +88,5 @@ class Follow(ClientRecord):
     reason: Mapped[StopReason | None]
     stopped_at: Mapped[datetime | None]
 
-    strategy: Mapped[Strategy] = relationship(lazy="selectin")
-    account: Mapped[TradingAccount] = relationship(lazy="selectin")
+    strategy: Mapped[Strategy] = relationship(lazy="joined", innerjoin=True)
+    account: Mapped[TradingAccount] = relationship(lazy="joined", innerjoin=True)
