@@ -1,4 +1,7 @@
-"""Decisions by staff. Each commits once, at its end; after a `RefusalError`, roll back."""
+"""Decisions by staff. Each commits once, at its end; after a `RefusalError`, roll back.
+
+The caller checks the staff member's role, and that the case is not their own.
+"""
 
 import uuid
 from decimal import Decimal
@@ -36,19 +39,15 @@ def clean_text(name: str, text: str) -> str:
     return text
 
 
-def lock_for_decision(transaction_id: uuid.UUID, staff_email: str) -> Transaction:
+def lock_transaction(transaction_id: uuid.UUID) -> Transaction:
     transaction = db.session.get(Transaction, transaction_id)
     if transaction is None:
         raise NotFoundError("Transaction", transaction_id)
-    if transaction.user.email == staff_email:
-        raise RefusalError(
-            "own_case", "Staff cannot decide their own case.", status=HTTPStatus.FORBIDDEN
-        )
     return lock_record(transaction)
 
 
 def approve_withdrawal(transaction_id: uuid.UUID, staff_email: str) -> Transaction:
-    withdrawal = lock_for_decision(transaction_id, staff_email)
+    withdrawal = lock_transaction(transaction_id)
     check_withdrawal_allowed(withdrawal.user_id)
     apply_transition(withdrawal, Stage.DEBITING, staff_email=staff_email)
     db.session.commit()
@@ -58,7 +57,7 @@ def approve_withdrawal(transaction_id: uuid.UUID, staff_email: str) -> Transacti
 def reject_transaction(transaction_id: uuid.UUID, staff_email: str, note: str) -> Transaction:
     """Reject a withdrawal under review or an unconfirmed bank deposit. The client reads `note`."""
     note = clean_text("note", note)
-    transaction = lock_for_decision(transaction_id, staff_email)
+    transaction = lock_transaction(transaction_id)
     require_stage(transaction, Stage.AWAITING_REVIEW, Stage.AWAITING_TRANSFER)
     apply_transition(
         transaction, Stage.FAILED, reason=Reason.REJECTED, note=note, staff_email=staff_email
@@ -80,7 +79,7 @@ def record_bank_transfer(
 ) -> Transaction:
     """Record that the withdrawal's bank payout was sent, under the bank's `reference`."""
     reference = clean_text("reference", reference)
-    withdrawal = lock_for_decision(transaction_id, staff_email)
+    withdrawal = lock_transaction(transaction_id)
     payout = get_due_bank_payout(withdrawal)
     payout.reference = reference
     record_payout(withdrawal, payout, PayoutStatus.PAID, staff_email)
@@ -91,7 +90,7 @@ def record_bank_transfer(
 def fail_bank_transfer(transaction_id: uuid.UUID, staff_email: str, note: str) -> Transaction:
     """Record that the bank definitely did not pay, which credits the payout back."""
     note = clean_text("note", note)
-    withdrawal = lock_for_decision(transaction_id, staff_email)
+    withdrawal = lock_transaction(transaction_id)
     payout = get_due_bank_payout(withdrawal)
     withdrawal.note = note
     record_payout(withdrawal, payout, PayoutStatus.FAILED, staff_email)
@@ -114,7 +113,7 @@ def confirm_bank_deposit(
             "invalid_input",
             f"amount must be 0.01 to {MAX_CONFIRMED_AMOUNT}, with at most two decimal places.",
         )
-    deposit = lock_for_decision(transaction_id, staff_email)
+    deposit = lock_transaction(transaction_id)
     if deposit.transfer_reference is None or deposit.received_at is not None:
         raise create_conflict_error(deposit)
     deposit.received_at = get_utc_now()
@@ -127,7 +126,7 @@ def resolve_incident(incident_id: uuid.UUID, staff_email: str) -> PaymentInciden
     incident = db.session.get(PaymentIncident, incident_id)
     if incident is None:
         raise NotFoundError("PaymentIncident", incident_id)
-    lock_for_decision(incident.transaction_id, staff_email)
+    lock_transaction(incident.transaction_id)
     db.session.refresh(incident)
     if incident.resolved_at:
         raise RefusalError(
