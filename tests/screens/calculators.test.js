@@ -1,21 +1,9 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { screen } from 'expo-router/testing-library';
 
 import { createPage, createQuote, QUOTES } from '../support/fixtures';
-import {
-  advanceTime,
-  press,
-  renderApp,
-  sendSocketEvent,
-  server,
-  stopServer,
-} from '../support/renderApp';
+import { press, renderApp, sendSocketEvent, server, stopServer, type } from '../support/renderApp';
 
 const getResult = () => screen.getByTestId('result');
-
-async function type(label, text) {
-  fireEvent.changeText(screen.getByLabelText(label), text);
-  await advanceTime();
-}
 
 async function openConverter() {
   await renderApp('/calculators');

@@ -79,6 +79,12 @@ export async function press(name, role = 'button') {
   await advanceTime();
 }
 
+export async function type(label, text) {
+  fireEvent.changeText(screen.getAllByLabelText(label).at(-1), text);
+  await advanceTime();
+  await advanceTime();
+}
+
 export async function sendSocketEvent(eventName, payload) {
   await act(async () => socketServer.send(eventName, payload));
 }

@@ -1,0 +1,167 @@
+import { act, screen } from 'expo-router/testing-library';
+
+import { CheckoutView } from '../../src/services/device/CheckoutView';
+import { LIVE_ACCOUNT, mockAccounts } from '../support/accounts';
+import { createPage } from '../support/fixtures';
+import { advanceTime, press, renderApp, sendSocketEvent, server, type } from '../support/renderApp';
+
+jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
+
+const PREVIEW_PATH = '/transactions/withdrawal-preview';
+const CARD_PAYOUT = { method: 'card', amount: '60.00', cardBrand: 'Visa', lastDigits: '4242' };
+const BANK_PAYOUT = { method: 'bank', amount: '60.00', accountHolder: 'Test Client' };
+const EXCEEDS_BALANCE = {
+  reason: 'exceeds_balance',
+  details: { available: '100.00', currency: 'USD' },
+};
+const TRANSACTION = {
+  id: 't1',
+  kind: 'deposit',
+  method: 'card',
+  status: 'processing',
+  stage: 'awaiting_payment',
+  amount: '60.00',
+  requestedAmount: '60.00',
+  currency: 'USD',
+  createdAt: '2027-01-08T13:00:00Z',
+  payouts: [],
+  history: [],
+};
+const UNPAID_DEPOSIT = {
+  ...TRANSACTION,
+  checkoutUrl: 'https://pay.example.test/1',
+  returnUrl: 'https://tickwire.example.test/return',
+};
+
+const listIdempotencyKeys = () =>
+  server.history.post
+    .filter(({ url }) => url === '/transactions')
+    .map(({ headers }) => headers['Idempotency-Key']);
+
+function openTransaction(transaction) {
+  server.onGet('/transactions/t1').reply(200, transaction);
+  return renderApp('/transaction/t1', { signedIn: true });
+}
+
+async function typeWithdrawal(amount) {
+  await renderApp('/funds?kind=withdrawal', { signedIn: true });
+  await type('Amount', amount);
+}
+
+async function openCheckout() {
+  server.onPost('/transactions').reply(201, UNPAID_DEPOSIT);
+  server.onGet('/transactions/t1').reply(200, UNPAID_DEPOSIT);
+  await renderApp('/funds', { signedIn: true, services: { CheckoutView } });
+  await type('Amount', '60');
+  await press('Review deposit');
+  await press('Continue to payment');
+  await advanceTime();
+  return screen.UNSAFE_getByType('WebView');
+}
+
+beforeEach(() => {
+  mockAccounts([LIVE_ACCOUNT]);
+  server.onGet('/transactions').reply(200, createPage([]));
+  server.onGet(PREVIEW_PATH).reply(200, { payouts: [CARD_PAYOUT], needsBankAccount: false });
+});
+
+test('without a live account, Funds offers to open one', async () => {
+  mockAccounts([{ ...LIVE_ACCOUNT, type: 'demo' }]);
+
+  await renderApp('/funds', { signedIn: true });
+
+  expect(screen.getByRole('button', { name: 'Open Live' })).toBeOnTheScreen();
+});
+
+test('an ambiguous amount cannot be reviewed', async () => {
+  await renderApp('/funds', { signedIn: true });
+
+  await type('Amount', '1,000');
+
+  expect(screen.getByRole('button', { name: 'Review deposit' })).toBeDisabled();
+});
+
+test('a card deposit opens the checkout', async () => {
+  const webView = await openCheckout();
+
+  expect(webView.props.source).toEqual({ uri: UNPAID_DEPOSIT.checkoutUrl });
+});
+
+test('the redirect closes the checkout and credits nothing', async () => {
+  const webView = await openCheckout();
+
+  act(() => void webView.props.onShouldStartLoadWithRequest({ url: UNPAID_DEPOSIT.returnUrl }));
+  await advanceTime();
+
+  expect(screen).toHavePathname('/transaction/t1');
+  expect(screen.getByTestId('transactionSummary')).toHaveTextContent(/Processing/);
+});
+
+test('a withdrawal above the balance is refused at its field', async () => {
+  server.onGet(PREVIEW_PATH).reply(422, EXCEEDS_BALANCE);
+
+  await typeWithdrawal('150');
+
+  expect(screen.getByText('Amount exceeds balance (100.00 USD available).')).toBeOnTheScreen();
+});
+
+test('Retry after a timeout repeats the idempotency key, also once the amount is reserved', async () => {
+  server.onPost('/transactions').timeout();
+  await typeWithdrawal('60');
+  await press('Review withdrawal');
+  await press('Request withdrawal');
+  server.onGet(PREVIEW_PATH).reply(422, EXCEEDS_BALANCE);
+  await sendSocketEvent('changed', { resource: 'accounts' });
+  await advanceTime();
+
+  await press('Retry');
+
+  const [firstKey, secondKey] = listIdempotencyKeys();
+  expect(firstKey).toEqual(expect.any(String));
+  expect(secondKey).toBe(firstKey);
+});
+
+test('an invalid IBAN is refused at its field, which keeps the text', async () => {
+  server.onGet(PREVIEW_PATH).reply(200, { payouts: [BANK_PAYOUT], needsBankAccount: true });
+  server
+    .onPost('/transactions')
+    .reply(422, {
+      reason: 'invalid_input',
+      details: { fields: { bankAccount: { iban: ['Invalid'] } } },
+    });
+  await typeWithdrawal('60');
+  await type('IBAN', 'DE00');
+  await press('Review withdrawal');
+
+  await press('Request withdrawal');
+
+  expect(screen.getByText('Enter a valid IBAN.')).toBeOnTheScreen();
+  expect(screen.getByDisplayValue('DE00')).toBeOnTheScreen();
+});
+
+test('a rejected withdrawal shows the reviewer’s words', async () => {
+  await openTransaction({
+    ...TRANSACTION,
+    kind: 'withdrawal',
+    status: 'failed',
+    reason: 'rejected',
+    note: 'Wrong name.',
+  });
+
+  expect(screen.getByText(/Wrong name\./)).toBeOnTheScreen();
+});
+
+test('a withdrawal is cancelled after a confirmation', async () => {
+  server.onPost('/transactions/t1/cancel').reply(200, TRANSACTION);
+  await openTransaction({
+    ...TRANSACTION,
+    kind: 'withdrawal',
+    status: 'created',
+    isCancellable: true,
+  });
+  await press('Cancel withdrawal');
+
+  await press('Yes, cancel it');
+
+  expect(server.history.post.map(({ url }) => url)).toContain('/transactions/t1/cancel');
+});
