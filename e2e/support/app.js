@@ -43,6 +43,12 @@ async function createSession(email = createEmail()) {
   return sendJson(`${SERVER_URL}/api/auth/google`, { body });
 }
 
+/** The session of a new verified client whose live USD account holds 100. */
+async function createFundedSession(email = createEmail()) {
+  await sendJson(`${STAND_IN_URL}/trading-platform/dev/funded-clients`, { body: { email } });
+  return createSession(email);
+}
+
 function callApi(session, method, path, body) {
   const headers = {
     'Idempotency-Key': randomUUID(),
@@ -76,6 +82,7 @@ async function signInOnScreen(page, email = createEmail()) {
 module.exports = {
   callApi,
   createEmail,
+  createFundedSession,
   createSession,
   expect,
   openApp,

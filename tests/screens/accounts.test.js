@@ -1,7 +1,6 @@
 import * as Clipboard from 'expo-clipboard';
-import * as Linking from 'expo-linking';
 import { screen } from 'expo-router/testing-library';
-import { Platform } from 'react-native';
+import { Linking, Platform } from 'react-native';
 
 import { LIVE_ACCOUNT, mockAccounts } from '../support/accounts';
 import { press, renderApp, server, stopServer, type } from '../support/renderApp';
