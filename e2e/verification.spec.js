@@ -1,0 +1,94 @@
+const { callApi, createSession, expect, openApp, sendJson, test } = require('./support/app');
+const { SERVER_URL } = require('./support/stack');
+
+const PDF = Buffer.from('%PDF-1.7\n%%EOF\n');
+
+const getSlot = (page, name) => page.getByRole('group', { name });
+
+async function attachFile(page, slot, buffer) {
+  const chooserPromise = page.waitForEvent('filechooser');
+  await slot.getByRole('button', { name: 'Attach file' }).click();
+  await (await chooserPromise).setFiles({ name: 'scan.pdf', mimeType: 'application/pdf', buffer });
+}
+
+async function sendForReview(slot) {
+  await slot.getByRole('button', { name: 'Send for review' }).click();
+  await expect(slot.getByText('Under review')).toBeVisible();
+}
+
+function decideDocument(session, decision) {
+  const body = { email: session.user.email, ...decision };
+  return sendJson(`${SERVER_URL}/dev/document-decisions`, { body });
+}
+
+async function completeProfile(page) {
+  await page.getByRole('button', { name: 'Complete profile' }).click();
+  await page.getByLabel('First name').fill('สมชาย');
+  await page.getByLabel('Last name').fill('ใจดี');
+  await page.getByRole('button', { name: /^Date of birth/ }).click();
+  await page.getByLabel('Date picker').fill('1990-05-20');
+  await page.getByRole('button', { name: /^Country of residence/ }).click();
+  await page.getByRole('searchbox', { name: 'Search countries' }).fill('thai');
+  await page.getByRole('radio', { name: 'Thailand' }).click();
+  await page.getByLabel('Street address').fill('1 Test Road');
+  await page.getByLabel('City').fill('Bangkok');
+  await page.getByLabel('Phone number').fill('081 234 5678');
+  await page.getByRole('button', { name: 'Save' }).click();
+}
+
+// Chromium's generated video is the camera. A page that was not granted it is denied.
+test.use({
+  launchOptions: [
+    ({ launchOptions }, use) =>
+      use({ ...launchOptions, args: ['--use-fake-device-for-media-stream'] }),
+    { scope: 'worker' },
+  ],
+});
+
+test('Acceptance 9: a denied camera is explained, Attach works and 11 MB is rejected', async ({
+  page,
+}) => {
+  await openApp(page, '/verification', { session: await createSession() });
+  const slot = getSlot(page, 'Proof of identity');
+
+  await slot.getByRole('button', { name: 'Take photo' }).click();
+  await expect(slot.getByText('isn’t allowed to use the camera')).toBeVisible();
+  await expect(slot.getByRole('button', { name: 'Open settings' })).toBeVisible();
+
+  await attachFile(page, slot, Buffer.concat([PDF], 11 * 1024 * 1024));
+  await expect(slot.getByText('This file is larger than 10 MB')).toBeVisible();
+
+  await attachFile(page, slot, PDF);
+  await expect(slot.getByText(/^scan\.pdf · /)).toBeVisible();
+});
+
+test('a new user is verified after one rejection', async ({ page, context }) => {
+  const session = await createSession();
+  await context.grantPermissions(['camera']);
+  await openApp(page, '/verification', { session });
+  const identitySlot = getSlot(page, 'Proof of identity');
+  const addressSlot = getSlot(page, 'Proof of address');
+
+  await completeProfile(page);
+  await expect(page.getByText('2 steps to a live account')).toBeVisible();
+  expect(await callApi(session, 'GET', '/profile')).toMatchObject({
+    dob: '1990-05-20',
+    phone: '+66812345678',
+  });
+
+  await identitySlot.getByRole('button', { name: 'Take photo' }).click();
+  await page.getByRole('button', { name: 'Take the photo' }).click();
+  await page.getByRole('button', { name: 'Use photo' }).click();
+  await sendForReview(identitySlot);
+  await attachFile(page, addressSlot, PDF);
+  await sendForReview(addressSlot);
+
+  await decideDocument(session, { kind: 'identity' });
+  await decideDocument(session, { kind: 'address', reason: 'The bill is too old.' });
+  await expect(addressSlot.getByText('The bill is too old.')).toBeVisible();
+
+  await attachFile(page, addressSlot, PDF);
+  await sendForReview(addressSlot);
+  await decideDocument(session, { kind: 'address' });
+  await expect(page.getByText('You’re verified')).toBeVisible();
+});
