@@ -114,6 +114,7 @@ test('a refetch keeps the typed text', async () => {
 
   expect(screen.getByLabelText('Postcode')).toHaveDisplayValue('N1 1AA');
   expect(screen.getByLabelText('City')).toHaveDisplayValue('Leeds');
+  expect(screen.getByRole('button', { name: 'Save' })).toBeEnabled();
 });
 
 test('leaving with unsaved changes asks first', async () => {

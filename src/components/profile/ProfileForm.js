@@ -31,7 +31,10 @@ export function ProfileForm({ profile, documents }) {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
   const { complete, identityLocked, ...savedDetails } = profile;
-  const form = useForm({ values: savedDetails, resetOptions: { keepDirtyValues: true } });
+  const form = useForm({
+    values: savedDetails,
+    resetOptions: { keepDirtyValues: true, keepDirty: true },
+  });
   const { isDirty, errors } = form.formState;
   const { mutate, isPending, isSuccess } = useSaveProfile();
   const [unconfirmedDetails, setUnconfirmedDetails] = useState(null);

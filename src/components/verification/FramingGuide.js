@@ -3,7 +3,7 @@ import { View } from 'react-native';
 /** The proportions of an ID-1 card and of an A4 page. */
 const FRAME_STYLES = {
   identity: { width: '88%', aspectRatio: 85.6 / 54 },
-  address: { height: '86%', maxWidth: '88%', aspectRatio: 210 / 297 },
+  address: { width: '88%', maxHeight: '90%', aspectRatio: 210 / 297 },
 };
 
 const CORNER_CLASS_NAMES = [
