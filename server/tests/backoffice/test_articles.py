@@ -1,3 +1,5 @@
+import re
+
 import pytest
 
 from tests.backoffice.support import get_text, list_staff_actions
@@ -52,6 +54,10 @@ def test_edit_of_a_published_article_reaches_readers(console, guest, path):
 
 def test_editor_keeps_the_saved_instruments(console, path):
     assert 'value="GBP/USD" checked' in console.get(f"{path}/edit").text
+
+
+def test_editor_leaves_a_derived_summary_empty(console, path):
+    assert re.search(r'name="summary"[^>]* value=""', console.get(f"{path}/edit").text)
 
 
 def test_retracted_article_leaves_the_app(console, guest, path):

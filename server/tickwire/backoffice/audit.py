@@ -7,6 +7,7 @@ import sqlalchemy as sa
 
 from tickwire.api.pagination import DEFAULT_PAGE_SIZE, Page, fetch_page
 from tickwire.auth.models import User
+from tickwire.auth.service import lock_user
 from tickwire.backoffice.models import AuditAction, AuditEntry, StaffMember
 from tickwire.database import db
 from tickwire.errors import RefusalError
@@ -52,6 +53,8 @@ def add_decision(
         raise RefusalError(
             "own_case", "A staff member cannot decide their own case.", status=HTTPStatus.FORBIDDEN
         )
+    # The entry's foreign key locks the user too; this order cannot deadlock with their deletion.
+    lock_user(client.id)
     add_entry(member, action, summary, subject_id=subject_id, client=client, note=note)
 
 

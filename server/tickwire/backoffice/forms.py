@@ -92,7 +92,10 @@ class AmountField(StringField):
     def process_formdata(self, valuelist: list[str]) -> None:
         match = AMOUNT_PATTERN.fullmatch(re.sub(r"\s", "", "".join(valuelist[:1])))
         if match is None:
-            raise ValueError("Enter an amount with at most two decimals, such as 1250.50.")
+            raise ValueError(
+                "Enter an amount such as 1250 or 1,250.50. After a separator of thousands, "
+                "add the cents."
+            )
         self.data = Decimal(f"{re.sub('[.,]', '', match['units'])}.{match['cents'] or 0}")
 
     def _value(self) -> str:

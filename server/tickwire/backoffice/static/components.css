@@ -35,6 +35,10 @@
   align-items: center;
   justify-content: space-between;
   gap: 12px;
+
+  + .facts {
+    margin-top: 6px;
+  }
 }
 
 .figure {
@@ -116,6 +120,7 @@
 
   &.accent {
     --tone: var(--accent-text);
+    background: var(--accent-container);
   }
 
   &.negative {

@@ -22,6 +22,7 @@ from tickwire.errors import NotFoundError
 from tickwire.market.instruments import list_instruments
 from tickwire.news import models, publishing
 from tickwire.news.models import Article, ArticleKind, ArticleStatus, Category
+from tickwire.news.text import build_summary
 
 KIND_LABELS = {ArticleKind.ANALYSIS: "Daily analysis", ArticleKind.COMPANY: "Company update"}
 
@@ -52,6 +53,12 @@ class ArticleForm(ConsoleForm):
         [Length(max=models.MAX_ARTICLE_SYMBOLS, message="Choose at most %(max)d instruments.")],
         choices=lambda: [instrument.symbol for instrument in list_instruments()],
     )
+
+    def __init__(self, article: Article | None) -> None:
+        super().__init__(obj=article)
+        # A derived summary stays empty in the form, so that it follows edits of the body.
+        if article and not self.is_submitted() and article.summary == build_summary(article.body):
+            self.summary.data = None
 
     def build_content(self) -> publishing.ArticleContent:
         values = self.get_values()
@@ -107,7 +114,7 @@ class ArticleView(ConsoleView):
     @expose("/<uuid:article_id>/edit", methods=("GET", "POST"))
     def edit_article(self, article_id: uuid.UUID | None = None) -> ResponseReturnValue:
         article = preview = get_own_article(article_id) if article_id else None
-        form = ArticleForm(obj=article)
+        form = ArticleForm(article)
         if form.validate_on_submit():
             with form.catch_refusal():
                 if "preview" in request.form:

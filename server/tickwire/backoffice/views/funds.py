@@ -78,7 +78,7 @@ class WithdrawalQueueView(MoneyQueueView):
     decisions: ClassVar = {
         "approve": Decision(
             label="Approve",
-            consequence="The trading account is debited, and then the money is paid out.",
+            consequence="The trading account will be debited, and then the money paid out.",
             action=AuditAction.WITHDRAWAL_APPROVED,
             apply=review.approve_withdrawal,
             is_offered=lambda withdrawal: withdrawal.stage == Stage.AWAITING_REVIEW,
@@ -86,7 +86,7 @@ class WithdrawalQueueView(MoneyQueueView):
         ),
         "reject": Decision(
             label="Reject",
-            consequence="Nothing is paid, and the amount is available to the client again.",
+            consequence="Nothing will be paid, and the client can use the amount again.",
             action=AuditAction.WITHDRAWAL_REJECTED,
             apply=review.reject_transaction,
             is_offered=lambda withdrawal: withdrawal.stage == Stage.AWAITING_REVIEW,
@@ -109,7 +109,7 @@ class TransferQueueView(MoneyQueueView):
     decisions: ClassVar = {
         "record": Decision(
             label="Record as sent",
-            consequence="The client is told that the money was sent.",
+            consequence="The client will be told that the money was sent.",
             action=AuditAction.TRANSFER_RECORDED,
             apply=review.record_bank_transfer,
             is_offered=is_transfer_due,
@@ -118,7 +118,7 @@ class TransferQueueView(MoneyQueueView):
         ),
         "fail": Decision(
             label="Record as failed",
-            consequence="The amount is credited back to the trading account. "
+            consequence="The amount will be credited back to the trading account. "
             "Confirm only if the bank definitely did not pay.",
             action=AuditAction.TRANSFER_FAILED,
             apply=review.fail_bank_transfer,
@@ -147,7 +147,7 @@ class DepositQueueView(MoneyQueueView):
     decisions: ClassVar = {
         "confirm": Decision(
             label="Credit",
-            consequence="This amount is credited to the trading account.",
+            consequence="This amount will be credited to the trading account.",
             action=AuditAction.DEPOSIT_CONFIRMED,
             apply=review.confirm_bank_deposit,
             is_offered=lambda deposit: deposit.received_at is None,
@@ -156,7 +156,7 @@ class DepositQueueView(MoneyQueueView):
         ),
         "reject": Decision(
             label="Reject",
-            consequence="Nothing is credited. Return any money that arrived to its sender.",
+            consequence="Nothing will be credited. Return any money that arrived to its sender.",
             action=AuditAction.DEPOSIT_REJECTED,
             apply=review.reject_transaction,
             is_offered=lambda deposit: deposit.stage == Stage.AWAITING_TRANSFER,
@@ -184,7 +184,7 @@ class IncidentQueueView(MoneyQueueView):
     decisions: ClassVar = {
         "credit": Decision(
             label="Credit",
-            consequence="This amount is credited to the trading account.",
+            consequence="This amount will be credited to the trading account.",
             action=AuditAction.PAYMENT_CREDITED,
             apply=review.credit_incident,
             is_offered=lambda incident: incident.is_creditable and not incident.resolved_at,
@@ -192,7 +192,7 @@ class IncidentQueueView(MoneyQueueView):
         ),
         "close": Decision(
             label="Close without credit",
-            consequence="No money moves. Closing a chargeback allows withdrawals again.",
+            consequence="No money will move. Closing a chargeback allows withdrawals again.",
             action=AuditAction.PAYMENT_CLOSED,
             apply=review.close_incident,
             is_offered=lambda incident: (

@@ -28,7 +28,9 @@ class SeminarForm(ConsoleForm):
     description = TextAreaField("Description", [LENGTHS["description"]])
     starts_at = ZonedDateTimeField("Starts", [InputRequired()])
     ends_at = ZonedDateTimeField("Ends", [InputRequired()])
-    time_zone = SelectField("Time zone", choices=TIME_ZONES, default="UTC")
+    time_zone = SelectField(
+        "Time zone", choices=TIME_ZONES, default="UTC", description="Of the times above."
+    )
     online = BooleanField("Online event")
     joining_url = StringField(
         "Joining link", [LENGTHS["joining_url"]], description="Only registered clients see it."

@@ -19,7 +19,7 @@
     {% if document.mime.startswith('image/') %}
     <img class="file-viewer" src="{{ file_url }}" alt="The client's proof of {{ document.kind }}">
     {% else %}
-    <iframe class="file-viewer" src="{{ file_url }}" title="The client's proof of {{ document.kind }}"></iframe>
+    <iframe class="file-viewer" src="{{ file_url }}#navpanes=0&amp;view=FitH" title="The client's proof of {{ document.kind }}"></iframe>
     {% endif %}
   </section>
   <div class="stack">

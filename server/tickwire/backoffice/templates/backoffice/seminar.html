@@ -12,7 +12,8 @@
     {{ ui.csrf_field() }}
     {{ ui.field(form.title, dir='auto') }}
     {{ ui.field(form.description, rows=4, dir='auto') }}
-    <div class="field-row">{{ ui.field(form.starts_at) }}{{ ui.field(form.ends_at) }}{{ ui.field(form.time_zone) }}</div>
+    <div class="field-row">{{ ui.field(form.starts_at) }}{{ ui.field(form.ends_at) }}</div>
+    {{ ui.field(form.time_zone) }}
     {{ ui.field(form.online) }}
     <div class="online-only">{{ ui.field(form.joining_url, inputmode='url', placeholder='https://') }}</div>
     <div class="field-row on-site-only">{{ ui.field(form.city) }}{{ ui.field(form.venue) }}</div>
