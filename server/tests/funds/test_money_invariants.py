@@ -43,17 +43,17 @@ MAX_SETTLEMENT_ROUND_COUNT = 10
 amounts = st.decimals(min_value=10, max_value=90, places=2)
 indexes = st.integers(min_value=0, max_value=9)
 commit_counts = st.none() | st.integers(min_value=1, max_value=8)
-faults = st.builds(
-    lambda target, kind, count: {**target, "kind": kind, "count": count},
-    st.sampled_from(
-        [
-            {"service": PROVIDER, "path": "/refunds/"},
-            {"service": PLATFORM, "path": "/operations/"},
-            {"service": PROVIDER, "path": "/v1/payments/"},
-        ]
-    ),
-    st.sampled_from([FaultKind.TIMEOUT_AFTER, FaultKind.TIMEOUT_BEFORE, FaultKind.GARBAGE]),
-    st.sampled_from([1, 0, 3]),
+# Hypothesis favours the first value of each list, so the most dangerous one comes first.
+refund_statuses = st.sampled_from([RefundStatus.PAID, RefundStatus.FAILED, RefundStatus.PENDING])
+fault_kinds = st.sampled_from(
+    [FaultKind.TIMEOUT_AFTER, FaultKind.TIMEOUT_BEFORE, FaultKind.GARBAGE]
+)
+faults = st.fixed_dictionaries(
+    {
+        "service": st.sampled_from([PLATFORM, PROVIDER]),
+        "kind": fault_kinds,
+        "count": st.sampled_from([1, 0, 3]),
+    }
 )
 
 
@@ -102,17 +102,21 @@ class MoneyMachine(RuleBasedStateMachine):
         self.requests.append(lambda: self.trader.post_transaction(kind, amount, key, **fields))
         return self.requests[-1]()
 
-    @initialize(amount=amounts, refund_status=st.sampled_from(RefundStatus), fault=faults)
-    def start_with_a_withdrawal_to_card_and_bank(self, amount, refund_status, fault):
+    @initialize(amount=amounts, refund_status=refund_statuses, kind=fault_kinds)
+    def deposit_and_withdraw_with_faults(self, amount, refund_status, kind):
+        """Every run meets an unknown outcome of a credit and of a refund."""
+        inject_fault(self.environment, PLATFORM, kind=kind, path="/operations/")
+        inject_fault(self.environment, PROVIDER, kind=kind, path="/refunds/")
         deposit_id = self.trader.complete_card_deposit(amount)
         self.trader.provider.override_payment(deposit_id, refund_status)
+        run_sweeps()
         self.withdraw(amount + 10, is_approved=True)
-        self.sweep(fault, commit_count=None)
+        run_sweeps()
 
     @rule(
         amount=amounts,
         outcome=st.sampled_from(["paid", "paid", "declined", "cancelled"]),
-        refund_status=st.sampled_from(RefundStatus),
+        refund_status=refund_statuses,
         is_callback_lost=st.booleans(),
     )
     def deposit_by_card(self, amount, outcome, refund_status, is_callback_lost):

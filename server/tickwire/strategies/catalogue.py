@@ -85,7 +85,7 @@ def list_strategies(
 ) -> Page[Strategy]:
     """The user's own follows come first, even those of a strategy that is no longer listed."""
     is_followed = build_is_followed(user_id)
-    sort_value = sa.cast(SORT_VALUES[sort], sa.Double())
+    sort_value: sa.Cast[float] = sa.cast(SORT_VALUES[sort], sa.Double())
     statement = (
         select_strategies(user_id)
         .where(Strategy.is_listed | is_followed)
