@@ -65,7 +65,7 @@ export function ChartPlot({
             <CandleSeries geometry={geometry} style={style} />
           )}
         </View>
-        {levels.map((price) => (
+        {[...new Set(levels)].map((price) => (
           <PriceLine
             key={price}
             {...layerProps}

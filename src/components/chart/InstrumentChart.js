@@ -5,9 +5,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useAlertLevels } from '../../hooks/useAlerts';
 import { useLandscape } from '../../hooks/useLandscape';
 import { useQuoteSubscription } from '../../hooks/useQuotes';
 import { useChartStore } from '../../stores/chartStore';
+import { PriceAlertSheet } from '../alerts/PriceAlertSheet';
 import { Button } from '../common/Button';
 import { IconButton } from '../common/IconButton';
 import { Screen } from '../common/Screen';
@@ -24,7 +26,7 @@ export function InstrumentChart({ instrument, moment, linkedFrame }) {
   const { symbol } = instrument;
   const { frame: savedFrame, style } = useChartStore();
   const frame = linkedFrame ?? savedFrame;
-  const levels = [];
+  const levels = useAlertLevels(symbol);
   const [isFullScreen, setIsFullScreen] = useLandscape();
   const [isAlertSheetOpen, setIsAlertSheetOpen] = useState(false);
   useQuoteSubscription([symbol]);
@@ -85,6 +87,11 @@ export function InstrumentChart({ instrument, moment, linkedFrame }) {
           />
         </View>
       </View>
+      <PriceAlertSheet
+        instrument={instrument}
+        visible={isAlertSheetOpen}
+        onClose={() => setIsAlertSheetOpen(false)}
+      />
     </Screen>
   );
 }

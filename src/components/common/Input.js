@@ -2,7 +2,7 @@ import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { createContext, useContext } from 'react';
 import { TextInput } from 'react-native';
 
-import { FONTS, MAX_FONT_SCALE, TEXT_VARIANTS } from '../../constants/typography';
+import { FIGURE_STYLE, FONTS, MAX_FONT_SCALE, TEXT_VARIANTS } from '../../constants/typography';
 import { useTheme } from '../../hooks/useTheme';
 
 /** True inside a Sheet, which stays above the keyboard only with its own kind of input. */
@@ -24,6 +24,7 @@ export function Input({ variant = 'body', numeric = false, centered = false, ...
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={{
         ...FONTS[numeric ? 'latin' : script][weight],
+        ...(numeric && FIGURE_STYLE),
         flex: 1,
         minWidth: 0,
         paddingVertical: 12,
