@@ -19,6 +19,7 @@ from tickwire.news.commands import news_commands
 from tickwire.notifications import routes as notifications
 from tickwire.portfolios import routes as portfolios
 from tickwire.profiles import routes as profiles
+from tickwire.reactions import routes as reactions
 from tickwire.realtime import routes as realtime
 from tickwire.seminars import routes as seminars
 from tickwire.strategies import routes as strategies
@@ -32,6 +33,7 @@ BLUEPRINTS = [
     news.public_blueprint,
     news.private_blueprint,
     economic_calendar.blueprint,
+    reactions.blueprint,
     portfolios.blueprint,
     alerts.blueprint,
     notifications.blueprint,

@@ -1,0 +1,168 @@
+import uuid
+from datetime import timedelta
+
+import pytest
+import sqlalchemy as sa
+import time_machine
+
+from tests.reactions.support import (
+    MINUTE,
+    RELEASE_TIME,
+    WEEK,
+    add_candles,
+    add_event,
+    add_release,
+    add_spreads,
+    get_reactions,
+)
+from tickwire.database import db
+
+
+def list_event_ids(history):
+    return [uuid.UUID(item["eventId"]) for item in history["items"]]
+
+
+def test_past_event_is_its_own_newest_reaction(guest):
+    event = add_release(move_pips=-12.5, actual="256K", forecast="170K")
+
+    assert get_reactions(guest, event)["items"] == [
+        {
+            "eventId": str(event.id),
+            "time": "2024-03-08T13:30:00Z",
+            "actual": "256K",
+            "forecast": "170K",
+            "surprise": {"comparison": "above", "outcome": "better"},
+            "movePips": {"5": -12.5, "15": -12.5, "60": -12.5},
+            "rangePips": {"5": 2, "15": 2, "60": 2},
+            "peakSpreadPips": None,
+            "simultaneousEvents": [],
+        }
+    ]
+
+
+def test_history_is_the_last_twelve_releases_up_to_the_event(guest):
+    events = [add_release(RELEASE_TIME - index * WEEK) for index in range(15)]
+
+    assert list_event_ids(get_reactions(guest, events[1])) == [each.id for each in events[1:13]]
+
+
+def test_upcoming_event_lists_only_past_releases(guest):
+    past_event, upcoming_event = add_release(RELEASE_TIME - WEEK), add_release()
+
+    with time_machine.travel(RELEASE_TIME - MINUTE):
+        assert list_event_ids(get_reactions(guest, upcoming_event)) == [past_event.id]
+
+
+@pytest.mark.parametrize("minute_offsets", [[], range(-5, 0), range(60), [-45, *range(60)]])
+def test_release_without_candles_on_both_sides_is_left_out(guest, minute_offsets):
+    add_event(RELEASE_TIME - WEEK)
+    add_candles(RELEASE_TIME - WEEK, 50, minute_offsets)
+    event = add_release(move_pips=10)
+
+    history = get_reactions(guest, event)
+
+    assert list_event_ids(history) == [event.id]
+    assert history["windows"]["5"]["medianMovePips"] == 10
+
+
+@pytest.mark.parametrize("values", [{"cancelled": True}, {"all_day": True}, {"title": "ADP"}])
+def test_only_timed_releases_of_the_series_count(guest, values):
+    add_release(RELEASE_TIME - WEEK, **values)
+    event = add_release()
+
+    assert list_event_ids(get_reactions(guest, event)) == [event.id]
+
+
+def test_release_that_two_sources_list_counts_once(guest):
+    event = add_release()
+    add_event(source="other")
+
+    assert list_event_ids(get_reactions(guest, event)) == [event.id]
+
+
+def test_open_window_has_no_figure(guest):
+    event = add_release()
+
+    with time_machine.travel(RELEASE_TIME + 14 * MINUTE):
+        history = get_reactions(guest, event)
+
+    assert history["items"][0]["movePips"] == {"5": 10, "15": None, "60": None}
+    assert [window["sampleSize"] for window in history["windows"].values()] == [1, 0, 0]
+
+
+def test_window_whose_candles_stop_early_has_no_figure(guest):
+    add_candles(RELEASE_TIME, 10, range(-1, 15))
+
+    assert get_reactions(guest, add_event())["items"][0]["movePips"]["60"] is None
+
+
+def test_release_within_a_minute_is_measured_from_the_start_of_that_minute(guest):
+    add_candles(RELEASE_TIME, 10)
+    event = add_event(RELEASE_TIME + timedelta(seconds=20))
+
+    assert get_reactions(guest, event)["items"][0]["movePips"]["5"] == 10
+
+
+def test_summary_has_medians_and_directions_with_their_sample_sizes(guest):
+    releases = [("9K", -30), ("9K", -10), ("9K", 0), ("1K", 20), ("5K", 40)]
+    events = [
+        add_release(RELEASE_TIME - index * WEEK, move_pips, actual=actual, forecast="5K")
+        for index, (actual, move_pips) in enumerate(releases)
+    ]
+
+    assert get_reactions(guest, events[0])["windows"]["15"] == {
+        "sampleSize": 5,
+        "medianMovePips": 20,
+        "medianRangePips": 2,
+        "aboveForecast": {"sampleSize": 3, "higherCount": 0, "lowerCount": 2},
+        "belowForecast": {"sampleSize": 1, "higherCount": 1, "lowerCount": 0},
+    }
+
+
+def test_releases_at_the_same_minute_are_named(guest):
+    event = add_release()
+    add_event(title="Unemployment Rate")
+    add_event(RELEASE_TIME + MINUTE, title="Speech")
+
+    history = get_reactions(guest, event)
+
+    assert [each["title"] for each in history["simultaneousEvents"]] == ["Unemployment Rate"]
+    assert history["items"][0]["simultaneousEvents"] == history["simultaneousEvents"]
+
+
+def test_spread_summary_covers_the_releases_that_have_spreads(guest):
+    events = [add_release(RELEASE_TIME - index * WEEK) for index in range(3)]
+    add_spreads(RELEASE_TIME - WEEK - MINUTE, [4, 2])
+    add_spreads(RELEASE_TIME, [9, 3, 1, 1, 1, 30] + [1] * 30)
+
+    assert get_reactions(guest, events[0])["spread"] == {
+        "sampleSize": 2,
+        "usualPips": 1,
+        "medianPeakPips": 6.5,
+        "maxPeakPips": 9,
+    }
+
+
+@pytest.mark.parametrize("release_count", [1, 20])
+def test_request_makes_six_queries(guest, release_count):
+    events = [add_release(RELEASE_TIME - index * WEEK) for index in range(release_count)]
+    statements = []
+
+    def record_statement(connection, cursor, statement, *arguments):
+        statements.append(statement)
+
+    sa.event.listen(db.engine, "before_cursor_execute", record_statement)
+    get_reactions(guest, events[0])
+    sa.event.remove(db.engine, "before_cursor_execute", record_statement)
+
+    assert len(statements) == 6
+
+
+def test_unknown_event_is_not_found(guest):
+    assert guest.get(f"/events/{uuid.uuid4()}/reactions?symbol=EUR/USD").status_code == 404
+
+
+def test_unknown_symbol_is_refused(guest):
+    response = guest.get(f"/events/{add_event().id}/reactions?symbol=ABC/DEF")
+
+    assert response.json["reason"] == "unknown_symbol"

@@ -1,0 +1,126 @@
+"""Measures what a price did after given instants, from stored M1 candles and spreads."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass
+from datetime import datetime, timedelta
+from typing import NamedTuple
+
+import sqlalchemy as sa
+
+from tickwire.database import db, get_utc_now
+from tickwire.market.models import Instrument
+from tickwire.market.trading_clock import Frame, get_candle_start, is_trading_week
+
+WINDOW_MINUTES = (5, 15, 60)
+# An older close does not stand for the price at an instant: the history has a gap there.
+MAX_CLOSE_AGE = timedelta(minutes=30)
+WEEKEND_LENGTH = timedelta(days=2)
+SPREAD_LEAD = timedelta(minutes=1)
+SPREAD_WINDOW = timedelta(minutes=5)
+
+# Every subquery is a range of a primary key, so the length of the history does not matter.
+SELECT_WINDOWS = sa.text("""
+    SELECT start, base.c AS base_price, following.candles, (
+        SELECT max(peak) FROM minute_spreads
+        WHERE symbol = :symbol AND t >= start - :spread_lead AND t < start + :spread_window
+    ) AS peak_spread
+    FROM unnest(CAST(:starts AS timestamptz[])) AS starts (start),
+        LATERAL (
+            SELECT c FROM candles
+            WHERE symbol = :symbol AND frame = 'M1' AND t < start AND t >= start - :max_close_age
+            ORDER BY t DESC LIMIT 1
+        ) AS base,
+        LATERAL (
+            SELECT array_agg(ARRAY[date_part('epoch', t - start) / 60, h, l, c] ORDER BY t)
+            FROM candles
+            WHERE symbol = :symbol AND frame = 'M1' AND t >= start AND t < start + :window
+        ) AS following (candles)
+    WHERE following.candles IS NOT NULL
+""")
+
+SELECT_BASE_PRICES = sa.text("""
+    SELECT symbols.symbol, base.c
+    FROM unnest(CAST(:symbols AS text[])) AS symbols (symbol),
+        LATERAL (
+            SELECT c FROM candles
+            WHERE symbol = symbols.symbol AND frame = 'M1' AND t < :start AND t >= :oldest_time
+            ORDER BY t DESC LIMIT 1
+        ) AS base
+""")
+
+
+class WindowCandle(NamedTuple):
+    minute_offset: float
+    high: float
+    low: float
+    close: float
+
+
+@dataclass(frozen=True)
+class Measurement:
+    """Pips by window length in minutes; None for a window that is still open or lacks candles."""
+
+    move_pips: dict[int, float | None]
+    range_pips: dict[int, float | None]
+    peak_spread_pips: float | None
+
+
+class BasePrice(NamedTuple):
+    symbol: str
+    price: float
+
+
+def convert_to_pips(price_difference: float, instrument: Instrument) -> float:
+    # Adding 0.0 turns -0.0 into 0.0.
+    return round(price_difference / float(instrument.pip_size), 1) + 0.0
+
+
+def get_minute_start(instant: datetime) -> datetime:
+    return get_candle_start(instant, Frame.M1)
+
+
+def select_window(candles: Sequence[WindowCandle], minutes: int) -> list[WindowCandle]:
+    """Return the candles of the first `minutes`, or none if they stop well before its end."""
+    window = [candle for candle in candles if candle.minute_offset < minutes]
+    if window and timedelta(minutes=minutes - window[-1].minute_offset) <= MAX_CLOSE_AGE:
+        return window
+    return []
+
+
+def measure_windows(
+    instrument: Instrument, starts: Sequence[datetime]
+) -> dict[datetime, Measurement]:
+    """Measure from each whole minute of `starts` in one query, omitting those without candles."""
+    parameters = {
+        "symbol": instrument.symbol,
+        "starts": list(starts),
+        "window": timedelta(minutes=max(WINDOW_MINUTES)),
+        "max_close_age": MAX_CLOSE_AGE,
+        "spread_lead": SPREAD_LEAD,
+        "spread_window": SPREAD_WINDOW,
+    }
+    now = get_utc_now()
+    measurements = {}
+    for start, base_price, rows, peak_spread in db.session.execute(SELECT_WINDOWS, parameters):
+        candles = [WindowCandle(*row) for row in rows]
+        moves: dict[int, float | None] = dict.fromkeys(WINDOW_MINUTES)
+        ranges = moves.copy()
+        for minutes in WINDOW_MINUTES:
+            window = select_window(candles, minutes)
+            if window and start + timedelta(minutes=minutes) <= now:
+                _, highs, lows, closes = zip(*window, strict=True)
+                moves[minutes] = convert_to_pips(closes[-1] - base_price, instrument)
+                ranges[minutes] = convert_to_pips(max(highs) - min(lows), instrument)
+        is_open = now < start + timedelta(minutes=min(WINDOW_MINUTES))
+        if is_open or any(move is not None for move in moves.values()):
+            peak_pips = None if peak_spread is None else convert_to_pips(peak_spread, instrument)
+            measurements[start] = Measurement(moves, ranges, peak_pips)
+    return measurements
+
+
+def list_base_prices(symbols: Sequence[str], instant: datetime) -> list[BasePrice]:
+    """Return each symbol's last M1 close before the minute of `instant`; on a weekend, Friday's."""
+    start = get_minute_start(instant)
+    max_age = MAX_CLOSE_AGE if is_trading_week(start) else MAX_CLOSE_AGE + WEEKEND_LENGTH
+    parameters = {"symbols": list(symbols), "start": start, "oldest_time": start - max_age}
+    return [BasePrice(*row) for row in db.session.execute(SELECT_BASE_PRICES, parameters)]
