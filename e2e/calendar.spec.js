@@ -23,6 +23,11 @@ function listRowLabels(page) {
 
 const clickButton = (page, name) => page.getByRole('button', { name, exact: true }).click();
 
+async function closeFilters(page) {
+  await clickButton(page, 'Show events');
+  await expect(page.getByRole('button', { name: 'Show events' })).toBeHidden();
+}
+
 test.describe('on a screen that holds a whole week', () => {
   test.use({ viewport: { width: 390, height: 4000 }, timezoneId: 'UTC' });
 
@@ -39,7 +44,7 @@ test.describe('on a screen that holds a whole week', () => {
     await clickButton(page, 'Filters');
     await page.getByRole('checkbox', { name: 'High' }).click();
     await page.getByRole('checkbox', { name: 'United States' }).click();
-    await clickButton(page, 'Show events');
+    await closeFilters(page);
 
     expect(expectedLabels.length).toBeGreaterThan(0);
     await expect.poll(() => listRowLabels(page)).toEqual(expectedLabels);
@@ -85,7 +90,7 @@ test.describe('in Tokyo', () => {
     await page.getByRole('button', { name: /^From, / }).click();
     await page.getByLabel('Date picker').fill(friday.toISOString().slice(0, 10));
     await page.getByRole('searchbox', { name: 'Keyword' }).fill(event.title);
-    await clickButton(page, 'Show events');
+    await closeFilters(page);
 
     await expect(page.getByTestId('eventRow')).toHaveCount(1);
     await expect(page.getByTestId('eventRow')).toHaveAccessibleName(/^08:30, United States, Pay/);

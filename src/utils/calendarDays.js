@@ -4,7 +4,7 @@ import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
 
 /** The rows left above the "now" line when the list opens, so that the latest figures show. */
-const LEADING_ROW_COUNT = 4;
+const LEADING_ROW_COUNT = 5;
 
 export const getDay = (time) => lightFormat(time, 'yyyy-MM-dd');
 export const shiftDay = (day, dayCount) => getDay(addDays(parseISO(day), dayCount));

@@ -106,6 +106,7 @@ test('the sheet sends its choices to the server and counts them', async () => {
   await press('checkbox', 'Inflation');
   fireEvent.changeText(screen.getByLabelText('Keyword'), ' cpi ');
   await advanceTime(500);
+  await press('button', 'Show events');
 
   expect(listEventRequests().at(-1).params).toMatchObject({
     impact: [3],
