@@ -66,7 +66,7 @@ async function openApp(page, path, { session, settings } = {}) {
     ...(session && { 'secure.session': JSON.stringify(session) }),
   };
   await page.addInitScript((values) => {
-    if (localStorage.getItem('settings')) return;
+    if (window !== window.top || localStorage.getItem('settings')) return;
     Object.entries(values).forEach(([key, value]) => localStorage.setItem(key, value));
   }, storedValues);
   await page.goto(path);

@@ -8,12 +8,21 @@ import { createPersistOptions, queryClient } from '../../services/queryClient';
 import { ThemeProvider } from './ThemeProvider';
 import { ToastHost } from './ToastHost';
 
+/** The stored cache is written at intervals, so even recent data may miss the last change. */
+function markRestoredDataStale() {
+  queryClient.invalidateQueries({ refetchType: 'none' });
+}
+
 export function AppProviders({ children }) {
   const [persistOptions] = useState(createPersistOptions);
   return (
     <GestureHandlerRootView>
       <KeyboardProvider>
-        <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
+        <PersistQueryClientProvider
+          client={queryClient}
+          persistOptions={persistOptions}
+          onSuccess={markRestoredDataStale}
+        >
           <ThemeProvider>
             <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
             <ToastHost />
