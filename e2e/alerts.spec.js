@@ -1,4 +1,12 @@
-const { callApi, createSession, expect, openApp, sendJson, test } = require('./support/app');
+const {
+  callApi,
+  createSession,
+  expect,
+  openApp,
+  sendJson,
+  signInOnScreen,
+  test,
+} = require('./support/app');
 const { STAND_IN_URL } = require('./support/stack');
 
 async function saveAlertAboveBid(page, session) {
@@ -37,6 +45,19 @@ test('Acceptance 7: a crossed price sends one push and the alert becomes inactiv
     method: 'GET',
   });
   expect(pushes.items).toHaveLength(1);
+});
+
+test('a guest who taps Remind me has the reminder after signing in', async ({ page }) => {
+  const tomorrow = new Date(Date.now() + 24 * 60 * 60 * 1000).toISOString();
+  const { items } = await callApi(null, 'GET', `/events?impact=3&from=${tomorrow}`);
+  await openApp(page, `/event/${items[0].id}`);
+
+  await page.getByRole('button', { name: 'Remind me' }).click();
+  await page.getByRole('radio', { name: '60 min' }).click();
+  await page.getByRole('button', { name: 'Set reminder' }).click();
+  await signInOnScreen(page);
+
+  await expect(page.getByRole('button', { name: 'Reminder: 60 min before' })).toBeVisible();
 });
 
 test('a swipe deletes an alert', async ({ page }) => {

@@ -148,6 +148,15 @@ test.each([
   expect(getSentBody('patch', '/alerts/alert-1')).toEqual(expected);
 });
 
+test('a standing reminder without a portfolio says what it needs', async () => {
+  server.onGet('/portfolios').reply(200, createPage([]));
+
+  await renderAlerts(createPriceAlert({ type: 'portfolio', symbol: null, leadMinutes: 15 }));
+  await advanceTime();
+
+  expect(screen.getByText(/^Add instruments to a portfolio/)).toBeOnTheScreen();
+});
+
 test('the reminder of a cancelled event says so', async () => {
   await renderAlerts(createReminder(createAlertEvent(90, { cancelled: true }), { active: false }));
 

@@ -29,6 +29,7 @@ function useDeletion(alert) {
   const { t } = useTranslation();
   const swipeableRef = useRef(null);
   const [isConfirming, setIsConfirming] = useState(false);
+  const [isSwiped, setIsSwiped] = useState(false);
 
   function closeDialog() {
     setIsConfirming(false);
@@ -36,8 +37,15 @@ function useDeletion(alert) {
   }
 
   return {
-    swipeableProps: { ref: swipeableRef, onSwipeableWillOpen: () => setIsConfirming(true) },
-    accessibilityProps: {
+    swipeableProps: {
+      ref: swipeableRef,
+      onSwipeableOpenStartDrag: () => setIsSwiped(true),
+      onSwipeableWillOpen: () => setIsConfirming(true),
+      onSwipeableClose: () => setIsSwiped(false),
+    },
+    touchableProps: {
+      // The row moves with the finger, so the end of a swipe would also count as a press.
+      disabled: isSwiped,
       accessibilityActions: [{ name: 'delete', label: t('common.delete') }],
       onAccessibilityAction: () => setIsConfirming(true),
     },
@@ -60,7 +68,7 @@ export function AlertRow({
 }) {
   const { t } = useTranslation();
   const switchProps = useAlertSwitch(alert, onSwitchError);
-  const { swipeableProps, accessibilityProps, dialog } = useDeletion(alert);
+  const { swipeableProps, touchableProps, dialog } = useDeletion(alert);
   const name = `${title}, ${subtitle}`;
   const firedTime = alert.firedAt && formatDate(alert.firedAt, 'dayMonthTime');
 
@@ -73,7 +81,7 @@ export function AlertRow({
       >
         <View className="flex-row items-center gap-1 bg-card px-4">
           <Touchable
-            {...accessibilityProps}
+            {...touchableProps}
             onPress={() => router.push(link)}
             className="min-h-[72px] flex-1 flex-row items-center gap-3 py-2.5"
           >

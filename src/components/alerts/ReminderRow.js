@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { usePortfolios } from '../../hooks/usePortfolios';
 import { formatDate } from '../../i18n/dates';
 import { Flag } from '../common/Flag';
 import { Icon } from '../common/Icon';
@@ -17,6 +18,17 @@ function StandingReminderIcon() {
     <View className="h-[34px] w-[34px] items-center justify-center rounded-full bg-accentContainer">
       <Icon icon={Briefcase} size={18} tone="accentText" />
     </View>
+  );
+}
+
+function EmptyPortfoliosHint() {
+  const { t } = useTranslation();
+  const isEmpty = usePortfolios().data?.every(({ symbols }) => symbols.length === 0);
+  if (!isEmpty) return null;
+  return (
+    <Text variant="caption" tone="accentText">
+      {t('alerts.standing.needsPortfolio')}
+    </Text>
   );
 }
 
@@ -35,10 +47,12 @@ export function ReminderRow({ alert }) {
         link={event ? `/event/${event.id}` : '/portfolios'}
         onEdit={() => setIsEditing(true)}
       >
-        {event && (
+        {event ? (
           <Text variant="caption" tone={event.cancelled ? 'negative' : 'textSecondary'}>
             {event.cancelled ? t('alerts.cancelled') : formatDate(event.time, 'weekdayTime')}
           </Text>
+        ) : (
+          <EmptyPortfoliosHint />
         )}
       </AlertRow>
       <ReminderSheet
