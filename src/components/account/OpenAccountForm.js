@@ -18,6 +18,8 @@ import { AmountField } from './AmountField';
 import { RiskWarning } from './RiskWarning';
 
 const BALANCE_PRESETS = [1000, 10_000, 50_000, 100_000];
+/** The usual limit for retail clients. */
+const MAX_PRESELECTED_LEVERAGE = 30;
 
 const createOptions = (values) => values.map((value) => ({ value, label: value }));
 
@@ -28,7 +30,10 @@ export function OpenAccountForm({ type, options }) {
   const mutation = useOpenAccount();
   const [platform, setPlatform] = useState(options.platforms.at(-1));
   const [currency, setCurrency] = useState(options.currencies[0]);
-  const [leverage, setLeverage] = useState(options.leverages[0]);
+  const [leverage, setLeverage] = useState(
+    options.leverages.findLast((value) => value <= MAX_PRESELECTED_LEVERAGE) ??
+      options.leverages[0],
+  );
   const form = useNumberForm(
     { amount: createMoneyRules(options.demoBalanceLimits) },
     { amount: '10000' },
