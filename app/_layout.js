@@ -1,6 +1,7 @@
-import { Stack } from 'expo-router';
+import { Stack, useUnstableGlobalHref } from 'expo-router';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { FirstRun } from '../src/components/onboarding/FirstRun';
 import { AppProviders } from '../src/components/shell/AppProviders';
@@ -8,6 +9,7 @@ import { usePushNotifications } from '../src/hooks/usePushNotifications';
 import { useQuoteSnapshot } from '../src/hooks/useQuotes';
 import { useSessionUpkeep } from '../src/hooks/useSessionUpkeep';
 import { useStartup } from '../src/hooks/useStartup';
+import { reconcileDirection } from '../src/services/language';
 
 export { RenderErrorScreen as ErrorBoundary } from '../src/components/shell/RenderErrorScreen';
 
@@ -16,9 +18,10 @@ export const unstable_settings = { anchor: '(tabs)' };
 
 /** Renders nothing, so that the state of these hooks never re-renders the navigator. */
 function BackgroundWork() {
+  const [initialPath] = useState(useUnstableGlobalHref());
   useEffect(() => {
-    hideSplashScreen();
-  }, []);
+    reconcileDirection(initialPath).finally(hideSplashScreen);
+  }, [initialPath]);
   useQuoteSnapshot();
   useSessionUpkeep();
   usePushNotifications();
@@ -26,12 +29,14 @@ function BackgroundWork() {
 }
 
 export default function RootLayout() {
+  const animation = useReducedMotion() ? 'none' : 'default';
   if (!useStartup()) return null;
   return (
     <AppProviders>
-      <Stack screenOptions={{ headerShown: false }} />
+      <FirstRun>
+        <Stack screenOptions={{ headerShown: false, animation }} />
+      </FirstRun>
       <BackgroundWork />
-      <FirstRun />
     </AppProviders>
   );
 }

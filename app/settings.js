@@ -11,6 +11,7 @@ import { SectionHeader } from '../src/components/common/SectionHeader';
 import { SegmentedControl } from '../src/components/common/SegmentedControl';
 import { Switch } from '../src/components/common/Switch';
 import { Text } from '../src/components/common/Text';
+import { ReplayTutorialRow } from '../src/components/onboarding/ReplayTutorialRow';
 import { AccountSection } from '../src/components/settings/AccountSection';
 import { LanguageRow } from '../src/components/settings/LanguageRow';
 import { LegalLinks } from '../src/components/settings/LegalLinks';
@@ -36,6 +37,7 @@ export default function SettingsScreen() {
         <ListCard>
           <LanguageRow />
           <ListRow icon={Bell} title={t('settings.push')} trailing={pushSwitch} />
+          <ReplayTutorialRow />
         </ListCard>
         <View>
           <SectionHeader title={t('settings.appearance')} />

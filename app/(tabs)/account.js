@@ -11,6 +11,7 @@ import { IconButton } from '../../src/components/common/IconButton';
 import { Screen } from '../../src/components/common/Screen';
 import { ScrollBody } from '../../src/components/common/ScrollBody';
 import { SignInGate } from '../../src/components/common/SignInGate';
+import { TutorialTarget } from '../../src/components/onboarding/TutorialTarget';
 import { refetchUserResources } from '../../src/hooks/useSession';
 
 export default function AccountHubScreen() {
@@ -29,14 +30,16 @@ export default function AccountHubScreen() {
   return (
     <Screen tab title={t('tabs.account')} actions={actions}>
       <ScrollBody onRefresh={() => refetchUserResources('accounts', 'profile', 'documents')}>
-        <SignInGate
-          compact
-          icon={Wallet}
-          title={t('accounts.guestTitle')}
-          message={t('accounts.guestMessage')}
-        >
-          <AccountList />
-        </SignInGate>
+        <TutorialTarget name="accounts" className="gap-3">
+          <SignInGate
+            compact
+            icon={Wallet}
+            title={t('accounts.guestTitle')}
+            message={t('accounts.guestMessage')}
+          >
+            <AccountList />
+          </SignInGate>
+        </TutorialTarget>
         <AccountMenu />
         <RiskWarning />
       </ScrollBody>

@@ -3,7 +3,6 @@ import Briefcase from 'lucide-react-native/icons/briefcase';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { EmptyState } from '../../src/components/common/EmptyState';
 import { IconButton } from '../../src/components/common/IconButton';
@@ -13,6 +12,7 @@ import { SearchField } from '../../src/components/common/SearchField';
 import { SegmentedControl } from '../../src/components/common/SegmentedControl';
 import { MarketList } from '../../src/components/market/MarketList';
 import { MarketStatus } from '../../src/components/market/MarketStatus';
+import { TutorialTarget } from '../../src/components/onboarding/TutorialTarget';
 import { PortfolioStar } from '../../src/components/portfolios/PortfolioStar';
 import { useInstruments } from '../../src/hooks/useInstruments';
 import { getInstrumentSearchText } from '../../src/i18n/names';
@@ -62,14 +62,14 @@ export default function MarketsScreen() {
 
   return (
     <Screen tab title={t('tabs.markets')} actions={actions}>
-      <View className="gap-2.5 px-4">
+      <TutorialTarget name="marketFilters" className="gap-2.5 px-4">
         <SearchField label={t('markets.search')} value={query} onChangeText={setQuery} />
         <SegmentedControl
           options={GROUPS.map((value) => ({ value, label: t(`markets.groups.${value}`) }))}
           value={isSearching ? null : group}
           onChange={selectGroup}
         />
-      </View>
+      </TutorialTarget>
       <QueryBoundary query={instrumentsQuery} errorTitle={t('markets.loadError')}>
         {() =>
           instruments.length > 0 ? (

@@ -3,6 +3,7 @@ import { getLocales } from 'expo-localization';
 import { i18n } from '../i18n';
 import { findLanguage } from '../i18n/languages';
 import { useSettingsStore } from '../stores/settingsStore';
+import { openFromTabs } from './openFromTabs';
 import { services } from './providedServices';
 
 /** Returns the first of the phone's preferred languages that the app has, else English. */
@@ -18,15 +19,32 @@ export function restoreLanguage() {
   return i18n.changeLanguage(useSettingsStore.getState().language ?? getDeviceLanguage());
 }
 
+/** Reloads the app if its direction is not the current language's; it then opens `returnPath`. */
+async function applyDirection(returnPath) {
+  const isRightToLeft = Boolean(findLanguage(i18n.language).isRightToLeft);
+  if (isRightToLeft === services.layoutDirection.isRightToLeft()) return;
+  // The persist middleware returns its write, which must finish before the reload.
+  await useSettingsStore.setState({ pathAfterReload: returnPath });
+  await services.layoutDirection.setRightToLeft(isRightToLeft);
+}
+
 /** Reloads the app only when the direction changes; it then opens `returnPath`. */
 export async function changeLanguage(code, returnPath) {
-  const isRightToLeft = Boolean(findLanguage(code).isRightToLeft);
-  const needsReload = isRightToLeft !== services.layoutDirection.isRightToLeft();
-  // The persist middleware returns its write, which must finish before the reload.
-  await useSettingsStore.setState({
-    language: code,
-    pathAfterReload: needsReload ? returnPath : null,
-  });
+  useSettingsStore.setState({ language: code });
   await i18n.changeLanguage(code);
-  if (needsReload) await services.layoutDirection.setRightToLeft(isRightToLeft);
+  await applyDirection(returnPath);
+}
+
+/**
+ * Runs once at start-up, when the direction is still the phone's: right-to-left on a phone set to
+ * Hebrew. A start that follows a reload only reopens the saved path, so reloads cannot loop.
+ */
+export async function reconcileDirection(initialPath) {
+  const { pathAfterReload } = useSettingsStore.getState();
+  if (!pathAfterReload) {
+    await applyDirection(initialPath);
+    return;
+  }
+  useSettingsStore.setState({ pathAfterReload: null });
+  openFromTabs(pathAfterReload);
 }

@@ -6,12 +6,17 @@ import { useTranslation } from 'react-i18next';
 import { useChartStore } from '../../stores/chartStore';
 import { FRAME_DURATIONS } from '../../utils/frames';
 import { SegmentedControl } from '../common/SegmentedControl';
+import { TutorialTarget } from '../onboarding/TutorialTarget';
 
 const FRAME_OPTIONS = Object.keys(FRAME_DURATIONS).map((frame) => ({ value: frame, label: frame }));
 const STYLE_ICONS = { bar: ChartNoAxesColumn, line: ChartLine, candlestick: ChartCandlestick };
 
 export function FrameControl(props) {
-  return <SegmentedControl numeric options={FRAME_OPTIONS} {...props} />;
+  return (
+    <TutorialTarget name="frames">
+      <SegmentedControl numeric options={FRAME_OPTIONS} {...props} />
+    </TutorialTarget>
+  );
 }
 
 export function StyleControl({ className }) {

@@ -1,13 +1,13 @@
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { useMajorSymbols, usePortfolios } from '../../hooks/usePortfolios';
 import { Button } from '../common/Button';
 import { SectionHeader } from '../common/SectionHeader';
 import { MarketStatus } from '../market/MarketStatus';
 import { RateStrip } from '../market/RateStrip';
+import { TutorialTarget } from '../onboarding/TutorialTarget';
 
 /** The rate strip of the first portfolio, or of the majors when there is none. */
 export function DashboardRates() {
@@ -18,7 +18,7 @@ export function DashboardRates() {
   const openList = () => router.navigate(portfolio ? `/portfolio/${portfolio.id}` : '/markets');
 
   return (
-    <View testID="rateStrip">
+    <TutorialTarget name="rates" testID="rateStrip">
       <SectionHeader
         title={portfolio?.name ?? t('markets.groups.major')}
         badge={symbols.length > 0 && <MarketStatus symbol={symbols[0]} />}
@@ -36,6 +36,6 @@ export function DashboardRates() {
       ) : (
         <RateStrip symbols={symbols} />
       )}
-    </View>
+    </TutorialTarget>
   );
 }

@@ -9,6 +9,7 @@ import { View } from 'react-native';
 import { Icon } from '../common/Icon';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
+import { TutorialTarget } from '../onboarding/TutorialTarget';
 
 /** The icon of each tab's route, in the order of the tabs. */
 export const TAB_ICONS = {
@@ -38,26 +39,27 @@ export function TabBar({ state, navigation, insets }) {
         const isSelected = index === state.index;
         const tone = isSelected ? 'accentText' : 'textSecondary';
         return (
-          <Touchable
-            key={route.key}
-            role="tab"
-            label={t(`tabs.${route.name}`)}
-            aria-selected={isSelected}
-            onPress={() => openTab(route)}
-            className="min-h-14 flex-1 items-center justify-center gap-1 px-0.5 pb-1 pt-2"
-          >
-            <Icon icon={TAB_ICONS[route.name]} size={22} tone={tone} />
-            <Text
-              variant="micro"
-              weight="semibold"
-              tone={tone}
-              numberOfLines={1}
-              adjustsFontSizeToFit
-              maxFontSizeMultiplier={1.2}
+          <TutorialTarget key={route.key} name={`tab:${route.name}`} className="flex-1">
+            <Touchable
+              role="tab"
+              label={t(`tabs.${route.name}`)}
+              aria-selected={isSelected}
+              onPress={() => openTab(route)}
+              className="min-h-14 grow items-center justify-center gap-1 px-0.5 pb-1 pt-2"
             >
-              {t(`tabs.${route.name}`)}
-            </Text>
-          </Touchable>
+              <Icon icon={TAB_ICONS[route.name]} size={22} tone={tone} />
+              <Text
+                variant="micro"
+                weight="semibold"
+                tone={tone}
+                numberOfLines={1}
+                adjustsFontSizeToFit
+                maxFontSizeMultiplier={1.2}
+              >
+                {t(`tabs.${route.name}`)}
+              </Text>
+            </Touchable>
+          </TutorialTarget>
         );
       })}
     </View>

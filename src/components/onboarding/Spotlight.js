@@ -1,0 +1,57 @@
+import { useWindowDimensions, View } from 'react-native';
+import Svg, { Mask, Rect } from 'react-native-svg';
+
+import { useTheme } from '../../hooks/useTheme';
+import { useTutorialStore } from '../../stores/tutorialStore';
+
+const PADDING = 6;
+const WINDOW_MARGIN = 4;
+const CORNER_RADIUS = 16;
+
+function padWithinWindow({ x, y, width, height }, windowSize) {
+  const left = Math.max(x - PADDING, WINDOW_MARGIN);
+  const right = Math.min(x + width + PADDING, windowSize.width - WINDOW_MARGIN);
+  const bottom = Math.min(y + height + PADDING, windowSize.height - WINDOW_MARGIN);
+  const top = y - PADDING;
+  return { x: left, y: top, width: right - left, height: bottom - top, rx: CORNER_RADIUS };
+}
+
+/** Dims the window except for those `targets` that are on screen. SVG does not mirror in Arabic. */
+export function Spotlight({ targets }) {
+  const { colors } = useTheme();
+  const windowSize = useWindowDimensions();
+  const bounds = useTutorialStore((state) => state.bounds);
+  const cutouts = targets
+    .filter((name) => bounds[name])
+    .map((name) => ({ name, shape: padWithinWindow(bounds[name], windowSize) }));
+
+  return (
+    <View aria-hidden className="absolute inset-0">
+      <Svg width="100%" height="100%">
+        <Mask id="spotlight">
+          <Rect width="100%" height="100%" fill={colors.white} />
+          {cutouts.map(({ name, shape }) => (
+            <Rect key={name} {...shape} fill={colors.black} />
+          ))}
+        </Mask>
+        <Rect
+          width="100%"
+          height="100%"
+          fill={colors.black}
+          fillOpacity={0.62}
+          mask="url(#spotlight)"
+        />
+        {cutouts.map(({ name, shape }) => (
+          <Rect
+            key={name}
+            testID={`spotlight:${name}`}
+            {...shape}
+            fill="none"
+            stroke={colors.accent}
+            strokeWidth={2}
+          />
+        ))}
+      </Svg>
+    </View>
+  );
+}
