@@ -61,6 +61,12 @@ def test_query_searches_the_body(guest):
     assert list_headlines(guest, q="stagfl") == ["Outlook"]
 
 
+def test_query_searches_the_source_name(guest):
+    import_items(build_item("Outlook"), source="Bank of Japan")
+
+    assert list_headlines(guest, q="japan") == ["Outlook"]
+
+
 def test_any_query_text_is_accepted(guest):
     import_items(build_item("Outlook"))
 

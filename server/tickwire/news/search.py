@@ -60,7 +60,8 @@ def build_search_vector(article: Article) -> str:
     if article.published_at is None:
         return ""
     compact_symbols = [symbol.replace("/", "") for symbol in article.symbols]
-    texts = [article.headline, *article.symbols, *compact_symbols, article.summary, article.body]
+    texts = [article.source, *article.symbols, *compact_symbols]
+    texts += [article.headline, article.summary, article.body]
     terms = [
         *tokenize_document(" ".join(texts))[:MAX_DOCUMENT_TOKENS],
         *build_field_terms("category", [article.category]),
