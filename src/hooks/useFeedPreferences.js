@@ -1,5 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 
+import { showError } from '../services/feedback';
 import { fetchFeedPreferences, saveFeedPreferences } from '../services/newsApi';
 import { PERSISTED } from '../services/queryClient';
 import { refetchUserResources, useUserQuery } from './useSession';
@@ -16,6 +17,8 @@ export function useFeedPreferencesEditor(savedPreferences) {
     mutationFn: (preferences) => saveFeedPreferences(preferences),
     scope: { id: RESOURCE },
     onSuccess: () => refetchUserResources(RESOURCE),
+    // The inline error is hidden behind the instrument sheet, and gone after leaving the screen.
+    onError: showError,
   });
   const preferences = isPending || error ? variables : savedPreferences;
 

@@ -7,6 +7,7 @@ import { createArticle, createSummary } from '../support/newsFixtures';
 import {
   advanceTime,
   closeApp,
+  press,
   renderApp,
   sendSocketEvent,
   server,
@@ -54,11 +55,6 @@ async function sendNewsEvent(eventName, payload) {
   await advanceTime();
 }
 
-async function pressElement(role, name) {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await advanceTime();
-}
-
 async function switchOn(label) {
   fireEvent(screen.getByLabelText(label), 'valueChange', true);
   await advanceTime();
@@ -93,7 +89,7 @@ describe('News', () => {
   test('a category takes only its own live stories', async () => {
     server.onGet('/news').reply(200, createPage([]));
     await renderApp('/news');
-    await pressElement('radio', 'Metals');
+    await press('Metals', 'radio');
 
     await sendNewsEvent('news', createArticle('euro', 0));
     await sendNewsEvent('news', createArticle('gold', 0, { category: 'metals' }));
@@ -208,7 +204,7 @@ describe('Live stream', () => {
 
     await switchOn('Keep screen awake');
     lockStates.push(mockWakeLock.isHeld);
-    await pressElement('link', /Story a/);
+    await press(/Story a/, 'link');
     lockStates.push(mockWakeLock.isHeld);
 
     expect(lockStates).toEqual([false, true, false]);
@@ -228,7 +224,7 @@ describe('Article', () => {
     server.onGet('/news/a').reply(200, createArticle('a', 2, { headline: 'EUR/USD: up 1%' }));
     await renderApp('/article/a', { services: { sharing } });
 
-    await pressElement('button', 'Share');
+    await press('Share');
 
     expect(sharing.shareText).toHaveBeenCalledWith({
       title: 'EUR/USD: up 1%',
@@ -249,7 +245,7 @@ describe('Article', () => {
     server.onGet('/news/b').networkError();
     await renderApp('/news');
 
-    await pressElement('link', /Story b/);
+    await press(/Story b/, 'link');
 
     expect(screen.getByRole('heading', { name: 'Story b' })).toBeOnTheScreen();
     expect(screen.getByText('Couldn’t load the full article')).toBeOnTheScreen();
@@ -261,7 +257,7 @@ describe('Feed settings', () => {
     server.onPut('/feed-preferences').reply(200, PREFERENCES);
     await renderApp('/feed-settings', { signedIn: true });
 
-    await pressElement('checkbox', 'Forex');
+    await press('Forex', 'checkbox');
 
     expect(JSON.parse(server.history.put[0].data).categories).toEqual(['metals', 'forex']);
   });
@@ -270,7 +266,7 @@ describe('Feed settings', () => {
     server.onPut('/feed-preferences').networkError();
     await renderApp('/feed-settings', { signedIn: true });
 
-    await pressElement('checkbox', 'Forex');
+    await press('Forex', 'checkbox');
 
     expect(screen.getByRole('checkbox', { name: 'Forex' })).toBeChecked();
     expect(screen.getByText(/Your change wasn’t saved/)).toBeOnTheScreen();
