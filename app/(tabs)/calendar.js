@@ -14,6 +14,7 @@ import { Notice } from '../../src/components/common/Notice';
 import { QueryBoundary } from '../../src/components/common/QueryBoundary';
 import { Screen } from '../../src/components/common/Screen';
 import { SearchField } from '../../src/components/common/SearchField';
+import { TutorialTarget } from '../../src/components/onboarding/TutorialTarget';
 import { useCalendar } from '../../src/hooks/useCalendar';
 import { clearCalendarFilter, updateCalendarFilter } from '../../src/stores/calendarFilterStore';
 import { countActiveFilters } from '../../src/utils/calendarFilter';
@@ -58,7 +59,13 @@ export default function CalendarScreen() {
           className="mx-4 mb-2"
         />
       )}
-      <RangeChips range={filter.range} days={days} onEditCustomRange={() => setIsSheetOpen(true)} />
+      <TutorialTarget name="calendarRanges">
+        <RangeChips
+          range={filter.range}
+          days={days}
+          onEditCustomRange={() => setIsSheetOpen(true)}
+        />
+      </TutorialTarget>
       {filterCount > 0 && (
         <Notice
           tint="neutral"
