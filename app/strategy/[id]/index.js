@@ -1,0 +1,21 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { Screen } from '../../../src/components/common/Screen';
+import { StrategyDetail } from '../../../src/components/strategies/StrategyDetail';
+import { StrategyGate } from '../../../src/components/strategies/StrategyGate';
+import { useStrategy } from '../../../src/hooks/useStrategies';
+
+export default function StrategyScreen() {
+  const { t } = useTranslation();
+  const query = useStrategy(useLocalSearchParams().id);
+  return (
+    <Screen title={t('strategies.detailTitle')}>
+      <StrategyGate query={query}>
+        {({ strategy, follow }) => (
+          <StrategyDetail strategy={strategy} follow={follow} onRefresh={query.refetch} />
+        )}
+      </StrategyGate>
+    </Screen>
+  );
+}

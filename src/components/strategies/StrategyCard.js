@@ -1,0 +1,35 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { getChangeTone } from '../../utils/prices';
+import { CARD_CLASS_NAME } from '../common/Card';
+import { Text } from '../common/Text';
+import { Touchable } from '../common/Touchable';
+import { PercentChange } from '../market/Change';
+import { Sparkline } from '../market/Sparkline';
+import { RiskScore } from './RiskScore';
+import { StrategyHeader } from './StrategyHeader';
+
+export function StrategyCard({ strategy }) {
+  const { t } = useTranslation();
+  const { id, risk, returnPct, sparkline } = strategy;
+  return (
+    <Touchable
+      role="link"
+      onPress={() => router.push(`/strategy/${id}`)}
+      className={`${CARD_CLASS_NAME} mx-4 mb-3 gap-3 p-4`}
+    >
+      <StrategyHeader strategy={strategy} trailing={<RiskScore risk={risk} />} />
+      <View className="flex-row items-end gap-3">
+        <View className="flex-1">
+          <Text variant="caption" tone="textSecondary">
+            {t('strategies.totalReturn')}
+          </Text>
+          <PercentChange percent={returnPct} variant="headline" />
+        </View>
+        <Sparkline values={sparkline} tone={getChangeTone(returnPct)} width={148} height={44} />
+      </View>
+    </Touchable>
+  );
+}

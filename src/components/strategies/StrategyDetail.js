@@ -1,0 +1,77 @@
+import ChartLine from 'lucide-react-native/icons/chart-line';
+import { useTranslation } from 'react-i18next';
+
+import { formatAmount } from '../../i18n/numbers';
+import { formatPercent } from '../../utils/prices';
+import { RiskWarning } from '../account/RiskWarning';
+import { Card, ListCard } from '../common/Card';
+import { EmptyState } from '../common/EmptyState';
+import { ListRow } from '../common/ListRow';
+import { Notice } from '../common/Notice';
+import { ScrollBody } from '../common/ScrollBody';
+import { Text } from '../common/Text';
+import { FollowActions } from './FollowActions';
+import { FollowSummary } from './FollowSummary';
+import { ReturnCard } from './ReturnCard';
+import { formatRisk, getRiskLevel, RiskScore } from './RiskScore';
+import { StrategyHeader } from './StrategyHeader';
+
+function StatisticRow({ value, tone, ...rowProps }) {
+  const figure = (
+    <Text numeric variant="section" weight="bold" tone={tone}>
+      {value}
+    </Text>
+  );
+  return <ListRow {...rowProps} trailing={figure} />;
+}
+
+function Statistics({ strategy: { risk, maxDrawdownPct, minInvest } }) {
+  const { t } = useTranslation();
+  const riskLevel = getRiskLevel(risk);
+  return (
+    <ListCard>
+      <StatisticRow
+        title={t('strategies.maxDrawdown')}
+        subtitle={t('strategies.maxDrawdownHint')}
+        value={formatPercent(-maxDrawdownPct)}
+      />
+      <StatisticRow
+        title={t('strategies.minInvest')}
+        subtitle={t('strategies.minInvestHint')}
+        value={formatAmount(minInvest)}
+      />
+      <StatisticRow
+        title={t('strategies.risk')}
+        subtitle={t(`strategies.riskLevels.${riskLevel.name}`)}
+        value={formatRisk(risk)}
+        tone={riskLevel.tone}
+      />
+    </ListCard>
+  );
+}
+
+export function StrategyDetail({ strategy, follow, onRefresh }) {
+  const { t } = useTranslation();
+  const { risk, description, curve, isListed } = strategy;
+  return (
+    <ScrollBody
+      onRefresh={onRefresh}
+      footer={<FollowActions strategy={strategy} follow={follow} />}
+    >
+      <StrategyHeader strategy={strategy} variant="headline" trailing={<RiskScore risk={risk} />} />
+      {Boolean(description) && <Text tone="textSecondary">{description}</Text>}
+      {!isListed && <Notice message={t('refusals.strategy_closed')} />}
+      {follow && <FollowSummary follow={follow} />}
+      {curve.length > 0 ? (
+        <ReturnCard curve={curve} />
+      ) : (
+        <Card>
+          <EmptyState compact icon={ChartLine} title={t('strategies.noHistory')} />
+        </Card>
+      )}
+      <Notice tint="neutral" message={t('strategies.pastPerformance')} />
+      <Statistics strategy={strategy} />
+      <RiskWarning />
+    </ScrollBody>
+  );
+}

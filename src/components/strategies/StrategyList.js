@@ -1,0 +1,94 @@
+import { FlashList } from '@shopify/flash-list';
+import UsersRound from 'lucide-react-native/icons/users-round';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useStrategies } from '../../hooks/useStrategies';
+import { EmptyState } from '../common/EmptyState';
+import { PullToRefresh } from '../common/PullToRefresh';
+import { QueryBoundary } from '../common/QueryBoundary';
+import { SectionHeader } from '../common/SectionHeader';
+import { SegmentedControl } from '../common/SegmentedControl';
+import { Skeleton, SkeletonBlock } from '../common/Skeleton';
+import { Text } from '../common/Text';
+import { StrategyCard } from './StrategyCard';
+
+const SORT_ORDERS = ['return', 'risk', 'followers'];
+
+const skeleton = (
+  <Skeleton className="gap-3 px-4">
+    {Array.from({ length: 4 }, (_, index) => (
+      <SkeletonBlock key={index} className="h-32" />
+    ))}
+  </Skeleton>
+);
+
+/** Followed strategies come first. If there are any, a header precedes each of the two groups. */
+function StrategyRow({ strategies, index }) {
+  const { t } = useTranslation();
+  const strategy = strategies[index];
+  const isFirstOfGroup = strategy.isFollowed !== strategies[index - 1]?.isFollowed;
+  return (
+    <>
+      {strategies[0].isFollowed && isFirstOfGroup && (
+        <SectionHeader
+          title={strategy.isFollowed ? t('strategies.followed') : t('strategies.others')}
+          className="px-4"
+        />
+      )}
+      <StrategyCard strategy={strategy} />
+    </>
+  );
+}
+
+export function StrategyList() {
+  const { t } = useTranslation();
+  const [sort, setSort] = useState(SORT_ORDERS[0]);
+  const query = useStrategies(sort);
+
+  function renderStrategies(strategies) {
+    if (strategies.length === 0) {
+      return (
+        <EmptyState
+          icon={UsersRound}
+          title={t('strategies.emptyTitle')}
+          message={t('strategies.emptyMessage')}
+          action={{
+            label: t('news.refresh'),
+            loading: query.isFetching,
+            onPress: () => query.refetch(),
+          }}
+        />
+      );
+    }
+    return (
+      <FlashList
+        key={sort}
+        data={strategies}
+        keyExtractor={({ id }) => id}
+        renderItem={({ index }) => <StrategyRow strategies={strategies} index={index} />}
+        maintainVisibleContentPosition={{ disabled: true }}
+        refreshControl={<PullToRefresh onRefresh={query.refetch} />}
+        ListFooterComponent={
+          <Text variant="caption" tone="textSecondary" className="px-4 pb-6">
+            {t('strategies.pastPerformance')}
+          </Text>
+        }
+      />
+    );
+  }
+
+  return (
+    <>
+      <SegmentedControl
+        options={SORT_ORDERS.map((value) => ({ value, label: t(`strategies.sorts.${value}`) }))}
+        value={sort}
+        onChange={setSort}
+        className="mx-4 mb-3"
+      />
+      <QueryBoundary query={query} errorTitle={t('strategies.loadError')} skeleton={skeleton}>
+        {renderStrategies}
+      </QueryBoundary>
+    </>
+  );
+}

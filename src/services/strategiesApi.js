@@ -1,0 +1,24 @@
+/** @typedef {import('./apiTypes').components['schemas']} Schemas */
+import { api, withIdempotencyKey } from './api';
+
+const MAX_CATALOGUE_SIZE = 1000;
+
+/** @returns {Promise<Schemas['StrategyPage']>} */
+export const fetchStrategies = (sort) =>
+  api.get('/strategies', { params: { sort, limit: MAX_CATALOGUE_SIZE } });
+
+/** @returns {Promise<Schemas['StrategyDetail']>} */
+export const fetchStrategy = (id) => api.get(`/strategies/${encodeURIComponent(id)}`);
+
+/** @returns {Promise<Schemas['Follow'] | undefined>} */
+export const fetchLatestFollow = async (strategyId) =>
+  (await api.get('/follows', { params: { strategyId, limit: 1 } })).items[0];
+
+/**
+ * @param {Schemas['FollowRequest']} request
+ * @returns {Promise<Schemas['Follow']>}
+ */
+export const startFollow = (request, key) => api.post('/follows', request, withIdempotencyKey(key));
+
+/** @returns {Promise<Schemas['Follow']>} */
+export const stopFollow = (id) => api.delete(`/follows/${id}`);

@@ -1,0 +1,49 @@
+/** A strategy's compounded returns over a chosen period, and their position in a chart. */
+import { parseISO } from 'date-fns/parseISO';
+import { subMonths } from 'date-fns/subMonths';
+
+import { getDay, shiftDay } from './calendarDays';
+import { clamp } from './clamp';
+
+const PERIOD_MONTH_COUNTS = { month: 1, quarter: 3, halfYear: 6, all: null };
+export const RETURN_PERIODS = Object.keys(PERIOD_MONTH_COUNTS);
+
+const VERTICAL_PADDING = 10;
+const MIN_RANGE_PCT = 1;
+
+function selectPeriodPoints(curve, monthCount) {
+  const points = [{ date: shiftDay(curve[0].date, -1), returnPct: 0 }, ...curve];
+  if (!monthCount) return points;
+  const firstDay = getDay(subMonths(parseISO(curve.at(-1).date), monthCount));
+  const baseIndex = points.findLastIndex(({ date }) => date <= firstDay);
+  return points.slice(Math.max(baseIndex, 0));
+}
+
+/** Returns the points of a non-empty `curve` in `period`, compounded from a first point of 0. */
+export function rebaseCurve(curve, period) {
+  const points = selectPeriodPoints(curve, PERIOD_MONTH_COUNTS[period]);
+  const baseEquity = 100 + points[0].returnPct;
+  return points.map(({ date, returnPct }) => ({
+    date,
+    // After a total loss baseEquity is 0, and no later day changes it.
+    returnPct: baseEquity > 0 ? Number((((100 + returnPct) / baseEquity - 1) * 100).toFixed(2)) : 0,
+  }));
+}
+
+/** Scales two or more `points` to a plot, in the shape that LineSeries and listPriceTicks read. */
+export function createCurveGeometry(points, width, height) {
+  const values = points.map(({ returnPct }) => returnPct);
+  const min = Math.min(...values);
+  const range = Math.max(Math.max(...values) - min, MIN_RANGE_PCT);
+  const scale = (height - 2 * VERTICAL_PADDING) / range;
+  const candleWidth = width / (points.length - 1);
+  return {
+    width,
+    height,
+    candleWidth,
+    candles: values.map((value, index) => ({ x: index * candleWidth, c: value })),
+    getY: (value) => height - VERTICAL_PADDING - (value - min) * scale,
+    getPrice: (y) => min + (height - VERTICAL_PADDING - y) / scale,
+    getIndexAt: (x) => clamp(Math.round(x / candleWidth), 0, points.length - 1),
+  };
+}
