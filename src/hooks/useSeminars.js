@@ -1,0 +1,71 @@
+import { skipToken, useMutation, useQuery } from '@tanstack/react-query';
+
+import { queryClient, USER_SCOPE } from '../services/queryClient';
+import {
+  cancelRegistration,
+  createRegistration,
+  fetchSeminar,
+  fetchSeminars,
+} from '../services/seminarsApi';
+import { applySeatUpdate } from '../utils/seminars';
+import { refetchUserResources, useUserQuery } from './useSession';
+import { useRefetchOnFocus, useRooms, useSocketEvent } from './useSocket';
+
+const LIST_KEY = ['seminars', 'list'];
+const SEAT_UPDATES_KEY = ['seminarSeats'];
+
+const refetchSeminars = () => refetchUserResources('seminars');
+
+function storeSeatUpdate(update) {
+  queryClient.setQueryData(SEAT_UPDATES_KEY, (updates) => ({
+    ...updates,
+    [update.id]: applySeatUpdate(update, updates?.[update.id]),
+  }));
+}
+
+/**
+ * Returns the latest `seats` event by seminar id. The events are cached apart from the seminars,
+ * so that a slower, older HTTP response cannot overwrite them.
+ */
+function useSeatUpdates() {
+  useRooms(['seminars']);
+  useSocketEvent('seats', storeSeatUpdate);
+  useRefetchOnFocus(refetchSeminars);
+  return useQuery({ queryKey: SEAT_UPDATES_KEY, queryFn: skipToken, initialData: {} }).data;
+}
+
+/** The query of the upcoming seminars, soonest first, with live seat counts. */
+export function useSeminars() {
+  const updates = useSeatUpdates();
+  return useUserQuery({
+    queryKey: LIST_KEY,
+    queryFn: async () => (await fetchSeminars()).items,
+    select: (seminars) => seminars.map((seminar) => applySeatUpdate(seminar, updates[seminar.id])),
+    staleTime: 0,
+  });
+}
+
+/** The query of one seminar with a live seat count. It starts from the list's item, also offline. */
+export function useSeminar(id) {
+  const updates = useSeatUpdates();
+  return useUserQuery({
+    queryKey: ['seminars', 'detail', id],
+    queryFn: () => fetchSeminar(id),
+    initialData: () =>
+      queryClient.getQueryData([USER_SCOPE, ...LIST_KEY])?.find((seminar) => seminar.id === id),
+    select: (seminar) => applySeatUpdate(seminar, updates[seminar.id]),
+    staleTime: 0,
+  });
+}
+
+export function useCreateRegistration() {
+  return useMutation({
+    mutationFn: createRegistration,
+    onSuccess: refetchSeminars,
+    onError: (error) => error.isRefusal && refetchSeminars(),
+  });
+}
+
+export function useCancelRegistration() {
+  return useMutation({ mutationFn: cancelRegistration, onSuccess: refetchSeminars });
+}

@@ -1,0 +1,191 @@
+import { screen } from 'expo-router/testing-library';
+
+import { socketServer } from '../support/fakeSocket';
+import { createPage } from '../support/fixtures';
+import {
+  advanceTime,
+  press,
+  renderApp,
+  sendSocketEvent,
+  server,
+  stopServer,
+} from '../support/renderApp';
+
+const WEBINAR = {
+  id: 'w1',
+  title: 'Trading the jobs report',
+  description: 'How payrolls move the dollar.',
+  startsAt: '2027-01-12T12:00:00Z',
+  endsAt: '2027-01-12T13:30:00Z',
+  online: true,
+  city: null,
+  venue: null,
+  language: 'en',
+  seats: 20,
+  taken: 19,
+  cancelled: false,
+  version: 5,
+  registrationId: null,
+  joiningUrl: null,
+};
+const WORKSHOP = {
+  ...WEBINAR,
+  id: 'w2',
+  title: 'Banki centralne',
+  online: false,
+  city: 'Warszawa',
+  language: 'pl',
+};
+const REGISTRATION_FIELDS = { registrationId: 'r1', joiningUrl: 'https://join.example.test/1' };
+const LAST_SEAT_EVENT = { id: 'w1', seats: 20, taken: 20, version: 6 };
+
+const getButton = (name) => screen.getByRole('button', { name });
+const mockSeminar = (fields) => server.onGet('/seminars/w1').reply(200, { ...WEBINAR, ...fields });
+
+function openList() {
+  server.onGet('/seminars').reply(200, createPage([WEBINAR, WORKSHOP]));
+  return renderApp('/seminars', { signedIn: true });
+}
+
+function openSeminar(fields) {
+  mockSeminar(fields);
+  return renderApp('/seminar/w1', { signedIn: true });
+}
+
+async function receiveEvent(eventName, payload) {
+  await sendSocketEvent(eventName, payload);
+  await advanceTime();
+}
+
+test('a row shows the location, the language and the free seats', async () => {
+  await openList();
+
+  expect(screen.getByRole('link', { name: /Banki/ })).toHaveTextContent(
+    /Warszawa.*Polski.*1 seat left/,
+  );
+});
+
+test('the scope filters the list', async () => {
+  await openList();
+
+  await press('Online', 'tab');
+
+  expect(screen.getByRole('link')).toHaveTextContent(/Trading the jobs report/);
+});
+
+test.each(['Polski', 'Warszawa'])('the %s chip filters the list', async (name) => {
+  await openList();
+  await press('Filters');
+
+  await press(name, 'checkbox');
+  await press('Show seminars');
+
+  expect(screen.getByRole('link')).toHaveTextContent(/Banki centralne/);
+});
+
+test('the list shows Full when the last seat is taken', async () => {
+  await openList();
+
+  await receiveEvent('seats', LAST_SEAT_EVENT);
+
+  expect(screen.getByRole('link', { name: /jobs report/ })).toHaveTextContent(/Full/);
+});
+
+test('the open detail shows Full and disables Register when the last seat is taken', async () => {
+  await openSeminar();
+
+  await receiveEvent('seats', LAST_SEAT_EVENT);
+
+  expect(socketServer.rooms).toContain('seminars');
+  expect(screen.getByText('Full')).toBeOnTheScreen();
+  expect(getButton('Register')).toBeDisabled();
+});
+
+test('an event that arrives out of order is ignored', async () => {
+  await openSeminar();
+  await receiveEvent('seats', { ...LAST_SEAT_EVENT, taken: 19, version: 7 });
+
+  await receiveEvent('seats', LAST_SEAT_EVENT);
+
+  expect(screen.getByText('1 seat left')).toBeOnTheScreen();
+});
+
+test('an older response does not overwrite a newer event', async () => {
+  await openSeminar();
+  await receiveEvent('seats', LAST_SEAT_EVENT);
+
+  await receiveEvent('changed', { resource: 'seminars' });
+
+  expect(screen.getByText('Full')).toBeOnTheScreen();
+});
+
+test('registering reveals the joining link', async () => {
+  server.onPost('/registrations', { seminarId: 'w1' }).reply(201, { id: 'r1' });
+  await openSeminar();
+  mockSeminar(REGISTRATION_FIELDS);
+
+  await press('Register');
+
+  expect(screen.getByText(REGISTRATION_FIELDS.joiningUrl)).toBeOnTheScreen();
+});
+
+test('losing the last seat to another client is explained', async () => {
+  server.onPost('/registrations').reply(409, { reason: 'seminar_full' });
+  await openSeminar();
+  mockSeminar(LAST_SEAT_EVENT);
+
+  await press('Register');
+
+  expect(screen.getByText('Someone took the last seat just before you.')).toBeOnTheScreen();
+  expect(getButton('Register')).toBeDisabled();
+});
+
+test('a confirmed cancellation offers Register again', async () => {
+  server.onDelete('/registrations/r1').reply(200, { id: 'r1' });
+  await openSeminar(REGISTRATION_FIELDS);
+  await press('Cancel registration');
+  mockSeminar();
+
+  await press('Give up my seat');
+
+  expect(getButton('Register')).toBeEnabled();
+});
+
+test('a running seminar can be joined, but its registration cannot be cancelled', async () => {
+  await openSeminar({ ...REGISTRATION_FIELDS, startsAt: '2027-01-08T13:00:00Z' });
+
+  expect(getButton('Join online')).toBeEnabled();
+  expect(screen.queryByRole('button', { name: 'Cancel registration' })).toBeNull();
+});
+
+test("an editor's cancellation reaches the open detail", async () => {
+  await openSeminar();
+  mockSeminar({ cancelled: true, version: 6 });
+
+  await receiveEvent('changed', { resource: 'seminars' });
+
+  expect(screen.getByText('Cancelled')).toBeOnTheScreen();
+});
+
+describe('offline', () => {
+  test.each([
+    ['Register', {}],
+    ['Cancel registration', REGISTRATION_FIELDS],
+  ])('%s is disabled', async (name, fields) => {
+    await openSeminar(fields);
+
+    await stopServer();
+
+    expect(getButton(name)).toBeDisabled();
+  });
+
+  test('a listed seminar still opens', async () => {
+    await openList();
+    server.onGet('/seminars/w1').networkError();
+    await stopServer();
+
+    await press(/jobs report/, 'link');
+
+    expect(screen.getByText(WEBINAR.description)).toBeOnTheScreen();
+  });
+});
