@@ -61,6 +61,7 @@ async function approveWithdrawal(page, baseUrl, { email }) {
 /** Completes the bank part of an approved withdrawal. */
 async function recordBankTransfer(page, baseUrl, { email, reference }) {
   await openCase(page, `${baseUrl}/backoffice/transfers/`, email);
+  await confirmDecision(page, 'Claim this transfer', 'Transfer claimed');
   await page.getByLabel("Bank's reference").fill(reference);
   await confirmDecision(page, 'Record as sent', 'Transfer recorded');
 }

@@ -143,6 +143,7 @@ def create_payouts() -> None:
         sa.Column("iban", sa.Text()),
         sa.Column("account_number", sa.Text()),
         sa.Column("bic", sa.Text()),
+        sa.Column("claimed_by", sa.Text()),
         sa.Column("staff_email", sa.Text()),
         sa.UniqueConstraint("transaction_id", "position"),
         sa.CheckConstraint("amount > 0", name="amount_positive"),

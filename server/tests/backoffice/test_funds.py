@@ -1,9 +1,11 @@
 from decimal import Decimal
+from functools import partial
 
 import pytest
 
 from tests.backoffice.support import get_text, list_staff_actions, list_staff_entries
 from tests.funds.support import IBAN, get_incidents, run_sweeps
+from tests.support import run_concurrently
 from tickwire.backoffice.models import Role
 
 
@@ -23,6 +25,17 @@ def withdrawal_id(trader):
 def transfer_id(console, withdrawal_id):
     confirm_decision(console, f"/withdrawals/{withdrawal_id}/approve")
     return withdrawal_id
+
+
+@pytest.fixture
+def claimed_id(console, transfer_id):
+    confirm_decision(console, f"/transfers/{transfer_id}/claim")
+    return transfer_id
+
+
+@pytest.fixture
+def colleague(create_console):
+    return create_console("colleague@example.test")
 
 
 @pytest.fixture
@@ -92,10 +105,52 @@ def test_reviewer_cannot_reject_a_deposit_as_a_withdrawal(create_console, deposi
     assert response.status_code == 404
 
 
-def test_transfer_page_shows_the_bank_account(console, transfer_id):
-    text = get_text(console.get(f"/transfers/{transfer_id}"))
+def test_claim_opens_the_page_with_the_bank_account(console, transfer_id):
+    response = confirm_decision(console, f"/transfers/{transfer_id}/claim")
+
+    text = get_text(console.get(response.location.removeprefix("/backoffice")))
 
     assert f"Account holder Test Client IBAN {IBAN}" in text
+
+
+def test_unclaimed_transfer_hides_the_bank_account(console, transfer_id):
+    assert IBAN not in console.get(f"/transfers/{transfer_id}").text
+
+
+def test_no_page_shows_a_colleague_the_claimed_bank_account(colleague, claimed_id):
+    for prefix in ("transfers", "withdrawals", "clients/transactions"):
+        text = get_text(colleague.get(f"/{prefix}/{claimed_id}"))
+
+        assert "Claimed by staff@example.test" in text
+        assert IBAN not in text
+
+
+def test_queue_names_the_claimant(colleague, claimed_id):
+    assert "Claimed by staff@example.test" in get_text(colleague.get("/transfers/"))
+
+
+def test_one_of_two_concurrent_claims_succeeds(app, console, colleague, transfer_id):
+    path = f"/transfers/{transfer_id}/claim"
+    claims = [partial(each.post, path, step="confirm") for each in (console, colleague)]
+
+    responses = run_concurrently(app, claims)
+
+    assert sorted(response.status_code for response in responses) == [303, 422]
+
+
+@pytest.mark.parametrize("decision", ["record", "fail"])
+def test_only_the_claimant_records_the_outcome(colleague, trader, claimed_id, decision):
+    confirm_decision(colleague, f"/transfers/{claimed_id}/{decision}", reference="B1", note="No.")
+
+    assert trader.get_outcome(claimed_id) == ("processing", None)
+
+
+def test_released_transfer_is_claimed_again_and_audited(console, colleague, claimed_id):
+    confirm_decision(colleague, f"/transfers/{claimed_id}/release", note="Not sent; on leave.")
+    confirm_decision(colleague, f"/transfers/{claimed_id}/claim")
+
+    assert IBAN not in console.get(f"/transfers/{claimed_id}").text
+    assert list_staff_actions()[1:] == ["transfer_claimed", "transfer_released", "transfer_claimed"]
 
 
 def test_transfer_queue_shows_only_the_bank_part(console, trader):
@@ -105,14 +160,14 @@ def test_transfer_queue_shows_only_the_bank_part(console, trader):
     assert "30.00 USD" in get_text(console.get("/transfers/"))
 
 
-def test_recorded_transfer_completes_the_withdrawal(console, trader, transfer_id):
-    confirm_decision(console, f"/transfers/{transfer_id}/record", reference="SEPA-1")
+def test_recorded_transfer_completes_the_withdrawal(console, trader, claimed_id):
+    confirm_decision(console, f"/transfers/{claimed_id}/record", reference="SEPA-1")
 
-    assert trader.get_outcome(transfer_id) == ("completed", None)
+    assert trader.get_outcome(claimed_id) == ("completed", None)
 
 
-def test_failed_transfer_is_credited_back(console, trader, transfer_id):
-    confirm_decision(console, f"/transfers/{transfer_id}/fail", note="The account is closed.")
+def test_failed_transfer_is_credited_back(console, trader, claimed_id):
+    confirm_decision(console, f"/transfers/{claimed_id}/fail", note="The account is closed.")
 
     assert trader.get_platform_balance() == 100
 

@@ -170,6 +170,7 @@ class MoneyMachine(RuleBasedStateMachine):
         decision = review.record_bank_transfer if is_paid else review.fail_bank_transfer
         for withdrawal in fetch_all(queues.select_bank_transfers()):
             self.bank_balance -= withdrawal.bank_payout.amount if is_paid else 0
+            apply_decision(review.claim_bank_transfer, withdrawal.id)
             apply_decision(decision, withdrawal.id, "Statement line")
 
     @rule(amount=st.decimals(min_value=-150, max_value=50, places=2))

@@ -149,6 +149,7 @@ def test_bank_transfer_completes_the_withdrawal(trader):
     approve_and_settle(withdrawal_id)
     (queued,) = fetch_all(queues.select_bank_transfers())
 
+    apply_decision(review.claim_bank_transfer, queued.id)
     apply_decision(review.record_bank_transfer, queued.id, "BANK-1")
 
     withdrawal = trader.get_transaction(withdrawal_id)
@@ -161,6 +162,7 @@ def test_failed_bank_transfer_is_credited_back(trader):
     withdrawal_id = trader.start_withdrawal(60)
     approve_and_settle(withdrawal_id)
 
+    apply_decision(review.claim_bank_transfer, withdrawal_id)
     apply_decision(review.fail_bank_transfer, withdrawal_id, "The account is closed.")
     run_sweeps()
 
@@ -174,6 +176,7 @@ def test_refused_credit_back_stays_open_until_it_is_credited(trader):
     approve_and_settle(withdrawal_id)
     with trader.bridge.edit_account(trader.account_id) as account:
         account.is_closed = True
+    apply_decision(review.claim_bank_transfer, withdrawal_id)
     apply_decision(review.fail_bank_transfer, withdrawal_id, "The account is closed.")
     run_sweeps()
     with trader.bridge.edit_account(trader.account_id) as account:

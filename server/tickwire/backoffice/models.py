@@ -22,6 +22,8 @@ class AuditAction(StrEnum):
     DOCUMENT_REJECTED = "document_rejected"
     WITHDRAWAL_APPROVED = "withdrawal_approved"
     WITHDRAWAL_REJECTED = "withdrawal_rejected"
+    TRANSFER_CLAIMED = "transfer_claimed"
+    TRANSFER_RELEASED = "transfer_released"
     TRANSFER_RECORDED = "transfer_recorded"
     TRANSFER_FAILED = "transfer_failed"
     DEPOSIT_CONFIRMED = "deposit_confirmed"

@@ -34,7 +34,11 @@ TEXTS_BY_REASON = {
     ),
     "invalid_state": RefusalText("Its status changed in the meantime. Nothing was changed."),
     "time_in_past": RefusalText("Choose a time in the future.", "publish_at"),
-    "withdrawals_blocked": RefusalText("Close this client's chargeback before you approve."),
+    "withdrawals_blocked": RefusalText("Close this client's chargeback before you pay out."),
+    "not_claimed": RefusalText(
+        "You do not hold the claim on this transfer, so nothing was recorded. "
+        "If you sent the money, tell your colleagues at once."
+    ),
     "account_not_active": RefusalText("The trading account is closed. Return the money instead."),
     "invalid_id_token": RefusalText("Google did not confirm the sign-in. Try again."),
     "email_not_verified": RefusalText("Verify this account's email address with Google first."),

@@ -127,6 +127,8 @@ class Payout(Model):
     iban: Mapped[str | None]
     account_number: Mapped[str | None]
     bic: Mapped[str | None]
+    # The email of the one staff member who may send this bank payout.
+    claimed_by: Mapped[str | None]
     staff_email: Mapped[str | None]
 
 

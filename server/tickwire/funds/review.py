@@ -74,13 +74,52 @@ def get_due_bank_payout(withdrawal: Transaction) -> Payout:
     return payout
 
 
+def claim_bank_transfer(transaction_id: uuid.UUID, staff_email: str) -> Transaction:
+    """Money leaves the bank before it is recorded here, so only one person may send a payout."""
+    withdrawal = lock_transaction(transaction_id)
+    payout = get_due_bank_payout(withdrawal)
+    check_withdrawal_allowed(withdrawal.user_id)
+    if payout.claimed_by:
+        raise RefusalError(
+            "already_claimed",
+            f"This transfer is already claimed by {payout.claimed_by}.",
+            status=HTTPStatus.CONFLICT,
+        )
+    payout.claimed_by = staff_email
+    db.session.commit()
+    return withdrawal
+
+
+def release_bank_transfer(transaction_id: uuid.UUID, staff_email: str, note: str) -> Transaction:
+    """Anyone may release a claim, as its holder may be absent. The caller audits `note`."""
+    clean_text("note", note)
+    withdrawal = lock_transaction(transaction_id)
+    payout = get_due_bank_payout(withdrawal)
+    if payout.claimed_by is None:
+        raise create_conflict_error(withdrawal)
+    payout.claimed_by = None
+    db.session.commit()
+    return withdrawal
+
+
+def get_claimed_bank_payout(withdrawal: Transaction, staff_email: str) -> Payout:
+    payout = get_due_bank_payout(withdrawal)
+    if payout.claimed_by != staff_email:
+        raise RefusalError(
+            "not_claimed",
+            f"This transfer is not claimed by {staff_email}.",
+            status=HTTPStatus.CONFLICT,
+        )
+    return payout
+
+
 def record_bank_transfer(
     transaction_id: uuid.UUID, staff_email: str, reference: str
 ) -> Transaction:
     """Record that the withdrawal's bank payout was sent, under the bank's `reference`."""
     reference = clean_text("reference", reference)
     withdrawal = lock_transaction(transaction_id)
-    payout = get_due_bank_payout(withdrawal)
+    payout = get_claimed_bank_payout(withdrawal, staff_email)
     payout.reference = reference
     record_payout(withdrawal, payout, PayoutStatus.PAID, staff_email)
     db.session.commit()
@@ -91,7 +130,7 @@ def fail_bank_transfer(transaction_id: uuid.UUID, staff_email: str, note: str) -
     """Record that the bank definitely did not pay, which credits the payout back."""
     note = clean_text("note", note)
     withdrawal = lock_transaction(transaction_id)
-    payout = get_due_bank_payout(withdrawal)
+    payout = get_claimed_bank_payout(withdrawal, staff_email)
     withdrawal.note = note
     record_payout(withdrawal, payout, PayoutStatus.FAILED, staff_email)
     db.session.commit()

@@ -10,6 +10,7 @@ from wtforms.validators import DataRequired, InputRequired, Length
 from tickwire.backoffice.formatting import format_money
 from tickwire.backoffice.forms import AmountField, ConsoleForm
 from tickwire.backoffice.models import AuditAction, Role
+from tickwire.backoffice.security import get_current_member
 from tickwire.backoffice.views.money_queue import Decision, MoneyQueueView
 from tickwire.funds import queues, review
 from tickwire.funds.models import (
@@ -49,6 +50,12 @@ class InternalNoteForm(ConsoleForm):
     note = TextAreaField("What was done", NOTE_VALIDATORS, description="Only staff see this.")
 
 
+class ReleaseForm(ConsoleForm):
+    note = TextAreaField(
+        "Reason for releasing", NOTE_VALIDATORS, description="Only staff see this."
+    )
+
+
 class ReferenceForm(ConsoleForm):
     reference = StringField("Bank's reference", NOTE_VALIDATORS)
 
@@ -65,6 +72,15 @@ def is_transfer_due(withdrawal: Transaction) -> bool:
     payout = withdrawal.bank_payout
     is_pending = payout is not None and payout.status == PayoutStatus.PENDING
     return is_pending and withdrawal.stage == Stage.PAYING_OUT
+
+
+def get_claimant(withdrawal: Transaction) -> str | None:
+    payout = withdrawal.bank_payout
+    return payout.claimed_by if payout and is_transfer_due(withdrawal) else None
+
+
+def is_claimed_by_current_member(withdrawal: Transaction) -> bool:
+    return get_claimant(withdrawal) == get_current_member().email
 
 
 class WithdrawalQueueView(MoneyQueueView):
@@ -107,12 +123,21 @@ class TransferQueueView(MoneyQueueView):
     roles = (Role.FINANCE,)
     scope = Transaction.payouts.any(Payout.method == Method.BANK)
     decisions: ClassVar = {
+        "claim": Decision(
+            label="Claim this transfer",
+            consequence="Only you will see the bank details, until you record or release it.",
+            action=AuditAction.TRANSFER_CLAIMED,
+            apply=review.claim_bank_transfer,
+            is_offered=lambda case: is_transfer_due(case) and not get_claimant(case),
+            is_primary=True,
+            returns_to_case=True,
+        ),
         "record": Decision(
             label="Record as sent",
             consequence="The client will be told that the money was sent.",
             action=AuditAction.TRANSFER_RECORDED,
             apply=review.record_bank_transfer,
-            is_offered=is_transfer_due,
+            is_offered=is_claimed_by_current_member,
             form_class=ReferenceForm,
             is_primary=True,
         ),
@@ -122,8 +147,17 @@ class TransferQueueView(MoneyQueueView):
             "Confirm only if the bank definitely did not pay.",
             action=AuditAction.TRANSFER_FAILED,
             apply=review.fail_bank_transfer,
-            is_offered=is_transfer_due,
+            is_offered=is_claimed_by_current_member,
             form_class=ReasonForm,
+        ),
+        "release": Decision(
+            label="Release the claim",
+            consequence="A colleague can then claim this transfer and send it. "
+            "Confirm only if the bank shows that it was not sent.",
+            action=AuditAction.TRANSFER_RELEASED,
+            apply=review.release_bank_transfer,
+            is_offered=lambda case: get_claimant(case) is not None,
+            form_class=ReleaseForm,
         ),
     }
 

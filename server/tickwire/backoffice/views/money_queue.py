@@ -6,7 +6,7 @@ from dataclasses import dataclass
 from typing import Any, ClassVar
 
 import sqlalchemy as sa
-from flask import request
+from flask import request, url_for
 from flask.typing import ResponseReturnValue
 from flask_admin import expose
 
@@ -36,6 +36,8 @@ class Decision:
     """Whether a case's page shows this decision. The service decides whether it is legal."""
     form_class: type[ConsoleForm] = ConsoleForm
     is_primary: bool = False
+    returns_to_case: bool = False
+    """Whether the case's page follows the decision, instead of the queue."""
 
 
 class MoneyQueueView(QueueView):
@@ -91,7 +93,8 @@ class MoneyQueueView(QueueView):
                 return self.render_case("money_confirmation", case_id, form=form, decision=decision)
             with form.catch_refusal():
                 summary = self.apply_decision(case_id, decision, form.get_values())
-                return self.confirm_change(f"{format_label(decision.action)}. {summary}.")
+                url = url_for(".show_case", case_id=case_id) if decision.returns_to_case else None
+                return self.confirm_change(f"{format_label(decision.action)}. {summary}.", url)
         return self.render_case("money_case", case_id, form=form, decision=decision)
 
     def apply_decision(self, case_id: uuid.UUID, decision: Decision, values: dict[str, Any]) -> str:

@@ -23,14 +23,20 @@
       ]) }}
     </section>
     {% for payout in transaction.payouts %}
+    {% set is_withheld = payout.method == 'bank' and payout.status == 'pending' and payout.claimed_by != g.staff_member.email %}
     <section class="card">
       <div class="card-header"><h2>{{ payout.amount | money(currency) }} to {{ payout.method }}</h2>{{ ui.pill(payout.status) }}</div>
       {{ ui.facts([
         ('Card', payout.card_brand and (payout.card_brand | label ~ ' ···· ' ~ payout.last_digits)),
         ('Account holder', payout.account_holder),
+      ] + ([
+        ('Bank account', '···· ' ~ (payout.iban or payout.account_number)[-4:] ~ ' (shown in full to whoever claims the transfer)'),
+      ] if is_withheld else [
         ('IBAN', payout.iban),
         ('Account number', payout.account_number),
         ('BIC', payout.bic),
+      ]) + [
+        ('Claimed by', payout.claimed_by),
         ('Reference', payout.reference),
       ]) }}
     </section>

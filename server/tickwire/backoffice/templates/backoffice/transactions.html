@@ -10,6 +10,7 @@
         {% if case is not sameas transaction %}{{ ui.pill(case.kind) }}
         {% elif case.transfer_reference %}{{ case.transfer_reference }}<small>{{ (case.reason or case.stage) | label }}</small>
         {% else %}To {{ case.payouts | map(attribute='method') | unique | join(' and ') }}{% endif %}
+        {% if case.bank_payout and case.bank_payout.claimed_by %}<small>Claimed by {{ case.bank_payout.claimed_by }}</small>{% endif %}
       </td>
       <td>{{ transaction.account.login }}<small>{{ transaction.account.platform }}</small></td>
       <td class="numeric"><strong>{{ admin_view.describe_amount(case) }}</strong></td>
