@@ -7,6 +7,7 @@ from tickwire.alerts import routes as alerts
 from tickwire.auth import routes as auth
 from tickwire.backoffice.commands import staff_commands
 from tickwire.broker import routes as broker
+from tickwire.deletion import routes as deletion
 from tickwire.documents import routes as documents
 from tickwire.economic_calendar import routes as economic_calendar
 from tickwire.economic_calendar.commands import calendar_commands
@@ -45,6 +46,7 @@ BLUEPRINTS = [
     funds.private_blueprint,
     strategies.blueprint,
     seminars.blueprint,
+    deletion.blueprint,
 ]
 
 COMMAND_GROUPS = [
@@ -60,6 +62,7 @@ PACKAGES_WITH_TASKS = [
     "accounts",
     "alerts",
     "auth",
+    "deletion",
     "documents",
     "economic_calendar",
     "funds",

@@ -3,9 +3,12 @@
 import uuid
 from decimal import Decimal
 
+import sqlalchemy as sa
 from flask_babel import LazyString, format_currency, lazy_gettext
 
 from tickwire.accounts.models import TradingAccount
+from tickwire.auth.models import User
+from tickwire.database import db
 from tickwire.notifications.models import Channel
 from tickwire.notifications.outbox import Message, queue_messages
 
@@ -18,7 +21,9 @@ def format_money(amount: Decimal, currency: str) -> LazyString:
 
 
 def notify_client(user_id: uuid.UUID, title: LazyString, body: LazyString, link: str) -> None:
-    queue_messages([Message(user_id, title, body, link)], [Channel.PUSH, Channel.MAIL])
+    """A retained payment can still change, as by a chargeback. Its deleted user is not told."""
+    if db.session.scalar(sa.select(User.deleted_at.is_(None)).where(User.id == user_id)):
+        queue_messages([Message(user_id, title, body, link)], [Channel.PUSH, Channel.MAIL])
 
 
 def notify_opened(account: TradingAccount) -> None:

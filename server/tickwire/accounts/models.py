@@ -82,3 +82,7 @@ class TradingAccount(ClientRecord):
     @property
     def available_balance(self) -> Decimal:
         return max(min(self.balance, self.free_margin) - self.reserved_amount, ZERO)
+
+
+# A live account that the platform did create, whatever its status is now.
+WAS_LIVE = (TradingAccount.type == AccountType.LIVE) & TradingAccount.login.is_not(None)

@@ -81,7 +81,7 @@ def get_own_record(model: type[Record], user_id: uuid.UUID, record_id: uuid.UUID
 
 def lock_record(record: Record) -> Record:
     """Lock the record's owner, then reload the record. Call it before changing the record."""
-    lock_user(record.user_id)
+    lock_user(record.user_id, allow_deleted=True)
     return get_own_record(type(record), record.user_id, record.id)
 
 

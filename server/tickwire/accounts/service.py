@@ -11,6 +11,7 @@ from tickwire.accounts import limits, messages, synchronization
 from tickwire.accounts.balances import get_active_account
 from tickwire.accounts.blockers import get_blockers
 from tickwire.accounts.models import (
+    WAS_LIVE,
     ZERO,
     AccountStatus,
     AccountType,
@@ -64,10 +65,9 @@ def get_account_options() -> dict[str, Any]:
 def list_accounts(user_id: uuid.UUID, *, limit: int, cursor: str | None) -> Page[TradingAccount]:
     """A closed account is listed only if it was live, as its transactions refer to it."""
     record_view(user_id)
-    was_live = (TradingAccount.type == AccountType.LIVE) & TradingAccount.login.is_not(None)
     statement = sa.select(TradingAccount).where(
         TradingAccount.user_id == user_id,
-        (TradingAccount.status != AccountStatus.CLOSED) | was_live,
+        (TradingAccount.status != AccountStatus.CLOSED) | WAS_LIVE,
     )
     sort_columns = [TradingAccount.created_at, TradingAccount.id]
     return fetch_page(statement, sort_columns, limit=limit, cursor=cursor)

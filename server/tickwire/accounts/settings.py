@@ -17,6 +17,13 @@ class AccountSettings(BaseModel):
         description="JSON object of the broker's risk warning by language code. "
         '"en" is required and is shown in place of a missing language.'
     )
+    record_retention_years: int = Field(
+        default=5,
+        ge=1,
+        le=30,
+        description="Years for which the identity and transaction records of a client who held a "
+        "live account are kept after they delete their data.",
+    )
 
     @field_validator("risk_warnings")
     @classmethod

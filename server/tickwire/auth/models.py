@@ -9,14 +9,20 @@ from tickwire.languages import Language
 
 
 class User(Model):
+    """A row with `deleted_at` only anchors retained records. It cannot sign in."""
+
     __tablename__ = "users"
+    __table_args__ = (
+        sa.CheckConstraint("(google_sub IS NULL) = (deleted_at IS NOT NULL)", name="deleted_at"),
+    )
 
     id: Mapped[UuidPrimaryKey]
-    google_sub: Mapped[str] = mapped_column(unique=True)
+    google_sub: Mapped[str | None] = mapped_column(unique=True)
     email: Mapped[str] = mapped_column(index=True)
     language: Mapped[Language] = mapped_column(default=Language.ENGLISH)
     tutorial_done: Mapped[bool] = mapped_column(default=False)
     created_at: Mapped[CreatedAt]
+    deleted_at: Mapped[datetime | None] = mapped_column(index=True)
 
 
 class UserSession(Model):

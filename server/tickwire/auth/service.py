@@ -86,6 +86,15 @@ def update_user(
     return user
 
 
-def lock_user(user_id: uuid.UUID) -> None:
-    """Serialize this user's writes until the transaction ends, so that a limit check holds."""
-    db.session.execute(sa.select(User.id).where(User.id == user_id).with_for_update(key_share=True))
+def lock_user(user_id: uuid.UUID, *, allow_deleted: bool = False) -> None:
+    """Serialize this user's writes until the transaction ends, so that a limit check holds.
+
+    A request that was authenticated just before its user's deletion is refused here. Staff and
+    sweeps, which also change retained records, pass `allow_deleted`.
+    """
+    statement = sa.select(User.deleted_at.is_(None)).where(User.id == user_id)
+    is_active = db.session.scalar(statement.with_for_update(key_share=True))
+    if not (is_active or allow_deleted):
+        raise RefusalError(
+            "unauthenticated", f"User {user_id} was deleted.", status=HTTPStatus.UNAUTHORIZED
+        )

@@ -54,7 +54,7 @@ def add_decision(
             "own_case", "A staff member cannot decide their own case.", status=HTTPStatus.FORBIDDEN
         )
     # The entry's foreign key locks the user too; this order cannot deadlock with their deletion.
-    lock_user(client.id)
+    lock_user(client.id, allow_deleted=True)
     add_entry(member, action, summary, subject_id=subject_id, client=client, note=note)
 
 

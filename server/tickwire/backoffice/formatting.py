@@ -8,6 +8,7 @@ from babel import Locale
 from babel.dates import format_timedelta
 
 from tickwire.database import get_utc_now
+from tickwire.deletion.retention import get_retention_end
 from tickwire.economic_calendar.countries import COUNTRY_NAMES
 
 ENGLISH = Locale("en")
@@ -67,4 +68,5 @@ FILTERS = {
     "label": format_label,
     "country": format_country,
     "language": format_language,
+    "retention_end": get_retention_end,
 }

@@ -83,7 +83,7 @@ def reject_document(document_id: uuid.UUID, reason: str, *, profile_revision: in
 
 
 def lock_for_decision(document_id: uuid.UUID, profile_revision: int) -> tuple[Document, Profile]:
-    lock_user(get_submitted_document(document_id).user_id)
+    lock_user(get_submitted_document(document_id).user_id, allow_deleted=True)
     document = get_submitted_document(document_id)  # It may have changed before the lock was held.
     if document.status != DocumentStatus.UNDER_REVIEW:
         raise RefusalError(

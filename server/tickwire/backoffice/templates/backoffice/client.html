@@ -7,6 +7,7 @@
   {% endif %}
 {% endblock %}
 {% block content %}
+{{ ui.retention_notice(user) }}
 <div class="columns">
   <div class="stack">
     {% if accounts %}

@@ -112,7 +112,7 @@
 
 {% macro client_name(user, profile, url) %}
 <a class="row-link" href="{{ url }}"><bdi>{{ profile.full_name if profile else user.email }}</bdi></a>
-<small>{{ user.email if profile else 'No profile' }}</small>
+<small>{{ user.email if profile else 'No profile' }}{{ ' · Deleted, records retained' if user.deleted_at }}</small>
 {% endmacro %}
 
 {% macro profile_facts(user, profile) %}
@@ -135,6 +135,13 @@
   </div>
   {{ profile_facts(user, profile) }}
 </section>
+{{ retention_notice(user) }}
+{% endmacro %}
+
+{% macro retention_notice(user) %}
+{% if user.deleted_at %}
+{{ notice('This client deleted their data on %s and gets no push or mail. These records are retained until %s.' % (user.deleted_at | date, user.deleted_at | retention_end | date)) }}
+{% endif %}
 {% endmacro %}
 
 {% macro own_case_notice() %}{{ notice('This is your own case. A colleague has to decide it.') }}{% endmacro %}

@@ -1,0 +1,38 @@
+"""The retention period of a former live client's records, and the purge that ends it."""
+
+import uuid
+from datetime import datetime
+
+import sqlalchemy as sa
+from dateutil.relativedelta import relativedelta
+
+from tickwire.accounts.blockers import get_blockers
+from tickwire.accounts.models import WAS_LIVE, TradingAccount
+from tickwire.auth.models import User
+from tickwire.auth.service import lock_user
+from tickwire.context import get_settings
+from tickwire.database import db, get_utc_now
+from tickwire.deletion.erasure import erase_records
+
+
+def requires_retention(user_id: uuid.UUID) -> bool:
+    has_live_account = sa.exists().where(TradingAccount.user_id == user_id, WAS_LIVE)
+    return bool(db.session.scalar(sa.select(has_live_account)))
+
+
+def get_retention_period() -> relativedelta:
+    return relativedelta(years=get_settings().record_retention_years)
+
+
+def get_retention_end(deleted_at: datetime) -> datetime:
+    return deleted_at + get_retention_period()
+
+
+def purge_expired_records() -> None:
+    """Commit once per client. One whose payment is still with staff waits for a later run."""
+    statement = sa.select(User.id).where(User.deleted_at <= get_utc_now() - get_retention_period())
+    for user_id in db.session.scalars(statement).all():
+        lock_user(user_id, allow_deleted=True)
+        if not get_blockers(user_id):
+            erase_records(user_id)
+        db.session.commit()
