@@ -3,11 +3,11 @@
 import base64
 from collections.abc import Sequence
 from dataclasses import dataclass
-from typing import Any, Generic, TypeVar
+from typing import Annotated, Any, Generic, TypeVar
 
 import sqlalchemy as sa
 from marshmallow import Schema, fields, validate
-from pydantic import TypeAdapter
+from pydantic import Field, TypeAdapter
 from sqlalchemy.orm import InstrumentedAttribute
 
 from tickwire.api.json import encode_json
@@ -51,8 +51,16 @@ def encode_cursor(item: object, sort_columns: SortColumns) -> str:
     return base64.urlsafe_b64encode(encode_json(values)).decode()
 
 
+def get_value_type(column: InstrumentedAttribute[Any]) -> Any:
+    """PostgreSQL raises an error for an integer parameter that is wider than its column."""
+    if not isinstance(column.type, sa.Integer):
+        return column.type.python_type
+    bound = 2**63 if isinstance(column.type, sa.BigInteger) else 2**31
+    return Annotated[int, Field(ge=-bound, lt=bound)]
+
+
 def decode_cursor(cursor: str, sort_columns: SortColumns) -> Any:
-    value_types = tuple(column.type.python_type for column in sort_columns)
+    value_types = tuple(get_value_type(column) for column in sort_columns)
     adapter: TypeAdapter[Any] = TypeAdapter(tuple[value_types])  # type: ignore[valid-type]
     try:
         return adapter.validate_json(base64.urlsafe_b64decode(cursor))
