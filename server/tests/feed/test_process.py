@@ -3,6 +3,7 @@ import subprocess
 import sys
 from contextlib import contextmanager
 
+import pytest
 import sqlalchemy as sa
 
 from tests.feed.support import (
@@ -15,6 +16,8 @@ from tests.feed.support import (
     run_feed_thread,
 )
 from tests.support import wait_until
+from tickwire.alerts import monitor
+from tickwire.alerts.models import Alert
 from tickwire.database import db
 from tickwire.feed import process
 from tickwire.feed.lock import LOCK_KEY
@@ -70,6 +73,22 @@ def test_stopping_saves_the_open_candles(app, monkeypatch):
         source.send_ticks(create_tick("12:30:00", 1.1))
 
     assert len(list_candles("M1")) == 1
+
+
+@pytest.mark.parametrize("is_lock_lost", [False, True])
+def test_stopping_commits_every_batch_of_fired_alerts(app, client, monkeypatch, is_lock_lost):
+    monkeypatch.setattr(process, "FLUSH_SECONDS", 3600)
+    monkeypatch.setattr(monitor, "MAX_FIRINGS_PER_COMMIT", 2)
+    for _ in range(5):
+        add_alert(client.user, "EUR/USD", "above", "1.2")
+
+    with db.engine.connect() as rival, run_feed_thread(app, QueueQuoteSource()) as source:
+        source.send_ticks(create_tick("12:30:00", 1.21))
+        if is_lock_lost:
+            rival.execute(sa.select(sa.func.pg_terminate_backend(get_lock_holder())))
+            rival.execute(sa.select(sa.func.pg_advisory_xact_lock(LOCK_KEY)))
+
+    assert db.session.scalars(sa.select(Alert.active)).all() == [False] * 5
 
 
 def test_changed_catalogue_is_subscribed_without_a_restart(app, monkeypatch):

@@ -67,6 +67,11 @@ class PriceAlertMonitor:
             db.session.rollback()
             self.close()
 
+    def commit_all_firings(self) -> None:
+        """Commit every batch that is left, before the feed stops or stands by."""
+        while self._firings:
+            self._commit_firings()
+
     def close(self) -> None:
         """Release the listening connection. The next `synchronize` reloads the whole index."""
         if self._listener is not None:

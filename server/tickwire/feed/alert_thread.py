@@ -24,6 +24,10 @@ class AlertThread:
         self._wait_for_run()
         self._monitor.synchronize()
 
+    def commit_all_firings(self) -> None:
+        self._executor.shutdown()
+        self._monitor.commit_all_firings()
+
     def close(self) -> None:
         self._executor.shutdown()
         self._monitor.close()

@@ -93,11 +93,15 @@ class FeedProcess:
         with closing(AlertThread(feed.alert_monitor)) as alerts:
             with self._tolerate_outage():
                 alerts.synchronize_now()
-            while not self._stop_event.is_set():
-                self._read_source(feed, alerts)
-            with self._tolerate_outage():
-                self._flush(feed, save=True)
-                alerts.synchronize_now()
+            try:
+                while not self._stop_event.is_set():
+                    self._read_source(feed, alerts)
+                with self._tolerate_outage():
+                    self._flush(feed, save=True)
+            finally:
+                # This needs no lock: an alert that the next feed fires too is committed once.
+                with self._tolerate_outage():
+                    alerts.commit_all_firings()
 
     def _read_source(self, feed: Feed, alerts: AlertThread) -> None:
         """Return when the process must stop or the catalogue has changed."""
