@@ -1,12 +1,11 @@
 """The application factory that the api, the feed, the worker and the CLI share."""
 
-from importlib.metadata import version
 from pathlib import Path
 
 from flask import Flask
 from flask_babel import Babel
 from flask_migrate import Migrate
-from redis import Redis
+from redis import BlockingConnectionPool, Redis
 from sqlalchemy import make_url
 from werkzeug.middleware.proxy_fix import ProxyFix
 
@@ -19,6 +18,7 @@ from tickwire.background import create_celery
 from tickwire.backoffice.console import init_back_office
 from tickwire.database import db
 from tickwire.gateways.container import Gateways
+from tickwire.operations import routes as operations
 from tickwire.realtime.server import init_realtime
 from tickwire.registry import BLUEPRINTS, COMMAND_GROUPS, register_tasks
 from tickwire.settings import Settings
@@ -26,6 +26,17 @@ from tickwire.settings import Settings
 MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
 MAX_BODY_BYTES = 256 * 1024
 REDIS_TIMEOUTS = {"socket_connect_timeout": 2, "socket_timeout": 5}
+REDIS_POOL_SIZE = 50
+REDIS_POOL_TIMEOUT_SECONDS = 5
+POSTGRESQL_OPTIONS = {
+    "connect_timeout": 5,
+    "options": "-c timezone=UTC",
+    # A connection to a host that has vanished, as in a failover, fails after about 30 s.
+    "keepalives_idle": 15,
+    "keepalives_interval": 5,
+    "keepalives_count": 3,
+    "tcp_user_timeout": 30_000,
+}
 
 
 def create_app(settings: Settings, gateways: Gateways) -> Flask:
@@ -41,10 +52,12 @@ def create_app(settings: Settings, gateways: Gateways) -> Flask:
     app.extensions.update(
         settings=settings,
         gateways=gateways,
-        redis=Redis.from_url(str(settings.redis_url), **REDIS_TIMEOUTS),
+        redis=create_redis(str(settings.redis_url)),
         celery=create_celery(app, str(settings.redis_url)),
     )
     init_database(app, settings)
+    # Registered first, so that its timer starts before another hook can refuse the request.
+    app.register_blueprint(operations.blueprint)
     limiter.init_app(app)
     Babel(app)
     init_api(app)
@@ -57,6 +70,14 @@ def create_app(settings: Settings, gateways: Gateways) -> Flask:
     return app
 
 
+def create_redis(url: str) -> Redis:
+    """When thousands of clients connect at once, they queue for the pool's connections."""
+    pool = BlockingConnectionPool.from_url(
+        url, max_connections=REDIS_POOL_SIZE, timeout=REDIS_POOL_TIMEOUT_SECONDS, **REDIS_TIMEOUTS
+    )
+    return Redis(connection_pool=pool)
+
+
 def init_database(app: Flask, settings: Settings) -> None:
     url = make_url(str(settings.database_url)).set(drivername="postgresql+psycopg")
     app.config["SQLALCHEMY_DATABASE_URI"] = url
@@ -66,7 +87,7 @@ def init_database(app: Flask, settings: Settings) -> None:
         "max_overflow": 20,
         "pool_timeout": 10,
         "hide_parameters": True,
-        "connect_args": {"connect_timeout": 5, "options": "-c timezone=UTC"},
+        "connect_args": POSTGRESQL_OPTIONS,
     }
     db.init_app(app)
     Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY))
@@ -74,7 +95,7 @@ def init_database(app: Flask, settings: Settings) -> None:
 
 def init_api(app: Flask) -> None:
     app.config.update(
-        API_TITLE="Tickwire API", API_VERSION=version("tickwire"), OPENAPI_VERSION="3.1.0"
+        API_TITLE="Tickwire API", API_VERSION=operations.VERSION, OPENAPI_VERSION="3.1.0"
     )
     api = Api(app)
     api.register_field(MoneyField, "string", None)

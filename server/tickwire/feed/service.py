@@ -10,6 +10,7 @@ from tickwire.feed.storage import restore_instruments, save_instruments
 from tickwire.gateways.quote_source import Rejection, RejectionCause, Tick, TickBatch
 from tickwire.market.instruments import list_instruments
 from tickwire.market.quote_cache import mark_feed_alive, store_quotes
+from tickwire.operations.heartbeats import store_heartbeat
 from tickwire.realtime.bus import publish_events
 
 MAX_CLOCK_SKEW = timedelta(minutes=1)
@@ -42,6 +43,7 @@ class Feed:
         store_quotes([quote for instrument in instruments if (quote := instrument.get_quote())])
         if self._is_source_connected:
             mark_feed_alive(simulated=self._simulated)
+            store_heartbeat("feed")
         if events:
             publish_events(events)
         self._rejections.store_counts()

@@ -3,7 +3,6 @@
 import logging
 from collections.abc import Iterable
 from typing import Any, cast
-from wsgiref.types import StartResponse, WSGIApplication, WSGIEnvironment
 
 from flask import Flask, request
 from flask_socketio import SocketIO, emit
@@ -13,18 +12,19 @@ from sqlalchemy.exc import SQLAlchemyError
 
 from tickwire.api.errors import render_refusal
 from tickwire.auth.service import resume_session
+from tickwire.database import db
 from tickwire.errors import RefusalError
 from tickwire.market.quote_cache import get_quotes
 from tickwire.realtime.bus import QUOTES_ROOM_PREFIX, get_user_room
 from tickwire.realtime.client_socket import ClientSocket
 from tickwire.realtime.fan_out import FanOut, encode_frame
+from tickwire.realtime.middleware import SOCKET_KEY, ClientSocketMiddleware
 from tickwire.realtime.relay import STATUS_ROOM, Relay
 from tickwire.realtime.schemas import RoomsSchema
 from tickwire.realtime.status import get_status
 
 logger = logging.getLogger(__name__)
 
-SOCKET_KEY = "gunicorn.socket"
 MAX_ROOMS_PER_CLIENT = 250
 MAX_MESSAGE_BYTES = 8 * 1024
 
@@ -78,6 +78,9 @@ class EventHandlers:
             logger.warning("PostgreSQL is unavailable; a signed-in client was disconnected.")
             get_client().abort()
             return
+        finally:
+            # When thousands reconnect at once, none may keep a connection while it waits for Redis.
+            db.session.close()
         self._fan_out.join_rooms(get_client(), {STATUS_ROOM, *private_rooms})
         emit("status", get_status())
 
@@ -108,18 +111,6 @@ def acknowledge_refusal(error: Exception) -> dict[str, Any]:
     return body
 
 
-def wrap_client_sockets(wsgi_app: WSGIApplication) -> WSGIApplication:
-    def handle_request(environ: WSGIEnvironment, start_response: StartResponse) -> Iterable[bytes]:
-        is_upgrade = environ.get("HTTP_UPGRADE", "").lower() == "websocket"
-        if is_upgrade and SOCKET_KEY in environ:
-            environ[SOCKET_KEY] = ClientSocket(environ[SOCKET_KEY])
-            # Declines permessage-deflate, which costs each client CPU and a compressor's memory.
-            environ.pop("HTTP_SEC_WEBSOCKET_EXTENSIONS", None)
-        return wsgi_app(environ, start_response)
-
-    return handle_request
-
-
 def init_realtime(app: Flask) -> None:
     socket_io = SocketIO(
         app,
@@ -140,4 +131,5 @@ def init_realtime(app: Flask) -> None:
     socket_io.on_event("join", handlers.handle_join)
     socket_io.on_event("leave", handlers.handle_leave)
     socket_io.on_error_default(acknowledge_refusal)
-    app.wsgi_app = wrap_client_sockets(app.wsgi_app)  # type: ignore[method-assign, assignment]
+    middleware = app.extensions["client_sockets"] = ClientSocketMiddleware(app.wsgi_app)
+    app.wsgi_app = middleware  # type: ignore[method-assign]

@@ -1,0 +1,86 @@
+from datetime import timedelta
+
+import pytest
+import sqlalchemy as sa
+import time_machine
+from pydantic import SecretStr
+
+from tests.alerts.support import store_bid
+from tests.notifications.support import queue_notifications
+from tickwire.context import get_settings
+from tickwire.database import db, get_utc_now
+from tickwire.notifications.models import Channel
+from tickwire.operations.heartbeats import store_heartbeat
+
+TOKEN = "a-metrics-token-of-32-characters"
+
+
+@pytest.fixture
+def http_client(app):
+    return app.test_client()
+
+
+@pytest.fixture
+def read_metrics(http_client, monkeypatch):
+    monkeypatch.setattr(get_settings(), "metrics_token", SecretStr(TOKEN))
+    return lambda token=TOKEN: http_client.get(
+        "/metrics", headers={"Authorization": f"Bearer {token}"}
+    )
+
+
+def test_instance_is_ready_before_any_feed_has_run(http_client):
+    response = http_client.get("/ready")
+
+    assert response.status_code == 200
+    assert (response.json["quoteAgeSeconds"], response.json["feedAgeSeconds"]) == (None, None)
+    assert {source["ageSeconds"] for source in response.json["sources"]} == {None}
+
+
+def test_readiness_reports_the_ages_of_the_newest_quote_and_of_the_feed(http_client):
+    with time_machine.travel(get_utc_now(), tick=False) as clock:
+        store_bid(1.3, "GBP/USD")
+        clock.shift(timedelta(seconds=60))
+        store_bid(1.1)
+        clock.shift(timedelta(seconds=20))
+        store_heartbeat("feed")
+        clock.shift(timedelta(seconds=10))
+
+        report = http_client.get("/ready").json
+
+    assert (report["quoteAgeSeconds"], report["feedAgeSeconds"]) == (30, 10)
+
+
+@pytest.mark.parametrize(("revision", "expected_status"), [("0001", 503), ("later", 200)])
+def test_instance_is_not_ready_until_its_migrations_have_run(
+    http_client, revision, expected_status
+):
+    """The request shares this test's session, whose change it rolls back."""
+    update = sa.text("UPDATE alembic_version SET version_num = :revision")
+    db.session.execute(update, {"revision": revision})
+
+    assert http_client.get("/ready").status_code == expected_status
+
+
+def test_metrics_do_not_exist_without_a_configured_token(http_client):
+    assert http_client.get("/metrics", headers={"Authorization": "Bearer "}).status_code == 404
+
+
+@pytest.mark.parametrize("token", ["", "wrong", "é"])
+def test_metrics_need_the_token(read_metrics, token):
+    assert read_metrics(token).status_code == 404
+
+
+def test_metrics_show_the_outbox(read_metrics, client):
+    queue_notifications(client, Channel.MAIL)
+
+    assert 'tickwire_outbox_size{channel="mail"} 1.0' in read_metrics().text
+
+
+def test_feed_that_never_ran_has_an_infinite_age(read_metrics):
+    assert "tickwire_feed_age_seconds +Inf" in read_metrics().text
+
+
+def test_unknown_paths_and_methods_share_one_time_series(read_metrics, http_client):
+    http_client.open("/no-such-path", method="BREW")
+
+    assert 'method="other",route="unmatched",status="404"' in read_metrics().text
