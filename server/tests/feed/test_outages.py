@@ -1,7 +1,6 @@
 import flask_migrate
 import pytest
 
-from tests.feed.servers import run_postgresql, run_redis
 from tests.feed.support import (
     QueueQuoteSource,
     create_tick,
@@ -9,9 +8,9 @@ from tests.feed.support import (
     list_candles,
     run_feed_thread,
 )
+from tests.stack.servers import create_isolated_app, run_postgresql, run_redis
 from tests.support import wait_until
 from tickwire.database import db
-from tickwire_dev.app import create_dev_app
 
 
 @pytest.fixture(scope="module")
@@ -29,7 +28,7 @@ def redis():
 @pytest.fixture
 def isolated_app(migrated_app, environment, postgresql, redis):
     urls = {"database_url": postgresql.url, "redis_url": redis.url}
-    app = create_dev_app(environment.model_copy(update=urls))
+    app = create_isolated_app(environment.model_copy(update=urls))
     with app.app_context():
         flask_migrate.upgrade()
         yield app

@@ -1,5 +1,4 @@
 import json
-import os
 import socket
 import subprocess
 import sys
@@ -8,6 +7,7 @@ from itertools import count
 
 import websocket
 
+from tests.feed.support import build_process_variables
 from tickwire.realtime.bus import RoomEvent, publish_events
 
 TIMEOUT_SECONDS = 90
@@ -17,23 +17,13 @@ DISCONNECTION_ERRORS = (websocket.WebSocketConnectionClosedException, Connection
 @contextmanager
 def run_api(environment, **variables):
     """Run the dev entry under gunicorn with gevent, and yield its port."""
-    variables = {
-        **os.environ,
-        "PYTHONPATH": os.pathsep.join(sys.path),
-        "DATABASE_URL": environment.database_url,
-        "REDIS_URL": environment.redis_url,
-        "DEV_STATE_DIRECTORY": str(environment.state_directory),
-        "DEV_API_PORT": str(environment.api_port),
-        "DEV_STAND_IN_PORT": str(environment.stand_in_port),
-        **variables,
-    }
+    variables = build_process_variables(environment) | variables
     with socket.create_server(("127.0.0.1", 0)) as listener:
         command = [sys.executable, "-m", "gunicorn", f"--bind=fd://{listener.fileno()}"]
         command += [
-            "--worker-class=gevent",
+            "--config=python:tickwire.gunicorn_config",
             "--timeout=0",
             "--graceful-timeout=0",
-            "--no-control-socket",
         ]
         with subprocess.Popen(
             [*command, "tickwire_dev.entry:app"], env=variables, pass_fds=[listener.fileno()]

@@ -7,8 +7,12 @@ import subprocess
 import tempfile
 from contextlib import contextmanager
 from pathlib import Path
+from unittest.mock import patch
+
+import celery
 
 from tests.support import find_free_port, wait_until
+from tickwire_dev.app import create_dev_app
 
 
 class ServerProcess:
@@ -20,7 +24,7 @@ class ServerProcess:
 
     def start(self):
         self._child = subprocess.Popen(self._command, **self._options)
-        wait_until(lambda: subprocess.call(self._ready_command, **self._options) == 0)
+        wait_until(lambda: subprocess.call(self._ready_command, **self._options) == 0, 90)
 
     def stop(self):
         self._child.send_signal(signal.SIGINT)
@@ -61,3 +65,13 @@ def run_postgresql():
             **options,
         ) as server:
             yield server
+
+
+def create_isolated_app(environment):
+    """Build an app on other servers, leaving the process-wide limiter and Celery app unchanged."""
+    session_celery = celery.current_app._get_current_object()
+    with patch("tickwire.app.limiter"):
+        app = create_dev_app(environment)
+    session_celery.set_default()
+    session_celery.set_current()
+    return app

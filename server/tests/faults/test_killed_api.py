@@ -1,0 +1,116 @@
+"""The api dies while it serves a request. The app then retries with the same key."""
+
+from functools import partial
+
+import pytest
+
+from tests.faults.commit_holds import CommitMoment
+from tests.faults.support import SHARED_DEPLOYMENT, get_id, kill_process
+from tests.stack.deployment import wait_for
+from tests.stack.proxy import Fault
+from tests.stack.trader import Trader, start_in_background
+
+pytestmark = SHARED_DEPLOYMENT
+
+DEPOSIT_STAGES = ("creating_checkout", "awaiting_payment", "crediting")
+DEPOSIT_STEPS = [(stage, moment) for stage in DEPOSIT_STAGES for moment in CommitMoment]
+CHECKOUT_FAULTS = (Fault.REQUEST_LOST, Fault.REPLY_LOST)
+
+
+def hold_checkout_call(deployment, trader, fault):
+    """The call is told from the others by its amount, which is sent in its body."""
+    amount = get_distinct_amount(fault)
+    is_held = deployment.stand_ins.proxies["payments"].add_fault(fault, f'"{amount}')
+    start_in_background(partial(request_distinct_deposit, trader, fault))
+    return is_held
+
+
+def get_distinct_amount(fault):
+    return 711 + CHECKOUT_FAULTS.index(fault)
+
+
+def request_distinct_deposit(trader, fault):
+    amount = get_distinct_amount(fault)
+    return trader.post_transaction("deposit", amount, "deposit-key", method="card")
+
+
+def hold_deposit(holds, trader, stage, moment):
+    is_held = holds.add_hold(moment, trader, stage)
+    if stage == "crediting":
+        start_in_background(partial(trader.pay_checkout, get_id(trader.request_deposit())))
+    else:
+        start_in_background(trader.request_deposit)
+    return is_held
+
+
+def hold_withdrawal(holds, trader, moment):
+    is_held = holds.add_hold(moment, trader, "awaiting_review")
+    start_in_background(trader.request_withdrawal)
+    return is_held
+
+
+@pytest.fixture(scope="module")
+def traders(deployment, holds):
+    """One trader for each step, all of whose requests one `kill -9` has interrupted."""
+    with deployment.app.app_context():
+        steps = [*DEPOSIT_STEPS, *CHECKOUT_FAULTS, *CommitMoment]
+        traders = {step: Trader(deployment) for step in steps}
+        for moment in CommitMoment:
+            traders[moment].deposit_id = traders[moment].complete_deposit()
+        checks = [hold_deposit(holds, traders[step], *step) for step in DEPOSIT_STEPS]
+        checks += [hold_withdrawal(holds, traders[moment], moment) for moment in CommitMoment]
+        checks += [hold_checkout_call(deployment, traders[each], each) for each in CHECKOUT_FAULTS]
+        wait_for(lambda: all(is_held() for is_held in checks))
+        kill_process(deployment, holds, deployment.api)
+        deployment.api.start()
+    return traders
+
+
+@pytest.mark.parametrize(("stage", "moment"), DEPOSIT_STEPS)
+def test_deposit_is_credited_once(traders, stage, moment):
+    trader = traders[stage, moment]
+
+    deposit_id = get_id(trader.request_deposit())
+    # A provider whose callback was interrupted does not repeat it here, so the poll must find it.
+    if stage != "crediting":
+        trader.pay_checkout(deposit_id)
+    trader.wait_for_stage(deposit_id, "completed")
+
+    assert trader.get_ledger() == (150, 150, ["completed"])
+
+
+@pytest.mark.parametrize("fault", CHECKOUT_FAULTS)
+def test_deposit_whose_checkout_call_was_interrupted_is_credited_once(traders, fault):
+    trader = traders[fault]
+
+    deposit_id = get_id(request_distinct_deposit(trader, fault))
+    trader.pay_checkout(deposit_id)
+    trader.wait_for_stage(deposit_id, "completed")
+
+    expected_balance = 100 + get_distinct_amount(fault)
+    assert trader.get_ledger() == (expected_balance, expected_balance, ["completed"])
+
+
+@pytest.mark.parametrize("moment", CommitMoment)
+def test_withdrawal_is_paid_once(traders, moment):
+    trader = traders[moment]
+
+    withdrawal_id = get_id(trader.request_withdrawal())
+    trader.approve_withdrawal(withdrawal_id)
+    trader.wait_for_stage(withdrawal_id, "completed")
+
+    assert trader.get_ledger() == (120, 120, ["completed", "completed"])
+    assert trader.get_refunded_amount(trader.deposit_id) == 30
+
+
+def test_alert_fires_while_no_api_runs(deployment, holds, trader):
+    trader.create_alert()
+    kill_process(deployment, holds, deployment.api)
+
+    deployment.stand_ins.raise_bid()
+    try:
+        wait_for(lambda: trader.list_push_ids("/chart"))
+    finally:
+        deployment.api.start()
+
+    assert len(trader.wait_for_alert()) == 1
