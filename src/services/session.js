@@ -17,6 +17,11 @@ function writeSecureValue(key, value) {
 
 function removeUserQueries() {
   queryClient.removeQueries({ queryKey: [USER_SCOPE] });
+  // The keys of the "My feed" lists hold the user's choices.
+  queryClient.removeQueries({
+    queryKey: ['news'],
+    predicate: ({ queryKey }) => 'feedSymbol' in queryKey[1],
+  });
 }
 
 export async function restoreSession() {

@@ -7,6 +7,7 @@ import { View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import { useAlertSwitch } from '../../hooks/useAlerts';
+import { useTheme } from '../../hooks/useTheme';
 import { formatDate } from '../../i18n/dates';
 import { showError } from '../../services/feedback';
 import { Icon } from '../common/Icon';
@@ -23,6 +24,10 @@ function renderDeleteBackground() {
     </View>
   );
 }
+
+// Swipeable's sides are physical, so Arabic takes the other one.
+const SWIPE_TO_LEFT = { renderRightActions: renderDeleteBackground, overshootRight: false };
+const SWIPE_TO_RIGHT = { renderLeftActions: renderDeleteBackground, overshootLeft: false };
 
 /** A swipe, or the screen reader's Delete action, asks to delete the alert. */
 function useDeletion(alert) {
@@ -67,6 +72,7 @@ export function AlertRow({
   children,
 }) {
   const { t } = useTranslation();
+  const { isRightToLeft } = useTheme();
   const switchProps = useAlertSwitch(alert, onSwitchError);
   const { swipeableProps, touchableProps, dialog } = useDeletion(alert);
   const name = `${title}, ${subtitle}`;
@@ -74,11 +80,7 @@ export function AlertRow({
 
   return (
     <View className="-mx-4">
-      <Swipeable
-        {...swipeableProps}
-        overshootRight={false}
-        renderRightActions={renderDeleteBackground}
-      >
+      <Swipeable {...swipeableProps} {...(isRightToLeft ? SWIPE_TO_RIGHT : SWIPE_TO_LEFT)}>
         <View className="flex-row items-center gap-1 bg-card px-4">
           <Touchable
             {...touchableProps}

@@ -15,7 +15,7 @@ export function DetailRow({ label, value, tone, numeric, trailing }) {
         tone={tone}
         numeric={numeric}
         align="end"
-        className="flex-1"
+        className="min-w-0 flex-1"
       >
         {value}
       </Text>
