@@ -20,7 +20,7 @@ function removeUserQueries() {
   // The keys of the "My feed" lists hold the user's choices.
   queryClient.removeQueries({
     queryKey: ['news'],
-    predicate: ({ queryKey }) => 'feedSymbol' in queryKey[1],
+    predicate: ({ queryKey }) => Boolean(queryKey[1]?.feedSymbol),
   });
 }
 
