@@ -17,6 +17,7 @@ from tickwire.market.instruments import list_instruments
 from tickwire.market.models import Instrument
 from tickwire_dev.feed.market_moves import MarketMove, pop_moves
 from tickwire_dev.market.prices import get_asset, get_usual_spread, get_volatility, split_symbol
+from tickwire_dev.market.shocks import SPREAD_DECAY_SECONDS, Shock, list_due_shocks
 
 STEP_SECONDS = 0.05
 TICKS_PER_SECOND = 2.5
@@ -64,12 +65,12 @@ class RandomWalk:
         if bid <= 0:
             return
         currency = self.set_bid(move.symbol, bid, move.currency)
-        symbols = [symbol for symbol in self._instruments if currency in split_symbol(symbol)]
-        self._due_symbols.update(symbols)
-        if move.spread_seconds > 0:
-            ends_at = time.monotonic() + move.spread_seconds
-            widening = SpreadWidening(move.spread_factor, move.spread_seconds, ends_at)
-            self._widenings |= dict.fromkeys(symbols, widening)
+        self._disturb_pairs(currency, move.spread_factor, move.spread_seconds)
+
+    def apply_shock(self, shock: Shock) -> None:
+        if shock.currency in self._values:
+            self._values[shock.currency] *= math.exp(shock.log_return)
+            self._disturb_pairs(shock.currency, shock.spread_factor, SPREAD_DECAY_SECONDS)
 
     def generate_ticks(self) -> list[Tick]:
         """Advance by the time since the previous call."""
@@ -83,6 +84,15 @@ class RandomWalk:
             for symbol, instrument in self._instruments.items()
             if symbol in due_symbols or random.random() < seconds * TICKS_PER_SECOND
         ]
+
+    def _disturb_pairs(self, currency: str, spread_factor: float, spread_seconds: float) -> None:
+        """Make every pair of `currency` tick at once, and widen its spread."""
+        symbols = [symbol for symbol in self._instruments if currency in split_symbol(symbol)]
+        self._due_symbols.update(symbols)
+        if spread_seconds > 0:
+            ends_at = time.monotonic() + spread_seconds
+            widening = SpreadWidening(spread_factor, spread_seconds, ends_at)
+            self._widenings |= dict.fromkeys(symbols, widening)
 
     def _create_tick(self, instrument: Instrument, now: float) -> Tick:
         spread = get_usual_spread(instrument) * random.uniform(*SPREAD_VARIATION)
@@ -113,6 +123,11 @@ class RandomWalkQuoteSource:
 
     def stream_ticks(self, provider_symbols: Mapping[str, str]) -> Generator[TickBatch, None, None]:
         walk = load_random_walk()
+        checked_at = get_utc_now()
         while True:
+            now = get_utc_now()
+            for shock in list_due_shocks(checked_at, now):
+                walk.apply_shock(shock)
+            checked_at = now
             yield TickBatch(advance_random_walk(walk))
             time.sleep(STEP_SECONDS)
