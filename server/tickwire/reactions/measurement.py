@@ -19,10 +19,15 @@ SPREAD_LEAD = timedelta(minutes=1)
 SPREAD_WINDOW = timedelta(minutes=5)
 
 # Every subquery is a range of a primary key, so the length of the history does not matter.
+# The limits cut no rows. Without them the planner's estimate grows with the table, and it spends
+# longer on JIT compilation than on the query.
 SELECT_WINDOWS = sa.text("""
     SELECT start, base.c AS base_price, following.candles, (
-        SELECT max(peak) FROM minute_spreads
-        WHERE symbol = :symbol AND t >= start - :spread_lead AND t < start + :spread_window
+        SELECT max(peak) FROM (
+            SELECT peak FROM minute_spreads
+            WHERE symbol = :symbol AND t >= start - :spread_lead AND t < start + :spread_window
+            ORDER BY t LIMIT :window_minutes
+        ) AS spreads
     ) AS peak_spread
     FROM unnest(CAST(:starts AS timestamptz[])) AS starts (start),
         LATERAL (
@@ -32,8 +37,11 @@ SELECT_WINDOWS = sa.text("""
         ) AS base,
         LATERAL (
             SELECT array_agg(ARRAY[date_part('epoch', t - start) / 60, h, l, c] ORDER BY t)
-            FROM candles
-            WHERE symbol = :symbol AND frame = 'M1' AND t >= start AND t < start + :window
+            FROM (
+                SELECT t, h, l, c FROM candles
+                WHERE symbol = :symbol AND frame = 'M1' AND t >= start AND t < start + :window
+                ORDER BY t LIMIT :window_minutes
+            ) AS minutes
         ) AS following (candles)
     WHERE following.candles IS NOT NULL
 """)
@@ -95,6 +103,7 @@ def measure_windows(
         "symbol": instrument.symbol,
         "starts": list(starts),
         "window": timedelta(minutes=max(WINDOW_MINUTES)),
+        "window_minutes": max(WINDOW_MINUTES),
         "max_close_age": MAX_CLOSE_AGE,
         "spread_lead": SPREAD_LEAD,
         "spread_window": SPREAD_WINDOW,

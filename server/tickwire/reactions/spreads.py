@@ -17,14 +17,19 @@ WIDE_FACTOR = 2
 MIN_WIDE_EXCESS_PIPS = 1
 
 # The period ends at the newest stored minute, so that a weekend does not empty it.
+# The limit cuts no rows; it keeps the planner's estimate from growing with the table.
 SELECT_MEDIAN_SPREADS = sa.text("""
     SELECT symbols.symbol, recent.median, recent.minute_count
     FROM unnest(CAST(:symbols AS text[])) AS symbols (symbol),
         LATERAL (
             SELECT percentile_cont(0.5) WITHIN GROUP (ORDER BY mean), count(*)
-            FROM minute_spreads
-            WHERE symbol = symbols.symbol
-                AND t > (SELECT max(t) FROM minute_spreads WHERE symbol = symbols.symbol) - :period
+            FROM (
+                SELECT mean FROM minute_spreads
+                WHERE symbol = symbols.symbol AND t > (
+                    SELECT max(t) FROM minute_spreads WHERE symbol = symbols.symbol
+                ) - :period
+                ORDER BY t DESC LIMIT :period_minutes
+            ) AS minutes
         ) AS recent (median, minute_count)
     WHERE recent.minute_count >= :min_minute_count
 """)
@@ -47,6 +52,7 @@ def list_usual_spreads(instruments: Sequence[Instrument]) -> list[UsualSpread]:
     parameters = {
         "symbols": list(instruments_by_symbol),
         "period": USUAL_PERIOD,
+        "period_minutes": USUAL_PERIOD // timedelta(minutes=1),
         "min_minute_count": MIN_MINUTE_COUNT,
     }
     return [

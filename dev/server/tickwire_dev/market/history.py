@@ -25,7 +25,7 @@ STEPS_PER_PERIOD = 3
 BUSY_UTC_HOURS = range(7, 17)
 # A uniform draw of this width has a standard deviation of 1, and is cheaper than a normal one.
 UNIFORM_WIDTH = math.sqrt(12)
-TURBULENT_STEP_COUNT = 20 * STEPS_PER_PERIOD
+TURBULENT_STEP_COUNT = 40 * STEPS_PER_PERIOD
 
 
 class CandleSpan(NamedTuple):
@@ -110,4 +110,4 @@ class SimulatedMarket:
         first_step = (bisect_right(self._starts, shock.time) - 1) * STEPS_PER_PERIOD
         for offset in range(min(TURBULENT_STEP_COUNT, len(returns) - first_step)):
             jump = shock.log_return if offset == 0 else 0
-            returns[first_step + offset] += generator.gauss(jump, shock.scale / (5 + offset))
+            returns[first_step + offset] += generator.gauss(jump, 2 * shock.scale / (8 + offset))

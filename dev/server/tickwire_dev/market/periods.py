@@ -14,7 +14,7 @@ from tickwire_dev.market.shocks import Shock
 # How many of the latest trading days have all candles of each frame. W1 follows D1.
 DAY_COUNTS = {Frame.M1: 3, Frame.M5: 5, Frame.M15: 10, Frame.H1: 65, Frame.H4: 130, Frame.D1: 520}
 SMALLER_FRAMES = {larger: smaller for smaller, larger in pairwise(Frame)}
-WINDOW_BEFORE_RELEASE = timedelta(minutes=15)
+WINDOW_BEFORE_RELEASE = timedelta(minutes=20)
 WINDOW_AFTER_RELEASE = timedelta(minutes=60)
 
 

@@ -15,7 +15,7 @@ from tickwire_dev.economic_calendar.schedule import (
 )
 from tickwire_dev.economic_calendar.series import FREQUENT_SERIES
 
-MONTHLY_SCALE = 0.0018
+MONTHLY_SCALE = 0.0012
 # The weekly series are also the frequent ones, so larger moves would swamp the random walk.
 WEEKLY_SCALE = 0.0006
 WEEKLY_TITLES = {series.title for series in FREQUENT_SERIES}
