@@ -4,11 +4,13 @@ import Settings from 'lucide-react-native/icons/settings';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '../../src/components/common/IconButton';
-import { QuickAccess } from '../../src/components/dashboard/QuickAccess';
 import { Logo } from '../../src/components/common/Logo';
 import { Screen } from '../../src/components/common/Screen';
 import { ScrollBody } from '../../src/components/common/ScrollBody';
 import { DashboardRates } from '../../src/components/dashboard/DashboardRates';
+import { QuickAccess } from '../../src/components/dashboard/QuickAccess';
+import { BreakingHeadlines } from '../../src/components/news/BreakingHeadlines';
+import { DashboardReleases } from '../../src/components/releases/DashboardReleases';
 import { queryClient } from '../../src/services/queryClient';
 
 export default function DashboardScreen() {
@@ -32,6 +34,8 @@ export default function DashboardScreen() {
     <Screen tab title={t('common.appName')} leading={<Logo />} actions={actions}>
       <ScrollBody className="gap-2" onRefresh={() => queryClient.invalidateQueries()}>
         <DashboardRates />
+        <DashboardReleases />
+        <BreakingHeadlines />
         <QuickAccess />
       </ScrollBody>
     </Screen>

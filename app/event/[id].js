@@ -10,6 +10,7 @@ import { Notice } from '../../src/components/common/Notice';
 import { QueryBoundary } from '../../src/components/common/QueryBoundary';
 import { Screen } from '../../src/components/common/Screen';
 import { ScrollBody } from '../../src/components/common/ScrollBody';
+import { EventMarket } from '../../src/components/releases/EventMarket';
 import { useEvent } from '../../src/hooks/useEvents';
 
 export default function EventScreen() {
@@ -31,6 +32,7 @@ export default function EventScreen() {
               <Notice tint="negative" icon={CalendarOff} message={t('event.cancelled')} />
             )}
             {hasFigures(event) && <FiguresCard event={event} />}
+            <EventMarket event={event} />
           </ScrollBody>
         )}
       </QueryBoundary>

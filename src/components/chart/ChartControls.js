@@ -1,3 +1,5 @@
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import ChartCandlestick from 'lucide-react-native/icons/chart-candlestick';
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import ChartNoAxesColumn from 'lucide-react-native/icons/chart-no-axes-column';
@@ -5,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useChartStore } from '../../stores/chartStore';
 import { FRAME_DURATIONS } from '../../utils/frames';
+import { IconButton } from '../common/IconButton';
 import { SegmentedControl } from '../common/SegmentedControl';
 import { TutorialTarget } from '../onboarding/TutorialTarget';
 
@@ -16,6 +19,22 @@ export function FrameControl(props) {
     <TutorialTarget name="frames">
       <SegmentedControl numeric options={FRAME_OPTIONS} {...props} />
     </TutorialTarget>
+  );
+}
+
+export function MarkerToggle() {
+  const { t } = useTranslation();
+  const hasMarkers = useChartStore((state) => state.hasMarkers);
+  return (
+    <IconButton
+      role="checkbox"
+      aria-checked={hasMarkers}
+      icon={hasMarkers ? CalendarClock : CalendarOff}
+      tone={hasMarkers ? 'accentText' : 'textSecondary'}
+      label={t('markers.title')}
+      onPress={() => useChartStore.setState({ hasMarkers: !hasMarkers })}
+      className="self-center"
+    />
   );
 }
 

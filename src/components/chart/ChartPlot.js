@@ -12,6 +12,8 @@ import { BidLine } from './BidLine';
 import { CandleSeries } from './CandleSeries';
 import { Crosshair } from './Crosshair';
 import { LineSeries } from './LineSeries';
+import { Markers } from './Markers';
+import { MomentLine } from './MomentLine';
 import { OhlcReadout, READOUT_HEIGHT } from './OhlcReadout';
 import { PriceLine } from './PriceLine';
 
@@ -27,6 +29,8 @@ export function ChartPlot({
   size,
   levels,
   moment,
+  hasMarkers,
+  onSelectCluster,
   onNearOldest,
   onLeaveMoment,
 }) {
@@ -58,6 +62,7 @@ export function ChartPlot({
       <OhlcReadout o={o} h={h} l={l} c={c} instrument={instrument} />
       <View className="flex-1">
         <Axes {...layerProps} frame={frame} />
+        {Boolean(moment) && <MomentLine moment={moment} frame={frame} geometry={geometry} />}
         <View className="overflow-hidden" style={{ width, height }}>
           {style === 'line' ? (
             <LineSeries geometry={geometry} />
@@ -91,8 +96,9 @@ export function ChartPlot({
             className="absolute inset-0"
           />
         </GestureDetector>
+        {hasMarkers && <Markers {...layerProps} frame={frame} onSelectCluster={onSelectCluster} />}
         {(Boolean(moment) || viewport.anchorTime !== null) && (
-          <View style={{ position: 'absolute', left: width - 52, top: height - 88 }}>
+          <View style={{ position: 'absolute', left: width - 52, top: height - 96 }}>
             <IconButton
               icon={ChevronsRight}
               label={t('chart.showLatest')}

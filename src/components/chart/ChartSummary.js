@@ -48,7 +48,7 @@ export function ChartSummary({ instrument }) {
       </View>
       <View className="min-h-6 flex-row items-center gap-3">
         <DayChange symbol={instrument.symbol} variant="secondary" />
-        <Spread instrument={instrument} />
+        <Spread detailed instrument={instrument} />
         <View className="grow" />
         <MarketStatus symbol={instrument.symbol} />
       </View>

@@ -2,9 +2,8 @@ import { View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
 
 import { useTheme } from '../../hooks/useTheme';
-import { formatDate } from '../../i18n/dates';
+import { formatCandleTime } from '../../i18n/candleTimes';
 import { clamp } from '../../utils/clamp';
-import { getLabelDate, isIntraday } from '../../utils/frames';
 import { Text } from '../common/Text';
 import { PriceLine } from './PriceLine';
 
@@ -41,7 +40,7 @@ export function Crosshair({ candle, y, geometry, instrument, frame }) {
           align="center"
           allowFontScaling={false}
         >
-          {formatDate(getLabelDate(candle.time, frame), isIntraday(frame) ? 'weekdayTime' : 'full')}
+          {formatCandleTime(candle.time, frame)}
         </Text>
       </View>
     </>

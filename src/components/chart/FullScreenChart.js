@@ -8,7 +8,7 @@ import { IconButton } from '../common/IconButton';
 import { OfflineBanner } from '../common/OfflineBanner';
 import { Text } from '../common/Text';
 import { Price } from '../market/Price';
-import { StyleControl } from './ChartControls';
+import { MarkerToggle, StyleControl } from './ChartControls';
 
 /** The landscape layout: one line of controls above `children`. */
 export function FullScreenChart({ instrument, frameControl, onExit, children }) {
@@ -25,6 +25,7 @@ export function FullScreenChart({ instrument, frameControl, onExit, children }) 
         </View>
         <View className="w-80">{frameControl}</View>
         <StyleControl className="w-36" />
+        <MarkerToggle />
         <IconButton icon={Minimize2} label={t('chart.exitFullScreen')} onPress={onExit} />
       </View>
       <OfflineBanner />

@@ -15,7 +15,7 @@ import { IconButton } from '../common/IconButton';
 import { Screen } from '../common/Screen';
 import { InstrumentIcon } from '../market/InstrumentIcon';
 import { PortfolioStar } from '../portfolios/PortfolioStar';
-import { FrameControl, StyleControl } from './ChartControls';
+import { FrameControl, MarkerToggle, StyleControl } from './ChartControls';
 import { ChartSummary } from './ChartSummary';
 import { FullScreenChart } from './FullScreenChart';
 import { PriceChart } from './PriceChart';
@@ -24,7 +24,7 @@ import { PriceChart } from './PriceChart';
 export function InstrumentChart({ instrument, moment, linkedFrame }) {
   const { t } = useTranslation();
   const { symbol } = instrument;
-  const { frame: savedFrame, style } = useChartStore();
+  const { frame: savedFrame, style, hasMarkers } = useChartStore();
   const frame = linkedFrame ?? savedFrame;
   const levels = useAlertLevels(symbol);
   const [isFullScreen, setIsFullScreen] = useLandscape();
@@ -43,6 +43,7 @@ export function InstrumentChart({ instrument, moment, linkedFrame }) {
       instrument={instrument}
       frame={frame}
       style={style}
+      hasMarkers={hasMarkers}
       levels={levels}
       moment={moment}
       onLeaveMoment={() => router.setParams({ at: undefined })}
@@ -79,6 +80,7 @@ export function InstrumentChart({ instrument, moment, linkedFrame }) {
         {frameControl}
         <View className="flex-row gap-2.5">
           <StyleControl className="flex-1" />
+          <MarkerToggle />
           <Button
             icon={BellPlus}
             label={t('chart.alert')}

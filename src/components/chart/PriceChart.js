@@ -1,5 +1,5 @@
 import ChartCandlestick from 'lucide-react-native/icons/chart-candlestick';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -12,6 +12,7 @@ import { Notice } from '../common/Notice';
 import { QueryBoundary } from '../common/QueryBoundary';
 import { Skeleton } from '../common/Skeleton';
 import { ChartPlot } from './ChartPlot';
+import { MarkerSheet } from './MarkerSheet';
 
 const NO_CANDLES = [];
 
@@ -43,6 +44,8 @@ export function PriceChart({ instrument, frame, moment, onLeaveMoment, ...plotPr
   const { t } = useTranslation();
   const { symbol } = instrument;
   const [size, setSize] = useState(null);
+  const [cluster, setCluster] = useState(null);
+  const closeCluster = useCallback(() => setCluster(null), []);
   const [before] = useState(() => getHistoryEnd(moment, frame));
   const query = useCandleHistory({ symbol, frame, before });
   const series = useCandleSeries({
@@ -69,6 +72,7 @@ export function PriceChart({ instrument, frame, moment, onLeaveMoment, ...plotPr
             moment={moment}
             onNearOldest={loadOlderCandles}
             onLeaveMoment={onLeaveMoment}
+            onSelectCluster={setCluster}
           />
         )
       );
@@ -86,7 +90,7 @@ export function PriceChart({ instrument, frame, moment, onLeaveMoment, ...plotPr
       testID="chart"
       className="flex-1"
       style={LEFT_TO_RIGHT}
-      onLayout={(event) => setSize(event.nativeEvent.layout)}
+      onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setSize(layout)}
     >
       <QueryBoundary query={query} errorTitle={t('chart.loadError')} skeleton={skeleton}>
         {renderPlot}
@@ -97,6 +101,9 @@ export function PriceChart({ instrument, frame, moment, onLeaveMoment, ...plotPr
           action={{ label: t('common.retry'), onPress: () => query.fetchNextPage() }}
           className="mx-4 mt-7"
         />
+      )}
+      {cluster && (
+        <MarkerSheet symbol={symbol} frame={frame} cluster={cluster} onClose={closeCluster} />
       )}
     </View>
   );

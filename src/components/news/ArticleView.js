@@ -85,7 +85,7 @@ export function ArticleView({ article, query }) {
           )
         }
       </QueryBoundary>
-      <RelatedInstruments symbols={article.symbols} />
+      <RelatedInstruments symbols={article.symbols} publishedAt={article.publishedAt} />
     </ScrollBody>
   );
 }

@@ -4,17 +4,18 @@ import { View } from 'react-native';
 
 import { useInstruments } from '../../hooks/useInstruments';
 import { useQuoteSubscription } from '../../hooks/useQuotes';
+import { useBasePrices } from '../../hooks/useReleases';
 import { ListCard } from '../common/Card';
 import { Icon } from '../common/Icon';
 import { SectionHeader } from '../common/SectionHeader';
 import { Text } from '../common/Text';
-import { DayChange } from '../market/Change';
 import { ChartLink } from '../market/ChartLink';
 import { InstrumentIcon } from '../market/InstrumentIcon';
 import { Price } from '../market/Price';
 import { InstrumentSparkline } from '../market/Sparkline';
+import { PipMove } from '../releases/PipMove';
 
-function InstrumentRow({ instrument }) {
+function InstrumentRow({ instrument, basePrice }) {
   const { symbol } = instrument;
   return (
     <ChartLink instrument={instrument} className="min-h-16 flex-row items-center gap-2 py-2">
@@ -23,7 +24,7 @@ function InstrumentRow({ instrument }) {
         <Text numeric variant="label" weight="bold">
           {symbol}
         </Text>
-        <DayChange symbol={symbol} />
+        <PipMove instrument={instrument} basePrice={basePrice} variant="caption" />
       </View>
       <InstrumentSparkline symbol={symbol} width={52} height={24} />
       <View className="min-w-20 items-end">
@@ -34,22 +35,27 @@ function InstrumentRow({ instrument }) {
   );
 }
 
-/** Live rows of the `symbols` that are still in the catalogue. */
-export function RelatedInstruments({ symbols }) {
+/** Live rows of the `symbols` that are still in the catalogue, with their move since `publishedAt`. */
+export function RelatedInstruments({ symbols, publishedAt }) {
   const { t } = useTranslation();
   const { data: catalogue = [] } = useInstruments();
   const instruments = symbols.flatMap((symbol) =>
     catalogue.filter((instrument) => instrument.symbol === symbol),
   );
+  const { data: basePrices } = useBasePrices(symbols, publishedAt);
   useQuoteSubscription(instruments.map(({ symbol }) => symbol));
   if (instruments.length === 0) return null;
 
   return (
     <View>
-      <SectionHeader title={t('news.article.related')} />
+      <SectionHeader title={t('news.article.related')} detail={t('releases.sincePublication')} />
       <ListCard>
         {instruments.map((instrument) => (
-          <InstrumentRow key={instrument.symbol} instrument={instrument} />
+          <InstrumentRow
+            key={instrument.symbol}
+            instrument={instrument}
+            basePrice={basePrices?.[instrument.symbol]}
+          />
         ))}
       </ListCard>
     </View>

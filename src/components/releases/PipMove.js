@@ -1,0 +1,26 @@
+import { useTranslation } from 'react-i18next';
+
+import { useIsStale, useQuote } from '../../hooks/useQuotes';
+import { isolateLeftToRight } from '../../i18n/numbers';
+import { convertToPips, formatSigned, getChangeTone, NO_VALUE } from '../../utils/prices';
+import { Text } from '../common/Text';
+
+/** The live move of the bid from `basePrice`, in pips; a dash while either is unknown. */
+export function PipMove({ instrument, basePrice, variant = 'label' }) {
+  const { t } = useTranslation();
+  const quote = useQuote(instrument.symbol);
+  const isStale = useIsStale(quote);
+  const isKnown = quote !== undefined && basePrice !== undefined;
+  const pips = isKnown ? Number(convertToPips(quote.bid - basePrice, instrument).toFixed(1)) : 0;
+  return (
+    <Text
+      testID="pipMove"
+      variant={variant}
+      weight="bold"
+      tone={isStale ? 'textSecondary' : getChangeTone(pips)}
+      style={{ fontVariant: ['tabular-nums'] }}
+    >
+      {isKnown ? t('releases.pips', { pips: isolateLeftToRight(formatSigned(pips, 1)) }) : NO_VALUE}
+    </Text>
+  );
+}

@@ -1,0 +1,70 @@
+import { useQueries, useQuery } from '@tanstack/react-query';
+
+import { fetchEvents } from '../services/eventsApi';
+import { fetchNews } from '../services/newsApi';
+import { queryClient } from '../services/queryClient';
+import { fetchMarkers } from '../services/reactionsApi';
+import { clusterMarkers, getPageDuration, getPageStart } from '../utils/chartMarkers';
+import { FRAME_DURATIONS, isIntraday } from '../utils/frames';
+import { HIGH_IMPACT, listEventCurrencies, MEDIUM_IMPACT } from '../utils/releases';
+import { MINUTE_MS } from './useClock';
+import { useRefetchOnFocus, useRooms, useSocketEvent } from './useSocket';
+
+const MAX_LISTED_COUNT = 50;
+
+const formatPeriod = (start, end) => ({
+  from: new Date(start).toISOString(),
+  to: new Date(end).toISOString(),
+});
+const indexMarkers = ({ items }) => new Map(items.map((item) => [Date.parse(item.t), item]));
+const refetchMarkers = () => queryClient.invalidateQueries({ queryKey: ['markers'] });
+
+function useMarkerUpdates(symbol) {
+  const currencies = listEventCurrencies([symbol]);
+  useRooms(['calendar', 'news']);
+  useRefetchOnFocus(refetchMarkers);
+  useSocketEvent('news', ({ symbols }) => symbols.includes(symbol) && refetchMarkers());
+  useSocketEvent('newsRetracted', refetchMarkers);
+  useSocketEvent('calendar', ({ items, truncated }) => {
+    if (truncated || items.some(({ currency }) => currencies.includes(currency))) refetchMarkers();
+  });
+}
+
+/** The live clusters of events and headlines on the visible candles of `geometry`. */
+export function useMarkerClusters({ symbol, frame, geometry }) {
+  useMarkerUpdates(symbol);
+  const pageStarts = [...new Set(geometry.candles.map(({ time }) => getPageStart(time, frame)))];
+  const pages = useQueries({
+    queries: pageStarts.map((start) => ({
+      queryKey: ['markers', symbol, frame, start],
+      queryFn: () =>
+        fetchMarkers({ symbol, frame, ...formatPeriod(start, start + getPageDuration(frame)) }),
+      select: indexMarkers,
+      staleTime: MINUTE_MS,
+    })),
+  });
+  return clusterMarkers(geometry, (time) =>
+    pages[pageStarts.indexOf(getPageStart(time, frame))].data?.get(time),
+  );
+}
+
+/** The query of what a cluster counts; `data` is `{ events, articles, isTruncated }`. */
+export function useClusterItems({ symbol, frame, cluster }) {
+  const period = formatPeriod(cluster.firstTime, cluster.lastTime + FRAME_DURATIONS[frame]);
+  const params = { ...period, limit: MAX_LISTED_COUNT };
+  const impact = isIntraday(frame) ? [MEDIUM_IMPACT, HIGH_IMPACT] : [HIGH_IMPACT];
+
+  async function fetchItems() {
+    const [events, articles] = await Promise.all([
+      fetchEvents({ ...params, impact, currency: listEventCurrencies([symbol]) }),
+      cluster.headlineCount > 0 ? fetchNews({ ...params, symbol }) : { items: [] },
+    ]);
+    return {
+      events: events.items.filter(({ allDay }) => !allDay),
+      articles: articles.items,
+      isTruncated: Boolean(events.nextCursor || articles.nextCursor),
+    };
+  }
+
+  return useQuery({ queryKey: ['markers', symbol, frame, period], queryFn: fetchItems });
+}

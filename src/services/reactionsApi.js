@@ -1,0 +1,16 @@
+/** @typedef {import('./apiTypes').components['schemas']} Schemas */
+import { api } from './api';
+
+/** @returns {Promise<Schemas['ReactionHistory']>} */
+export const fetchReactions = (eventId, symbol) =>
+  api.get(`/events/${encodeURIComponent(eventId)}/reactions`, { params: { symbol } });
+
+/** @returns {Promise<Schemas['UsualSpreadPage']>} */
+export const fetchUsualSpreads = () => api.get('/spreads');
+
+/** @returns {Promise<Schemas['BasePricePage']>} */
+export const fetchBasePrices = (symbols, at) =>
+  api.get('/base-prices', { params: { symbol: symbols, at } });
+
+/** @returns {Promise<Schemas['MarkerPage']>} */
+export const fetchMarkers = (params) => api.get('/markers', { params });

@@ -1,0 +1,48 @@
+/** Places the markers of the visible candles. The cost depends on the plot's width only. */
+import { FRAME_DURATIONS } from './frames';
+
+export const MARKER_SPACING = 44;
+const PAGE_CANDLE_COUNT = 250;
+
+/** Markers load in pages of a fixed period, so that panning reuses them. */
+export function getPageDuration(frame) {
+  return PAGE_CANDLE_COUNT * FRAME_DURATIONS[frame];
+}
+
+export function getPageStart(time, frame) {
+  return time - (time % getPageDuration(frame));
+}
+
+const countItems = ({ eventCount, headlineCount }) => eventCount + headlineCount;
+
+function compareImportance(first, second) {
+  return (second.impact ?? 0) - (first.impact ?? 0) || countItems(second) - countItems(first);
+}
+
+/**
+ * Returns clusters at least MARKER_SPACING apart. Each stays on the candle of its most important
+ * marker, and takes in the nearer ones around it. `findMarker(time)` returns a candle's marker.
+ */
+export function clusterMarkers({ candles, width }, findMarker) {
+  const markers = candles.flatMap(({ time, x }) => {
+    const marker = x >= 0 && x <= width && findMarker(time);
+    return marker ? [{ ...marker, time, x }] : [];
+  });
+  const clusters = [];
+  for (const { time, x, country, impact } of [...markers].sort(compareImportance)) {
+    if (clusters.every((cluster) => Math.abs(cluster.x - x) >= MARKER_SPACING)) {
+      const counts = { eventCount: 0, headlineCount: 0 };
+      clusters.push({ time, x, country, impact, firstTime: time, lastTime: time, ...counts });
+    }
+  }
+  for (const { time, x, eventCount, headlineCount } of markers) {
+    const cluster = clusters.reduce((nearest, other) =>
+      Math.abs(other.x - x) < Math.abs(nearest.x - x) ? other : nearest,
+    );
+    cluster.eventCount += eventCount;
+    cluster.headlineCount += headlineCount;
+    cluster.firstTime = Math.min(cluster.firstTime, time);
+    cluster.lastTime = Math.max(cluster.lastTime, time);
+  }
+  return clusters.sort((first, second) => first.x - second.x);
+}

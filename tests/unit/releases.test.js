@@ -1,0 +1,79 @@
+import { clusterMarkers, MARKER_SPACING } from '../../src/utils/chartMarkers';
+import { listCurrencyPairs, selectLiveEvents, splitCountdown } from '../../src/utils/releases';
+import { createEvent } from '../support/eventFixtures';
+import { INSTRUMENTS, NOW } from '../support/fixtures';
+
+const createEventIn = (minutes, overrides) =>
+  createEvent({ id: minutes, time: new Date(NOW + minutes * 60_000).toISOString(), ...overrides });
+
+describe('selectLiveEvents', () => {
+  const selectIds = (events) => selectLiveEvents(events, NOW).map(({ id }) => id);
+
+  test('returns the latest release and the next one', () => {
+    expect(selectIds([-10, -2, 5, 60].map((minutes) => createEventIn(minutes)))).toEqual([-2, 5]);
+  });
+
+  test('drops a release after 15 minutes', () => {
+    expect(selectIds([createEventIn(-15), createEventIn(5)])).toEqual([5]);
+  });
+
+  test('never counts down to an all-day event', () => {
+    expect(selectIds([createEventIn(5, { allDay: true })])).toEqual([]);
+  });
+
+  test('prefers the simultaneous event that has a forecast', () => {
+    const statement = createEventIn(5, { id: 'statement', forecast: null });
+
+    expect(selectIds([statement, createEventIn(5)])).toEqual([5]);
+  });
+});
+
+test.each([
+  [19_062_000, { days: 0, clock: '05:17:42' }],
+  [400, { days: 0, clock: '00:00:01' }],
+  [-5000, { days: 0, clock: '00:00:00' }],
+  [90_000_000, { days: 1, clock: '01:00:00' }],
+])('splitCountdown(%d)', (milliseconds, expected) => {
+  expect(splitCountdown(milliseconds)).toEqual(expected);
+});
+
+test('the pairs of a currency start with the preferred ones', () => {
+  const pairs = listCurrencyPairs(INSTRUMENTS, 'GBP', ['USD/JPY', 'EUR/GBP']);
+
+  expect(pairs.map(({ symbol }) => symbol)).toEqual(['EUR/GBP', 'GBP/USD']);
+});
+
+test('the offshore yuan is a pair of CNY events', () => {
+  expect(listCurrencyPairs([{ symbol: 'USD/CNH' }], 'CNY', [])).toHaveLength(1);
+});
+
+describe('clusterMarkers', () => {
+  const HEADLINE = { eventCount: 0, headlineCount: 1, country: null, impact: null };
+  const RELEASE = { eventCount: 1, headlineCount: 0, country: 'US', impact: 3 };
+  const createGeometry = (candleWidth) => ({
+    width: 320,
+    candles: Array.from({ length: 320 / candleWidth }, (_, time) => ({
+      time,
+      x: time * candleWidth,
+    })),
+  });
+  const findMarker = (time) => ({ 2: HEADLINE, 10: RELEASE })[time];
+
+  test('keeps distant markers apart', () => {
+    expect(clusterMarkers(createGeometry(8), findMarker).map(({ x }) => x)).toEqual([16, 80]);
+  });
+
+  test('zoomed out, joins them on the candle of the release', () => {
+    expect(clusterMarkers(createGeometry(2), findMarker)).toMatchObject([
+      { x: 20, country: 'US', eventCount: 1, headlineCount: 1, firstTime: 2, lastTime: 10 },
+    ]);
+  });
+
+  test('a marker on every candle is counted once, in clusters that do not overlap', () => {
+    const clusters = clusterMarkers(createGeometry(2), () => HEADLINE);
+
+    const gaps = clusters.slice(1).map(({ x }, index) => x - clusters[index].x);
+    expect(Math.min(...gaps)).toBeGreaterThanOrEqual(MARKER_SPACING);
+    expect(clusters.reduce((sum, { headlineCount }) => sum + headlineCount, 0)).toBe(160);
+  });
+});
