@@ -5,6 +5,7 @@ import { TextInput, View } from 'react-native';
 
 import { Routes } from '../../src/Routes';
 import { browserServices } from './browserServices';
+import { buildTextScaleCss } from './textScale';
 
 const PREVIEW_CSS = `
   input:focus, textarea:focus { outline: none; }
@@ -37,7 +38,7 @@ export function BrowserPreview() {
 
   return (
     <View dir={direction} style={{ flex: 1 }}>
-      <style>{PREVIEW_CSS}</style>
+      <style>{PREVIEW_CSS + buildTextScaleCss()}</style>
       <LocaleProvider direction={direction}>
         <Routes />
       </LocaleProvider>

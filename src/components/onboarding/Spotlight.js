@@ -4,15 +4,14 @@ import Svg, { Mask, Rect } from 'react-native-svg';
 import { useTheme } from '../../hooks/useTheme';
 import { useTutorialStore } from '../../stores/tutorialStore';
 
-const PADDING = 6;
 const WINDOW_MARGIN = 4;
 const CORNER_RADIUS = 16;
 
-function padWithinWindow({ x, y, width, height }, windowSize) {
-  const left = Math.max(x - PADDING, WINDOW_MARGIN);
-  const right = Math.min(x + width + PADDING, windowSize.width - WINDOW_MARGIN);
-  const bottom = Math.min(y + height + PADDING, windowSize.height - WINDOW_MARGIN);
-  const top = y - PADDING;
+function padWithinWindow({ x, y, width, height, padding }, windowSize) {
+  const left = Math.max(x - padding, WINDOW_MARGIN);
+  const right = Math.min(x + width + padding, windowSize.width - WINDOW_MARGIN);
+  const bottom = Math.min(y + height + padding, windowSize.height - WINDOW_MARGIN);
+  const top = y - padding;
   return { x: left, y: top, width: right - left, height: bottom - top, rx: CORNER_RADIUS };
 }
 

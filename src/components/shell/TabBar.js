@@ -39,7 +39,7 @@ export function TabBar({ state, navigation, insets }) {
         const isSelected = index === state.index;
         const tone = isSelected ? 'accentText' : 'textSecondary';
         return (
-          <TutorialTarget key={route.key} name={`tab:${route.name}`} className="flex-1">
+          <TutorialTarget key={route.key} name={`tab:${route.name}`} padding={0} className="flex-1">
             <Touchable
               role="tab"
               label={t(`tabs.${route.name}`)}
