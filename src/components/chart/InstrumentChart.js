@@ -79,7 +79,7 @@ export function InstrumentChart({ instrument, moment, linkedFrame }) {
       <View className="gap-2.5 px-4 pb-3 pt-1">
         {frameControl}
         <View className="flex-row gap-2.5">
-          <StyleControl className="flex-1" />
+          <StyleControl className="min-w-[140px] flex-1" />
           <MarkerToggle />
           <Button
             icon={BellPlus}

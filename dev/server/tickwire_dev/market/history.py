@@ -88,11 +88,15 @@ class SimulatedMarket:
         for frame, t, first_step, last_step, currencies in self._spans:
             if last_step > start_step and (currencies is None or not currencies.isdisjoint(codes)):
                 path = ratios[max(first_step, start_step) : last_step + 1]
-                prices = [
-                    round(ratio * points_per_ratio) / points_per_unit
-                    for ratio in (path[0], max(path), min(path), path[-1])
-                ]
-                yield CandleRow(symbol, frame, t, *prices)
+                yield CandleRow(
+                    symbol,
+                    frame,
+                    t,
+                    round(path[0] * points_per_ratio) / points_per_unit,
+                    round(max(path) * points_per_ratio) / points_per_unit,
+                    round(min(path) * points_per_ratio) / points_per_unit,
+                    round(path[-1] * points_per_ratio) / points_per_unit,
+                )
 
     def _get_path(self, code: str) -> Sequence[float]:
         if code not in self._paths:
