@@ -159,3 +159,7 @@ def test_corrupted_file_is_accepted_or_refused(content, offset, replacement):
 
     with suppress(RefusalError):
         assert sanitize_file(corrupted).mime in inspection.SIGNATURES
+
+
+def test_percent_encoded_file_name_is_decoded(client):
+    assert upload_file(client, name="%C3%BA%C4%8Det%201.pdf").json["fileName"] == "účet 1.pdf"

@@ -85,13 +85,16 @@ def lock_record(record: Record) -> Record:
     return get_own_record(type(record), record.user_id, record.id)
 
 
-def lease_due_record(model: type[Record]) -> Record | None:
+def lease_due_record(
+    model: type[Record], is_deferrable: sa.ColumnElement[bool] | None
+) -> Record | None:
     """Commit the time of the next retry first, so that a crash only delays the row."""
     now = get_utc_now()
+    priority = [] if is_deferrable is None else [is_deferrable]
     record = db.session.scalar(
         sa.select(model)
         .where(model.next_attempt_at <= now)
-        .order_by(model.next_attempt_at)
+        .order_by(*priority, model.next_attempt_at)
         .limit(1)
         .with_for_update(of=model, key_share=True, skip_locked=True)
         .execution_options(populate_existing=True)
@@ -104,10 +107,17 @@ def lease_due_record(model: type[Record]) -> Record | None:
     return record
 
 
-def sweep_due_records(model: type[Record], handle_record: Callable[[Record], None]) -> None:
-    """Handle due rows for one sweep interval at most, so that a slow gateway frees the worker."""
+def sweep_due_records(
+    model: type[Record],
+    handle_record: Callable[[Record], None],
+    is_deferrable: sa.ColumnElement[bool] | None = None,
+) -> None:
+    """Handle due rows for one sweep interval at most, so that a slow gateway frees the worker.
+
+    Rows that match `is_deferrable` wait until no other row is due.
+    """
     deadline = time.monotonic() + SWEEP_INTERVAL_SECONDS
-    while time.monotonic() < deadline and (record := lease_due_record(model)):
+    while time.monotonic() < deadline and (record := lease_due_record(model, is_deferrable)):
         try:
             handle_record(record)
         except (GatewayUnavailableError, GatewayRefusedError) as error:

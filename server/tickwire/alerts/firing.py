@@ -36,7 +36,8 @@ def create_message(firing: Firing, alert: sa.Row[*tuple[Any, ...]]) -> Message:
         title = lazy_gettext("%(symbol)s rose above %(price)s", **values)
     else:
         title = lazy_gettext("%(symbol)s fell below %(price)s", **values)
-    body = lazy_gettext("The bid reached %(bid)s.", bid=f"{tick.bid:.{alert.digits}f}")
+    bid = f"{tick.bid:.{alert.digits}f}"
+    body = lazy_gettext("The bid reached %(bid)s.", bid=bid)
     return Message(alert.user_id, title, body, f"/chart/{level.symbol.replace('/', '')}")
 
 

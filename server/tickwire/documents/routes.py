@@ -1,4 +1,5 @@
 import uuid
+from urllib.parse import unquote
 
 from flask import Response, request
 from werkzeug.datastructures import FileStorage
@@ -53,7 +54,9 @@ def list_documents() -> Page[Document]:
 @blueprint.response(201, DocumentSchema)
 def upload_document(kind: DocumentKind, file: FileStorage) -> Document:
     """Upload a JPEG, PNG or PDF of at most 10 MB. It replaces an uploaded or rejected one."""
-    return service.upload_document(get_current_user().id, kind, file.filename or "", file.read())
+    # React Native percent-encodes the name of a file part.
+    file_name = unquote(file.filename or "")
+    return service.upload_document(get_current_user().id, kind, file_name, file.read())
 
 
 @blueprint.post("/documents/<uuid:document_id>/submit")

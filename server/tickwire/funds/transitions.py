@@ -115,7 +115,8 @@ def apply_transition(
     transaction.status = STATUS_BY_STAGE[stage]
     transaction.reason = reason
     transaction.note = note
-    transaction.operation_id = uuid.uuid4()
+    # Derived, not random: a transition repeated after a restore from backup has the same key.
+    transaction.operation_id = uuid.uuid5(transaction.operation_id or transaction.id, stage)
     schedule_stage(transaction)
     if previous_stage in RESERVED_STAGES and stage not in RESERVED_STAGES:
         end_reservation(transaction)

@@ -9,6 +9,7 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import defer
 
 from tickwire.api.pagination import Page, decode_cursor, fetch_page
+from tickwire.auth.service import lock_user
 from tickwire.database import db
 from tickwire.errors import NotFoundError
 from tickwire.market.instruments import get_instrument, list_instruments
@@ -72,6 +73,7 @@ def save_feed_preferences(
     user_id: uuid.UUID, *, categories: Sequence[str], symbols: Sequence[str]
 ) -> FeedPreferences:
     values = {"categories": list(dict.fromkeys(categories)), "symbols": validate_symbols(symbols)}
+    lock_user(user_id)
     db.session.execute(
         insert(FeedPreferences)
         .values(user_id=user_id, **values)

@@ -1,0 +1,41 @@
+import sqlalchemy as sa
+
+from tests.funds.support import make_rows_due, run_sweeps
+from tickwire.database import db
+from tickwire.funds import tasks
+from tickwire.funds.models import Stage, Transaction
+
+STATE_COLUMNS = [
+    Transaction.stage,
+    Transaction.status,
+    Transaction.operation_id,
+    Transaction.received_at,
+]
+
+
+def test_credit_is_swept_before_an_older_poll(trader, monkeypatch):
+    trader.start_deposit(20)
+    make_rows_due()
+    trader.report_payment(trader.start_deposit(50), "paid")
+    stages = []
+    monkeypatch.setattr(tasks, "settle_transaction", lambda row: stages.append(row.stage))
+
+    tasks.settle_transactions()
+
+    assert stages == [Stage.CREDITING, Stage.AWAITING_PAYMENT]
+
+
+def test_deposit_restored_from_a_backup_is_not_credited_again(trader):
+    deposit_id = trader.start_deposit(50)
+    is_deposit = Transaction.id == deposit_id
+    backup = db.session.execute(sa.select(*STATE_COLUMNS).where(is_deposit)).one()._asdict()
+    trader.report_payment(deposit_id, "paid")
+    run_sweeps()
+
+    restoration = sa.update(Transaction).where(is_deposit)
+    db.session.execute(restoration.values(**backup, next_attempt_at=sa.func.now()))
+    db.session.commit()
+    run_sweeps()
+
+    assert trader.get_transaction(deposit_id)["status"] == "completed"
+    assert trader.get_platform_balance() == 150
