@@ -1,5 +1,6 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { Dialog, Portal } from 'react-native-paper';
 
 import { useTheme } from '../../hooks/useTheme';
@@ -21,6 +22,9 @@ export function ConfirmDialog({
 }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  useEffect(() => {
+    if (visible) Keyboard.dismiss();
+  }, [visible]);
   if (!visible) return null;
 
   return (

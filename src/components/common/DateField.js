@@ -1,5 +1,6 @@
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
+import { startOfToday } from 'date-fns/startOfToday';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -35,7 +36,7 @@ export function DateField({
       />
       {isOpen && (
         <services.DatePicker
-          value={value ? parseISO(value) : (initialDate ?? new Date())}
+          value={value ? parseISO(value) : (initialDate ?? startOfToday())}
           minimumDate={minimumDate}
           maximumDate={maximumDate}
           locale={i18n.language}

@@ -1,5 +1,6 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import { View } from 'react-native';
+import { useEffect } from 'react';
+import { AccessibilityInfo, Platform, View } from 'react-native';
 
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -10,6 +11,11 @@ export function getControlClassName({ hasError, isFocused }) {
 }
 
 export function FieldError({ message }) {
+  useEffect(() => {
+    // `aria-live` works only on Android.
+    if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
+
   return (
     <View role="alert" aria-live="polite" className="flex-row items-center gap-1.5">
       <Icon icon={CircleAlert} size={16} tone="negative" />

@@ -2,7 +2,7 @@ import { BottomSheetBackdrop, BottomSheetModal, BottomSheetScrollView } from '@g
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useBackHandler } from '../../hooks/useBackHandler';
@@ -53,6 +53,8 @@ function PresentedSheet({ title, tall, onClose, children }) {
   const header = <SheetHeader title={title} onClose={onClose} />;
 
   useEffect(() => {
+    // The sheet moves only for a keyboard that one of its own inputs opened.
+    Keyboard.dismiss();
     modalRef.current.present();
   }, []);
   useBackHandler(true, onClose);

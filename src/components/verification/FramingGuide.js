@@ -7,10 +7,10 @@ const FRAME_STYLES = {
 };
 
 const CORNER_CLASS_NAMES = [
-  'start-0 top-0 rounded-ss-2xl border-s-4 border-t-4',
-  'end-0 top-0 rounded-se-2xl border-e-4 border-t-4',
-  'bottom-0 start-0 rounded-es-2xl border-b-4 border-s-4',
-  'bottom-0 end-0 rounded-ee-2xl border-b-4 border-e-4',
+  'start-0 top-0 rounded-tl-2xl border-s-4 border-t-4',
+  'end-0 top-0 rounded-tr-2xl border-e-4 border-t-4',
+  'bottom-0 start-0 rounded-bl-2xl border-b-4 border-s-4',
+  'bottom-0 end-0 rounded-br-2xl border-b-4 border-e-4',
 ];
 
 export function FramingGuide({ kind }) {

@@ -1,4 +1,5 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
+import { useState } from 'react';
 import { Platform } from 'react-native';
 
 /**
@@ -13,6 +14,10 @@ export function DatePicker({ value, minimumDate, maximumDate, locale, scheme, on
     onChange(date);
   }
 
+  const handlers = { onValueChange: handleValueChange, onDismiss: onClose };
+  // Android's dialog reopens, and loses its selection, whenever a handler changes.
+  const [initialHandlers] = useState(handlers);
+
   return (
     <DateTimePicker
       mode="date"
@@ -22,8 +27,7 @@ export function DatePicker({ value, minimumDate, maximumDate, locale, scheme, on
       maximumDate={maximumDate}
       locale={locale}
       themeVariant={scheme}
-      onValueChange={handleValueChange}
-      onDismiss={onClose}
+      {...(isDialog ? initialHandlers : handlers)}
     />
   );
 }
