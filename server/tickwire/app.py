@@ -83,8 +83,9 @@ def init_database(app: Flask, settings: Settings) -> None:
     app.config["SQLALCHEMY_DATABASE_URI"] = url
     app.config["SQLALCHEMY_ENGINE_OPTIONS"] = {
         "pool_pre_ping": True,
-        "pool_size": 5,
-        "max_overflow": 20,
+        # Overflow connections close on return while requests wait, which stalls a reconnect storm.
+        "pool_size": 20,
+        "max_overflow": 0,
         "pool_timeout": 10,
         "hide_parameters": True,
         "connect_args": POSTGRESQL_OPTIONS,

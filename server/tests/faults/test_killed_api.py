@@ -14,24 +14,15 @@ pytestmark = SHARED_DEPLOYMENT
 
 DEPOSIT_STAGES = ("creating_checkout", "awaiting_payment", "crediting")
 DEPOSIT_STEPS = [(stage, moment) for stage in DEPOSIT_STAGES for moment in CommitMoment]
-CHECKOUT_FAULTS = (Fault.REQUEST_LOST, Fault.REPLY_LOST)
+# The proxy recognizes each of these checkout calls by the amount in its body.
+AMOUNTS_BY_FAULT = {Fault.REQUEST_LOST: 711, Fault.REPLY_LOST: 712}
 
 
 def hold_checkout_call(deployment, trader, fault):
-    """The call is told from the others by its amount, which is sent in its body."""
-    amount = get_distinct_amount(fault)
+    amount = AMOUNTS_BY_FAULT[fault]
     is_held = deployment.stand_ins.proxies["payments"].add_fault(fault, f'"{amount}')
-    start_in_background(partial(request_distinct_deposit, trader, fault))
+    start_in_background(partial(trader.request_deposit, amount))
     return is_held
-
-
-def get_distinct_amount(fault):
-    return 711 + CHECKOUT_FAULTS.index(fault)
-
-
-def request_distinct_deposit(trader, fault):
-    amount = get_distinct_amount(fault)
-    return trader.post_transaction("deposit", amount, "deposit-key", method="card")
 
 
 def hold_deposit(holds, trader, stage, moment):
@@ -53,13 +44,13 @@ def hold_withdrawal(holds, trader, moment):
 def traders(deployment, holds):
     """One trader for each step, all of whose requests one `kill -9` has interrupted."""
     with deployment.app.app_context():
-        steps = [*DEPOSIT_STEPS, *CHECKOUT_FAULTS, *CommitMoment]
+        steps = [*DEPOSIT_STEPS, *AMOUNTS_BY_FAULT, *CommitMoment]
         traders = {step: Trader(deployment) for step in steps}
         for moment in CommitMoment:
             traders[moment].deposit_id = traders[moment].complete_deposit()
         checks = [hold_deposit(holds, traders[step], *step) for step in DEPOSIT_STEPS]
         checks += [hold_withdrawal(holds, traders[moment], moment) for moment in CommitMoment]
-        checks += [hold_checkout_call(deployment, traders[each], each) for each in CHECKOUT_FAULTS]
+        checks += [hold_checkout_call(deployment, traders[each], each) for each in AMOUNTS_BY_FAULT]
         wait_for(lambda: all(is_held() for is_held in checks))
         kill_process(deployment, holds, deployment.api)
         deployment.api.start()
@@ -79,16 +70,15 @@ def test_deposit_is_credited_once(traders, stage, moment):
     assert trader.get_ledger() == (150, 150, ["completed"])
 
 
-@pytest.mark.parametrize("fault", CHECKOUT_FAULTS)
-def test_deposit_whose_checkout_call_was_interrupted_is_credited_once(traders, fault):
+@pytest.mark.parametrize(("fault", "amount"), AMOUNTS_BY_FAULT.items())
+def test_deposit_whose_checkout_call_was_interrupted_is_credited_once(traders, fault, amount):
     trader = traders[fault]
 
-    deposit_id = get_id(request_distinct_deposit(trader, fault))
+    deposit_id = get_id(trader.request_deposit(amount))
     trader.pay_checkout(deposit_id)
     trader.wait_for_stage(deposit_id, "completed")
 
-    expected_balance = 100 + get_distinct_amount(fault)
-    assert trader.get_ledger() == (expected_balance, expected_balance, ["completed"])
+    assert trader.get_ledger() == (100 + amount, 100 + amount, ["completed"])
 
 
 @pytest.mark.parametrize("moment", CommitMoment)

@@ -54,9 +54,9 @@ class Trader(FundedClient):
     get = partialmethod(request, "GET")
     post = partialmethod(request, "POST")
 
-    def request_deposit(self):
+    def request_deposit(self, amount=50):
         """A repeat is a retry: it has the same idempotency key."""
-        return self.post_transaction("deposit", 50, "deposit-key", method="card")
+        return self.post_transaction("deposit", amount, "deposit-key", method="card")
 
     def request_withdrawal(self):
         return self.post_transaction("withdrawal", 30, "withdrawal-key")
