@@ -8,7 +8,7 @@ from tests.funds.support import STAFF_EMAIL
 from tests.stack.deployment import wait_for
 from tests.stack.proxy import Fault
 from tests.stack.trader import Trader
-from tickwire.funds.review import fail_bank_transfer
+from tickwire.funds.review import claim_bank_transfer, fail_bank_transfer
 
 pytestmark = SHARED_DEPLOYMENT
 
@@ -35,6 +35,7 @@ class Interruption:
         trader.transaction_id = trader.start_withdrawal(30)
         trader.approve_withdrawal(trader.transaction_id)
         trader.wait_for_stage(trader.transaction_id, "paying_out")
+        claim_bank_transfer(trader.transaction_id, STAFF_EMAIL)
 
     def hold_steps(self):
         credit, debit, refund, credit_back = self.traders.values()

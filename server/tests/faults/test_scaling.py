@@ -78,10 +78,6 @@ def test_2000_clients_reconnect_at_once_and_regain_their_rooms(deployment, holds
     command = ["node", script, deployment.url, trader.token, str(CLIENT_COUNT)]
     clients = Process(command, tmp_path / "clients.log")
 
-    def announce_change():
-        publish_events([create_user_change(trader.user.id, "alerts")])
-        return "all changed" in clients.read_log()
-
     try:
         clients.wait_for_log("all quoted")
         kill_process(deployment, holds, deployment.api)
@@ -89,6 +85,7 @@ def test_2000_clients_reconnect_at_once_and_regain_their_rooms(deployment, holds
         deployment.api.start()
 
         wait_for(lambda: clients.read_log().count("all quoted") > report_count)
-        assert wait_for(announce_change)
+        publish_events([create_user_change(trader.user.id, "alerts")])
+        assert wait_for(lambda: "all changed" in clients.read_log())
     finally:
         clients.kill()
