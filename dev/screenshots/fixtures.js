@@ -1,5 +1,6 @@
 /** Creates the users of the scenes through the API. Each returns `{ session, ids }`. */
-const { callApi, createFundedSession, createSession } = require('../../e2e/support/app');
+const { callApi, createFundedSession, createSession, sendJson } = require('../../e2e/support/app');
+const { STAND_IN_URL } = require('../../e2e/support/stack');
 
 const WEEK_MS = 7 * 24 * 60 * 60 * 1000;
 
@@ -19,6 +20,7 @@ function findHighImpactEventId(startTime) {
 async function findPublicIds() {
   return {
     article: await findFirstId(null, '/news?kind=analysis'),
+    payrolls: await findFirstId(null, `/events?q=Non-Farm&from=${new Date().toISOString()}`),
     pastEvent: await findHighImpactEventId(Date.now() - WEEK_MS),
     nextEvent: await findHighImpactEventId(Date.now() + WEEK_MS / 7),
   };
@@ -26,6 +28,12 @@ async function findPublicIds() {
 
 async function createGuest() {
   return { ids: await findPublicIds() };
+}
+
+async function createGuestBeforeRelease() {
+  const body = { title: 'Payrolls', country: 'US', currency: 'USD', secondsAhead: 120 };
+  await sendJson(`${STAND_IN_URL}/calendar/releases`, { body });
+  return createGuest();
 }
 
 async function createNewClient() {
@@ -63,4 +71,4 @@ async function createFundedClient() {
   };
 }
 
-module.exports = { createFundedClient, createGuest, createNewClient };
+module.exports = { createFundedClient, createGuest, createGuestBeforeRelease, createNewClient };

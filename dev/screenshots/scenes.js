@@ -5,7 +5,12 @@
  * A null path continues from the previous scene. `network` is a key of NETWORK_STATES in page.js.
  */
 const { fill, press, pressNamed, scrollToEnd } = require('./actions');
-const { createFundedClient, createGuest, createNewClient } = require('./fixtures');
+const {
+  createFundedClient,
+  createGuest,
+  createGuestBeforeRelease,
+  createNewClient,
+} = require('./fixtures');
 
 const NO_MATCH = 'qqqq';
 
@@ -109,6 +114,14 @@ const FUNDED_CLIENT_SCENES = {
   'delete-account-blocked': ['/delete-account'],
 };
 
+const RELEASE_SCENES = {
+  countdown: ['/', (page) => page.getByRole('timer').first().waitFor()],
+  reactions: ['/event/:payrolls'],
+  history: [null, scrollToEnd],
+  chart: [null, (page) => page.getByTestId('reactionRow').first().click()],
+  marker: [null, press('markers.label')],
+};
+
 /** Captured in each state of the network. */
 const DATA_SCENES = {
   dashboard: ['/'],
@@ -132,6 +145,7 @@ const SCENE_GROUPS = [
   { name: 'guest', createUser: createGuest, scenes: GUEST_SCENES },
   { name: 'new', createUser: createNewClient, scenes: NEW_CLIENT_SCENES },
   { name: 'funded', createUser: createFundedClient, scenes: FUNDED_CLIENT_SCENES },
+  { name: 'release', createUser: createGuestBeforeRelease, scenes: RELEASE_SCENES },
   { name: 'loading', createUser: createNewClient, network: 'stalled', scenes: DATA_SCENES },
   { name: 'error', createUser: createNewClient, network: 'failing', scenes: DATA_SCENES },
   { name: 'offline', createUser: createFundedClient, network: 'offline', scenes: DATA_SCENES },
