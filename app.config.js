@@ -44,7 +44,7 @@ const LOCALE_DIRECTORY = path.join(__dirname, 'src/i18n/locales');
 const IOS_LOCALE_CODES = { zh: 'zh-Hans' };
 
 const readCameraPrompt = (code) =>
-  require(path.join(LOCALE_DIRECTORY, `${code}.json`)).permissions?.camera;
+  require(path.join(LOCALE_DIRECTORY, `${code}.json`)).permissions.camera;
 
 /** Only iOS shows the app's own text in a permission prompt. */
 function buildNativeLocales() {
@@ -52,7 +52,7 @@ function buildNativeLocales() {
   return Object.fromEntries(
     codes.map((code) => [
       IOS_LOCALE_CODES[code] ?? code,
-      { ios: { NSCameraUsageDescription: readCameraPrompt(code) ?? readCameraPrompt('en') } },
+      { ios: { NSCameraUsageDescription: readCameraPrompt(code) } },
     ]),
   );
 }

@@ -3,15 +3,6 @@ import 'intl-pluralrules';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
-import accountsText from './english/accounts.json';
-import alertsText from './english/alerts.json';
-import calendarText from './english/calendar.json';
-import communityText from './english/community.json';
-import documentsText from './english/documents.json';
-import newsText from './english/news.json';
-import onboardingText from './english/onboarding.json';
-import toolsText from './english/tools.json';
-import tradingText from './english/trading.json';
 import ar from './locales/ar.json';
 import cs from './locales/cs.json';
 import en from './locales/en.json';
@@ -38,17 +29,3 @@ i18n.use(initReactI18next).init({
   // React Native renders strings as text, never as markup.
   interpolation: { escapeValue: false },
 });
-
-for (const text of [
-  alertsText,
-  newsText,
-  calendarText,
-  documentsText,
-  toolsText,
-  accountsText,
-  communityText,
-  tradingText,
-  onboardingText,
-]) {
-  i18n.addResourceBundle('en', 'translation', text, true);
-}
