@@ -143,3 +143,12 @@ def test_schedule_omits_other_users_reminders(client, other_client):
     post_reminder(client, create_event())
 
     assert other_client.get("/alerts/schedule").json["items"] == []
+
+
+def test_offshore_yuan_pair_gets_chinas_events(client, sweep_at):
+    client.post("/portfolios", json={"name": "China", "symbols": ["USD/CNH"]})
+    post_standing_reminder(client)
+
+    sweep_at(create_event(currency="CNY").time, minutes=-14)
+
+    assert len(list_titles()) == 1

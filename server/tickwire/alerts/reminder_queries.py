@@ -12,6 +12,7 @@ from sqlalchemy.orm import aliased
 from tickwire.alerts.models import LEAD_MINUTES, Alert, AlertType, SentReminder
 from tickwire.alerts.rules import FIGURE_TIMEOUT
 from tickwire.database import db, get_utc_now
+from tickwire.economic_calendar.countries import EVENT_CURRENCIES
 from tickwire.economic_calendar.models import HIGH_IMPACT, EconomicEvent
 from tickwire.portfolios.models import Portfolio
 
@@ -49,6 +50,8 @@ def filter_event_reminders(statement: Statement) -> Statement:
 
 def filter_standing_reminders(statement: Statement) -> Statement:
     currencies = sa.func.string_to_array(sa.func.array_to_string(Portfolio.symbols, "/"), "/")
+    for quoted_code, event_code in EVENT_CURRENCIES.items():
+        currencies = sa.func.array_replace(currencies, quoted_code, event_code)
     return statement.where(
         Alert.type == AlertType.PORTFOLIO,
         EconomicEvent.impact == HIGH_IMPACT,

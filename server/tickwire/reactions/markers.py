@@ -7,6 +7,7 @@ from datetime import datetime
 import sqlalchemy as sa
 
 from tickwire.database import db
+from tickwire.economic_calendar.countries import EVENT_CURRENCIES
 from tickwire.economic_calendar.models import HIGH_IMPACT, MEDIUM_IMPACT, EconomicEvent
 from tickwire.market.instruments import get_instrument
 from tickwire.market.trading_clock import FRAME_DURATIONS, Frame, get_candle_start
@@ -16,8 +17,6 @@ MAX_CANDLE_COUNT = 500
 MAX_ROW_COUNT = 20_000
 # Nearly every D1 and W1 candle has headlines and medium-volatility events.
 COARSE_FRAMES = {Frame.D1, Frame.W1}
-# Calendars list China's events under the onshore code, and brokers quote the offshore yuan.
-EVENT_CURRENCIES = {"CNH": "CNY"}
 
 
 @dataclass
