@@ -5,6 +5,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import { FirstRun } from '../src/components/onboarding/FirstRun';
 import { AppProviders } from '../src/components/shell/AppProviders';
+import { ScreenOverlays } from '../src/components/shell/ScreenOverlays';
 import { usePushNotifications } from '../src/hooks/usePushNotifications';
 import { useQuoteSnapshot } from '../src/hooks/useQuotes';
 import { useSessionUpkeep } from '../src/hooks/useSessionUpkeep';
@@ -15,6 +16,8 @@ export { RenderErrorScreen as ErrorBoundary } from '../src/components/shell/Rend
 
 /** A screen that a deep link opens has the tabs beneath it. */
 export const unstable_settings = { anchor: '(tabs)' };
+
+const renderScreenLayout = ({ children }) => <ScreenOverlays>{children}</ScreenOverlays>;
 
 /** Renders nothing, so that the state of these hooks never re-renders the navigator. */
 function BackgroundWork() {
@@ -34,7 +37,10 @@ export default function RootLayout() {
   return (
     <AppProviders>
       <FirstRun>
-        <Stack screenOptions={{ headerShown: false, animation }} />
+        <Stack
+          screenOptions={{ headerShown: false, animation }}
+          screenLayout={renderScreenLayout}
+        />
       </FirstRun>
       <BackgroundWork />
     </AppProviders>

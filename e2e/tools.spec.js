@@ -1,4 +1,4 @@
-const { createSession, expect, openApp, signInOnScreen, test } = require('./support/app');
+const { callApi, createSession, expect, openApp, signInOnScreen, test } = require('./support/app');
 
 test('Acceptance 2: a new portfolio appears on the Dashboard strip', async ({ page }) => {
   await openApp(page, '/markets', { session: await createSession() });
@@ -36,6 +36,19 @@ test('Acceptance 6: converting 0 gives an inline error and no result', async ({ 
 
   await expect(page.getByText('Enter a number above zero.')).toBeVisible();
   await expect(page.getByTestId('result')).not.toContainText(/\d/);
+});
+
+test('an expired session leads to Sign-in and back to the open sheet', async ({ page }) => {
+  const session = await createSession();
+  await openApp(page, '/portfolios', { session });
+  await page.getByRole('button', { name: 'New portfolio' }).click();
+  await page.getByLabel('Name').fill('Asia');
+  await callApi(session, 'DELETE', '/auth/session');
+
+  await page.getByLabel('Name').press('Enter');
+  await signInOnScreen(page, session.user.email);
+
+  await expect(page.getByRole('textbox', { name: 'Name' })).toHaveValue('Asia');
 });
 
 test('a guest’s star is kept through Sign-in', async ({ page }) => {

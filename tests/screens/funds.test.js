@@ -123,12 +123,10 @@ test('Retry after a timeout repeats the idempotency key, also once the amount is
 
 test('an invalid IBAN is refused at its field, which keeps the text', async () => {
   server.onGet(PREVIEW_PATH).reply(200, { payouts: [BANK_PAYOUT], needsBankAccount: true });
-  server
-    .onPost('/transactions')
-    .reply(422, {
-      reason: 'invalid_input',
-      details: { fields: { bankAccount: { iban: ['Invalid'] } } },
-    });
+  server.onPost('/transactions').reply(422, {
+    reason: 'invalid_input',
+    details: { fields: { bankAccount: { iban: ['Invalid'] } } },
+  });
   await typeWithdrawal('60');
   await type('IBAN', 'DE00');
   await press('Review withdrawal');

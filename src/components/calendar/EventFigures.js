@@ -15,7 +15,7 @@ const ARROWS = { above: ArrowUp, below: ArrowDown };
 export const hasFigures = (event) => FIGURE_NAMES.some((name) => event[name]);
 
 /** One of an event's figures. The actual's arrow says above or below; its colour, better or worse. */
-export function Figure({ event, name, large = false }) {
+export function EventFigure({ event, name, large = false }) {
   const isActual = name === 'actual';
   const surprise = isActual ? event.surprise : null;
   const tone = event[name] ? (OUTCOME_TONES[surprise?.outcome] ?? 'text') : 'textSecondary';
@@ -46,7 +46,7 @@ export function FigureLine({ event }) {
           <Text variant="caption" tone="textSecondary">
             {t(`calendar.shortFigures.${name}`)}
           </Text>
-          <Figure event={event} name={name} />
+          <EventFigure event={event} name={name} />
         </View>
       ))}
     </View>
@@ -68,7 +68,7 @@ export function FiguresCard({ event }) {
             <Text variant="caption" tone="textSecondary" align="center">
               {t(`event.figures.${name}`)}
             </Text>
-            <Figure large event={event} name={name} />
+            <EventFigure large event={event} name={name} />
           </View>
         ))}
       </View>

@@ -1,4 +1,5 @@
 import { BottomSheetBackdrop, BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { useIsFocused } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -57,7 +58,7 @@ function PresentedSheet({ title, tall, onClose, children }) {
     Keyboard.dismiss();
     modalRef.current.present();
   }, []);
-  useBackHandler(true, onClose);
+  useBackHandler(useIsFocused(), onClose);
 
   return (
     <BottomSheetModal

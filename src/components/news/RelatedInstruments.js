@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { useInstruments } from '../../hooks/useInstruments';
 import { useQuoteSubscription } from '../../hooks/useQuotes';
 import { useBasePrices } from '../../hooks/useReleases';
+import { selectInstruments } from '../../utils/symbols';
 import { ListCard } from '../common/Card';
 import { Icon } from '../common/Icon';
 import { SectionHeader } from '../common/SectionHeader';
@@ -39,9 +40,7 @@ function InstrumentRow({ instrument, basePrice }) {
 export function RelatedInstruments({ symbols, publishedAt }) {
   const { t } = useTranslation();
   const { data: catalogue = [] } = useInstruments();
-  const instruments = symbols.flatMap((symbol) =>
-    catalogue.filter((instrument) => instrument.symbol === symbol),
-  );
+  const instruments = selectInstruments(catalogue, symbols);
   const { data: basePrices } = useBasePrices(symbols, publishedAt);
   useQuoteSubscription(instruments.map(({ symbol }) => symbol));
   if (instruments.length === 0) return null;

@@ -11,7 +11,7 @@ import {
 import { formatDate } from '../../i18n/dates';
 import { formatFigure } from '../../i18n/events';
 import { isolateLeftToRight } from '../../i18n/numbers';
-import { Figure, hasFigures } from '../calendar/EventFigures';
+import { EventFigure, hasFigures } from '../calendar/EventFigures';
 import { VolatilityBars } from '../calendar/VolatilityBars';
 import { ListCard } from '../common/Card';
 import { Flag } from '../common/Flag';
@@ -26,7 +26,7 @@ import { MoveSinceRelease } from './MoveSinceRelease';
 function ReleaseStatus({ event, isReleased }) {
   const { t } = useTranslation();
   if (!isReleased) return <Countdown time={event.time} />;
-  if (event.actual) return <Figure large event={event} name="actual" />;
+  if (event.actual) return <EventFigure large event={event} name="actual" />;
   return <Pill tint="accent" label={hasFigures(event) ? t('releases.due') : t('releases.now')} />;
 }
 

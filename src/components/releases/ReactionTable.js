@@ -9,7 +9,7 @@ import { isolateLeftToRight } from '../../i18n/numbers';
 import { formatSigned, getChangeTone, NO_VALUE } from '../../utils/prices';
 import { formatPips, WINDOW_MINUTES } from '../../utils/releases';
 import { getChartPath } from '../../utils/symbols';
-import { Figure } from '../calendar/EventFigures';
+import { EventFigure } from '../calendar/EventFigures';
 import { ListCard } from '../common/Card';
 import { Icon } from '../common/Icon';
 import { Text } from '../common/Text';
@@ -73,7 +73,7 @@ function ReactionRow({ reaction, symbol }) {
             {formatDate(time, 'full')}
           </Text>
           <View className="flex-row flex-wrap items-center gap-x-1">
-            {Boolean(actual || forecast) && <Figure event={reaction} name="actual" />}
+            {Boolean(actual || forecast) && <EventFigure event={reaction} name="actual" />}
             {Boolean(forecast) && (
               <Text variant="caption" tone="textSecondary">
                 {t('reactions.versus', { forecast: isolateLeftToRight(formatFigure(forecast)) })}

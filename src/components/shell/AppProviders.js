@@ -1,4 +1,3 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -24,7 +23,7 @@ export function AppProviders({ children }) {
           onSuccess={markRestoredDataStale}
         >
           <ThemeProvider>
-            <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+            {children}
             <ToastHost />
           </ThemeProvider>
         </PersistQueryClientProvider>
