@@ -3,7 +3,7 @@ from datetime import UTC, datetime, timedelta
 import pytest
 
 from tickwire.database import db
-from tickwire.market.candles import CandleRow, insert_candles
+from tickwire.market.candles import CandleRow, get_driver_connection, insert_candles
 from tickwire.market.instruments import get_instrument
 from tickwire.market.quote_cache import store_quotes
 from tickwire.market.trading_clock import Frame
@@ -114,6 +114,30 @@ def test_invalid_candle_query_is_refused(guest, query, expected_reason):
     response = request_candles(guest, **query)
 
     assert (response.status_code, response.json["reason"]) == (422, expected_reason)
+
+
+def test_candles_of_an_inactive_instrument_are_refused(guest):
+    store_hours(1)
+    get_instrument("EUR/USD").active = False
+    db.session.commit()
+
+    assert request_candles(guest).json["reason"] == "unknown_symbol"
+
+
+def test_connection_lost_during_the_candle_query_is_an_outage(guest, monkeypatch):
+    statement = "SELECT pg_terminate_backend(pg_backend_pid())"
+    monkeypatch.setattr("tickwire.market.candles.SELECT_CANDLE_VALUES", statement)
+
+    assert request_candles(guest).status_code == 503
+
+
+def test_candle_query_leaves_pooled_connections_transactional(guest):
+    store_hours(1)
+    db.engine.dispose()
+
+    request_candles(guest)
+
+    assert not get_driver_connection(db.session.connection()).autocommit
 
 
 def test_sparklines_hold_the_last_24_hourly_closes(guest):

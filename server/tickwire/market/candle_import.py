@@ -144,7 +144,8 @@ class CandleImport:
             changed_times = [t for t in times if t in stored_series]
             self.counts.added[frame] += len(times) - len(changed_times)
             self.counts.changed[frame] += len(changed_times)
-            # COPY is several times faster than an upsert, but cannot overwrite.
-            parameters = {"symbol": self._symbol, "frame": frame, "times": changed_times}
-            db.session.execute(DELETE_CANDLES, parameters)
+            if changed_times:
+                # COPY is several times faster than an upsert, but cannot overwrite.
+                parameters = {"symbol": self._symbol, "frame": frame, "times": changed_times}
+                db.session.execute(DELETE_CANDLES, parameters)
         insert_candles(candles)

@@ -43,6 +43,14 @@ SELECT_LATEST_CANDLES = sa.text("""
     ORDER BY latest.t
 """)
 
+SELECT_CANDLE_VALUES = """
+    SELECT t AT TIME ZONE 'UTC', o, h, l, c FROM candles
+    WHERE symbol = %(symbol)s AND frame = %(frame)s
+        AND t < coalesce(CAST(%(before)s AS timestamptz), 'infinity')
+        AND (SELECT active FROM instruments WHERE symbol = %(symbol)s)
+    ORDER BY t DESC LIMIT %(count)s
+"""
+
 
 def merge_candles(candles: Sequence[CandleRow]) -> None:
     """Insert or extend `candles` in one statement, without committing.
@@ -64,9 +72,33 @@ def list_latest_candles(
     return [CandleRow(symbol, Frame(frame), *values) for symbol, frame, *values in rows]
 
 
+def fetch_candle_values(
+    symbol: str, frame: Frame, before: datetime | None, count: int
+) -> list[tuple[datetime, float, float, float, float]]:
+    """Return `t` in naive UTC, `o`, `h`, `l` and `c` of an active symbol's candles, newest first.
+
+    This is the hottest query, so it bypasses the session. Binary results skip formatting and
+    parsing each number. Autocommit skips BEGIN and ROLLBACK, and psycopg discards its prepared
+    statements at each ROLLBACK.
+    """
+    parameters = {"symbol": symbol, "frame": frame.value, "before": before, "count": count}
+    with db.engine.connect().execution_options(isolation_level="AUTOCOMMIT") as connection:
+        try:
+            with get_driver_connection(connection).cursor(binary=True) as cursor:
+                return cursor.execute(SELECT_CANDLE_VALUES, parameters).fetchall()
+        except psycopg.OperationalError as error:
+            # As SQLAlchemy does when one of its own statements loses the connection.
+            connection.invalidate()
+            raise sa.exc.OperationalError(SELECT_CANDLE_VALUES, None, error) from error
+
+
+def get_driver_connection(connection: sa.Connection) -> psycopg.Connection:
+    return cast(psycopg.Connection, connection.connection.driver_connection)
+
+
 def copy_rows(target: str, types: Sequence[str], rows: Iterable[Sequence[object]]) -> None:
     """Stream `rows` into `target`, a table and its columns, in the session's transaction."""
-    connection = cast(psycopg.Connection, db.session.connection().connection.driver_connection)
+    connection = get_driver_connection(db.session.connection())
     with connection.cursor() as cursor, cursor.copy(f"COPY {target} FROM STDIN BINARY") as copy:
         copy.set_types(types)
         for row in rows:

@@ -9,11 +9,9 @@ from datetime import datetime
 from functools import partial
 
 import orjson
-import sqlalchemy as sa
 
 from tickwire.api.json import encode_json
-from tickwire.database import db
-from tickwire.market.candles import list_latest_candles
+from tickwire.market.candles import fetch_candle_values, list_latest_candles
 from tickwire.market.instruments import get_instrument, list_symbols
 from tickwire.market.quote_cache import Quote, get_quotes
 from tickwire.market.response_cache import ResponseCache
@@ -23,24 +21,6 @@ SPARKLINE_LENGTH = 24
 
 response_cache = ResponseCache(lifetime_seconds=1, max_entry_count=256)
 
-SELECT_CANDLE_PAGE = sa.text("""
-    SELECT
-        string_agg(CAST(row_to_json(item) AS text), ',' ORDER BY page.t) AS encoded_items,
-        min(page.t) AS oldest_time,
-        min(page.t) > (
-            SELECT min(t) FROM candles WHERE symbol = :symbol AND frame = :frame
-        ) AS has_older_candles
-    FROM (
-        SELECT * FROM candles
-        WHERE symbol = :symbol AND frame = :frame
-            AND t < coalesce(CAST(:before AS timestamptz), 'infinity')
-        ORDER BY t DESC LIMIT :limit
-    ) AS page,
-    LATERAL (
-        SELECT symbol, frame, to_char(t, 'YYYY-MM-DD"T"HH24\\:MI\\:SS"Z"') AS t, o, h, l, c
-    ) AS item
-""")
-
 
 def list_quotes(symbols: Collection[str]) -> list[Quote]:
     """Return the quotes of `symbols`, or of all instruments if it is empty, in catalogue order."""
@@ -48,15 +28,17 @@ def list_quotes(symbols: Collection[str]) -> list[Quote]:
 
 
 def build_candle_page(symbol: str, frame: Frame, before: datetime | None, limit: int) -> bytes:
-    get_instrument(symbol)
-    parameters = {"symbol": symbol, "frame": frame, "before": before, "limit": limit}
-    page = db.session.execute(SELECT_CANDLE_PAGE, parameters).one()
-    return encode_json(
-        {
-            "items": orjson.Fragment(f"[{page.encoded_items or ''}]"),
-            "nextCursor": page.oldest_time if page.has_older_candles else None,
-        }
-    )
+    rows = fetch_candle_values(symbol, frame, before, limit + 1)
+    if not rows:
+        # Refuses a symbol that is not in the catalogue.
+        get_instrument(symbol)
+    frame_name = frame.value
+    items = [
+        {"symbol": symbol, "frame": frame_name, "t": t, "o": o, "h": high, "l": low, "c": c}
+        for t, o, high, low, c in reversed(rows[:limit])
+    ]
+    page = {"items": items, "nextCursor": items[0]["t"] if len(rows) > limit else None}
+    return orjson.dumps(page, option=orjson.OPT_NAIVE_UTC | orjson.OPT_UTC_Z)
 
 
 def get_candle_page(symbol: str, frame: Frame, before: datetime | None, limit: int) -> bytes:
