@@ -11,6 +11,9 @@ import { Icon } from '../common/Icon';
 import { Text } from '../common/Text';
 
 const ARROWS = { positive: ArrowUpRight, negative: ArrowDownRight, textSecondary: ArrowRight };
+// Plain styles, so that a tick renders no NativeWind wrappers.
+const ROW_STYLE = { flexDirection: 'row' };
+const CONTENT_STYLE = { ...ROW_STYLE, ...LEFT_TO_RIGHT, alignItems: 'center', gap: 2 };
 
 /** A percentage with its direction as an arrow and a colour; grey when `muted`. */
 export const PercentChange = memo(function PercentChange({
@@ -21,8 +24,8 @@ export const PercentChange = memo(function PercentChange({
   const changeTone = getChangeTone(percent);
   const tone = muted ? 'textSecondary' : changeTone;
   return (
-    <View className="flex-row">
-      <View className="flex-row items-center gap-0.5" style={LEFT_TO_RIGHT}>
+    <View cssInterop={false} style={ROW_STYLE}>
+      <View cssInterop={false} style={CONTENT_STYLE}>
         {percent !== undefined && <Icon icon={ARROWS[changeTone]} size={14} tone={tone} />}
         <Text numeric variant={variant} weight="semibold" tone={tone}>
           {percent === undefined ? NO_VALUE : formatPercent(percent)}

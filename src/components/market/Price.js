@@ -19,6 +19,7 @@ const BOX_STYLE = { borderRadius: 10, paddingVertical: 7, alignSelf: 'stretch' }
 const Digits = memo(function Digits({ text, size, weight, color, rise = 0 }) {
   return (
     <Text
+      cssInterop={false}
       maxFontSizeMultiplier={MAX_FIGURE_SCALE}
       style={{ ...FONTS.latin[weight], ...FIGURE_STYLE, fontSize: size, color, top: -rise }}
     >
@@ -30,6 +31,7 @@ const Digits = memo(function Digits({ text, size, weight, color, rise = 0 }) {
 /**
  * The live bid or ask, with its pip digits large and its fractional pip raised. A tick tints it.
  * `size` is the font size of the leading digits; `boxed` puts it on an inset background.
+ * Its views have no class names and skip NativeWind's wrappers, which every tick would render.
  */
 export function Price({ instrument, side = 'bid', size = 13, boxed = false }) {
   const { colors } = useTheme();
@@ -47,6 +49,7 @@ export function Price({ instrument, side = 'bid', size = 13, boxed = false }) {
 
   return (
     <View
+      cssInterop={false}
       accessible
       aria-label={quote && formatPrice(price, instrument)}
       testID={`${side}:${instrument.symbol}`}
