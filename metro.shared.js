@@ -9,6 +9,10 @@ const REPOSITORY_ROOT = path.dirname(require.resolve('./package.json'));
 function createMetroConfig(projectRoot) {
   const config = getDefaultConfig(projectRoot);
   config.watchFolders = [REPOSITORY_ROOT];
+  // Babel's module transform, React Native's default, gives a smaller bundle than Expo's.
+  config.transformer.getTransformOptions = async () => ({
+    transform: { experimentalImportSupport: false, inlineRequires: false },
+  });
   config.resolver.blockList = [
     config.resolver.blockList,
     /\/(\.venv|\.state|\.mypy_cache)\//,
