@@ -1,7 +1,9 @@
 """The background loops of an api process: the bus relay and the status broadcast."""
 
 import logging
+import time
 from collections.abc import Callable
+from itertools import islice
 
 import gevent
 import orjson
@@ -21,19 +23,24 @@ STATUS_ROOM = "status"
 STATUS_INTERVAL_SECONDS = 5
 SILENCE_TIMEOUT_SECONDS = 5
 RETRY_DELAY_SECONDS = 1
+MAX_MERGED_BATCHES = 20
+MAX_PAUSE_SECONDS = 0.1
 
 
-def receive_batch(subscription: PubSub) -> list[RoomEvent]:
-    """Raise RedisError if the connection is lost, even if TCP has not noticed."""
+def receive_events(subscription: PubSub) -> list[RoomEvent]:
+    """Wait for a batch, and merge it with those that have piled up behind it.
+
+    Raises RedisError if the connection is lost, even if TCP has not noticed.
+    """
     message = subscription.get_message(timeout=SILENCE_TIMEOUT_SECONDS)
     if message is None:
         subscription.ping()
         message = subscription.get_message(timeout=SILENCE_TIMEOUT_SECONDS)
     if message is None:
         raise RedisError(f"No reply to PING within {SILENCE_TIMEOUT_SECONDS} s.")
-    if message["type"] != "message":
-        return []
-    return [RoomEvent(*event) for event in orjson.loads(message["data"])]
+    messages = [message, *islice(iter(subscription.get_message, None), MAX_MERGED_BATCHES - 1)]
+    batches = [orjson.loads(each["data"]) for each in messages if each["type"] == "message"]
+    return [RoomEvent(*event) for batch in batches for event in batch]
 
 
 class Relay:
@@ -49,7 +56,9 @@ class Relay:
             self._is_started = True
             gevent.spawn(self._repeat_forever, self._relay_bus, RETRY_DELAY_SECONDS)
             gevent.spawn(self._repeat_forever, self._broadcast_status, STATUS_INTERVAL_SECONDS)
-        self._has_subscribed.wait(RETRY_DELAY_SECONDS)
+        # In a reconnect storm, gevent's `wait` on an event that was just set can hang for ever.
+        if not self._has_subscribed.is_set():
+            self._has_subscribed.wait(RETRY_DELAY_SECONDS)
 
     def _repeat_forever(self, function: Callable[[], None], delay_seconds: float) -> None:
         with self._app.app_context():
@@ -67,11 +76,13 @@ class Relay:
         with redis.pubsub() as subscription:
             subscription.subscribe(get_channel_name(redis, "events"))
             while True:
-                events = receive_batch(subscription)
+                events = receive_events(subscription)
                 self._has_subscribed.set()
+                started_at = time.monotonic()
                 self._fan_out.deliver_events(events)
-                # A backlog of batches must not starve the other greenlets.
-                gevent.sleep(0)
+                # A handshake or request needs many turns of the event loop. Without a pause,
+                # an overloaded process would make a whole delivery between each two of them.
+                gevent.sleep(min(time.monotonic() - started_at, MAX_PAUSE_SECONDS))
 
     def _broadcast_status(self) -> None:
         self._fan_out.deliver_events([RoomEvent(STATUS_ROOM, "status", get_status())])

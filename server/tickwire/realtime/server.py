@@ -2,6 +2,7 @@
 
 import logging
 from collections.abc import Iterable
+from contextlib import closing
 from typing import Any, cast
 
 from flask import Flask, request
@@ -37,7 +38,9 @@ def get_client() -> ClientSocket:
 
 def get_private_rooms(auth: object) -> set[str]:
     token = auth.get("token") if isinstance(auth, dict) else None
-    session = resume_session(token) if isinstance(token, str) else None
+    # When thousands reconnect at once, none may keep a connection while it waits for Redis.
+    with closing(db.session):
+        session = resume_session(token) if isinstance(token, str) else None
     return {get_user_room(session.user_id)} if session else set()
 
 
@@ -78,9 +81,6 @@ class EventHandlers:
             logger.warning("PostgreSQL is unavailable; a signed-in client was disconnected.")
             get_client().abort()
             return
-        finally:
-            # When thousands reconnect at once, none may keep a connection while it waits for Redis.
-            db.session.close()
         self._fan_out.join_rooms(get_client(), {STATUS_ROOM, *private_rooms})
         emit("status", get_status())
 
@@ -112,6 +112,9 @@ def acknowledge_refusal(error: Exception) -> dict[str, Any]:
 
 
 def init_realtime(app: Flask) -> None:
+    # Without a logger, the libraries add a handler that bypasses the server's log format.
+    library_logger = logging.getLogger("socketio")
+    library_logger.setLevel(logging.ERROR)
     socket_io = SocketIO(
         app,
         async_mode="gevent",
@@ -124,6 +127,8 @@ def init_realtime(app: Flask) -> None:
         cors_allowed_origins="*",
         max_http_buffer_size=MAX_MESSAGE_BYTES,
         json=app.json,
+        logger=library_logger,
+        engineio_logger=library_logger,
     )
     handlers = EventHandlers(app)
     socket_io.on_event("connect", handlers.handle_connect)
