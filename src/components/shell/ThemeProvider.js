@@ -4,7 +4,8 @@ import { vars } from 'nativewind';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useColorScheme, View } from 'react-native';
-import { MD3DarkTheme, MD3LightTheme, PaperProvider } from 'react-native-paper';
+// Paper's Babel plugin does not know `MD3DarkTheme`, and would bundle the whole library for it.
+import { DefaultTheme as PaperTheme, PaperProvider } from 'react-native-paper';
 
 import palettes from '../../constants/colors';
 import { ThemeContext } from '../../hooks/useTheme';
@@ -12,16 +13,17 @@ import { findLanguage } from '../../i18n/languages';
 import { services } from '../../services/providedServices';
 import { useSettingsStore } from '../../stores/settingsStore';
 
-function createLibraryThemes(colors, paperBase, navigationBase) {
+function createLibraryThemes(colors, navigationBase) {
   const shared = { primary: colors.accent, background: colors.background };
   return {
     variables: vars(
       Object.fromEntries(Object.entries(colors).map(([name, value]) => [`--${name}`, value])),
     ),
     paper: {
-      ...paperBase,
+      ...PaperTheme,
+      dark: navigationBase.dark,
       colors: {
-        ...paperBase.colors,
+        ...PaperTheme.colors,
         ...shared,
         surface: colors.card,
         surfaceVariant: colors.border,
@@ -37,8 +39,8 @@ function createLibraryThemes(colors, paperBase, navigationBase) {
 }
 
 const LIBRARY_THEMES = {
-  dark: createLibraryThemes(palettes.dark, MD3DarkTheme, DarkTheme),
-  light: createLibraryThemes(palettes.light, MD3LightTheme, DefaultTheme),
+  dark: createLibraryThemes(palettes.dark, DarkTheme),
+  light: createLibraryThemes(palettes.light, DefaultTheme),
 };
 
 /** Hands the colour tokens to `useTheme`, Tailwind, Paper and the navigator. */
