@@ -2,6 +2,7 @@ import { router, Stack, useLocalSearchParams } from 'expo-router';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useTranslation } from 'react-i18next';
 
+import { ChartSkeleton } from '../../src/components/chart/ChartSkeleton';
 import { InstrumentChart } from '../../src/components/chart/InstrumentChart';
 import { EmptyState } from '../../src/components/common/EmptyState';
 import { QueryBoundary } from '../../src/components/common/QueryBoundary';
@@ -22,7 +23,7 @@ export default function ChartScreen() {
   if (!instrument) {
     return (
       <Screen title={t('chart.title')}>
-        <QueryBoundary query={query} errorTitle={t('chart.loadError')}>
+        <QueryBoundary query={query} errorTitle={t('chart.loadError')} skeleton={<ChartSkeleton />}>
           {() => (
             <EmptyState
               icon={SearchX}

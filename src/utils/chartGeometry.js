@@ -23,7 +23,11 @@ export function createGeometry({ series, viewport, width, height, pipSize }) {
     ...series.getCandle(firstIndex + position),
     x: width - (endIndex - firstIndex - position) * candleWidth,
   }));
-  const { high, low } = getPriceRange(candles, pipSize);
+  // The outermost candles can be off the plot, where they only continue the line.
+  const candlesOnPlot = candles.filter(
+    ({ x }) => Math.abs(x - width / 2) < (width + candleWidth) / 2,
+  );
+  const { high, low } = getPriceRange(candlesOnPlot.length > 0 ? candlesOnPlot : candles, pipSize);
   const pointsPerPrice = Math.max(height - TOP_PADDING - BOTTOM_PADDING, 1) / (high - low);
 
   return {

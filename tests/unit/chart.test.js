@@ -91,6 +91,18 @@ describe('geometry', () => {
     expect(listVisibleTimes(buildSeries(50_000))).toEqual(listVisibleTimes(buildSeries(500)));
   });
 
+  test('a candle off the plot does not stretch the scale', () => {
+    const history = createCandles(40).map(parseCandle);
+    history[0] = { ...history[0], l: 0.5 };
+    const geometry = buildGeometry(createSeries({ history, frame: 'M1' }), {
+      ...LATEST_VIEWPORT,
+      offset: 1.75,
+    });
+
+    expect(geometry.candles[0].l).toBe(0.5);
+    expect(geometry.getPrice(400)).toBeGreaterThan(1);
+  });
+
   test('a single flat candle has a finite position', () => {
     const series = createSeries({ history: [{ time: NOW, o: 1, h: 1, l: 1, c: 1 }], frame: 'M1' });
 

@@ -11,6 +11,7 @@ import { Text } from '../common/Text';
 export const PRICE_AXIS_WIDTH = 66;
 export const TIME_AXIS_HEIGHT = 24;
 const LABEL_HEIGHT = 15;
+const TAG_CLEARANCE = 17;
 const TIME_LABEL_WIDTH = 64;
 
 const AxisLabel = memo(function AxisLabel({ text, numeric }) {
@@ -28,8 +29,8 @@ const AxisLabel = memo(function AxisLabel({ text, numeric }) {
   );
 });
 
-/** The grid and the labels of both axes. */
-export function Axes({ geometry, instrument, frame }) {
+/** The grid and the labels of both axes. A label gives way to the tag of any of `taggedPrices`. */
+export function Axes({ geometry, instrument, frame, taggedPrices }) {
   const { colors } = useTheme();
   const { width, height } = geometry;
   const priceTicks = listPriceTicks(geometry, instrument.digits).filter(
@@ -38,6 +39,8 @@ export function Axes({ geometry, instrument, frame }) {
   const timeTicks = listTimeTicks(geometry, frame).filter(
     ({ x }) => x > TIME_LABEL_WIDTH / 3 && x < width,
   );
+  const isUncovered = ({ y }) =>
+    taggedPrices.every((price) => Math.abs(geometry.getY(price) - y) > TAG_CLEARANCE);
   const gridPath = [
     ...priceTicks.map(({ y }) => `M0 ${y}h${width}`),
     ...timeTicks.map(({ x }) => `M${x} 0v${height}`),
@@ -48,7 +51,7 @@ export function Axes({ geometry, instrument, frame }) {
       <Svg width={width} height={height}>
         <Path d={gridPath} stroke={colors.border} strokeOpacity={0.6} />
       </Svg>
-      {priceTicks.map(({ price, y }) => (
+      {priceTicks.filter(isUncovered).map(({ price, y }) => (
         <View
           key={price}
           style={{

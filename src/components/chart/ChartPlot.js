@@ -51,6 +51,7 @@ export function ChartPlot({
   });
   const readoutCandle = crosshair ? geometry.getCandleAt(crosshair.x) : geometry.candles.at(-1);
   const { o, h, l, c } = readoutCandle;
+  const lastCandle = series.getCandle(series.length - 1);
   const layerProps = { geometry, instrument };
 
   useEffect(() => {
@@ -61,7 +62,11 @@ export function ChartPlot({
     <View className="absolute inset-0">
       <OhlcReadout o={o} h={h} l={l} c={c} instrument={instrument} />
       <View className="flex-1">
-        <Axes {...layerProps} frame={frame} />
+        <Axes
+          {...layerProps}
+          frame={frame}
+          taggedPrices={moment ? levels : [...levels, lastCandle.c]}
+        />
         {Boolean(moment) && <MomentLine moment={moment} frame={frame} geometry={geometry} />}
         <View className="overflow-hidden" style={{ width, height }}>
           {style === 'line' ? (
@@ -79,7 +84,7 @@ export function ChartPlot({
             tone="accentText"
           />
         ))}
-        {!moment && <BidLine {...layerProps} openPrice={series.getCandle(series.length - 1).o} />}
+        {!moment && <BidLine {...layerProps} openPrice={lastCandle.o} />}
         {crosshair && (
           <Crosshair {...layerProps} candle={readoutCandle} y={crosshair.y} frame={frame} />
         )}

@@ -2,6 +2,7 @@ import { I18nManager, View } from 'react-native';
 import { LineChart } from 'react-native-gifted-charts';
 
 import { useTheme } from '../../hooks/useTheme';
+import { clamp } from '../../utils/clamp';
 
 /** gifted-charts draws a value this many points above where its scale puts it. */
 const LIBRARY_OFFSET = 1;
@@ -10,7 +11,7 @@ const LIBRARY_OFFSET = 1;
 export function LineSeries({ geometry }) {
   const { colors } = useTheme();
   const { candles, candleWidth, height, getY } = geometry;
-  const data = candles.map(({ c }) => ({ value: height - getY(c) }));
+  const data = candles.map(({ c }) => ({ value: clamp(height - getY(c), 0, height) }));
   const width = candles.length * candleWidth;
   // In a right-to-left app gifted-charts mirrors its drawing, which ends in one empty column.
   // Reversed data, one column further left, cancels that.

@@ -10,28 +10,11 @@ import { FRAME_DURATIONS } from '../../utils/frames';
 import { EmptyState } from '../common/EmptyState';
 import { Notice } from '../common/Notice';
 import { QueryBoundary } from '../common/QueryBoundary';
-import { Skeleton } from '../common/Skeleton';
 import { ChartPlot } from './ChartPlot';
+import { ChartSkeleton } from './ChartSkeleton';
 import { MarkerSheet } from './MarkerSheet';
 
 const NO_CANDLES = [];
-
-const skeleton = (
-  <View className="flex-1 justify-center overflow-hidden px-4">
-    <Skeleton className="flex-row gap-2">
-      {Array.from({ length: 22 }, (_, index) => (
-        <View
-          key={index}
-          className="w-2 rounded-sm bg-border"
-          style={{
-            height: 50 + 22 * Math.cos(index * 1.7),
-            marginTop: 70 + 60 * Math.sin(index / 2.6),
-          }}
-        />
-      ))}
-    </Skeleton>
-  </View>
-);
 
 /** Returns where the history around `moment` ends, or null when that reaches the present. */
 function getHistoryEnd(moment, frame) {
@@ -92,7 +75,7 @@ export function PriceChart({ instrument, frame, moment, onLeaveMoment, ...plotPr
       style={LEFT_TO_RIGHT}
       onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setSize(layout)}
     >
-      <QueryBoundary query={query} errorTitle={t('chart.loadError')} skeleton={skeleton}>
+      <QueryBoundary query={query} errorTitle={t('chart.loadError')} skeleton={<ChartSkeleton />}>
         {renderPlot}
       </QueryBoundary>
       {query.isFetchNextPageError && (
