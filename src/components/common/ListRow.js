@@ -22,7 +22,7 @@ export function ListRow({
   const Container = onPress ? Touchable : View;
   return (
     <Container
-      className="min-h-[52px] flex-row items-center gap-3 py-2"
+      className="min-h-[52px] flex-row items-center gap-3 py-2.5"
       onPress={onPress}
       {...props}
     >

@@ -1,4 +1,5 @@
-import { Text as NativeText } from 'react-native';
+import { Children } from 'react';
+import { Text as NativeText, Platform } from 'react-native';
 
 import {
   FIGURE_STYLE,
@@ -9,6 +10,7 @@ import {
   TEXT_VARIANTS,
 } from '../../constants/typography';
 import { useTheme } from '../../hooks/useTheme';
+import { isolateLeftToRight } from '../../i18n/numbers';
 
 // React Native mirrors `left` and `right` in a right-to-left layout.
 const ALIGNMENT_CLASSES = { start: 'text-left', center: 'text-center', end: 'text-right' };
@@ -26,16 +28,19 @@ export function Text({
   script,
   className = '',
   style,
+  children,
   ...props
 }) {
   const theme = useTheme();
   const { size, weight: variantWeight } = TEXT_VARIANTS[variant];
   const fontScript = numeric ? 'latin' : (script ?? theme.script);
+  // iOS shrinks the font but not a fixed line height, and can then find no size that fits.
+  const shrinksOnIos = props.adjustsFontSizeToFit && Platform.OS === 'ios';
   const textStyle = {
     ...FONTS[fontScript][weight ?? variantWeight],
     ...(numeric && FIGURE_STYLE),
     fontSize: size,
-    lineHeight: Math.round(size * LINE_HEIGHT_RATIOS[fontScript]),
+    lineHeight: shrinksOnIos ? undefined : Math.round(size * LINE_HEIGHT_RATIOS[fontScript]),
     color: theme.colors[tone],
   };
 
@@ -45,6 +50,11 @@ export function Text({
       className={`${ALIGNMENT_CLASSES[align]} ${className}`}
       style={[textStyle, style]}
       {...props}
-    />
+    >
+      {/* Android ignores `writingDirection`, and would move a sign to the right in Arabic. */}
+      {numeric && theme.isRightToLeft
+        ? isolateLeftToRight(Children.toArray(children).join(''))
+        : children}
+    </NativeText>
   );
 }

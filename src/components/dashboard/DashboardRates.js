@@ -21,7 +21,7 @@ export function DashboardRates() {
     <TutorialTarget name="rates" testID="rateStrip">
       <SectionHeader
         title={portfolio?.name ?? t('markets.groups.major')}
-        badge={symbols.length > 0 && <MarketStatus symbol={symbols[0]} />}
+        badge={<MarketStatus symbol={symbols[0]} />}
         action={{ label: t('common.seeAll'), onPress: openList }}
         className="px-4"
       />

@@ -21,6 +21,7 @@ export function MarketStatus({ symbol }) {
   const { t } = useTranslation();
   const status = useMarketStatus(symbol);
   return (
+    symbol !== undefined &&
     status && (
       <Pill
         label={t(`markets.${status}`)}
