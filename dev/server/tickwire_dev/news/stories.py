@@ -40,7 +40,7 @@ PHRASES = {
         "after retail data",
         "ahead of Fed minutes",
     ],
-    "stance": ["signals patience on rates", "warns on sticky prices", "leaves a cut on the table"],
+    "stance": ["signals no rush on rates", "warns on sticky prices", "leaves a cut on the table"],
     "indicator": ["inflation", "GDP growth", "unemployment", "manufacturing PMI"],
     "result": ["beats forecasts", "misses forecasts", "matches forecasts"],
     "metal": ["Gold", "Silver", "Platinum"],
