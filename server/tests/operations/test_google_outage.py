@@ -9,12 +9,8 @@ from tickwire.context import get_gateways
 from tickwire.gateways import identity_verifier
 from tickwire_dev import google
 
-MISREPORTED = pytest.mark.xfail(strict=True, reason="Reported as an invalid token, with 401.")
 
-
-@pytest.mark.parametrize(
-    "fault", [Fault.DOWN, Fault.SLOW, pytest.param(Fault.GARBAGE, marks=MISREPORTED)]
-)
+@pytest.mark.parametrize("fault", [Fault.DOWN, Fault.SLOW, Fault.GARBAGE])
 def test_only_sign_in_fails_while_googles_certificates_do(
     environment, guest, client, monkeypatch, fault
 ):

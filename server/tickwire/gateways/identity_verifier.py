@@ -2,6 +2,7 @@
 
 from dataclasses import dataclass
 from functools import partial
+from json import JSONDecodeError
 from typing import Protocol
 
 import requests
@@ -45,7 +46,7 @@ class GoogleIdentityVerifier:
                 certs_url=self._certificates_url,
                 clock_skew_in_seconds=CLOCK_SKEW_SECONDS,
             )
-        except google_errors.TransportError as error:
+        except (google_errors.TransportError, JSONDecodeError, UnicodeDecodeError) as error:
             raise GatewayUnavailableError("Google's certificates are unreachable.") from error
         except (ValueError, google_errors.GoogleAuthError) as error:
             raise GatewayRefusedError("invalid_id_token") from error

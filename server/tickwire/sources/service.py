@@ -16,7 +16,7 @@ from tickwire.sources.models import SourceKind, SourceStatus
 logger = logging.getLogger(__name__)
 
 # Longer than any fetch and import. The claim of a killed worker expires after it.
-CLAIM_DURATION = timedelta(minutes=2)
+CLAIM_DURATION = timedelta(seconds=45)
 MAX_ERROR_LENGTH = 500
 
 ContentImporter = Callable[[bytes], object]
