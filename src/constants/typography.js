@@ -66,6 +66,9 @@ export const MAX_FONT_SCALE = 1.6;
 /** Figures share rows of fixed columns, so they scale less than prose. */
 export const MAX_FIGURE_SCALE = 1.2;
 
+/** Screen titles, tabs and pills sit side by side on one line, so they scale least. */
+export const MAX_CONTROL_SCALE = 1.1;
+
 export const FIGURE_STYLE = { fontVariant: ['tabular-nums'], writingDirection: 'ltr' };
 
 /** A view style that keeps prices and charts unmirrored in Arabic. */

@@ -18,7 +18,7 @@ export function AccountHeading({ account }) {
   return (
     <View className="flex-row items-center gap-2">
       <AccountTypePill account={account} />
-      <Text numeric variant="secondary" tone="textSecondary" numberOfLines={1} className="flex-1">
+      <Text numeric variant="secondary" tone="textSecondary" className="flex-1">
         {`${describeAccount(account)} · 1:${account.leverage}`}
       </Text>
       <AccountStatusPill account={account} />

@@ -46,7 +46,7 @@ export function ChartSummary({ instrument }) {
           <DayFigures instrument={instrument} />
         </View>
       </View>
-      <View className="min-h-6 flex-row items-center gap-3">
+      <View className="min-h-6 flex-row flex-wrap items-center gap-x-2">
         <DayChange symbol={instrument.symbol} variant="secondary" />
         <Spread detailed instrument={instrument} />
         <View className="grow" />

@@ -1,12 +1,13 @@
 import { setStringAsync } from 'expo-clipboard';
 import Copy from 'lucide-react-native/icons/copy';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { showSuccess } from '../../services/feedback';
-import { DetailRow } from './DetailRow';
 import { IconButton } from './IconButton';
+import { Text } from './Text';
 
-/** A DetailRow whose value can be copied. */
+/** A row of a ListCard whose value can be copied. */
 export function CopyRow({ label, value, tone }) {
   const { t } = useTranslation();
 
@@ -15,16 +16,25 @@ export function CopyRow({ label, value, tone }) {
     showSuccess(t('common.copied'));
   }
 
-  const button = (
-    <IconButton
-      plain
-      icon={Copy}
-      size={18}
-      tone="accentText"
-      label={t('common.copy', { label })}
-      onPress={copyValue}
-      className="-my-2 -me-3 -ms-2"
-    />
+  return (
+    <View className="flex-row items-center gap-2 py-2">
+      <View accessible className="flex-1">
+        <Text variant="caption" tone="textSecondary">
+          {label}
+        </Text>
+        <Text numeric variant="label" weight="semibold" tone={tone}>
+          {value}
+        </Text>
+      </View>
+      <IconButton
+        plain
+        icon={Copy}
+        size={18}
+        tone="accentText"
+        label={t('common.copy', { label })}
+        onPress={copyValue}
+        className="-me-3"
+      />
+    </View>
   );
-  return <DetailRow numeric label={label} value={value} tone={tone} trailing={button} />;
 }

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Text } from './Text';
 
 /** A label and its value in a ListCard, as on a review step. */
-export function DetailRow({ label, value, tone, numeric, trailing }) {
+export function DetailRow({ label, value, tone, numeric }) {
   return (
     <View className="min-h-12 flex-row items-center justify-between gap-3 py-2">
       <Text variant="label" weight="regular" tone="textSecondary" className="max-w-[50%]">
@@ -19,7 +19,6 @@ export function DetailRow({ label, value, tone, numeric, trailing }) {
       >
         {value}
       </Text>
-      {trailing}
     </View>
   );
 }

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 
+import { MAX_CONTROL_SCALE } from '../../constants/typography';
 import { Text } from './Text';
 
 /** The background class and the text token of each kind of tinted surface. */
@@ -19,6 +20,7 @@ export function Pill({ label, tint = 'neutral', numeric, className = '' }) {
         tone={TINTS[tint].tone}
         numeric={numeric}
         numberOfLines={1}
+        maxFontSizeMultiplier={MAX_CONTROL_SCALE}
       >
         {label}
       </Text>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { MAX_CONTROL_SCALE } from '../../constants/typography';
 import { goBack } from '../../services/navigation';
 import { IconButton } from './IconButton';
 import { OfflineBanner } from './OfflineBanner';
@@ -38,6 +39,7 @@ export function Screen({ title, tab = false, leading, actions, children }) {
           variant={tab ? 'title' : 'heading'}
           numberOfLines={1}
           adjustsFontSizeToFit
+          maxFontSizeMultiplier={MAX_CONTROL_SCALE}
           className="flex-1"
         >
           {title}

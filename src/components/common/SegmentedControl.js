@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 
+import { MAX_CONTROL_SCALE } from '../../constants/typography';
 import { playSelectionHaptic } from '../../services/feedback';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -21,7 +22,14 @@ function Segment({ option, isSelected, numeric, onPress }) {
         {option.icon ? (
           <Icon icon={option.icon} tone={tone} />
         ) : (
-          <Text variant="secondary" weight="semibold" tone={tone} numeric={numeric} align="center">
+          <Text
+            variant="secondary"
+            weight="semibold"
+            tone={tone}
+            numeric={numeric}
+            align="center"
+            maxFontSizeMultiplier={MAX_CONTROL_SCALE}
+          >
             {option.label}
           </Text>
         )}

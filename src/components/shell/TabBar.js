@@ -6,6 +6,7 @@ import Newspaper from 'lucide-react-native/icons/newspaper';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { MAX_CONTROL_SCALE } from '../../constants/typography';
 import { Icon } from '../common/Icon';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
@@ -54,7 +55,7 @@ export function TabBar({ state, navigation, insets }) {
                 tone={tone}
                 numberOfLines={1}
                 adjustsFontSizeToFit
-                maxFontSizeMultiplier={1.2}
+                maxFontSizeMultiplier={MAX_CONTROL_SCALE}
               >
                 {t(`tabs.${route.name}`)}
               </Text>

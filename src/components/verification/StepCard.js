@@ -11,10 +11,12 @@ export function StepCard({ icon, title, trailing, children }) {
         <View className="h-10 w-10 items-center justify-center rounded-xl bg-accentContainer">
           <Icon icon={icon} tone="accentText" />
         </View>
-        <Text role="heading" variant="section" className="flex-1">
-          {title}
-        </Text>
-        {trailing}
+        <View className="flex-1 flex-row flex-wrap items-center justify-between gap-1">
+          <Text role="heading" variant="section" className="shrink">
+            {title}
+          </Text>
+          {trailing}
+        </View>
       </View>
       {children}
     </Card>
