@@ -1,5 +1,5 @@
-import { screen } from 'expo-router/testing-library';
 import { readdirSync } from 'node:fs';
+import { screen } from 'expo-router/testing-library';
 
 import { i18n } from '../../src/i18n';
 import { renderApp, server } from '../support/renderApp';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { LOT_RULES } from '../../src/utils/calculators';
 import { parseNumber } from '../../src/utils/parseNumber';
