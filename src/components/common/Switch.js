@@ -6,7 +6,10 @@ export function Switch({ label, ...props }) {
   const { colors } = useTheme();
   return (
     <PaperSwitch
-      aria-label={label}
+      accessible
+      // Unlike View, React Native's Switch does not translate aria-* props.
+      accessibilityLabel={label}
+      accessibilityState={{ checked: props.value }}
       color={colors.accent}
       thumbColor={colors.white}
       trackColor={{ true: colors.accent, false: colors.textSecondary }}
