@@ -103,7 +103,9 @@ def test_file_stays_readable_after_a_key_rotation(client, monkeypatch):
 
 
 @pytest.mark.parametrize(
-    ("url", "keys"), [("/srv/documents", "short"), ("memory://x", Fernet.generate_key().decode())]
+    ("url", "keys"),
+    [("/srv/documents", "short"), ("memory://x", Fernet.generate_key().decode())],
+    ids=["short_key", "unknown_scheme"],
 )
 def test_invalid_settings_are_refused(url, keys):
     with pytest.raises(ValidationError):
