@@ -1,10 +1,12 @@
 """Drives accounts, transactions and follows through the API, the stand-ins and the sweeps."""
 
 import uuid
+from datetime import timedelta
 from decimal import Decimal
 
 import requests
 import sqlalchemy as sa
+import time_machine
 
 from tests.support import ApiClient
 from tickwire.accounts.models import TradingAccount
@@ -13,7 +15,7 @@ from tickwire.auth.models import User
 from tickwire.auth.service import create_session
 from tickwire.database import db, get_utc_now
 from tickwire.errors import RefusalError
-from tickwire.funds import queues
+from tickwire.funds import queues, review
 from tickwire.funds.models import Transaction
 from tickwire.funds.tasks import settle_transactions
 from tickwire.gateways.payment_provider import PaymentStatus
@@ -71,6 +73,16 @@ def apply_decision(decision, record_id, *arguments):
         db.session.rollback()
         return error.reason
     return None
+
+
+def approve_and_settle(withdrawal_id):
+    apply_decision(review.approve_withdrawal, withdrawal_id)
+    run_sweeps()
+
+
+def run_sweep_after(**duration):
+    with time_machine.travel(get_utc_now() + timedelta(**duration)):
+        settle_transactions()
 
 
 def fetch_all(statement):
