@@ -47,15 +47,15 @@ function ReleaseRow({ event, otherCount }) {
       <View className="flex-row items-center gap-3">
         <Flag country={event.country} size={28} />
         <View className="flex-1">
-          <View className="flex-row items-center gap-1.5">
-            <Text variant="label" weight="semibold" numberOfLines={2} className="shrink">
-              {event.title}
-            </Text>
-            <VolatilityBars impact={event.impact} />
-          </View>
-          <Text variant="caption" tone="textSecondary">
-            {figures.join(' · ') || formatDate(event.time, 'weekdayTime')}
+          <Text variant="label" weight="semibold" numberOfLines={2}>
+            {event.title}
           </Text>
+          <View className="flex-row items-center gap-1.5">
+            <VolatilityBars impact={event.impact} />
+            <Text variant="caption" tone="textSecondary" className="shrink">
+              {figures.join(' · ') || formatDate(event.time, 'weekdayTime')}
+            </Text>
+          </View>
           {otherCount > 0 && (
             <Text variant="caption" tone="textSecondary">
               {t('releases.otherEvents', { count: otherCount })}
