@@ -45,17 +45,17 @@ function ReleaseRow({ event, otherCount }) {
       className="gap-1.5 py-3"
     >
       <View className="flex-row items-center gap-3">
-        <Flag country={event.country} size={28} />
+        <View className="items-center gap-1">
+          <Flag country={event.country} size={28} />
+          <VolatilityBars impact={event.impact} />
+        </View>
         <View className="flex-1">
           <Text variant="label" weight="semibold" numberOfLines={2}>
             {event.title}
           </Text>
-          <View className="flex-row items-center gap-1.5">
-            <VolatilityBars impact={event.impact} />
-            <Text variant="caption" tone="textSecondary" className="shrink">
-              {figures.join(' · ') || formatDate(event.time, 'weekdayTime')}
-            </Text>
-          </View>
+          <Text variant="caption" tone="textSecondary">
+            {figures.join(' · ') || formatDate(event.time, 'weekdayTime')}
+          </Text>
           {otherCount > 0 && (
             <Text variant="caption" tone="textSecondary">
               {t('releases.otherEvents', { count: otherCount })}
