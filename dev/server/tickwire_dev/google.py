@@ -2,7 +2,6 @@
 
 from dataclasses import dataclass
 from datetime import timedelta
-from functools import cache
 from typing import Any
 
 import jwt
@@ -27,9 +26,7 @@ class SigningKey:
     certificate_pem: str
 
 
-@cache
-def get_signing_key() -> SigningKey:
-    """The key exists only in this process, so no other server accepts its tokens."""
+def create_signing_key() -> SigningKey:
     private_key = rsa.generate_private_key(public_exponent=65537, key_size=2048)
     name = x509.Name([x509.NameAttribute(x509.NameOID.COMMON_NAME, "example.test")])
     certificate = x509.CertificateBuilder(
@@ -41,6 +38,10 @@ def get_signing_key() -> SigningKey:
         not_valid_after=get_utc_now() + timedelta(days=365),
     ).sign(private_key, hashes.SHA256())
     return SigningKey(private_key, certificate.public_bytes(serialization.Encoding.PEM).decode())
+
+
+# The key exists only in this process, so no other server accepts its tokens.
+SIGNING_KEY = create_signing_key()
 
 
 def get_test_identity(email: str) -> Identity:
@@ -59,13 +60,13 @@ def create_id_token(email: str, **claim_overrides: Any) -> str:
         "exp": now + timedelta(hours=1),
         **claim_overrides,
     }
-    key = jwt.Key.load(get_signing_key().private_key, "RS256")
+    key = jwt.Key.load(SIGNING_KEY.private_key, "RS256")
     return jwt.encode(claims, key, "RS256", headers={"kid": KEY_ID})
 
 
 @blueprint.get("/certs")
 def get_certificates() -> dict[str, str]:
-    return {KEY_ID: get_signing_key().certificate_pem}
+    return {KEY_ID: SIGNING_KEY.certificate_pem}
 
 
 @blueprint.post("/id-token")
