@@ -2,7 +2,7 @@
 
 from alembic import context
 
-from tickwire.database import db
+from tickwire.core.database import db
 
 with db.engine.connect() as connection:
     context.configure(connection=connection, target_metadata=db.metadata)

@@ -12,18 +12,17 @@ import pytest
 import sqlalchemy as sa
 from werkzeug.serving import make_server
 
+from tests.stack.servers import run_redis
 from tests.support import ApiClient, find_free_port
 from tickwire.auth.service import create_session, upsert_user
-from tickwire.context import get_redis
-from tickwire.database import db
+from tickwire.core.context import get_redis
+from tickwire.core.database import db
 from tickwire.market.models import Instrument
 from tickwire_dev.app import create_dev_app
 from tickwire_dev.database import create_database_if_missing, drop_database
 from tickwire_dev.environment import DevEnvironment
 from tickwire_dev.google import get_test_identity
 from tickwire_dev.stand_ins import create_stand_in_app
-
-LAST_REDIS_DATABASE = 15
 
 hypothesis.settings.register_profile(
     "seeded",
@@ -41,14 +40,18 @@ def replace_path(url, path):
 
 
 @pytest.fixture(scope="session")
-def environment(tmp_path_factory):
-    """Uses the servers at DATABASE_URL and REDIS_URL, but databases of its own."""
-    worker_index = int(os.environ.get("PYTEST_XDIST_WORKER", "gw0").removeprefix("gw"))
+def redis_url():
+    with run_redis() as server:
+        yield server.url
+
+
+@pytest.fixture(scope="session")
+def environment(tmp_path_factory, redis_url):
+    """Uses a database of its own on the server at DATABASE_URL, and a private Redis."""
     database_url = os.environ.get("DATABASE_URL", "postgresql://localhost")
-    redis_url = os.environ.get("REDIS_URL", "redis://localhost")
     environment = DevEnvironment(
         DATABASE_URL=replace_path(database_url, f"tickwire_test_{uuid.uuid4().hex[:8]}"),
-        REDIS_URL=replace_path(redis_url, LAST_REDIS_DATABASE - worker_index),
+        REDIS_URL=redis_url,
         state_directory=tmp_path_factory.mktemp("state"),
         api_port=find_free_port(),
         stand_in_port=find_free_port(),

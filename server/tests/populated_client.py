@@ -11,7 +11,7 @@ from tests.seminars.support import add_seminar, post_registration
 from tickwire.alerts.models import SentReminder
 from tickwire.backoffice.audit import add_entry
 from tickwire.backoffice.models import AuditAction
-from tickwire.database import db, get_utc_now
+from tickwire.core.database import db, get_utc_now
 from tickwire.strategies.models import Strategy
 from tickwire.strategies.tasks import import_strategies
 

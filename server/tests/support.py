@@ -9,7 +9,7 @@ from functools import partialmethod
 
 import orjson
 
-from tickwire.context import get_redis
+from tickwire.core.context import get_redis
 from tickwire.realtime.bus import RoomEvent, get_channel_name
 
 

@@ -9,15 +9,15 @@ from hypothesis import strategies as st
 
 from tests.economic_calendar.support import build_item as build_event
 from tests.news.feeds import build_feed, build_item
+from tickwire.core.errors import ImportFileError
+from tickwire.core.tabular import read_lines
 from tickwire.economic_calendar.importing import import_calendar
 from tickwire.economic_calendar.reading import COLUMN_NAMES
-from tickwire.errors import ImportFileError
 from tickwire.market.catalogue_import import import_catalogue
 from tickwire.market.history_file import read_history
 from tickwire.market.trading_clock import Frame
 from tickwire.news.importer import import_feed
 from tickwire.news.settings import NewsSource
-from tickwire.tabular import read_lines
 
 EXAMPLE_COUNT = 100
 CATALOGUE = ["symbol,group,pipSize,contractSize,digits", "EUR/USD,major,0.0001,100000,5"]

@@ -1,7 +1,7 @@
 from alembic.autogenerate import compare_metadata
 from alembic.migration import MigrationContext
 
-from tickwire.database import db
+from tickwire.core.database import db
 
 
 def test_migrations_match_the_models(app):

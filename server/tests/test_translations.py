@@ -7,8 +7,8 @@ from babel.messages.pofile import read_po
 from flask_babel import lazy_gettext
 
 import tickwire
-from tickwire.database import db
-from tickwire.languages import Language
+from tickwire.core.database import db
+from tickwire.core.languages import Language
 from tickwire.notifications.models import Channel, Notification
 from tickwire.notifications.outbox import Message, queue_messages
 

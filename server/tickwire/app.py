@@ -9,18 +9,19 @@ from redis import BlockingConnectionPool, Redis
 from sqlalchemy import make_url
 from werkzeug.middleware.proxy_fix import ProxyFix
 
-from tickwire.api.blueprint import Api
-from tickwire.api.json import OrjsonProvider
-from tickwire.api.schemas import MoneyField
 from tickwire.auth.guard import SECURITY_SCHEME
 from tickwire.auth.rate_limits import limiter
-from tickwire.background import create_celery
 from tickwire.backoffice.console import init_back_office
-from tickwire.database import db
+from tickwire.core.api.blueprint import Api
+from tickwire.core.api.errors import register_error_handlers
+from tickwire.core.api.json import OrjsonProvider
+from tickwire.core.api.schemas import MoneyField
+from tickwire.core.database import db
+from tickwire.core.tasks import create_celery
 from tickwire.gateways.container import Gateways
 from tickwire.operations import routes as operations
 from tickwire.realtime.server import init_realtime
-from tickwire.registry import BLUEPRINTS, COMMAND_GROUPS, register_tasks
+from tickwire.registry import BLUEPRINTS, COMMAND_GROUPS, TASKS
 from tickwire.settings import Settings
 
 MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
@@ -48,12 +49,11 @@ def create_app(settings: Settings, gateways: Gateways) -> Flask:
         RATELIMIT_STORAGE_URI=str(settings.redis_url),
         RATELIMIT_STORAGE_OPTIONS=REDIS_TIMEOUTS,
     )
-    register_tasks()
     app.extensions.update(
         settings=settings,
         gateways=gateways,
         redis=create_redis(str(settings.redis_url)),
-        celery=create_celery(app, str(settings.redis_url)),
+        celery=create_celery(app, str(settings.redis_url), TASKS),
     )
     init_database(app, settings)
     # Registered first, so that its timer starts before another hook can refuse the request.
@@ -99,6 +99,8 @@ def init_api(app: Flask) -> None:
         API_TITLE="Tickwire API", API_VERSION=operations.VERSION, OPENAPI_VERSION="3.1.0"
     )
     api = Api(app)
+    # Replaces the handler that Api has registered for HTTPException.
+    register_error_handlers(app)
     api.register_field(MoneyField, "string", None)
     api.spec.components.security_scheme(SECURITY_SCHEME, {"type": "http", "scheme": "bearer"})
     for blueprint in BLUEPRINTS:

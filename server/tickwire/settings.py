@@ -3,20 +3,20 @@
 import logging
 from typing import NoReturn
 
-from pydantic import Field, HttpUrl, PostgresDsn, RedisDsn, SecretStr, ValidationError
+from pydantic import ValidationError
 from pydantic_settings import BaseSettings, SettingsConfigDict, SettingsError
 
 from tickwire.accounts.settings import AccountSettings
 from tickwire.auth.settings import AuthSettings
 from tickwire.backoffice.settings import BackOfficeSettings
 from tickwire.broker.settings import BrokerSettings
-from tickwire.documents.settings import DocumentSettings
+from tickwire.core.settings import CoreSettings
 from tickwire.economic_calendar.settings import CalendarSettings
-from tickwire.feed.settings import FeedSettings
 from tickwire.funds.settings import FundsSettings
+from tickwire.gateways.container import GatewaySettings
 from tickwire.news.settings import NewsSettings
-from tickwire.notifications.settings import NotificationSettings
 from tickwire.operations.settings import OperationsSettings
+from tickwire.verification.settings import DocumentSettings
 
 logger = logging.getLogger(__name__)
 
@@ -31,29 +31,14 @@ class Settings(
     BackOfficeSettings,
     BrokerSettings,
     CalendarSettings,
+    CoreSettings,
     DocumentSettings,
-    FeedSettings,
     FundsSettings,
+    GatewaySettings,
     NewsSettings,
-    NotificationSettings,
     OperationsSettings,
 ):
     model_config = SettingsConfigDict(env_ignore_empty=True, hide_input_in_errors=True)
-
-    database_url: PostgresDsn = Field(description="PostgreSQL, as `postgresql://…`.")
-    redis_url: RedisDsn = Field(description="Redis, as `redis://…` or `rediss://…`.")
-    secret_key: SecretStr = Field(
-        min_length=32,
-        description="At least 32 random characters. Changing it signs everyone out.",
-    )
-    public_url: HttpUrl = Field(
-        description="The address at which phones, staff and the payment provider reach the api."
-    )
-    trusted_proxy_count: int = Field(
-        default=0,
-        ge=0,
-        description="The number of proxies in front of the api that append to X-Forwarded-For.",
-    )
 
 
 def exit_with_problems(problems: list[str]) -> NoReturn:

@@ -12,24 +12,24 @@ from tickwire.gateways.identity_verifier import GoogleIdentityVerifier
 from tickwire.settings import Settings
 from tickwire_dev import google
 from tickwire_dev.backoffice import settings as backoffice
-from tickwire_dev.documents import routes as document_routes
-from tickwire_dev.documents import settings as documents
 from tickwire_dev.economic_calendar import settings as economic_calendar
 from tickwire_dev.environment import DevEnvironment
-from tickwire_dev.feed import settings as feed
-from tickwire_dev.feed.quote_source import create_quote_source
 from tickwire_dev.news import settings as news
 from tickwire_dev.notifications import settings as notifications
 from tickwire_dev.notifications.mailer import LoggingMailer
 from tickwire_dev.payments import settings as payments
+from tickwire_dev.price_feed import settings as price_feed
+from tickwire_dev.price_feed.quote_source import create_quote_source
 from tickwire_dev.trading_platform import settings as trading_platform
+from tickwire_dev.verification import routes as document_routes
+from tickwire_dev.verification import settings as verification
 
 FEATURES = [
-    feed,
+    price_feed,
     news,
     economic_calendar,
     notifications,
-    documents,
+    verification,
     trading_platform,
     payments,
     backoffice,

@@ -8,7 +8,7 @@ from typing import Any, TypeVar
 from flask import Blueprint, Response, abort, g, make_response, request
 from pydantic import Field, ValidationError
 
-from tickwire.gateways.errors import GatewayRefusedError
+from tickwire.core.errors import GatewayRefusedError
 from tickwire.gateways.json_client import Payload
 
 TOKEN = "dev-token-that-protects-nothing"

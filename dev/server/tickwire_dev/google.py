@@ -10,7 +10,7 @@ from cryptography.hazmat.primitives import hashes, serialization
 from cryptography.hazmat.primitives.asymmetric import rsa
 from flask import Blueprint, abort, request
 
-from tickwire.database import get_utc_now
+from tickwire.core.database import get_utc_now
 from tickwire.gateways.identity_verifier import Identity
 
 CLIENT_ID = "tickwire-dev.apps.example.test"

@@ -14,15 +14,15 @@ from tickwire_dev.database import (
     create_database_if_missing,
     drop_database,
 )
-from tickwire_dev.documents import seed as documents
 from tickwire_dev.economic_calendar import seed as economic_calendar
 from tickwire_dev.environment import DevEnvironment
 from tickwire_dev.market import seed as market
 from tickwire_dev.news import seed as news
 from tickwire_dev.seminars import seed as seminars
 from tickwire_dev.trading_platform import seed as trading_platform
+from tickwire_dev.verification import seed as verification
 
-SEEDS = [economic_calendar, market, news, documents, trading_platform, seminars, backoffice]
+SEEDS = [economic_calendar, market, news, verification, trading_platform, seminars, backoffice]
 
 
 def check_services(environment: DevEnvironment) -> None:

@@ -7,13 +7,21 @@ from tickwire_dev import google
 from tickwire_dev.backoffice import stand_in as backoffice
 from tickwire_dev.economic_calendar import stand_in as economic_calendar
 from tickwire_dev.environment import DevEnvironment
-from tickwire_dev.feed import stand_in as feed
 from tickwire_dev.news import stand_in as news
 from tickwire_dev.notifications import stand_in as notifications
 from tickwire_dev.payments import stand_in as payments
+from tickwire_dev.price_feed import stand_in as price_feed
 from tickwire_dev.trading_platform import stand_in as trading_platform
 
-STAND_INS = [feed, news, economic_calendar, notifications, trading_platform, payments, backoffice]
+STAND_INS = [
+    price_feed,
+    news,
+    economic_calendar,
+    notifications,
+    trading_platform,
+    payments,
+    backoffice,
+]
 
 
 def create_stand_in_app(environment: DevEnvironment | None = None) -> Flask:

@@ -2,7 +2,7 @@ from datetime import timedelta
 
 import sqlalchemy as sa
 
-from tickwire.database import db, get_utc_now
+from tickwire.core.database import db, get_utc_now
 from tickwire.economic_calendar.models import EconomicEvent
 from tickwire.market.quote_cache import store_quotes
 from tickwire.notifications.models import Notification

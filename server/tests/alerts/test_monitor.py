@@ -16,7 +16,7 @@ from tests.alerts.support import (
 from tests.support import capture_room_events
 from tickwire.alerts.monitor import PriceAlertMonitor
 from tickwire.auth.models import User
-from tickwire.database import db
+from tickwire.core.database import db
 from tickwire.gateways.quote_source import Tick
 
 TICK_TIME = datetime(2026, 3, 6, 13, 30, tzinfo=UTC)

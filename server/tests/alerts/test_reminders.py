@@ -16,7 +16,7 @@ from tests.alerts.support import (
 from tests.support import run_concurrently
 from tickwire.alerts.models import SentReminder
 from tickwire.alerts.reminders import delete_old_sent_reminders, send_due_reminders
-from tickwire.database import db, get_utc_now
+from tickwire.core.database import db, get_utc_now
 
 
 @pytest.fixture

@@ -10,7 +10,7 @@ from tests.alerts.support import (
     post_reminder,
     update_event,
 )
-from tickwire.database import get_utc_now
+from tickwire.core.database import get_utc_now
 
 
 def post_standing_reminder(client, **fields):

@@ -2,8 +2,9 @@ from datetime import timedelta
 
 import time_machine
 
-from tickwire.context import get_settings
-from tickwire.database import get_utc_now
+from tickwire.core.context import get_settings
+from tickwire.core.database import get_utc_now
+from tickwire.settings import Settings
 
 
 def get_status_after(client, days):
@@ -40,7 +41,7 @@ def test_language_is_saved(client):
 
 
 def test_writes_are_rate_limited_for_each_user(client, other_client, monkeypatch):
-    monkeypatch.setattr(get_settings(), "write_rate_limit", "1 per hour")
+    monkeypatch.setattr(get_settings(Settings), "write_rate_limit", "1 per hour")
 
     statuses = [
         caller.patch("/me", json={}).status_code for caller in (client, client, other_client)
@@ -50,6 +51,14 @@ def test_writes_are_rate_limited_for_each_user(client, other_client, monkeypatch
 
 
 def test_reads_are_not_counted_as_writes(client, monkeypatch):
-    monkeypatch.setattr(get_settings(), "write_rate_limit", "1 per hour")
+    monkeypatch.setattr(get_settings(Settings), "write_rate_limit", "1 per hour")
 
     assert [client.get("/me").status_code for _ in range(2)] == [200, 200]
+
+
+def test_repeated_deletion_reports_that_the_user_is_deleted(client):
+    client.delete("/me")
+
+    response = client.delete("/me")
+
+    assert (response.status_code, response.json["details"]) == (401, {"userDeleted": True})

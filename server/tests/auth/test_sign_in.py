@@ -5,9 +5,11 @@ import pytest
 from cryptography.hazmat.primitives.asymmetric import rsa
 
 from tests.support import ApiClient, find_free_port
-from tickwire.context import get_gateways, get_settings
-from tickwire.database import get_utc_now
+from tickwire.core.context import get_settings
+from tickwire.core.database import get_utc_now
+from tickwire.gateways.container import get_gateways
 from tickwire.gateways.identity_verifier import GoogleIdentityVerifier
+from tickwire.settings import Settings
 from tickwire_dev.google import CLIENT_ID, KEY_ID, create_id_token
 
 EMAIL = "new@example.test"
@@ -62,7 +64,7 @@ def test_unreachable_certificates_are_an_outage(guest, monkeypatch):
 
 
 def test_sign_in_is_rate_limited(guest, monkeypatch):
-    monkeypatch.setattr(get_settings(), "sign_in_rate_limit", "2 per hour")
+    monkeypatch.setattr(get_settings(Settings), "sign_in_rate_limit", "2 per hour")
 
     statuses = [sign_in(guest, "invalid").status_code for _ in range(3)]
 

@@ -6,7 +6,7 @@ import re
 import sqlalchemy as sa
 
 from tickwire.backoffice.models import AuditEntry
-from tickwire.database import db
+from tickwire.core.database import db
 from tickwire_dev.google import create_id_token
 
 CSRF_TOKEN_PATTERN = re.compile(r'name="csrf_token" value="([^"]+)"')

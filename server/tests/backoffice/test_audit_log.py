@@ -9,7 +9,7 @@ from tickwire.auth.models import User
 from tickwire.backoffice import audit
 from tickwire.backoffice.models import AuditAction, AuditEntry
 from tickwire.backoffice.staff import list_members
-from tickwire.database import db
+from tickwire.core.database import db
 
 
 @pytest.fixture

@@ -6,10 +6,10 @@ from PIL import ExifTags, Image
 
 from tests.backoffice.support import get_text, list_staff_actions, list_staff_entries
 from tests.support import run_concurrently
-from tickwire.documents.models import DocumentKind
-from tickwire.documents.service import submit_document, upload_document
-from tickwire.profiles.service import save_profile
-from tickwire_dev.documents.clients import TEST_DETAILS, draw_specimen, submit_specimen
+from tickwire.verification.documents import submit_document, upload_document
+from tickwire.verification.models import DocumentKind
+from tickwire.verification.profiles import save_profile
+from tickwire_dev.verification.clients import TEST_DETAILS, draw_specimen, submit_specimen
 
 
 @pytest.fixture

@@ -5,7 +5,7 @@ from datetime import UTC, datetime
 import pytest
 
 from tests.backoffice.support import get_text, list_staff_actions, list_staff_entries
-from tickwire.database import db
+from tickwire.core.database import db
 from tickwire.economic_calendar.models import EconomicEvent
 
 FIELDS = {

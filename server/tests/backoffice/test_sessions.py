@@ -7,7 +7,7 @@ from tests.backoffice.support import ConsoleClient, get_text
 from tickwire.app import create_app
 from tickwire.backoffice.models import Role
 from tickwire.backoffice.staff import grant_roles, revoke_roles
-from tickwire.database import get_utc_now
+from tickwire.core.database import get_utc_now
 from tickwire.settings import Settings
 from tickwire_dev.app import build_settings
 

@@ -2,16 +2,15 @@ from decimal import Decimal
 
 import pytest
 
-from tests.documents.support import submit_file
 from tests.funds.support import PLATFORM, get_refusal, post_with_key
 from tests.populated_client import DEMO_TERMS, read_user_rows
 from tests.seminars.support import add_seminar, fetch_seminar, post_registration
 from tests.support import run_concurrently
+from tests.verification.support import submit_file
 from tickwire.auth.service import lock_user
-from tickwire.documents.service import delete_due_files
-from tickwire.documents.storage import read_file
-from tickwire.errors import RefusalError
-from tickwire.gateways.errors import GatewayRefusedError, GatewayUnavailableError
+from tickwire.core.errors import GatewayRefusedError, GatewayUnavailableError, RefusalError
+from tickwire.verification.documents import delete_due_files
+from tickwire.verification.storage import read_file
 
 
 @pytest.fixture

@@ -9,7 +9,7 @@ from tests.populated_client import PopulatedClient, list_user_tables, read_user_
 from tickwire.auth.models import User
 from tickwire.backoffice.models import Role
 from tickwire.backoffice.staff import grant_roles
-from tickwire.database import db
+from tickwire.core.database import db
 from tickwire.deletion.tasks import purge_expired_records
 from tickwire.funds import review
 

@@ -3,7 +3,7 @@ from datetime import UTC, datetime
 import orjson
 import sqlalchemy as sa
 
-from tickwire.database import db
+from tickwire.core.database import db
 from tickwire.economic_calendar.importing import import_calendar
 from tickwire.economic_calendar.models import EconomicEvent
 

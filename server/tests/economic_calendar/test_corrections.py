@@ -10,8 +10,8 @@ from tests.economic_calendar.support import (
     list_stored_events,
 )
 from tests.support import capture_room_events
+from tickwire.core.errors import NotFoundError, RefusalError
 from tickwire.economic_calendar.corrections import correct_event, revert_corrections
-from tickwire.errors import NotFoundError, RefusalError
 
 pytestmark = pytest.mark.usefixtures("clock")
 

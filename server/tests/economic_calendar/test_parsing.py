@@ -5,11 +5,11 @@ import orjson
 import pytest
 
 from tests.economic_calendar.support import build_item
+from tickwire.core.errors import ImportFileError
 from tickwire.economic_calendar.records import parse_calendar
 from tickwire.economic_calendar.times import DateOrder
 from tickwire.economic_calendar.titles import build_series_key
-from tickwire.errors import ImportFileError
-from tickwire.sources.fetching import MAX_BYTES
+from tickwire.gateways.source_client import MAX_BYTES
 
 HEADER = "date,country,title,impact,forecast\n"
 ROW = "2030-03-06T13:30:00Z,US,Payrolls,3,170K\n"

@@ -7,7 +7,7 @@ from werkzeug import Response
 from werkzeug.serving import make_server
 
 from tests.economic_calendar.support import NOW, build_item, import_event, list_stored_events
-from tickwire.context import get_settings
+from tickwire.core.context import get_settings
 from tickwire.economic_calendar import tasks
 from tickwire.economic_calendar.polling import (
     get_poll_interval,
@@ -15,7 +15,8 @@ from tickwire.economic_calendar.polling import (
     poll_calendar_source,
 )
 from tickwire.economic_calendar.settings import CalendarSource
-from tickwire.sources.fetching import MAX_BYTES
+from tickwire.gateways.source_client import MAX_BYTES
+from tickwire.settings import Settings
 from tickwire.sources.service import list_source_statuses
 
 pytestmark = pytest.mark.usefixtures("clock")
@@ -60,13 +61,13 @@ def test_polls_at_the_minimum_interval_only_while_a_figure_is_due(
 def test_source_is_not_due_again_within_its_interval():
     [source] = list_due_sources()
 
-    tasks.poll_calendar_source.run(source.name)
+    tasks.poll_calendar_source(source.name)
 
     assert list_due_sources() == []
 
 
 def test_actual_arrives_from_the_stand_in_at_release_time(environment, clock, guest):
-    [source] = get_settings().calendar_sources
+    [source] = get_settings(Settings).calendar_sources
     release = {"secondsAhead": 10, "title": "Polled Payrolls"}
     requests.post(f"{environment.stand_in_url}/calendar/releases", json=release, timeout=5)
     poll_calendar_source(source)

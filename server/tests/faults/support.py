@@ -3,7 +3,7 @@ import uuid
 import pytest
 import sqlalchemy as sa
 
-from tickwire.database import db
+from tickwire.core.database import db
 from tickwire.sources.models import SourceStatus
 
 # With pytest-xdist, one worker runs all fault tests and so starts one deployment.

@@ -8,7 +8,7 @@ from tests.faults.workload import ONE_EFFECT_EACH, Workload
 from tests.realtime.support import SocketClient
 from tests.stack.deployment import wait_for
 from tests.stack.proxy import Fault
-from tickwire.database import db
+from tickwire.core.database import db
 
 pytestmark = SHARED_DEPLOYMENT
 

@@ -5,7 +5,7 @@ from contextlib import suppress
 
 from tests.stack.deployment import wait_for
 from tests.stack.trader import Trader, start_in_background
-from tickwire.database import db
+from tickwire.core.database import db
 from tickwire.notifications.models import Channel
 from tickwire.notifications.outbox import Message, queue_messages
 

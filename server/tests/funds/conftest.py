@@ -3,13 +3,13 @@ from functools import partial
 import pytest
 
 from tests.funds.support import FundedClient, clear_faults, inject_fault
-from tickwire.accounts import records
+from tickwire.core import sweeps
 
 
 @pytest.fixture(autouse=True)
 def extend_sweep_deadline(monkeypatch):
     """A sweep then handles every due row, however slow the machine is."""
-    monkeypatch.setattr(records, "SWEEP_INTERVAL_SECONDS", 120)
+    monkeypatch.setattr(sweeps, "SWEEP_INTERVAL_SECONDS", 120)
 
 
 @pytest.fixture

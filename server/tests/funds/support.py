@@ -13,8 +13,8 @@ from tickwire.accounts.models import TradingAccount
 from tickwire.accounts.tasks import synchronize_accounts
 from tickwire.auth.models import User
 from tickwire.auth.service import create_session
-from tickwire.database import db, get_utc_now
-from tickwire.errors import RefusalError
+from tickwire.core.database import db, get_utc_now
+from tickwire.core.errors import RefusalError
 from tickwire.funds import queues, review
 from tickwire.funds.models import Transaction
 from tickwire.funds.tasks import settle_transactions

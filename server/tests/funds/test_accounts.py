@@ -14,13 +14,14 @@ from tests.funds.support import (
 from tests.support import capture_room_events, run_concurrently
 from tickwire.accounts import limits
 from tickwire.accounts.balances import store_reading
-from tickwire.accounts.blockers import get_blockers
 from tickwire.accounts.models import TradingAccount
 from tickwire.accounts.records import get_own_record
 from tickwire.accounts.tasks import synchronize_accounts
-from tickwire.context import get_settings
-from tickwire.database import db
-from tickwire.gateways.errors import GatewayRefusedError
+from tickwire.core.context import get_settings
+from tickwire.core.database import db
+from tickwire.core.errors import GatewayRefusedError
+from tickwire.deletion.blockers import get_blockers
+from tickwire.settings import Settings
 from tickwire_dev.trading_platform.bridge import Bridge
 
 LIVE = {"type": "live", "platform": "MT5", "currency": "EUR", "leverage": 30}
@@ -40,11 +41,11 @@ def test_options_are_public_and_hold_the_limits(guest):
 
     assert options["demoBalanceLimits"] == {"minimum": "1000.00", "maximum": "100000.00"}
     assert options["depositLimits"] == {"minimum": "10.00", "maximum": "50000.00"}
-    assert options["leverages"] == get_settings().leverages
+    assert options["leverages"] == get_settings(Settings).leverages
 
 
 def test_missing_risk_warning_falls_back_to_english(guest, monkeypatch):
-    monkeypatch.setattr(get_settings(), "risk_warnings", {"en": "Risk.", "fr": "Risque."})
+    monkeypatch.setattr(get_settings(Settings), "risk_warnings", {"en": "Risk.", "fr": "Risque."})
 
     warnings = guest.get("/account-options").json["riskWarnings"]
 

@@ -9,8 +9,9 @@ from tests.funds.support import (
     run_sweep_after,
     run_sweeps,
 )
-from tickwire.context import get_settings
+from tickwire.core.context import get_settings
 from tickwire.funds import queues, review
+from tickwire.settings import Settings
 
 
 def test_bank_deposit_gives_the_details_and_a_reference_that_staff_can_find(trader):
@@ -18,7 +19,9 @@ def test_bank_deposit_gives_the_details_and_a_reference_that_staff_can_find(trad
 
     details = deposit["bankDetails"]
     (found,) = fetch_all(queues.select_by_transfer_reference(f" {details['reference'].lower()} "))
-    assert details["accountNumber"] == get_settings().broker_bank_accounts.USD.account_number
+    assert (
+        details["accountNumber"] == get_settings(Settings).broker_bank_accounts.USD.account_number
+    )
     assert found.id == uuid.UUID(deposit["id"])
 
 

@@ -14,11 +14,12 @@ from tests.funds.support import (
     run_sweeps,
 )
 from tests.support import run_concurrently
-from tickwire.context import get_settings
-from tickwire.database import get_utc_now
+from tickwire.core.context import get_settings
+from tickwire.core.database import get_utc_now
 from tickwire.funds import review, service
 from tickwire.funds.tasks import settle_transactions
 from tickwire.gateways.payment_provider import PaymentStatus
+from tickwire.settings import Settings
 
 
 def test_paid_callback_twice_at_once_credits_once(app, create_trader):
@@ -208,7 +209,7 @@ def test_callback_cannot_credit_a_bank_deposit(trader):
 
 
 def test_callbacks_are_exempt_from_the_write_rate_limit(guest, monkeypatch):
-    monkeypatch.setattr(get_settings(), "write_rate_limit", "1/minute")
+    monkeypatch.setattr(get_settings(Settings), "write_rate_limit", "1/minute")
 
     assert {guest.post("/payments/callback").status_code for _ in range(3)} == {422}
 

@@ -16,10 +16,11 @@ from pydantic import SecretStr
 from werkzeug.serving import make_server
 
 from tests.funds.support import PLATFORM, run_sweeps
-from tickwire.context import get_gateways, get_settings
-from tickwire.database import get_utc_now
+from tickwire.core.context import get_settings
+from tickwire.core.database import get_utc_now
+from tickwire.core.errors import GatewayRefusedError, GatewayUnavailableError
 from tickwire.gateways import json_client
-from tickwire.gateways.errors import GatewayRefusedError, GatewayUnavailableError
+from tickwire.gateways.container import get_gateways
 from tickwire.gateways.payment_provider import PaymentRequest, PaymentStatus, RefundRequest
 from tickwire.gateways.trading_platform import (
     AccountHolder,
@@ -28,6 +29,7 @@ from tickwire.gateways.trading_platform import (
     CopyRequest,
     HttpTradingPlatform,
 )
+from tickwire.settings import Settings
 from tickwire_dev.payments.provider import Provider
 
 CONTRACTS_DIRECTORY = Path(__file__).parents[3] / "docs" / "contracts"
@@ -163,7 +165,9 @@ def test_read_timeout_is_an_unknown_outcome(platform, account_id, set_fault, mon
 
 
 def test_wrong_token_is_not_a_refusal(account_id):
-    settings = get_settings().model_copy(update={"trading_platform_token": SecretStr("wrong")})
+    settings = get_settings(Settings).model_copy(
+        update={"trading_platform_token": SecretStr("wrong")}
+    )
 
     with pytest.raises(GatewayUnavailableError, match="401"):
         HttpTradingPlatform(settings).read_account(account_id)

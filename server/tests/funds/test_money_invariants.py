@@ -30,7 +30,7 @@ from tests.funds.support import (
     run_sweeps,
 )
 from tickwire.accounts.models import Reservation
-from tickwire.database import db
+from tickwire.core.database import db
 from tickwire.funds import queues, review
 from tickwire.funds.models import OPEN_STATUSES, Stage, Transaction
 from tickwire.funds.tasks import settle_transactions

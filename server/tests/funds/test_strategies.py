@@ -13,9 +13,9 @@ from tests.funds.support import (
     run_sweeps,
 )
 from tests.support import run_concurrently
-from tickwire.accounts.blockers import get_blockers
-from tickwire.database import db
-from tickwire.gateways.errors import GatewayUnavailableError
+from tickwire.core.database import db
+from tickwire.core.errors import GatewayUnavailableError
+from tickwire.deletion.blockers import get_blockers
 from tickwire.gateways.trading_platform import DailyReturn
 from tickwire.strategies.catalogue import store_listings
 from tickwire.strategies.models import Follow, Strategy

@@ -1,7 +1,7 @@
 import sqlalchemy as sa
 
 from tests.funds.support import make_rows_due, run_sweeps
-from tickwire.database import db
+from tickwire.core.database import db
 from tickwire.funds import tasks
 from tickwire.funds.models import Stage, Transaction
 

@@ -13,7 +13,7 @@ from tests.funds.support import (
     run_sweeps,
 )
 from tests.support import run_concurrently
-from tickwire.database import db
+from tickwire.core.database import db
 from tickwire.funds import queues, review
 from tickwire.funds.models import Payout, Transaction, Transition
 

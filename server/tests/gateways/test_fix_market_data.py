@@ -2,7 +2,7 @@ from datetime import UTC, datetime
 
 import pytest
 
-from tests.feed.support import ScriptedVenue, get_causes, get_prices
+from tests.price_feed.support import ScriptedVenue, get_causes, get_prices
 from tickwire.gateways.fix import order_book
 
 PRICES = "268=2|269=0|270=1.1|269=1|270=1.2"

@@ -8,12 +8,12 @@ from cryptography import x509
 from cryptography.hazmat.primitives import hashes, serialization
 from cryptography.hazmat.primitives.asymmetric import ec
 
-from tests.feed.support import create_tick, open_fix_stream
+from tests.price_feed.support import create_tick, open_fix_stream
 from tests.support import wait_until
-from tickwire.database import get_utc_now
-from tickwire.feed.settings import FeedSettings
+from tickwire.core.database import get_utc_now
 from tickwire.gateways.fix import quote_source
-from tickwire_dev.feed.fix_acceptor import FixAcceptor
+from tickwire.gateways.fix.settings import FixSettings
+from tickwire_dev.price_feed.fix_acceptor import FixAcceptor
 
 TICK = create_tick("12:30:00.125", 1.1, 1.2)
 TICK_FACTORIES = {"EUR/USD": lambda: [TICK]}
@@ -100,7 +100,7 @@ def test_reconnect_delay_doubles_until_a_session_lasts(
 
 
 def test_tls_is_the_default():
-    assert FeedSettings.model_fields["fix_tls"].default is True
+    assert FixSettings.model_fields["fix_tls"].default is True
 
 
 def test_ticks_arrive_over_tls_with_a_client_certificate(tls_context, certificate_file):

@@ -2,7 +2,7 @@ import pytest
 from hypothesis import given
 from hypothesis import strategies as st
 
-from tests.feed.support import ScriptedVenue, get_causes, get_prices
+from tests.price_feed.support import ScriptedVenue, get_causes, get_prices
 from tickwire.gateways.fix.codec import MAX_MESSAGE_BYTES, Tag
 
 SNAPSHOT = "35=W|55=EURUSD|268=2|269=0|270=1.1|269=1|270=1.2"

@@ -1,6 +1,6 @@
 import pytest
 
-from tickwire.errors import ImportFileError
+from tickwire.core.errors import ImportFileError
 from tickwire.market.catalogue_import import parse_catalogue
 from tickwire.market.instruments import get_instrument, list_symbols
 

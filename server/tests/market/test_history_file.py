@@ -6,7 +6,7 @@ from hypothesis import given
 from hypothesis import strategies as st
 
 from tests.market.support import list_candles
-from tickwire.errors import ImportFileError
+from tickwire.core.errors import ImportFileError
 from tickwire.market.commands import parse_file_time_zone
 from tickwire.market.history_file import read_history
 from tickwire.market.trading_clock import Frame

@@ -2,7 +2,7 @@ from datetime import UTC, datetime, timedelta
 
 import pytest
 
-from tickwire.database import db
+from tickwire.core.database import db
 from tickwire.market.candles import CandleRow, get_driver_connection, insert_candles
 from tickwire.market.instruments import get_instrument
 from tickwire.market.quote_cache import store_quotes

@@ -6,7 +6,7 @@ import sqlalchemy as sa
 import time_machine
 
 from tests.market.support import list_candles
-from tickwire.database import db
+from tickwire.core.database import db
 from tickwire.market.models import Instrument
 from tickwire.market.trading_clock import Frame, get_candle_start, is_trading_week
 from tickwire_dev.market.seed import seed_data

@@ -5,7 +5,7 @@ import pytest
 
 from tests.news.feeds import build_item, import_items, list_articles, list_headlines
 from tests.support import capture_room_events, run_concurrently
-from tickwire.database import get_utc_now
+from tickwire.core.database import get_utc_now
 from tickwire.news.publishing import retract_article
 
 LATER_DATE = "Mon, 02 Mar 2026 09:30:00 GMT"

@@ -5,9 +5,9 @@ from hypothesis import given
 from hypothesis import strategies as st
 
 from tests.news.feeds import build_feed, build_item
-from tickwire.errors import ImportFileError
+from tickwire.core.errors import ImportFileError
+from tickwire.gateways.source_client import MAX_BYTES
 from tickwire.news.parsing import MAX_ITEM_COUNT, parse_feed
-from tickwire.sources.fetching import MAX_BYTES
 
 FEED = build_feed(build_item("Euro rises", description="Café"), build_item("Yen falls"))
 

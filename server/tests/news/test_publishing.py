@@ -7,8 +7,8 @@ import time_machine
 
 from tests.news.feeds import build_item, import_items, list_articles, list_headlines
 from tests.support import capture_room_events, run_concurrently
-from tickwire.database import db, get_utc_now
-from tickwire.errors import RefusalError
+from tickwire.core.database import db, get_utc_now
+from tickwire.core.errors import RefusalError
 from tickwire.news import publishing
 from tickwire.news.models import Article, ArticleKind, Category
 

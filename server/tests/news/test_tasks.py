@@ -8,10 +8,11 @@ from werkzeug import Response
 from tests.news.feeds import build_feed, build_item, import_items, list_articles, list_headlines
 from tests.sources.feed_server import serve_replies
 from tests.support import run_concurrently
-from tickwire.context import get_settings
+from tickwire.core.context import get_settings
+from tickwire.gateways.source_client import MAX_BYTES
 from tickwire.news import tasks
 from tickwire.news.settings import NewsFeed, NewsSettings
-from tickwire.sources.fetching import MAX_BYTES
+from tickwire.settings import Settings
 from tickwire.sources.models import SourceKind
 from tickwire.sources.service import claim_source, list_source_statuses
 
@@ -22,14 +23,14 @@ FEED = build_feed(build_item("New"), build_item("Newer"))
 def configure_feeds(app, monkeypatch):
     def configure(**urls_by_source):
         feeds = [NewsFeed(source=source, url=url) for source, url in urls_by_source.items()]
-        monkeypatch.setattr(get_settings(), "news_feeds", feeds)
+        monkeypatch.setattr(get_settings(Settings), "news_feeds", feeds)
 
     return configure
 
 
 def test_simulated_feeds_give_every_kind(guest):
-    for feed in get_settings().news_feeds:
-        tasks.poll_feed.run(feed.source)
+    for feed in get_settings(Settings).news_feeds:
+        tasks.poll_feed(feed.source)
 
     kinds = {article["kind"] for article in list_articles(guest, limit=200)}
     assert kinds == {"news", "analysis", "company"}
@@ -49,7 +50,7 @@ def test_broken_reply_changes_nothing(guest, configure_feeds, content, expected_
 
     with serve_replies(lambda request: Response(content)) as url:
         configure_feeds(Wire=url)
-        tasks.poll_feed.run("Wire")
+        tasks.poll_feed("Wire")
 
     assert expected_cause in list_source_statuses()[0].last_error
     assert list_headlines(guest) == ["Stored"]
@@ -65,24 +66,24 @@ def test_stalled_feed_does_not_delay_another(app, guest, configure_feeds):
 
     def poll_during_the_stall():
         stall_started.wait()
-        tasks.poll_feed.run("Healthy")
+        tasks.poll_feed("Healthy")
         stall_ended.set()
 
     with serve_replies(stall_reply) as stalled_url, serve_replies(lambda _: Response(FEED)) as url:
         configure_feeds(Stalled=stalled_url, Healthy=url)
-        run_concurrently(app, [lambda: tasks.poll_feed.run("Stalled"), poll_during_the_stall])
+        run_concurrently(app, [lambda: tasks.poll_feed("Stalled"), poll_during_the_stall])
 
     assert len(list_articles(guest)) == 2
     assert "HTTP status 504" in list_source_statuses()[1].last_error
 
 
 def test_each_due_feed_gets_its_own_task(monkeypatch, app):
-    first_source, *other_sources = [feed.source for feed in get_settings().news_feeds]
+    first_source, *other_sources = [feed.source for feed in get_settings(Settings).news_feeds]
     claim_source(SourceKind.NEWS, first_source, timedelta(0))
     sources = []
-    monkeypatch.setattr(tasks.poll_feed, "apply_async", lambda args, expires: sources.extend(args))
+    monkeypatch.setattr(tasks, "enqueue_task", lambda _, source, expires: sources.append(source))
 
-    tasks.enqueue_due_feeds.run()
+    tasks.enqueue_due_feeds()
 
     assert sources == other_sources
 

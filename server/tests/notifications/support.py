@@ -1,6 +1,6 @@
 import sqlalchemy as sa
 
-from tickwire.database import db
+from tickwire.core.database import db
 from tickwire.notifications.models import Notification
 from tickwire.notifications.outbox import Message, queue_messages
 

@@ -6,10 +6,12 @@ from aiosmtpd.controller import Controller
 
 from tests.notifications.support import list_outbox, queue_notifications
 from tests.support import find_free_port
-from tickwire.context import get_gateways, get_settings
+from tickwire.core.context import get_settings
+from tickwire.gateways.container import get_gateways
 from tickwire.gateways.mailer import SmtpMailer
 from tickwire.notifications.delivery import deliver_notifications
 from tickwire.notifications.models import Channel
+from tickwire.settings import Settings
 
 
 class Inbox:
@@ -29,7 +31,7 @@ class Inbox:
 @pytest.fixture
 def smtp_settings(app, monkeypatch):
     changes = {"smtp_port": find_free_port(), "smtp_security": "none"}
-    settings = get_settings().model_copy(update=changes)
+    settings = get_settings(Settings).model_copy(update=changes)
     monkeypatch.setattr(get_gateways(), "mailer", SmtpMailer(settings))
     return settings
 

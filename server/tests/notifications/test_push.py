@@ -12,8 +12,9 @@ from werkzeug.serving import make_server
 
 from tests.notifications.support import list_outbox, queue_notifications
 from tests.support import find_free_port, run_concurrently
-from tickwire.context import get_gateways, get_settings
-from tickwire.database import db, get_utc_now
+from tickwire.core.context import get_settings
+from tickwire.core.database import db, get_utc_now
+from tickwire.gateways.container import get_gateways
 from tickwire.gateways.push_service import GorushPushService, PushOutcome, classify_error
 from tickwire.notifications.delivery import (
     TRANSPORTS,
@@ -21,6 +22,7 @@ from tickwire.notifications.delivery import (
     deliver_notifications,
 )
 from tickwire.notifications.models import Channel, Device
+from tickwire.settings import Settings
 
 deliver_pushes = partial(deliver_notifications, Channel.PUSH)
 
@@ -32,7 +34,7 @@ def register_device(client, prefix="live", platform="android"):
 
 
 def list_pushes(token):
-    url = f"{get_settings().push_relay_url}/pushes"
+    url = f"{get_settings(Settings).push_relay_url}/pushes"
     return requests.get(url, {"token": token}, timeout=5).json()["items"]
 
 
@@ -43,7 +45,9 @@ def send_push(client, **values):
 
 @contextmanager
 def use_relay_at(port):
-    settings = get_settings().model_copy(update={"push_relay_url": f"http://127.0.0.1:{port}"})
+    settings = get_settings(Settings).model_copy(
+        update={"push_relay_url": f"http://127.0.0.1:{port}"}
+    )
     with pytest.MonkeyPatch.context() as monkeypatch:
         monkeypatch.setattr(get_gateways(), "push_service", GorushPushService(settings))
         yield
@@ -76,7 +80,7 @@ def test_ios_push_has_the_topic_and_the_id_as_collapse_key(client):
     send_push(client)
 
     (push,) = list_pushes(token)
-    assert (push["platform"], push["topic"]) == (1, get_settings().ios_bundle_id)
+    assert (push["platform"], push["topic"]) == (1, get_settings(Settings).ios_bundle_id)
     assert push["collapse_id"] == push["data"]["body"]["id"]
 
 

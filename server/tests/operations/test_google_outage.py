@@ -5,8 +5,8 @@ from contextlib import closing
 import pytest
 
 from tests.stack.proxy import Fault, FaultProxy
-from tickwire.context import get_gateways
 from tickwire.gateways import identity_verifier
+from tickwire.gateways.container import get_gateways
 from tickwire_dev import google
 
 

@@ -7,10 +7,11 @@ from pydantic import SecretStr
 
 from tests.alerts.support import store_bid
 from tests.notifications.support import queue_notifications
-from tickwire.context import get_settings
-from tickwire.database import db, get_utc_now
+from tickwire.core.context import get_settings
+from tickwire.core.database import db, get_utc_now
+from tickwire.core.heartbeats import store_heartbeat
 from tickwire.notifications.models import Channel
-from tickwire.operations.heartbeats import store_heartbeat
+from tickwire.settings import Settings
 
 TOKEN = "a-metrics-token-of-32-characters"
 
@@ -22,7 +23,7 @@ def http_client(app):
 
 @pytest.fixture
 def read_metrics(http_client, monkeypatch):
-    monkeypatch.setattr(get_settings(), "metrics_token", SecretStr(TOKEN))
+    monkeypatch.setattr(get_settings(Settings), "metrics_token", SecretStr(TOKEN))
     return lambda token=TOKEN: http_client.get(
         "/metrics", headers={"Authorization": f"Bearer {token}"}
     )

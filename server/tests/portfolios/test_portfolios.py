@@ -3,7 +3,7 @@ from functools import partial
 import pytest
 
 from tests.support import capture_room_events, run_concurrently
-from tickwire.database import db
+from tickwire.core.database import db
 from tickwire.market.models import Instrument
 from tickwire.portfolios.service import MAX_PORTFOLIO_COUNT
 

@@ -125,7 +125,7 @@ def test_every_log_line_is_json_without_secrets_or_personal_data(deployment, tra
 
     lines = set(logs.splitlines()) - CELERY_STDOUT_LINES
     loggers = {json.loads(line)["logger"] for line in lines}
-    assert {"gunicorn.error", "celery.apps.worker", "tickwire.feed.process"} <= loggers
+    assert {"gunicorn.error", "celery.apps.worker", "tickwire.price_feed.process"} <= loggers
     secret_names = ["SECRET_KEY", "FIX_PASSWORD", "PAYMENT_PROVIDER_TOKEN", "METRICS_TOKEN"]
     secrets = [deployment.variables[name] for name in secret_names]
     personal_data = [trader.token, trader.user.email, trader.device_token, "192.0.2."]

@@ -1,6 +1,6 @@
 from datetime import UTC, datetime, timedelta
 
-from tickwire.database import db
+from tickwire.core.database import db
 from tickwire.economic_calendar.models import EconomicEvent
 from tickwire.market.candles import CandleRow, insert_candles
 from tickwire.market.models import MinuteSpread

@@ -3,7 +3,7 @@ from datetime import timedelta
 import pytest
 
 from tests.reactions.support import MINUTE, RELEASE_TIME, add_event
-from tickwire.database import db
+from tickwire.core.database import db
 from tickwire.news.models import Article
 
 DAY = timedelta(days=1)

@@ -15,7 +15,7 @@ from tests.reactions.support import (
     add_spreads,
     get_reactions,
 )
-from tickwire.database import db
+from tickwire.core.database import db
 
 
 def list_event_ids(history):

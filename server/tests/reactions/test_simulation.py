@@ -5,13 +5,13 @@ import sqlalchemy as sa
 import time_machine
 
 from tests.reactions.support import get_reactions
-from tickwire.database import db
+from tickwire.core.database import db
 from tickwire.economic_calendar.models import EconomicEvent
 from tickwire.market.models import Instrument
 from tickwire_dev.economic_calendar import seed as calendar_seed
-from tickwire_dev.feed.random_walk import load_random_walk
 from tickwire_dev.market import seed as market_seed
 from tickwire_dev.market.shocks import Shock, list_due_shocks
+from tickwire_dev.price_feed.random_walk import load_random_walk
 
 NOW = datetime(2026, 3, 9, 12, 30, 20, tzinfo=UTC)
 

@@ -7,7 +7,7 @@ from itertools import count
 
 import websocket
 
-from tests.feed.support import build_process_variables
+from tests.price_feed.support import build_process_variables
 from tickwire.realtime.bus import RoomEvent, publish_events
 
 TIMEOUT_SECONDS = 90

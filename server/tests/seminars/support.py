@@ -4,8 +4,8 @@ from datetime import timedelta
 import icalendar
 import sqlalchemy as sa
 
-from tickwire.database import db, get_utc_now
-from tickwire.languages import Language
+from tickwire.core.database import db, get_utc_now
+from tickwire.core.languages import Language
 from tickwire.notifications.models import Notification
 from tickwire.seminars.editing import SeminarDetails, create_seminar, update_seminar
 

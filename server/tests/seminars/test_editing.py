@@ -12,10 +12,10 @@ from tests.seminars.support import (
     post_registration,
 )
 from tests.support import capture_room_events, run_concurrently
-from tickwire.database import get_utc_now
-from tickwire.errors import RefusalError
+from tickwire.core.database import get_utc_now
+from tickwire.core.errors import RefusalError
 from tickwire.seminars.editing import cancel_seminar, list_all_seminars, list_registrants
-from tickwire_dev.documents.clients import create_verified_user
+from tickwire_dev.verification.clients import create_verified_user
 
 
 @pytest.mark.parametrize(

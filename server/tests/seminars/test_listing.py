@@ -11,7 +11,7 @@ from tests.seminars.support import (
     list_titles,
     post_registration,
 )
-from tickwire.languages import Language
+from tickwire.core.languages import Language
 from tickwire.seminars.editing import cancel_seminar
 from tickwire_dev.seminars.seed import SAMPLES, seed_data
 

@@ -14,7 +14,7 @@ from tests.seminars.support import (
     post_registration,
 )
 from tests.support import capture_room_events, run_concurrently
-from tickwire.database import db
+from tickwire.core.database import db
 from tickwire.seminars.editing import cancel_seminar
 from tickwire.seminars.service import delete_user_registrations
 

@@ -7,7 +7,7 @@ from werkzeug.utils import redirect
 
 from tests.sources.feed_server import serve_replies
 from tests.support import find_free_port
-from tickwire.sources.fetching import FetchError, Validators, fetch_reply
+from tickwire.gateways.source_client import FetchError, Validators, fetch_reply
 
 
 def fetch_response(response, **limits):

@@ -6,8 +6,8 @@ from werkzeug import Response
 
 from tests.sources.feed_server import serve_replies
 from tests.support import run_concurrently
-from tickwire.database import get_utc_now
-from tickwire.errors import ImportFileError
+from tickwire.core.database import get_utc_now
+from tickwire.core.errors import ImportFileError
 from tickwire.sources import service
 from tickwire.sources.models import SourceKind
 

@@ -15,7 +15,7 @@ from tests.stack.processes import COMMANDS, FLASK, Process
 from tests.stack.servers import create_isolated_app, run_postgresql, run_redis
 from tests.stack.stand_ins import TIMEOUT_SECONDS, StandIns
 from tests.support import find_free_port, wait_until
-from tickwire.database import db
+from tickwire.core.database import db
 from tickwire.market.instruments import list_instruments
 from tickwire_dev.app import build_settings
 from tickwire_dev.environment import DevEnvironment

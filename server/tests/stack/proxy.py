@@ -6,7 +6,7 @@ from contextlib import suppress
 from dataclasses import dataclass, field
 from enum import StrEnum, auto
 
-from tickwire_dev.feed.fix_acceptor import start_thread
+from tickwire_dev.price_feed.fix_acceptor import start_thread
 
 GARBAGE = b"HTTP/1.1 200 OK\r\nContent-Length: 21\r\n\r\n<html>\x00\xffMaintenance\r\n"
 

@@ -9,8 +9,6 @@ from contextlib import contextmanager
 from pathlib import Path
 from unittest.mock import patch
 
-import celery
-
 from tests.support import find_free_port, wait_until
 from tickwire_dev.app import create_dev_app
 
@@ -68,10 +66,6 @@ def run_postgresql():
 
 
 def create_isolated_app(environment):
-    """Build an app on other servers, leaving the process-wide limiter and Celery app unchanged."""
-    session_celery = celery.current_app._get_current_object()
+    """Build an app on other servers, leaving the process-wide limiter unchanged."""
     with patch("tickwire.app.limiter"):
-        app = create_dev_app(environment)
-    session_celery.set_default()
-    session_celery.set_current()
-    return app
+        return create_dev_app(environment)

@@ -12,9 +12,9 @@ from werkzeug.serving import make_server
 
 from tests.stack.proxy import FaultProxy
 from tests.support import find_free_port
-from tickwire.database import get_utc_now
+from tickwire.core.database import get_utc_now
 from tickwire.gateways.quote_source import Tick
-from tickwire_dev.feed.fix_acceptor import FixAcceptor
+from tickwire_dev.price_feed.fix_acceptor import FixAcceptor
 from tickwire_dev.stand_ins import create_stand_in_app
 
 TIMEOUT_SECONDS = 120

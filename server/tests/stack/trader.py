@@ -13,8 +13,8 @@ from werkzeug import Response
 from tests.funds.support import STAFF_EMAIL, FundedClient
 from tests.stack.deployment import wait_for
 from tests.stack.stand_ins import TIMEOUT_SECONDS
-from tickwire.background import enqueue_after_commit
-from tickwire.database import db, get_utc_now
+from tickwire.core.database import db, get_utc_now
+from tickwire.core.tasks import enqueue_after_commit
 from tickwire.funds import review
 from tickwire.funds.models import Transaction
 from tickwire.funds.transitions import SWEEP_TASK

@@ -5,7 +5,7 @@ from decimal import Decimal
 
 from tickwire.accounts.models import AccountStatus, AccountType, Reservation, TradingAccount
 from tickwire.accounts.records import get_own_record
-from tickwire.errors import RefusalError
+from tickwire.core.errors import RefusalError
 from tickwire.gateways.trading_platform import AccountReading
 from tickwire.realtime.bus import publish_user_change
 

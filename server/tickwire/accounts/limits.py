@@ -3,7 +3,7 @@
 from dataclasses import dataclass
 from decimal import Decimal
 
-from tickwire.errors import RefusalError
+from tickwire.core.errors import RefusalError
 
 MAX_OPEN_ACCOUNT_COUNT = 20
 

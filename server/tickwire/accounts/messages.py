@@ -8,7 +8,7 @@ from flask_babel import LazyString, format_currency, lazy_gettext
 
 from tickwire.accounts.models import TradingAccount
 from tickwire.auth.models import User
-from tickwire.database import db
+from tickwire.core.database import db
 from tickwire.notifications.models import Channel
 from tickwire.notifications.outbox import Message, queue_messages
 

@@ -7,7 +7,7 @@ import sqlalchemy as sa
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from tickwire.accounts.records import ClientRecord
-from tickwire.database import Model, Money
+from tickwire.core.database import Model, Money
 
 ZERO = Decimal("0.00")
 
@@ -53,7 +53,7 @@ class TradingAccount(ClientRecord):
 
     __tablename__ = "trading_accounts"
     __table_args__ = (
-        sa.UniqueConstraint("user_id", "idempotency_key"),
+        sa.Index(None, "user_id"),
         sa.CheckConstraint("status <> 'active' OR login IS NOT NULL", name="active_has_login"),
         sa.CheckConstraint("type = 'demo' OR starting_balance = 0", name="live_starts_empty"),
     )

@@ -10,10 +10,10 @@ from tickwire.accounts.schemas import (
     AccountSchema,
     TradingPasswordSchema,
 )
-from tickwire.api.blueprint import Blueprint
-from tickwire.api.pagination import Page, PageQuerySchema, create_page_schema
-from tickwire.api.schemas import IdempotencyHeadersSchema
 from tickwire.auth.guard import PrivateBlueprint, get_current_user
+from tickwire.core.api.blueprint import Blueprint
+from tickwire.core.api.pagination import Page, PageQuerySchema, create_page_schema
+from tickwire.core.api.schemas import IdempotencyHeadersSchema
 
 public_blueprint = Blueprint("account_options", __name__)
 private_blueprint = PrivateBlueprint("accounts", __name__)
@@ -50,13 +50,6 @@ def open_account(idempotency_key: str, **terms: Any) -> TradingAccount:
 def get_account(account_id: uuid.UUID) -> TradingAccount:
     """Get one account."""
     return get_own_record(TradingAccount, get_current_user().id, account_id)
-
-
-@private_blueprint.delete("/accounts/<uuid:account_id>")
-@private_blueprint.response(204)
-def close_account(account_id: uuid.UUID) -> None:
-    """Close an account that has no live balance, open transaction or follow."""
-    service.close_account(get_current_user().id, account_id)
 
 
 @private_blueprint.post("/accounts/<uuid:account_id>/password")

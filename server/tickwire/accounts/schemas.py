@@ -1,7 +1,7 @@
 from marshmallow import fields
 
 from tickwire.accounts.models import AccountStatus, AccountType, Currency, Platform
-from tickwire.api.schemas import ApiSchema, MoneyField, TimeField
+from tickwire.core.api.schemas import ApiSchema, MoneyField, TimeField
 
 
 class AccountTermsSchema(ApiSchema):

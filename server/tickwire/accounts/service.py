@@ -1,4 +1,4 @@
-"""Opening, listing and closing trading accounts."""
+"""Opening and listing trading accounts."""
 
 import uuid
 from dataclasses import dataclass
@@ -9,7 +9,6 @@ import sqlalchemy as sa
 
 from tickwire.accounts import limits, messages, synchronization
 from tickwire.accounts.balances import get_active_account
-from tickwire.accounts.blockers import get_blockers
 from tickwire.accounts.models import (
     WAS_LIVE,
     ZERO,
@@ -19,21 +18,20 @@ from tickwire.accounts.models import (
     Platform,
     TradingAccount,
 )
-from tickwire.accounts.records import (
-    RETRY_DELAYS,
-    find_repeated_request,
-    get_own_record,
-    hash_request,
-)
-from tickwire.api.pagination import Page, fetch_page
+from tickwire.accounts.records import get_own_record
+from tickwire.accounts.settings import AccountSettings
+from tickwire.auth.models import SubmittedResource
 from tickwire.auth.service import lock_user
-from tickwire.context import get_gateways, get_settings
-from tickwire.database import db, get_utc_now
-from tickwire.documents.verification import get_missing_steps
-from tickwire.errors import RefusalError
-from tickwire.gateways.errors import GatewayRefusedError
-from tickwire.languages import Language
+from tickwire.auth.submissions import create_once
+from tickwire.core.api.pagination import Page, fetch_page
+from tickwire.core.context import get_settings
+from tickwire.core.database import db, get_utc_now
+from tickwire.core.errors import GatewayRefusedError, RefusalError
+from tickwire.core.languages import Language
+from tickwire.core.sweeps import RETRY_DELAYS
+from tickwire.gateways.container import get_gateways
 from tickwire.realtime.bus import publish_user_change
+from tickwire.verification.steps import get_missing_steps
 
 
 @dataclass(frozen=True)
@@ -46,7 +44,7 @@ class AccountTerms:
 
 
 def get_account_options() -> dict[str, Any]:
-    settings = get_settings()
+    settings = get_settings(AccountSettings)
     warnings = settings.risk_warnings
     return {
         "platforms": list(Platform),
@@ -98,7 +96,7 @@ def check_terms(user_id: uuid.UUID, terms: AccountTerms) -> None:
         )
     elif terms.starting_balance:
         raise RefusalError("invalid_input", "A live account takes no startingBalance.")
-    leverages = get_settings().leverages
+    leverages = get_settings(AccountSettings).leverages
     if terms.leverage not in leverages:
         raise RefusalError(
             "leverage_not_offered",
@@ -119,13 +117,12 @@ def check_account_count(user_id: uuid.UUID) -> None:
         )
 
 
-def add_account(user_id: uuid.UUID, idempotency_key: str, terms: AccountTerms) -> TradingAccount:
+def add_account(user_id: uuid.UUID, terms: AccountTerms) -> TradingAccount:
     check_terms(user_id, terms)
     check_account_count(user_id)
     account = TradingAccount(
+        id=uuid.uuid4(),
         user_id=user_id,
-        idempotency_key=idempotency_key,
-        request_hash=hash_request(terms),
         type=terms.type,
         platform=terms.platform,
         currency=terms.currency,
@@ -143,34 +140,19 @@ def add_account(user_id: uuid.UUID, idempotency_key: str, terms: AccountTerms) -
 
 def open_account(user_id: uuid.UUID, idempotency_key: str, terms: AccountTerms) -> TradingAccount:
     """A demo account is created within the request; a retry or the sweep resumes a timeout."""
-    account = find_repeated_request(TradingAccount, user_id, idempotency_key, terms)
-    account = account or add_account(user_id, idempotency_key, terms)
-    db.session.commit()
+    account_id = create_once(
+        user_id,
+        SubmittedResource.ACCOUNTS,
+        idempotency_key,
+        terms,
+        lambda: add_account(user_id, terms).id,
+    )
+    account = get_own_record(TradingAccount, user_id, account_id)
     if account.type == AccountType.DEMO and account.status == AccountStatus.PENDING:
         synchronization.create_on_platform(account)
     if account.status == AccountStatus.CLOSED and account.login is None:
         raise RefusalError("platform_refused", "The trading platform did not create the account.")
     return account
-
-
-def mark_closed(account: TradingAccount) -> None:
-    """The caller holds the user's lock, has checked `get_blockers`, and commits."""
-    if account.status != AccountStatus.CLOSED:
-        synchronization.set_status(account, AccountStatus.CLOSED)
-        synchronization.request_synchronization(account)
-
-
-def close_account(user_id: uuid.UUID, account_id: uuid.UUID) -> None:
-    lock_user(user_id)
-    account = get_own_record(TradingAccount, user_id, account_id)
-    if blockers := get_blockers(user_id, account_id):
-        raise RefusalError(
-            "account_in_use",
-            f"Account {account_id} cannot be closed: {', '.join(blockers)}.",
-            details={"blockers": blockers},
-        )
-    mark_closed(account)
-    db.session.commit()
 
 
 def reset_password(user_id: uuid.UUID, account_id: uuid.UUID) -> str:

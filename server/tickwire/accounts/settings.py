@@ -1,13 +1,11 @@
 from typing import Annotated
 
-from pydantic import BaseModel, Field, HttpUrl, SecretStr, field_validator
+from pydantic import BaseModel, Field, field_validator
 
-from tickwire.languages import Language
+from tickwire.core.languages import Language
 
 
 class AccountSettings(BaseModel):
-    trading_platform_url: HttpUrl = Field(description="Base URL of the broker's MT4/MT5 bridge.")
-    trading_platform_token: SecretStr = Field(description="Bearer token sent to the bridge.")
     leverages: list[Annotated[int, Field(ge=1, le=10_000)]] = Field(
         default=[1, 2, 5, 10, 20, 30],
         min_length=1,

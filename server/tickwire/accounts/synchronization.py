@@ -7,15 +7,15 @@ from tickwire.accounts.balances import store_reading
 from tickwire.accounts.models import AccountStatus, AccountType, TradingAccount
 from tickwire.accounts.records import lock_record
 from tickwire.auth.models import User
-from tickwire.background import enqueue_after_commit
-from tickwire.context import get_gateways
-from tickwire.database import db, get_utc_now
-from tickwire.documents.verification import find_profile
-from tickwire.gateways.errors import GatewayRefusedError
+from tickwire.core.database import db, get_utc_now
+from tickwire.core.errors import GatewayRefusedError
+from tickwire.core.tasks import enqueue_after_commit
+from tickwire.gateways.container import get_gateways
 from tickwire.gateways.trading_platform import AccountHolder, AccountReading, AccountRequest
 from tickwire.realtime.bus import publish_user_change
+from tickwire.verification.steps import find_profile
 
-SWEEP_TASK = "tickwire.accounts.tasks.synchronize_accounts"
+SWEEP_TASK = "synchronize_accounts"
 VIEW_DURATION = timedelta(minutes=5)
 VIEWED_REFRESH_INTERVAL = timedelta(seconds=15)
 IDLE_REFRESH_INTERVAL = timedelta(days=1)

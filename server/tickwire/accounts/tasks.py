@@ -1,9 +1,11 @@
 from tickwire.accounts.models import TradingAccount
-from tickwire.accounts.records import SWEEP_INTERVAL_SECONDS, sweep_due_records
 from tickwire.accounts.synchronization import synchronize_account
-from tickwire.background import periodic_task
+from tickwire.core.sweeps import SWEEP_INTERVAL_SECONDS, Sweep
+from tickwire.core.tasks import Task
 
 
-@periodic_task(seconds=SWEEP_INTERVAL_SECONDS)
 def synchronize_accounts() -> None:
-    sweep_due_records(TradingAccount, synchronize_account)
+    Sweep(TradingAccount).handle_rows(synchronize_account)
+
+
+TASKS = [Task(synchronize_accounts, interval_seconds=SWEEP_INTERVAL_SECONDS)]

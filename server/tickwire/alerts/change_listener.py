@@ -8,7 +8,7 @@ import uuid
 
 import psycopg
 
-from tickwire.database import db
+from tickwire.core.database import db
 
 CHANNEL = "price_alert_changes"
 

@@ -9,7 +9,7 @@ from flask_babel import lazy_gettext
 from tickwire.alerts.level_index import Level
 from tickwire.alerts.models import Condition
 from tickwire.alerts.service import commit_changes
-from tickwire.database import db
+from tickwire.core.database import db
 from tickwire.gateways.quote_source import Tick
 from tickwire.notifications.models import Channel
 from tickwire.notifications.outbox import Message, queue_messages

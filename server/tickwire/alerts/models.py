@@ -6,7 +6,7 @@ from enum import StrEnum
 import sqlalchemy as sa
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
-from tickwire.database import CreatedAt, Model, UuidPrimaryKey
+from tickwire.core.database import CreatedAt, Model, UuidPrimaryKey
 from tickwire.economic_calendar.models import EconomicEvent
 
 LEAD_MINUTES = (5, 15, 60)

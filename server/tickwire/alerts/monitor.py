@@ -13,7 +13,7 @@ from tickwire.alerts.change_listener import ChangeListener
 from tickwire.alerts.firing import Firing, commit_firings
 from tickwire.alerts.level_index import Level, LevelIndex
 from tickwire.alerts.models import Alert, AlertType
-from tickwire.database import db
+from tickwire.core.database import db
 from tickwire.gateways.quote_source import Tick
 
 logger = logging.getLogger(__name__)

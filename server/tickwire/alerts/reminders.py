@@ -14,7 +14,7 @@ from tickwire.alerts.reminder_queries import FIGURE_LEAD_MINUTES, select_due_rem
 from tickwire.alerts.rules import FIGURE_TIMEOUT
 from tickwire.alerts.service import commit_changes
 from tickwire.auth.models import User
-from tickwire.database import db, get_utc_now
+from tickwire.core.database import db, get_utc_now
 from tickwire.economic_calendar.models import EconomicEvent
 from tickwire.notifications.models import Channel
 from tickwire.notifications.outbox import Message, queue_messages

@@ -11,8 +11,8 @@ from tickwire.alerts.schemas import (
     AlertUpdateSchema,
     ScheduledReminderPageSchema,
 )
-from tickwire.api.pagination import Page, PageQuerySchema
 from tickwire.auth.guard import PrivateBlueprint, get_current_user
+from tickwire.core.api.pagination import Page, PageQuerySchema
 
 blueprint = PrivateBlueprint("alerts", __name__)
 

@@ -4,9 +4,9 @@ from datetime import timedelta
 from decimal import ROUND_HALF_UP, Decimal
 
 from tickwire.alerts.models import Alert, AlertType, Condition
-from tickwire.database import db, get_utc_now
+from tickwire.core.database import db, get_utc_now
+from tickwire.core.errors import NotFoundError, RefusalError
 from tickwire.economic_calendar.models import EconomicEvent
-from tickwire.errors import NotFoundError, RefusalError
 from tickwire.market.instruments import get_instrument
 from tickwire.market.quote_cache import get_quotes
 

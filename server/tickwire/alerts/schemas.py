@@ -4,8 +4,8 @@ from typing import Any
 from marshmallow import fields, validate
 
 from tickwire.alerts.models import LEAD_MINUTES, AlertType, Condition
-from tickwire.api.pagination import create_page_schema
-from tickwire.api.schemas import ApiSchema, TimeField
+from tickwire.core.api.pagination import create_page_schema
+from tickwire.core.api.schemas import ApiSchema, TimeField
 
 MAX_PRICE = 1_000_000_000
 

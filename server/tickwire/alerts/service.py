@@ -9,10 +9,10 @@ import sqlalchemy as sa
 
 from tickwire.alerts.models import Alert, AlertType
 from tickwire.alerts.rules import check_alert, round_price
-from tickwire.api.pagination import Page, fetch_page
 from tickwire.auth.service import lock_user
-from tickwire.database import db, get_utc_now
-from tickwire.errors import NotFoundError, RefusalError
+from tickwire.core.api.pagination import Page, fetch_page
+from tickwire.core.database import db, get_utc_now
+from tickwire.core.errors import NotFoundError, RefusalError
 from tickwire.realtime.bus import create_user_change, publish_after_commit
 
 MAX_ALERT_COUNT = 50

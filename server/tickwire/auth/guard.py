@@ -1,14 +1,14 @@
 """Bearer authentication of API requests."""
 
 from http import HTTPStatus
-from typing import cast
+from typing import Any, cast
 
 from flask import g, request
 
-from tickwire.api.blueprint import Blueprint
 from tickwire.auth.models import User, UserSession
-from tickwire.auth.service import resume_session
-from tickwire.errors import RefusalError
+from tickwire.auth.service import is_token_user_deleted, resume_session
+from tickwire.core.api.blueprint import Blueprint
+from tickwire.core.errors import RefusalError
 
 SECURITY_SCHEME = "sessionToken"
 
@@ -34,15 +34,24 @@ def authenticate_request() -> None:
             "unauthenticated",
             "The bearer token is missing, expired or revoked.",
             status=HTTPStatus.UNAUTHORIZED,
+            details={"userDeleted": True} if is_token_user_deleted(get_bearer_token()) else {},
         )
 
 
 class PrivateBlueprint(Blueprint):
-    """A blueprint whose every route refuses a guest, and says so in OpenAPI."""
+    """A blueprint whose every route refuses a guest, and is documented as such in OpenAPI."""
 
     def __init__(self, name: str, import_name: str) -> None:
         super().__init__(name, import_name)
         self.before_request(authenticate_request)
-        self._prepare_doc_cbks.append(
-            lambda operation, *args, **kwargs: {**operation, "security": [{SECURITY_SCHEME: []}]}
-        )
+
+    def add_url_rule(
+        self,
+        rule: str,
+        endpoint: str | None = None,
+        view_func: Any = None,
+        *args: Any,
+        **options: Any,
+    ) -> None:
+        documented_view = self.doc(security=[{SECURITY_SCHEME: []}])(view_func)
+        super().add_url_rule(rule, endpoint, documented_view, *args, **options)

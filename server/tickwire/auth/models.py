@@ -1,11 +1,12 @@
 import uuid
 from datetime import datetime
+from enum import StrEnum
 
 import sqlalchemy as sa
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
-from tickwire.database import CreatedAt, Model, UuidPrimaryKey
-from tickwire.languages import Language
+from tickwire.core.database import CreatedAt, Model, UuidPrimaryKey
+from tickwire.core.languages import Language
 
 
 class User(Model):
@@ -38,3 +39,24 @@ class UserSession(Model):
     created_at: Mapped[CreatedAt]
 
     user: Mapped[User] = relationship(lazy="joined", innerjoin=True)
+
+
+class SubmittedResource(StrEnum):
+    ACCOUNTS = "accounts"
+    ALERTS = "alerts"
+    FOLLOWS = "follows"
+    TRANSACTIONS = "transactions"
+
+
+class Submission(Model):
+    """What became of one Idempotency-Key. A row without `record_id` voids its key."""
+
+    __tablename__ = "submissions"
+
+    user_id: Mapped[uuid.UUID] = mapped_column(
+        sa.ForeignKey("users.id", ondelete="CASCADE"), primary_key=True
+    )
+    resource: Mapped[SubmittedResource] = mapped_column(primary_key=True)
+    idempotency_key: Mapped[str] = mapped_column(primary_key=True)
+    request_hash: Mapped[str | None]
+    record_id: Mapped[uuid.UUID | None]

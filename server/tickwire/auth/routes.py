@@ -1,11 +1,18 @@
 from typing import Any
 
-from tickwire.api.blueprint import Blueprint
-from tickwire.auth import service
+from tickwire.auth import service, submissions
 from tickwire.auth.guard import PrivateBlueprint, get_current_session, get_current_user
-from tickwire.auth.models import User
+from tickwire.auth.models import Submission, SubmittedResource, User
 from tickwire.auth.rate_limits import limit_sign_in
-from tickwire.auth.schemas import SignInRequestSchema, SignInSchema, UserSchema, UserUpdateSchema
+from tickwire.auth.schemas import (
+    SignInRequestSchema,
+    SignInSchema,
+    SubmissionKeySchema,
+    SubmissionSchema,
+    UserSchema,
+    UserUpdateSchema,
+)
+from tickwire.core.api.blueprint import Blueprint
 
 public_blueprint = Blueprint("sign_in", __name__)
 private_blueprint = PrivateBlueprint("user", __name__)
@@ -41,3 +48,11 @@ def get_user() -> User:
 def update_user(**changes: Any) -> User:
     """Change the language or the tutorial flag."""
     return service.update_user(get_current_user(), **changes)
+
+
+@private_blueprint.post("/submissions/resolve")
+@private_blueprint.arguments(SubmissionKeySchema, as_kwargs=True)
+@private_blueprint.response(200, SubmissionSchema)
+def resolve_submission(resource: SubmittedResource, idempotency_key: str) -> Submission:
+    """Get the id of the record that a POST with this key created, or void the key."""
+    return submissions.resolve_submission(get_current_user().id, resource, idempotency_key)

@@ -1,7 +1,8 @@
 from marshmallow import fields, validate
 
-from tickwire.api.schemas import ApiSchema, TimeField
-from tickwire.languages import Language
+from tickwire.auth.models import SubmittedResource
+from tickwire.core.api.schemas import IDEMPOTENCY_KEY_LENGTH, ApiSchema, TimeField
+from tickwire.core.languages import Language
 
 
 class UserSchema(ApiSchema):
@@ -24,3 +25,12 @@ class SignInRequestSchema(ApiSchema):
 class SignInSchema(ApiSchema):
     token = fields.String(required=True)
     user = fields.Nested(UserSchema, required=True)
+
+
+class SubmissionKeySchema(ApiSchema):
+    resource = fields.Enum(SubmittedResource, by_value=True, required=True)
+    idempotency_key = fields.String(required=True, validate=IDEMPOTENCY_KEY_LENGTH)
+
+
+class SubmissionSchema(ApiSchema):
+    record_id = fields.UUID(required=True, allow_none=True)

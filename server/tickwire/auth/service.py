@@ -9,12 +9,11 @@ from sqlalchemy.dialects.postgresql import insert
 
 from tickwire.auth.models import User, UserSession
 from tickwire.auth.tokens import TokenClaims, decode_token, encode_token
-from tickwire.context import get_gateways
-from tickwire.database import db, get_utc_now
-from tickwire.errors import RefusalError
-from tickwire.gateways.errors import GatewayRefusedError
+from tickwire.core.database import atomic, db, get_utc_now
+from tickwire.core.errors import GatewayRefusedError, RefusalError
+from tickwire.core.languages import Language
+from tickwire.gateways.container import get_gateways
 from tickwire.gateways.identity_verifier import Identity
-from tickwire.languages import Language
 
 SESSION_IDLE_TIMEOUT = timedelta(days=90)
 SESSION_RENEWAL_INTERVAL = timedelta(days=1)
@@ -39,17 +38,20 @@ def upsert_user(identity: Identity) -> User:
     return db.session.scalars(statement, execution_options={"populate_existing": True}).one()
 
 
+@atomic()
 def create_session(user: User) -> str:
-    """Commit a new session of `user` and return its token."""
+    """Store a new session of `user` and return its token."""
     session = UserSession(user=user, expires_at=get_utc_now() + SESSION_IDLE_TIMEOUT)
     db.session.add(session)
-    db.session.commit()
+    db.session.flush()
     return encode_token(TokenClaims(user.id, session.id))
 
 
 def sign_in(id_token: str) -> tuple[str, User]:
-    user = upsert_user(verify_identity(id_token))
-    return create_session(user), user
+    identity = verify_identity(id_token)
+    with atomic():
+        user = upsert_user(identity)
+        return create_session(user), user
 
 
 def resume_session(token: str) -> UserSession | None:
@@ -60,21 +62,31 @@ def resume_session(token: str) -> UserSession | None:
     if session is None or session.expires_at <= now:
         return None
     if session.expires_at < now + SESSION_IDLE_TIMEOUT - SESSION_RENEWAL_INTERVAL:
-        session.expires_at = now + SESSION_IDLE_TIMEOUT
-        db.session.commit()
+        with atomic():
+            session.expires_at = now + SESSION_IDLE_TIMEOUT
     return session
 
 
+def is_token_user_deleted(token: str) -> bool:
+    """Return whether this server issued `token` to a user who has since been deleted."""
+    claims = decode_token(token)
+    if claims is None:
+        return False
+    user = db.session.get(User, claims.user_id)
+    return user is None or user.deleted_at is not None
+
+
+@atomic()
 def revoke_session(session: UserSession) -> None:
     db.session.execute(sa.delete(UserSession).where(UserSession.id == session.id))
-    db.session.commit()
 
 
+@atomic()
 def delete_expired_sessions() -> None:
     db.session.execute(sa.delete(UserSession).where(UserSession.expires_at <= get_utc_now()))
-    db.session.commit()
 
 
+@atomic()
 def update_user(
     user: User, *, language: Language | None = None, tutorial_done: bool | None = None
 ) -> User:
@@ -82,7 +94,6 @@ def update_user(
         user.language = language
     if tutorial_done is not None:
         user.tutorial_done = tutorial_done
-    db.session.commit()
     return user
 
 
@@ -96,5 +107,8 @@ def lock_user(user_id: uuid.UUID, *, allow_deleted: bool = False) -> None:
     is_active = db.session.scalar(statement.with_for_update(key_share=True))
     if not (is_active or allow_deleted):
         raise RefusalError(
-            "unauthenticated", f"User {user_id} was deleted.", status=HTTPStatus.UNAUTHORIZED
+            "unauthenticated",
+            f"User {user_id} was deleted.",
+            status=HTTPStatus.UNAUTHORIZED,
+            details={"userDeleted": True},
         )

@@ -1,7 +1,6 @@
-from pydantic import BaseModel, Field
+from pydantic import BaseModel
 
 
 class AuthSettings(BaseModel):
-    google_client_id: str = Field(min_length=1)
     sign_in_rate_limit: str = "60 per minute"
     write_rate_limit: str = "240 per minute"

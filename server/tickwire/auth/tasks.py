@@ -1,7 +1,4 @@
-from tickwire.auth import service
-from tickwire.background import periodic_task
+from tickwire.auth.service import delete_expired_sessions
+from tickwire.core.tasks import Task
 
-
-@periodic_task(seconds=3600)
-def delete_expired_sessions() -> None:
-    service.delete_expired_sessions()
+TASKS = [Task(delete_expired_sessions, interval_seconds=3600)]

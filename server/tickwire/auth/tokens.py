@@ -5,7 +5,8 @@ from typing import NamedTuple
 
 import jwt
 
-from tickwire.context import get_settings
+from tickwire.core.context import get_settings
+from tickwire.core.settings import CoreSettings
 
 ALGORITHM = "HS256"
 AUDIENCE = "tickwire-app"
@@ -17,7 +18,7 @@ class TokenClaims(NamedTuple):
 
 
 def get_signing_key() -> jwt.Key:
-    return jwt.Key.load(get_settings().secret_key.get_secret_value(), ALGORITHM)
+    return jwt.Key.load(get_settings(CoreSettings).secret_key.get_secret_value(), ALGORITHM)
 
 
 def encode_token(claims: TokenClaims) -> str:

@@ -5,12 +5,12 @@ from http import HTTPStatus
 
 import sqlalchemy as sa
 
-from tickwire.api.pagination import DEFAULT_PAGE_SIZE, Page, fetch_page
 from tickwire.auth.models import User
 from tickwire.auth.service import lock_user
 from tickwire.backoffice.models import AuditAction, AuditEntry, StaffMember
-from tickwire.database import db
-from tickwire.errors import RefusalError
+from tickwire.core.api.pagination import DEFAULT_PAGE_SIZE, Page, fetch_page
+from tickwire.core.database import db
+from tickwire.core.errors import RefusalError
 
 
 def add_entry(

@@ -6,13 +6,12 @@ from collections.abc import Collection, Sequence
 import sqlalchemy as sa
 
 from tickwire.accounts.models import TradingAccount
-from tickwire.api.pagination import DEFAULT_PAGE_SIZE, Page, fetch_page
 from tickwire.auth.models import User
-from tickwire.database import db
-from tickwire.documents.models import Document, DocumentStatus
-from tickwire.errors import NotFoundError
+from tickwire.core.api.pagination import DEFAULT_PAGE_SIZE, Page, fetch_page
+from tickwire.core.database import db
+from tickwire.core.errors import NotFoundError
 from tickwire.funds.models import Transaction
-from tickwire.profiles.models import Profile
+from tickwire.verification.models import Document, DocumentStatus, Profile
 
 MAX_SEARCH_WORDS = 8
 

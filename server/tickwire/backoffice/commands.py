@@ -5,7 +5,7 @@ from flask.cli import AppGroup
 
 from tickwire.backoffice import staff
 from tickwire.backoffice.models import Role
-from tickwire.errors import RefusalError
+from tickwire.core.errors import RefusalError
 
 ROLE_CHOICE = click.Choice(Role, case_sensitive=False)
 

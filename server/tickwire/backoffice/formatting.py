@@ -7,7 +7,7 @@ from zoneinfo import ZoneInfo
 from babel import Locale
 from babel.dates import format_timedelta
 
-from tickwire.database import get_utc_now
+from tickwire.core.database import get_utc_now
 from tickwire.deletion.retention import get_retention_end
 from tickwire.economic_calendar.countries import COUNTRY_NAMES
 

@@ -11,10 +11,10 @@ from typing import Any
 from flask_wtf import FlaskForm
 from wtforms import DateTimeLocalField, SelectChoice, StringField, ValidationError
 
-from tickwire.api.schemas import MAX_TIME, MIN_TIME
 from tickwire.backoffice.refusals import describe_refusal
-from tickwire.database import db
-from tickwire.errors import RefusalError
+from tickwire.core.api.schemas import MAX_TIME, MIN_TIME
+from tickwire.core.database import db
+from tickwire.core.errors import RefusalError
 
 MINUTE_FORMAT = "%Y-%m-%dT%H:%M"
 # Thousands separators need cents after them, because "1,000" and "1.000" are ambiguous.

@@ -6,7 +6,7 @@ import sqlalchemy as sa
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from tickwire.auth.models import User
-from tickwire.database import CreatedAt, Model, UuidPrimaryKey
+from tickwire.core.database import CreatedAt, Model, UuidPrimaryKey
 
 
 class Role(StrEnum):

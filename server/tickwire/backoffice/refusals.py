@@ -11,8 +11,7 @@ from sqlalchemy.exc import OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from werkzeug.exceptions import HTTPException
 
-from tickwire.errors import RefusalError
-from tickwire.gateways.errors import GatewayUnavailableError
+from tickwire.core.errors import GatewayUnavailableError, RefusalError
 
 logger = logging.getLogger(__name__)
 

@@ -9,11 +9,12 @@ from flask import Flask, Response, abort, g, request, session
 from flask_wtf.csrf import CSRFError, validate_csrf
 from wtforms import ValidationError
 
-from tickwire.api.schemas import contains_nul
 from tickwire.auth.rate_limits import READ_METHODS
 from tickwire.backoffice import staff
 from tickwire.backoffice.models import StaffMember
-from tickwire.context import get_settings
+from tickwire.backoffice.settings import BackOfficeSettings
+from tickwire.core.api.schemas import contains_nul
+from tickwire.core.context import get_settings
 
 BASE_PATH = "/backoffice"
 SESSION_ID_KEY = "staff_session_id"
@@ -72,7 +73,7 @@ def check_request() -> None:
 
 def build_sign_in_policy() -> dict[str, str]:
     """Allow the sources that Google Identity Services needs, all under its script's path."""
-    source = urljoin(str(get_settings().google_sign_in_script_url), ".")
+    source = urljoin(str(get_settings(BackOfficeSettings).google_sign_in_script_url), ".")
     return PAGE_POLICY | {
         "script-src": f"'self' {source}",
         "style-src": f"'self' 'unsafe-inline' {source}",

@@ -12,9 +12,10 @@ from sqlalchemy.dialects.postgresql import insert
 from tickwire.auth.service import verify_identity
 from tickwire.backoffice import audit
 from tickwire.backoffice.models import AuditAction, Role, RoleGrant, StaffMember, StaffSession
-from tickwire.context import get_settings
-from tickwire.database import db, get_utc_now
-from tickwire.errors import NotFoundError, RefusalError
+from tickwire.backoffice.settings import BackOfficeSettings
+from tickwire.core.context import get_settings
+from tickwire.core.database import db, get_utc_now
+from tickwire.core.errors import NotFoundError, RefusalError
 
 EMAIL_PATTERN = re.compile(r"[^@\s]+@[^@\s]+\.[^@\s]+")
 SESSION_MAX_AGE = timedelta(hours=12)
@@ -101,7 +102,7 @@ def resume_session(session_id: uuid.UUID) -> StaffMember | None:
         return None
     now = get_utc_now()
     idle_time = now - session.last_seen_at
-    idle_timeout = timedelta(minutes=get_settings().staff_idle_timeout_minutes)
+    idle_timeout = timedelta(minutes=get_settings(BackOfficeSettings).staff_idle_timeout_minutes)
     if idle_time >= idle_timeout or now - session.created_at >= SESSION_MAX_AGE:
         return None
     if idle_time >= SESSION_RENEWAL_INTERVAL:

@@ -1,9 +1,9 @@
 from marshmallow import fields
 
-from tickwire.api.blueprint import Blueprint
-from tickwire.api.schemas import ApiSchema
 from tickwire.broker.settings import BrokerSettings
-from tickwire.context import get_settings
+from tickwire.core.api.blueprint import Blueprint
+from tickwire.core.api.schemas import ApiSchema
+from tickwire.core.context import get_settings
 
 blueprint = Blueprint("broker", __name__)
 
@@ -18,4 +18,4 @@ class LegalLinksSchema(ApiSchema):
 @blueprint.response(200, LegalLinksSchema)
 def get_legal_links() -> BrokerSettings:
     """Get the addresses of the broker's legal documents."""
-    return get_settings()
+    return get_settings(BrokerSettings)

@@ -9,19 +9,27 @@ import sqlalchemy as sa
 
 from tickwire.accounts.models import WAS_LIVE, TradingAccount
 from tickwire.alerts.models import Alert, SentReminder
-from tickwire.auth.models import User, UserSession
-from tickwire.database import db
-from tickwire.documents.models import Document, DocumentStatus
-from tickwire.documents.service import discard_document
+from tickwire.auth.models import Submission, User, UserSession
+from tickwire.core.database import db
 from tickwire.funds.models import Transaction
 from tickwire.news.models import FeedPreferences
 from tickwire.notifications.models import Notification
 from tickwire.portfolios.models import Portfolio
 from tickwire.seminars.service import delete_user_registrations
 from tickwire.strategies.models import Follow
+from tickwire.verification.documents import discard_document
+from tickwire.verification.models import Document, DocumentStatus
 
 # Alerts come first: deleting one waits for its firing, which inserts a notification.
-NEVER_RETAINED_MODELS = (Alert, SentReminder, Portfolio, FeedPreferences, UserSession, Notification)
+NEVER_RETAINED_MODELS = (
+    Alert,
+    SentReminder,
+    Portfolio,
+    FeedPreferences,
+    UserSession,
+    Notification,
+    Submission,
+)
 
 
 def delete_accounts(*conditions: sa.ColumnElement[bool]) -> None:

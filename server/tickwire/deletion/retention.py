@@ -6,12 +6,13 @@ from datetime import datetime
 import sqlalchemy as sa
 from dateutil.relativedelta import relativedelta
 
-from tickwire.accounts.blockers import get_blockers
 from tickwire.accounts.models import WAS_LIVE, TradingAccount
+from tickwire.accounts.settings import AccountSettings
 from tickwire.auth.models import User
 from tickwire.auth.service import lock_user
-from tickwire.context import get_settings
-from tickwire.database import db, get_utc_now
+from tickwire.core.context import get_settings
+from tickwire.core.database import db, get_utc_now
+from tickwire.deletion.blockers import get_blockers
 from tickwire.deletion.erasure import erase_records
 
 
@@ -21,7 +22,7 @@ def requires_retention(user_id: uuid.UUID) -> bool:
 
 
 def get_retention_period() -> relativedelta:
-    return relativedelta(years=get_settings().record_retention_years)
+    return relativedelta(years=get_settings(AccountSettings).record_retention_years)
 
 
 def get_retention_end(deleted_at: datetime) -> datetime:

@@ -1,5 +1,7 @@
+import uuid
+
 from tickwire.auth.guard import PrivateBlueprint, get_current_user
-from tickwire.deletion import service
+from tickwire.deletion import account_closure, service
 from tickwire.deletion.schemas import DeletionPreviewSchema
 
 blueprint = PrivateBlueprint("deletion", __name__)
@@ -17,3 +19,10 @@ def preview_deletion() -> service.DeletionPreview:
 def delete_user_data() -> None:
     """Close the user's accounts, revoke their sessions and erase their data."""
     service.delete_user_data(get_current_user())
+
+
+@blueprint.delete("/accounts/<uuid:account_id>")
+@blueprint.response(204)
+def close_account(account_id: uuid.UUID) -> None:
+    """Close an account that has no live balance, open transaction or follow."""
+    account_closure.close_account(get_current_user().id, account_id)

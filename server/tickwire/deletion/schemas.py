@@ -1,7 +1,7 @@
 from marshmallow import fields
 
-from tickwire.accounts.blockers import Blocker
-from tickwire.api.schemas import ApiSchema
+from tickwire.core.api.schemas import ApiSchema
+from tickwire.deletion.blockers import Blocker
 
 
 class DeletionPreviewSchema(ApiSchema):

@@ -12,18 +12,18 @@ from http import HTTPStatus
 
 import sqlalchemy as sa
 
-from tickwire.accounts.blockers import Blocker, get_blockers
 from tickwire.accounts.models import AccountStatus, AccountType, TradingAccount
-from tickwire.accounts.service import mark_closed
+from tickwire.accounts.settings import AccountSettings
 from tickwire.accounts.synchronization import close_on_platform, refresh_balance
 from tickwire.auth.models import User
 from tickwire.auth.service import lock_user
-from tickwire.context import get_settings
-from tickwire.database import db, get_utc_now
+from tickwire.core.context import get_settings
+from tickwire.core.database import db, get_utc_now
+from tickwire.core.errors import GatewayRefusedError, RefusalError
+from tickwire.deletion.account_closure import mark_closed
+from tickwire.deletion.blockers import Blocker, get_blockers
 from tickwire.deletion.erasure import erase_app_data, erase_records
 from tickwire.deletion.retention import requires_retention
-from tickwire.errors import RefusalError
-from tickwire.gateways.errors import GatewayRefusedError
 from tickwire.realtime.bus import publish_user_change
 
 
@@ -36,7 +36,9 @@ class DeletionPreview:
 
 def preview_deletion(user_id: uuid.UUID) -> DeletionPreview:
     return DeletionPreview(
-        get_blockers(user_id), requires_retention(user_id), get_settings().record_retention_years
+        get_blockers(user_id),
+        requires_retention(user_id),
+        get_settings(AccountSettings).record_retention_years,
     )
 
 

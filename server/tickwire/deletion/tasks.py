@@ -1,7 +1,4 @@
-from tickwire.background import periodic_task
-from tickwire.deletion import retention
+from tickwire.core.tasks import Task
+from tickwire.deletion.retention import purge_expired_records
 
-
-@periodic_task(seconds=3600)
-def purge_expired_records() -> None:
-    retention.purge_expired_records()
+TASKS = [Task(purge_expired_records, interval_seconds=3600)]

@@ -4,11 +4,11 @@ from zoneinfo import ZoneInfo, available_timezones
 import click
 from flask.cli import AppGroup
 
+from tickwire.core.errors import ImportFileError
 from tickwire.economic_calendar.importing import import_calendar
 from tickwire.economic_calendar.models import FILE_SOURCE
 from tickwire.economic_calendar.times import DateOrder
-from tickwire.errors import ImportFileError
-from tickwire.sources.fetching import MAX_BYTES
+from tickwire.gateways.source_client import MAX_BYTES
 
 calendar_commands = AppGroup("calendar", help="Manage the economic calendar.")
 

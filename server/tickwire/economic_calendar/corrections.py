@@ -7,8 +7,9 @@ from typing import Annotated, Any
 from pydantic import AwareDatetime, BaseModel, ConfigDict, Field, ValidationError, field_validator
 from pydantic_core import to_jsonable_python
 
-from tickwire.api.schemas import MAX_TIME, MIN_TIME
-from tickwire.database import db
+from tickwire.core.api.schemas import MAX_TIME, MIN_TIME
+from tickwire.core.database import db
+from tickwire.core.errors import NotFoundError, RefusalError
 from tickwire.economic_calendar.countries import COUNTRY_NAMES, get_country_currency
 from tickwire.economic_calendar.models import (
     HIGH_IMPACT,
@@ -20,7 +21,6 @@ from tickwire.economic_calendar.models import (
 )
 from tickwire.economic_calendar.publishing import publish_event_changes
 from tickwire.economic_calendar.times import get_all_day_time
-from tickwire.errors import NotFoundError, RefusalError
 
 WITHOUT_NUL = r"^[^\x00]*$"
 

@@ -8,7 +8,7 @@ from typing import Any
 import sqlalchemy as sa
 from sqlalchemy.dialects.postgresql import ARRAY
 
-from tickwire.database import db, get_utc_now
+from tickwire.core.database import db, get_utc_now
 from tickwire.economic_calendar.corrections import CORRECTABLE_FIELDS, encode_source_value
 from tickwire.economic_calendar.matching import (
     DAYS_PER_WEEK,

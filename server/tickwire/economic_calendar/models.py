@@ -6,9 +6,9 @@ import sqlalchemy as sa
 from sqlalchemy.dialects.postgresql import JSONB, TSVECTOR
 from sqlalchemy.orm import Mapped, mapped_column, validates
 
-from tickwire.database import Model, UuidPrimaryKey
+from tickwire.core.database import Model, UuidPrimaryKey
+from tickwire.core.text_search import tokenize_document
 from tickwire.economic_calendar.surprise import Surprise, compute_surprise
-from tickwire.news.tokens import tokenize_document
 
 LOW_IMPACT, MEDIUM_IMPACT, HIGH_IMPACT = 1, 2, 3
 MAX_TITLE_LENGTH = 200

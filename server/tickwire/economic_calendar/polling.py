@@ -4,11 +4,11 @@ from datetime import timedelta
 
 import sqlalchemy as sa
 
-from tickwire.context import get_settings
-from tickwire.database import db, get_utc_now
+from tickwire.core.context import get_settings
+from tickwire.core.database import db, get_utc_now
 from tickwire.economic_calendar.importing import import_calendar
 from tickwire.economic_calendar.models import EconomicEvent
-from tickwire.economic_calendar.settings import CalendarSource
+from tickwire.economic_calendar.settings import CalendarSettings, CalendarSource
 from tickwire.sources.models import SourceKind
 from tickwire.sources.service import is_source_due, poll_source
 
@@ -37,7 +37,7 @@ def get_poll_interval(source: CalendarSource) -> timedelta:
 def list_due_sources() -> list[CalendarSource]:
     return [
         source
-        for source in get_settings().calendar_sources
+        for source in get_settings(CalendarSettings).calendar_sources
         if is_source_due(SourceKind.CALENDAR, source.name, get_poll_interval(source))
     ]
 

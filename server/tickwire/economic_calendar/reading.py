@@ -6,9 +6,9 @@ from typing import Any, NamedTuple
 
 import orjson
 
-from tickwire.errors import ImportFileError
-from tickwire.sources.fetching import MAX_BYTES
-from tickwire.tabular import find_columns, read_records, read_rows
+from tickwire.core.errors import ImportFileError
+from tickwire.core.tabular import find_columns, read_records, read_rows
+from tickwire.gateways.source_client import MAX_BYTES
 
 COLUMN_NAMES = {
     "id": ["id", "calendarid"],

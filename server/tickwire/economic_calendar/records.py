@@ -3,6 +3,7 @@
 from dataclasses import dataclass
 from datetime import date, datetime, time, tzinfo
 
+from tickwire.core.errors import ImportFileError
 from tickwire.economic_calendar.countries import get_country_time_zone, resolve_country
 from tickwire.economic_calendar.models import (
     HIGH_IMPACT,
@@ -20,7 +21,6 @@ from tickwire.economic_calendar.times import (
     parse_event_time,
 )
 from tickwire.economic_calendar.titles import build_series_key, derive_category
-from tickwire.errors import ImportFileError
 
 IMPACTS = {
     **dict.fromkeys(["1", "low", "0", "none", "holiday", "non-economic", ""], LOW_IMPACT),

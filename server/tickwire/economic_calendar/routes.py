@@ -1,8 +1,8 @@
 import uuid
 from typing import Any
 
-from tickwire.api.blueprint import Blueprint
-from tickwire.api.pagination import Page
+from tickwire.core.api.blueprint import Blueprint
+from tickwire.core.api.pagination import Page
 from tickwire.economic_calendar import service
 from tickwire.economic_calendar.models import EconomicEvent
 from tickwire.economic_calendar.schemas import (

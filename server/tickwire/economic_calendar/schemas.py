@@ -2,8 +2,8 @@ from typing import Any
 
 from marshmallow import ValidationError, fields, validate, validates_schema
 
-from tickwire.api.pagination import PageQuerySchema, create_page_schema
-from tickwire.api.schemas import ApiSchema, TimeField
+from tickwire.core.api.pagination import PageQuerySchema, create_page_schema
+from tickwire.core.api.schemas import ApiSchema, TimeField
 from tickwire.economic_calendar.models import HIGH_IMPACT, LOW_IMPACT, EventCategory
 from tickwire.economic_calendar.surprise import Comparison, Outcome
 

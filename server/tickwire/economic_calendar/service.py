@@ -8,11 +8,11 @@ from datetime import datetime
 import sqlalchemy as sa
 from sqlalchemy.dialects.postgresql import TSQUERY
 
-from tickwire.api.pagination import Page, fetch_page
-from tickwire.database import db
+from tickwire.core.api.pagination import Page, fetch_page
+from tickwire.core.database import db
+from tickwire.core.errors import NotFoundError
+from tickwire.core.text_search import tokenize_query
 from tickwire.economic_calendar.models import EconomicEvent, EventCategory
-from tickwire.errors import NotFoundError
-from tickwire.news.tokens import tokenize_query
 
 SORT_COLUMNS = [EconomicEvent.time, EconomicEvent.id]
 

@@ -7,7 +7,7 @@ from datetime import UTC, date, datetime, time, timedelta, timezone, tzinfo
 
 from dateutil import parser
 
-from tickwire.api.schemas import MAX_TIME, MIN_TIME
+from tickwire.core.api.schemas import MAX_TIME, MIN_TIME
 
 YEAR_LAST_DATE = re.compile(r"([0-9]{1,2})[-/.]([0-9]{1,2})[-/.][0-9]{2,4}\b")
 NO_TIME_OF_DAY = re.compile(r"all[ -]?day|tentative|day [0-9]+|tb[ad]|", re.IGNORECASE)

@@ -2,9 +2,9 @@
 
 import re
 
+from tickwire.core.text_search import fold_text
 from tickwire.economic_calendar.countries import EURO_AREA_ADJECTIVES
 from tickwire.economic_calendar.models import EventCategory
-from tickwire.news.tokens import fold_text
 
 # The first pattern that matches decides, so the specific ones come first.
 CATEGORY_PATTERNS = {

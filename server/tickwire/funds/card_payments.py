@@ -7,14 +7,15 @@ from http import HTTPStatus
 from pydantic import ValidationError
 
 from tickwire.accounts.records import lock_record
-from tickwire.context import get_gateways, get_settings
-from tickwire.database import db, get_utc_now
-from tickwire.errors import NotFoundError, RefusalError
+from tickwire.core.context import get_settings
+from tickwire.core.database import db, get_utc_now
+from tickwire.core.errors import GatewayRefusedError, NotFoundError, RefusalError
+from tickwire.core.settings import CoreSettings
 from tickwire.funds.incidents import open_incident
 from tickwire.funds.messages import notify_chargeback
 from tickwire.funds.models import IncidentKind, Method, Reason, Stage, Transaction, TransactionKind
 from tickwire.funds.transitions import apply_transition
-from tickwire.gateways.errors import GatewayRefusedError
+from tickwire.gateways.container import get_gateways
 from tickwire.gateways.payment_provider import Payment, PaymentRequest, PaymentStatus
 
 CALLBACK_PATH = "/payments/callback"
@@ -29,7 +30,7 @@ ENDINGS_BY_STATUS = {
 
 
 def build_public_url(path: str) -> str:
-    return f"{str(get_settings().public_url).rstrip('/')}/api{path}"
+    return f"{str(get_settings(CoreSettings).public_url).rstrip('/')}/api{path}"
 
 
 def record_charge(deposit: Transaction, payment: Payment) -> None:

@@ -7,8 +7,8 @@ import sqlalchemy as sa
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import aliased
 
-from tickwire.database import db
-from tickwire.errors import RefusalError
+from tickwire.core.database import db
+from tickwire.core.errors import RefusalError
 from tickwire.funds.models import IncidentKind, PaymentIncident, Transaction
 
 

@@ -9,7 +9,7 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 from tickwire.accounts.models import Currency, TradingAccount
 from tickwire.accounts.records import ClientRecord
 from tickwire.auth.models import User
-from tickwire.database import CreatedAt, Model, Money, UuidPrimaryKey, get_utc_now
+from tickwire.core.database import CreatedAt, Model, Money, UuidPrimaryKey, get_utc_now
 
 
 class TransactionKind(StrEnum):
@@ -138,7 +138,6 @@ class Transaction(ClientRecord):
 
     __tablename__ = "transactions"
     __table_args__ = (
-        sa.UniqueConstraint("user_id", "idempotency_key"),
         sa.CheckConstraint("amount > 0 AND requested_amount > 0", name="amounts_positive"),
         sa.Index(None, "user_id", "created_at", "id"),
         sa.Index(None, "stage", "created_at"),

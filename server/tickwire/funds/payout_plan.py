@@ -9,10 +9,8 @@ import sqlalchemy as sa
 from tickwire.accounts.balances import check_available_balance, get_active_live_account
 from tickwire.accounts.limits import WITHDRAWAL_LIMITS
 from tickwire.accounts.models import TradingAccount
-from tickwire.database import db
-from tickwire.documents.models import DocumentKind
-from tickwire.documents.verification import find_profile, get_missing_steps
-from tickwire.errors import RefusalError
+from tickwire.core.database import db
+from tickwire.core.errors import RefusalError
 from tickwire.funds.bank_accounts import BankAccount
 from tickwire.funds.incidents import check_withdrawal_allowed, select_charged_back_ids
 from tickwire.funds.models import (
@@ -23,6 +21,8 @@ from tickwire.funds.models import (
     Transaction,
     TransactionKind,
 )
+from tickwire.verification.models import DocumentKind
+from tickwire.verification.steps import find_profile, get_missing_steps
 
 
 @dataclass(frozen=True)

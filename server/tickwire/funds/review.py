@@ -11,8 +11,8 @@ import sqlalchemy as sa
 
 from tickwire.accounts.balances import get_active_live_account
 from tickwire.accounts.records import lock_record
-from tickwire.database import db, get_utc_now
-from tickwire.errors import NotFoundError, RefusalError
+from tickwire.core.database import db, get_utc_now
+from tickwire.core.errors import NotFoundError, RefusalError
 from tickwire.funds import messages
 from tickwire.funds.incidents import check_withdrawal_allowed, select_charged_back_ids
 from tickwire.funds.models import (

@@ -5,11 +5,11 @@ from typing import Any
 from flask import Response, request
 
 from tickwire.accounts.records import get_own_record
-from tickwire.api.blueprint import Blueprint
-from tickwire.api.pagination import Page, create_page_schema
-from tickwire.api.schemas import IdempotencyHeadersSchema
 from tickwire.auth.guard import PrivateBlueprint, get_current_user
 from tickwire.auth.rate_limits import limiter
+from tickwire.core.api.blueprint import Blueprint
+from tickwire.core.api.pagination import Page, create_page_schema
+from tickwire.core.api.schemas import IdempotencyHeadersSchema
 from tickwire.funds import card_payments, service
 from tickwire.funds.models import Transaction
 from tickwire.funds.schemas import (

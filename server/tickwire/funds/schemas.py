@@ -4,9 +4,9 @@ from typing import Any
 from marshmallow import ValidationError, fields, post_load, validates_schema
 
 from tickwire.accounts.models import Currency
-from tickwire.api.pagination import PageQuerySchema
-from tickwire.api.schemas import ApiSchema, MoneyField, TimeField
-from tickwire.context import get_settings
+from tickwire.core.api.pagination import PageQuerySchema
+from tickwire.core.api.schemas import ApiSchema, MoneyField, TimeField
+from tickwire.core.context import get_settings
 from tickwire.funds import bank_accounts
 from tickwire.funds.card_payments import RETURN_PATH, build_public_url
 from tickwire.funds.models import (
@@ -18,6 +18,7 @@ from tickwire.funds.models import (
     TransactionKind,
     TransactionStatus,
 )
+from tickwire.funds.settings import FundsSettings
 
 
 class BankCodeField(fields.String):
@@ -154,6 +155,8 @@ def get_payment_instructions(deposit: Transaction) -> dict[str, Any]:
     if deposit.stage == Stage.AWAITING_PAYMENT:
         return {"checkout_url": deposit.checkout_url, "return_url": build_public_url(RETURN_PATH)}
     if deposit.stage == Stage.AWAITING_TRANSFER:
-        bank_account = get_settings().broker_bank_accounts.model_dump()[deposit.currency]
+        bank_account = get_settings(FundsSettings).broker_bank_accounts.model_dump()[
+            deposit.currency
+        ]
         return {"bank_details": {**bank_account, "reference": deposit.transfer_reference}}
     return {}

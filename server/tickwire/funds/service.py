@@ -11,11 +11,13 @@ import sqlalchemy as sa
 
 from tickwire.accounts.balances import get_active_live_account, reserve_amount
 from tickwire.accounts.limits import DEPOSIT_LIMITS
-from tickwire.accounts.records import find_repeated_request, get_own_record, hash_request
-from tickwire.api.pagination import Page, fetch_page
+from tickwire.accounts.records import get_own_record
+from tickwire.auth.models import SubmittedResource
 from tickwire.auth.service import lock_user
-from tickwire.database import db, get_utc_now
-from tickwire.errors import RefusalError
+from tickwire.auth.submissions import create_once
+from tickwire.core.api.pagination import Page, fetch_page
+from tickwire.core.database import db, get_utc_now
+from tickwire.core.errors import RefusalError
 from tickwire.funds import payout_plan
 from tickwire.funds.bank_accounts import BankAccount
 from tickwire.funds.card_payments import create_checkout
@@ -80,15 +82,11 @@ def start_withdrawal(withdrawal: Transaction, request: TransactionRequest) -> No
     apply_transition(withdrawal, Stage.AWAITING_REVIEW)
 
 
-def add_transaction(
-    user_id: uuid.UUID, idempotency_key: str, request: TransactionRequest
-) -> Transaction:
+def add_transaction(user_id: uuid.UUID, request: TransactionRequest) -> Transaction:
     check_open_count(user_id)
     transaction = Transaction(
         id=uuid.uuid4(),
         user_id=user_id,
-        idempotency_key=idempotency_key,
-        request_hash=hash_request(request),
         account_id=request.account_id,
         kind=request.kind,
         amount=request.amount,
@@ -105,9 +103,14 @@ def create_transaction(
     user_id: uuid.UUID, idempotency_key: str, request: TransactionRequest
 ) -> Transaction:
     """A checkout is created within the request; a retry or the sweep resumes a timeout."""
-    transaction = find_repeated_request(Transaction, user_id, idempotency_key, request)
-    transaction = transaction or add_transaction(user_id, idempotency_key, request)
-    db.session.commit()
+    transaction_id = create_once(
+        user_id,
+        SubmittedResource.TRANSACTIONS,
+        idempotency_key,
+        request,
+        lambda: add_transaction(user_id, request).id,
+    )
+    transaction = get_own_record(Transaction, user_id, transaction_id)
     if transaction.stage == Stage.CREATING_CHECKOUT:
         create_checkout(transaction)
     return transaction

@@ -8,8 +8,8 @@ from tickwire.accounts.balances import store_reading
 from tickwire.accounts.models import ZERO
 from tickwire.accounts.records import lock_record
 from tickwire.accounts.synchronization import request_synchronization
-from tickwire.context import get_gateways
-from tickwire.database import db
+from tickwire.core.database import db
+from tickwire.core.errors import GatewayRefusedError
 from tickwire.funds.card_payments import create_checkout, poll_payment
 from tickwire.funds.incidents import is_withdrawal_blocked, open_incident
 from tickwire.funds.models import (
@@ -22,7 +22,7 @@ from tickwire.funds.models import (
     Transaction,
 )
 from tickwire.funds.transitions import apply_transition
-from tickwire.gateways.errors import GatewayRefusedError
+from tickwire.gateways.container import get_gateways
 from tickwire.gateways.payment_provider import RefundRequest
 from tickwire.gateways.trading_platform import INSUFFICIENT_FUNDS, BalanceOperation
 from tickwire.realtime.bus import publish_user_change

@@ -4,10 +4,10 @@ import uuid
 from http import HTTPStatus
 
 from tickwire.accounts.balances import release_amount
-from tickwire.accounts.records import RETRY_DELAYS
-from tickwire.background import enqueue_after_commit
-from tickwire.database import db, get_utc_now
-from tickwire.errors import RefusalError
+from tickwire.core.database import db, get_utc_now
+from tickwire.core.errors import RefusalError
+from tickwire.core.sweeps import RETRY_DELAYS
+from tickwire.core.tasks import enqueue_after_commit
 from tickwire.funds.messages import notify_transition
 from tickwire.funds.models import (
     PayoutStatus,
@@ -20,7 +20,7 @@ from tickwire.funds.models import (
 )
 from tickwire.realtime.bus import publish_user_change
 
-SWEEP_TASK = "tickwire.funds.tasks.settle_transactions"
+SWEEP_TASK = "settle_transactions"
 
 # From each stage to the stages that may follow it. None is a transaction not yet stored.
 TRANSITIONS: dict[TransactionKind, dict[Stage | None, set[Stage]]] = {

@@ -1,15 +1,41 @@
 """The outside services that an entry point hands to `create_app`."""
 
 from dataclasses import dataclass
+from typing import cast
+
+from flask import current_app
 
 from tickwire.gateways.fix.quote_source import FixQuoteSource
-from tickwire.gateways.identity_verifier import GoogleIdentityVerifier, IdentityVerifier
-from tickwire.gateways.mailer import Mailer, SmtpMailer
-from tickwire.gateways.payment_provider import HttpPaymentProvider, PaymentProvider
-from tickwire.gateways.push_service import GorushPushService, PushService
+from tickwire.gateways.fix.settings import FixSettings
+from tickwire.gateways.identity_verifier import (
+    GoogleIdentityVerifier,
+    GoogleSettings,
+    IdentityVerifier,
+)
+from tickwire.gateways.mailer import Mailer, MailSettings, SmtpMailer
+from tickwire.gateways.payment_provider import (
+    HttpPaymentProvider,
+    PaymentProvider,
+    PaymentProviderSettings,
+)
+from tickwire.gateways.push_service import GorushPushService, PushService, PushSettings
 from tickwire.gateways.quote_source import QuoteSource
-from tickwire.gateways.trading_platform import HttpTradingPlatform, TradingPlatform
-from tickwire.settings import Settings
+from tickwire.gateways.trading_platform import (
+    HttpTradingPlatform,
+    TradingPlatform,
+    TradingPlatformSettings,
+)
+
+
+class GatewaySettings(
+    FixSettings,
+    GoogleSettings,
+    MailSettings,
+    PaymentProviderSettings,
+    PushSettings,
+    TradingPlatformSettings,
+):
+    """The addresses and credentials of every outside service."""
 
 
 @dataclass
@@ -22,7 +48,7 @@ class Gateways:
     trading_platform: TradingPlatform
 
 
-def create_gateways(settings: Settings) -> Gateways:
+def create_gateways(settings: GatewaySettings) -> Gateways:
     """Build the real client of every service from its settings."""
     return Gateways(
         quote_source=FixQuoteSource(settings),
@@ -32,3 +58,7 @@ def create_gateways(settings: Settings) -> Gateways:
         payment_provider=HttpPaymentProvider(settings),
         trading_platform=HttpTradingPlatform(settings),
     )
+
+
+def get_gateways() -> Gateways:
+    return cast(Gateways, current_app.extensions["gateways"])

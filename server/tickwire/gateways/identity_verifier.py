@@ -10,13 +10,18 @@ from cachecontrol import CacheControl
 from google.auth import exceptions as google_errors
 from google.auth.transport.requests import Request
 from google.oauth2.id_token import verify_token
+from pydantic import BaseModel, Field
 
-from tickwire.gateways.errors import GatewayRefusedError, GatewayUnavailableError
+from tickwire.core.errors import GatewayRefusedError, GatewayUnavailableError
 
 GOOGLE_CERTIFICATES_URL = "https://www.googleapis.com/oauth2/v1/certs"
 GOOGLE_ISSUERS = ("accounts.google.com", "https://accounts.google.com")
 CERTIFICATES_TIMEOUT_SECONDS = 5
 CLOCK_SKEW_SECONDS = 30
+
+
+class GoogleSettings(BaseModel):
+    google_client_id: str = Field(min_length=1)
 
 
 @dataclass(frozen=True)

@@ -8,7 +8,7 @@ import requests
 from pydantic import BaseModel, ConfigDict, Field, HttpUrl, SecretStr, ValidationError
 from pydantic.alias_generators import to_camel
 
-from tickwire.gateways.errors import GatewayRefusedError, GatewayUnavailableError
+from tickwire.core.errors import GatewayRefusedError, GatewayUnavailableError
 
 # Connect and read together stay below the app's request timeout of 15 s.
 TIMEOUT_SECONDS = (3.0, 8.0)

@@ -6,16 +6,34 @@ import uuid
 from contextlib import ExitStack
 from dataclasses import dataclass
 from email.utils import parseaddr
-from typing import Protocol
+from typing import Literal, Protocol
 
 import flask_mail
 from flask import current_app
+from pydantic import BaseModel, Field, SecretStr
 
-from tickwire.gateways.errors import GatewayRefusedError, GatewayUnavailableError
-from tickwire.notifications.settings import NotificationSettings
+from tickwire.core.errors import GatewayRefusedError, GatewayUnavailableError
 
 TIMEOUT_SECONDS = 10
 FIRST_PERMANENT_REPLY_CODE = 500
+
+
+class MailSettings(BaseModel):
+    smtp_host: str = Field(min_length=1, description="Host name of the SMTP server.")
+    smtp_port: int = Field(default=587, gt=0, lt=65536, description="Port of the SMTP server.")
+    smtp_security: Literal["starttls", "tls", "none"] = Field(
+        default="starttls", description="`starttls`, `tls` (implicit) or `none`."
+    )
+    smtp_username: str | None = Field(
+        default=None, description="SMTP login. Without it, mail is sent unauthenticated."
+    )
+    smtp_password: SecretStr = Field(
+        default=SecretStr(""), description="Password of the SMTP login."
+    )
+    mail_sender: str = Field(
+        pattern=r"^[^\r\n]+@[^\r\n]+$",
+        description="The From header, such as `Broker <no-reply@broker.example>`.",
+    )
 
 
 @dataclass(frozen=True)
@@ -36,7 +54,7 @@ class Mailer(Protocol):
 class SmtpConnection(flask_mail.Connection):
     """Flask-Mail's own connection has no timeout and does not verify the server's certificate."""
 
-    def __init__(self, settings: NotificationSettings) -> None:
+    def __init__(self, settings: MailSettings) -> None:
         super().__init__(flask_mail.Mail(current_app))
         self._settings = settings
 
@@ -59,7 +77,7 @@ class SmtpConnection(flask_mail.Connection):
 
 
 class SmtpMailer:
-    def __init__(self, settings: NotificationSettings) -> None:
+    def __init__(self, settings: MailSettings) -> None:
         self._settings = settings
 
     def send_mail(self, mail: Mail) -> None:

@@ -6,11 +6,25 @@ from enum import StrEnum
 from typing import Protocol
 from uuid import UUID
 
-from pydantic import Field, HttpUrl
+from pydantic import BaseModel, Field, HttpUrl, SecretStr, field_validator
 from standardwebhooks import Webhook, WebhookVerificationError
 
-from tickwire.funds.settings import FundsSettings
 from tickwire.gateways.json_client import Amount, JsonClient, Label, Payload
+
+
+class PaymentProviderSettings(BaseModel):
+    payment_provider_url: HttpUrl = Field(description="Base URL of the card payment provider.")
+    payment_provider_token: SecretStr = Field(description="Bearer token sent to the provider.")
+    payment_callback_secret: SecretStr = Field(
+        min_length=32,
+        description="Standard Webhooks secret (whsec_…) that signs the provider's callbacks.",
+    )
+
+    @field_validator("payment_callback_secret")
+    @classmethod
+    def require_base64(cls, secret: SecretStr) -> SecretStr:
+        Webhook(secret.get_secret_value())
+        return secret
 
 
 class PaymentStatus(StrEnum):
@@ -77,7 +91,7 @@ class PaymentProvider(Protocol):
 
 
 class HttpPaymentProvider:
-    def __init__(self, settings: FundsSettings) -> None:
+    def __init__(self, settings: PaymentProviderSettings) -> None:
         self._client = JsonClient(settings.payment_provider_url, settings.payment_provider_token)
         self._webhook = Webhook(settings.payment_callback_secret.get_secret_value())
 

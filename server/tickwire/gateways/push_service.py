@@ -8,10 +8,9 @@ from enum import Enum, StrEnum, auto
 from typing import Any, Protocol
 
 import requests
-from pydantic import BaseModel, ValidationError
+from pydantic import BaseModel, Field, HttpUrl, ValidationError
 
-from tickwire.gateways.errors import GatewayUnavailableError
-from tickwire.notifications.settings import NotificationSettings
+from tickwire.core.errors import GatewayUnavailableError
 
 logger = logging.getLogger(__name__)
 
@@ -31,6 +30,15 @@ DEAD_TOKEN_ERRORS = (
     "requested entity was not found",
     "not a valid fcm registration token",
 )
+
+
+class PushSettings(BaseModel):
+    push_relay_url: HttpUrl = Field(
+        description="Base URL of the gorush relay, which must run with `core.sync: true`."
+    )
+    ios_bundle_id: str = Field(
+        min_length=1, description="Bundle identifier of the iOS app, which is its APNs topic."
+    )
 
 
 class DevicePlatform(StrEnum):
@@ -77,7 +85,7 @@ def classify_error(error: str) -> PushOutcome:
 
 
 class GorushPushService:
-    def __init__(self, settings: NotificationSettings) -> None:
+    def __init__(self, settings: PushSettings) -> None:
         self._url = f"{str(settings.push_relay_url).rstrip('/')}/api/push"
         self._ios_bundle_id = settings.ios_bundle_id
         self._session = requests.Session()

@@ -4,12 +4,16 @@ import datetime
 from typing import Annotated, Literal, Protocol
 from uuid import UUID
 
-from pydantic import Field
+from pydantic import BaseModel, Field, HttpUrl, SecretStr
 
-from tickwire.accounts.settings import AccountSettings
 from tickwire.gateways.json_client import TEXT_PATTERN, Amount, JsonClient, Label, Payload
 
 INSUFFICIENT_FUNDS = "insufficient_funds"
+
+
+class TradingPlatformSettings(BaseModel):
+    trading_platform_url: HttpUrl = Field(description="Base URL of the broker's MT4/MT5 bridge.")
+    trading_platform_token: SecretStr = Field(description="Bearer token sent to the bridge.")
 
 
 class AccountHolder(Payload):
@@ -105,7 +109,7 @@ class TradingPlatform(Protocol):
 
 
 class HttpTradingPlatform:
-    def __init__(self, settings: AccountSettings) -> None:
+    def __init__(self, settings: TradingPlatformSettings) -> None:
         self._client = JsonClient(settings.trading_platform_url, settings.trading_platform_token)
 
     def create_account(self, account_id: UUID, request: AccountRequest) -> AccountReading:

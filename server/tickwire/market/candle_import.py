@@ -11,8 +11,8 @@ from datetime import datetime, timedelta
 
 import sqlalchemy as sa
 
-from tickwire.database import db
-from tickwire.errors import ImportFileError
+from tickwire.core.database import db
+from tickwire.core.errors import ImportFileError
 from tickwire.market.aggregation import list_frames_from, merge_unfinished_candle, rebuild_frames
 from tickwire.market.candles import CandleRow, copy_rows, insert_candles
 from tickwire.market.history_file import HistoryRow

@@ -7,7 +7,7 @@ from typing import NamedTuple, cast
 import psycopg
 import sqlalchemy as sa
 
-from tickwire.database import db
+from tickwire.core.database import db
 from tickwire.market.trading_clock import Frame
 
 

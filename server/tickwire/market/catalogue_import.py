@@ -9,13 +9,13 @@ from typing import Any, NamedTuple
 import sqlalchemy as sa
 from sqlalchemy.dialects.postgresql import insert
 
-from tickwire.api.pagination import MAX_PAGE_SIZE
-from tickwire.database import db
-from tickwire.errors import ImportFileError
+from tickwire.core.api.pagination import MAX_PAGE_SIZE
+from tickwire.core.database import db
+from tickwire.core.errors import ImportFileError
+from tickwire.core.tabular import normalize_header, read_records
 from tickwire.market.cell_parsers import normalize_number
 from tickwire.market.instruments import list_symbols, normalize_symbol
 from tickwire.market.models import Instrument, InstrumentGroup
-from tickwire.tabular import normalize_header, read_records
 
 COLUMN_NAMES = {
     "symbol": ["symbol", "instrument"],

@@ -7,13 +7,13 @@ from zoneinfo import ZoneInfo, ZoneInfoNotFoundError
 import click
 from flask.cli import AppGroup
 
-from tickwire.errors import ImportFileError, RefusalError
+from tickwire.core.errors import ImportFileError, RefusalError
+from tickwire.core.tabular import read_lines
 from tickwire.market.candle_import import CandleImport
 from tickwire.market.catalogue_import import import_catalogue
 from tickwire.market.history_file import FileTimeZone, read_history
 from tickwire.market.instruments import get_instrument, normalize_symbol
 from tickwire.market.trading_clock import Frame
-from tickwire.tabular import read_lines
 
 instrument_commands = AppGroup("instruments", help="Manage the instrument catalogue.")
 candle_commands = AppGroup("candles", help="Manage price history.")

@@ -9,8 +9,9 @@ from itertools import chain
 from pathlib import Path
 from typing import Literal, NamedTuple
 
-from tickwire.database import get_utc_now
-from tickwire.errors import ImportFileError
+from tickwire.core.database import get_utc_now
+from tickwire.core.errors import ImportFileError
+from tickwire.core.tabular import Row, find_columns, read_lines, read_rows
 from tickwire.market.cell_parsers import (
     AMBIGUOUS_DATE_PATTERN,
     detect_day_first,
@@ -24,7 +25,6 @@ from tickwire.market.trading_clock import (
     get_candle_start,
     round_down,
 )
-from tickwire.tabular import Row, find_columns, read_lines, read_rows
 
 FileTimeZone = tzinfo | Literal["server"]
 

@@ -5,8 +5,8 @@ from collections.abc import Sequence
 
 import sqlalchemy as sa
 
-from tickwire.database import db
-from tickwire.errors import RefusalError
+from tickwire.core.database import db
+from tickwire.core.errors import RefusalError
 from tickwire.market.models import Instrument
 
 SYMBOL_PATTERN = "[A-Z]{3}/[A-Z]{3}"

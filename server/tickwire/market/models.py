@@ -5,7 +5,7 @@ from enum import StrEnum
 import sqlalchemy as sa
 from sqlalchemy.orm import Mapped, mapped_column
 
-from tickwire.database import Model
+from tickwire.core.database import Model
 from tickwire.market.trading_clock import Frame
 
 

@@ -5,8 +5,8 @@ from typing import TypedDict, cast
 
 import orjson
 
-from tickwire.api.json import encode_json
-from tickwire.context import get_redis
+from tickwire.core.api.json import encode_json
+from tickwire.core.context import get_redis
 
 QUOTES_KEY = "quotes"
 FEED_ALIVE_KEY = "feed:alive"

@@ -2,8 +2,8 @@ from datetime import datetime
 
 from flask import Response
 
-from tickwire.api.blueprint import Blueprint
-from tickwire.api.pagination import Page
+from tickwire.core.api.blueprint import Blueprint
+from tickwire.core.api.pagination import Page
 from tickwire.market import schemas, service
 from tickwire.market.instruments import list_instruments
 from tickwire.market.models import Instrument

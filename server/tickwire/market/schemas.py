@@ -1,7 +1,7 @@
 from marshmallow import fields, validate
 
-from tickwire.api.pagination import MAX_PAGE_SIZE, create_page_schema
-from tickwire.api.schemas import ApiSchema, TimeField
+from tickwire.core.api.pagination import MAX_PAGE_SIZE, create_page_schema
+from tickwire.core.api.schemas import ApiSchema, TimeField
 from tickwire.market.models import InstrumentGroup
 from tickwire.market.trading_clock import Frame
 

@@ -10,7 +10,7 @@ from functools import partial
 
 import orjson
 
-from tickwire.api.json import encode_json
+from tickwire.core.api.json import encode_json
 from tickwire.market.candles import fetch_candle_values, list_latest_candles
 from tickwire.market.instruments import get_instrument, list_symbols
 from tickwire.market.quote_cache import Quote, get_quotes

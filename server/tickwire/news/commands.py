@@ -4,19 +4,19 @@ import click
 from flask.cli import AppGroup
 from pydantic import ValidationError
 
-from tickwire.context import get_settings
-from tickwire.errors import ImportFileError
+from tickwire.core.context import get_settings
+from tickwire.core.errors import ImportFileError
+from tickwire.gateways.source_client import MAX_BYTES
 from tickwire.news.importer import import_feed
 from tickwire.news.models import ArticleKind, Category
-from tickwire.news.settings import NewsSource
-from tickwire.sources.fetching import MAX_BYTES
+from tickwire.news.settings import NewsSettings, NewsSource
 
 news_commands = AppGroup("news", help="Manage news articles.")
 
 
 def build_source(name: str, **options: str | None) -> NewsSource:
     """Options that are not given default to those of the configured feed of that name."""
-    feed = get_settings().find_news_feed(name)
+    feed = get_settings(NewsSettings).find_news_feed(name)
     defaults = feed.model_dump(include=set(options)) if feed else {}
     given_options = {option: value for option, value in options.items() if value}
     try:

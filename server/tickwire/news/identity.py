@@ -9,7 +9,7 @@ from collections import Counter, defaultdict
 from collections.abc import Sequence
 from itertools import combinations
 
-from tickwire.api.json import encode_json
+from tickwire.core.api.json import encode_json
 from tickwire.news.models import Article
 from tickwire.news.parsing import FeedItem
 

@@ -7,7 +7,7 @@ from typing import NamedTuple
 import sqlalchemy as sa
 from sqlalchemy.dialects.postgresql import array
 
-from tickwire.database import db, get_utc_now
+from tickwire.core.database import db, get_utc_now
 from tickwire.market.instruments import list_instruments
 from tickwire.news.events import announce_articles
 from tickwire.news.identity import (

@@ -6,7 +6,7 @@ import sqlalchemy as sa
 from sqlalchemy.dialects.postgresql import ARRAY, TSVECTOR
 from sqlalchemy.orm import Mapped, mapped_column
 
-from tickwire.database import CreatedAt, Model, UuidPrimaryKey
+from tickwire.core.database import CreatedAt, Model, UuidPrimaryKey
 
 MAX_HEADLINE_LENGTH = 300
 MAX_SUMMARY_LENGTH = 300

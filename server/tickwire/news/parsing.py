@@ -9,8 +9,9 @@ from xml.sax import SAXParseException
 
 import feedparser
 
-from tickwire.api.schemas import MAX_TIME, MIN_TIME
-from tickwire.errors import ImportFileError
+from tickwire.core.api.schemas import MAX_TIME, MIN_TIME
+from tickwire.core.errors import ImportFileError
+from tickwire.gateways.source_client import MAX_BYTES
 from tickwire.news.models import MAX_BODY_LENGTH, MAX_HEADLINE_LENGTH
 from tickwire.news.text import (
     build_summary,
@@ -19,7 +20,6 @@ from tickwire.news.text import (
     convert_html_to_text,
     truncate_text,
 )
-from tickwire.sources.fetching import MAX_BYTES
 
 MAX_ITEM_COUNT = 5000
 WEB_URL = re.compile(r"https?://\S{1,2000}", re.IGNORECASE)

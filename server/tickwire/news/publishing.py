@@ -11,9 +11,9 @@ from http import HTTPStatus
 
 import sqlalchemy as sa
 
-from tickwire.context import get_settings
-from tickwire.database import db, get_utc_now
-from tickwire.errors import NotFoundError, RefusalError
+from tickwire.core.context import get_settings
+from tickwire.core.database import db, get_utc_now
+from tickwire.core.errors import NotFoundError, RefusalError
 from tickwire.news.events import MAX_EVENTS_PER_COMMIT, announce_articles, announce_retraction
 from tickwire.news.models import (
     MAX_ARTICLE_SYMBOLS,
@@ -28,6 +28,7 @@ from tickwire.news.models import (
 )
 from tickwire.news.search import build_search_vector
 from tickwire.news.service import validate_symbols
+from tickwire.news.settings import NewsSettings
 from tickwire.news.text import build_summary, clean_line, clean_paragraphs
 
 UNPUBLISHED_STATUSES = (ArticleStatus.DRAFT, ArticleStatus.SCHEDULED, ArticleStatus.RETRACTED)
@@ -98,7 +99,7 @@ def preview_article(content: ArticleContent) -> Article:
     return Article(
         status=ArticleStatus.DRAFT,
         editorial=True,
-        source=get_settings().news_editorial_source,
+        source=get_settings(NewsSettings).news_editorial_source,
         **validate_content(content),
     )
 

@@ -2,9 +2,9 @@ import uuid
 from datetime import datetime
 from typing import Any
 
-from tickwire.api.blueprint import Blueprint
-from tickwire.api.pagination import Page
 from tickwire.auth.guard import PrivateBlueprint, get_current_user
+from tickwire.core.api.blueprint import Blueprint
+from tickwire.core.api.pagination import Page
 from tickwire.news import service
 from tickwire.news.models import Article, FeedPreferences
 from tickwire.news.schemas import (

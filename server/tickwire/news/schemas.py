@@ -2,8 +2,8 @@ from typing import Any
 
 from marshmallow import fields, validate
 
-from tickwire.api.pagination import PageQuerySchema, create_page_schema
-from tickwire.api.schemas import ApiSchema, TimeField
+from tickwire.core.api.pagination import PageQuerySchema, create_page_schema
+from tickwire.core.api.schemas import ApiSchema, TimeField
 from tickwire.news.models import ArticleKind, Category
 
 MAX_QUERY_LENGTH = 200

@@ -15,10 +15,10 @@ from typing import Any
 import sqlalchemy as sa
 from sqlalchemy.dialects.postgresql import TSQUERY
 
-from tickwire.api.schemas import MIN_TIME
-from tickwire.database import db
+from tickwire.core.api.schemas import MIN_TIME
+from tickwire.core.database import db
+from tickwire.core.text_search import tokenize_document, tokenize_query
 from tickwire.news.models import Article
-from tickwire.news.tokens import tokenize_document, tokenize_query
 
 ALL_WEEKS = "*"
 WEEK = timedelta(weeks=1)

@@ -8,10 +8,10 @@ import sqlalchemy as sa
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import defer
 
-from tickwire.api.pagination import Page, decode_cursor, fetch_page
 from tickwire.auth.service import lock_user
-from tickwire.database import db
-from tickwire.errors import NotFoundError
+from tickwire.core.api.pagination import Page, decode_cursor, fetch_page
+from tickwire.core.database import db
+from tickwire.core.errors import NotFoundError
 from tickwire.market.instruments import get_instrument, list_instruments
 from tickwire.news.models import Article, ArticleStatus, FeedPreferences
 from tickwire.news.search import ArticleFilter, build_clauses, find_article_ids

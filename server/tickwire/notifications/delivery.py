@@ -9,9 +9,9 @@ from datetime import timedelta
 import sqlalchemy as sa
 
 from tickwire.auth.models import User
-from tickwire.context import get_gateways
-from tickwire.database import db, get_utc_now
-from tickwire.gateways.errors import GatewayRefusedError, GatewayUnavailableError
+from tickwire.core.database import db, get_utc_now
+from tickwire.core.errors import GatewayRefusedError, GatewayUnavailableError
+from tickwire.gateways.container import get_gateways
 from tickwire.gateways.mailer import Mail
 from tickwire.gateways.push_service import MAX_PUSHES_PER_REQUEST, Push, PushOutcome
 from tickwire.notifications.devices import delete_tokens, list_devices_by_user

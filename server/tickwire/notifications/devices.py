@@ -9,7 +9,7 @@ from sqlalchemy.dialects.postgresql import insert
 
 from tickwire.auth.models import UserSession
 from tickwire.auth.service import lock_user
-from tickwire.database import db, get_utc_now
+from tickwire.core.database import db, get_utc_now
 from tickwire.gateways.push_service import DevicePlatform
 from tickwire.notifications.models import Device
 

@@ -5,7 +5,7 @@ from enum import StrEnum
 import sqlalchemy as sa
 from sqlalchemy.orm import Mapped, mapped_column
 
-from tickwire.database import CreatedAt, Model, UuidPrimaryKey, get_utc_now
+from tickwire.core.database import CreatedAt, Model, UuidPrimaryKey, get_utc_now
 from tickwire.gateways.push_service import DevicePlatform
 
 

@@ -9,13 +9,13 @@ import sqlalchemy as sa
 from flask_babel import LazyString, force_locale
 
 from tickwire.auth.models import User
-from tickwire.background import enqueue_after_commit
-from tickwire.database import db, get_utc_now
+from tickwire.core.database import db, get_utc_now
+from tickwire.core.tasks import enqueue_after_commit
 from tickwire.notifications.models import Channel, Notification
 
 DELIVERY_TASKS = {
-    Channel.PUSH: "tickwire.notifications.tasks.deliver_pushes",
-    Channel.MAIL: "tickwire.notifications.tasks.deliver_mails",
+    Channel.PUSH: "deliver_pushes",
+    Channel.MAIL: "deliver_mails",
 }
 DEFAULT_TIME_TO_LIVE = timedelta(days=3)
 

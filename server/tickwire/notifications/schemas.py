@@ -1,6 +1,6 @@
 from marshmallow import fields, validate
 
-from tickwire.api.schemas import ApiSchema
+from tickwire.core.api.schemas import ApiSchema
 from tickwire.gateways.push_service import DevicePlatform
 
 

@@ -1,13 +1,14 @@
-from tickwire.background import periodic_task
+from tickwire.core.tasks import Task
 from tickwire.notifications.delivery import deliver_notifications
 from tickwire.notifications.models import Channel
 
 
-@periodic_task(seconds=2)
 def deliver_pushes() -> None:
     deliver_notifications(Channel.PUSH)
 
 
-@periodic_task(seconds=5)
 def deliver_mails() -> None:
     deliver_notifications(Channel.MAIL)
+
+
+TASKS = [Task(deliver_pushes, interval_seconds=2), Task(deliver_mails, interval_seconds=5)]

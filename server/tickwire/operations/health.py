@@ -12,10 +12,12 @@ from flask import current_app
 from redis import RedisError
 from sqlalchemy.exc import SQLAlchemyError
 
-from tickwire.context import get_redis, get_settings
-from tickwire.database import db, get_utc_now
+from tickwire.core.context import get_redis, get_settings
+from tickwire.core.database import db, get_utc_now
+from tickwire.core.heartbeats import get_heartbeat
+from tickwire.economic_calendar.settings import CalendarSettings
 from tickwire.market.quote_cache import QUOTES_KEY
-from tickwire.operations.heartbeats import get_heartbeat
+from tickwire.news.settings import NewsSettings
 from tickwire.sources.models import SourceKind
 from tickwire.sources.service import list_source_statuses
 
@@ -62,9 +64,11 @@ def is_schema_outdated() -> bool:
 
 def list_source_ages() -> list[SourceAge]:
     """Return the time since the last successful poll of each configured news and calendar feed."""
-    settings = get_settings()
-    keys = [(SourceKind.NEWS, feed.source) for feed in settings.news_feeds]
-    keys += [(SourceKind.CALENDAR, source.name) for source in settings.calendar_sources]
+    keys = [(SourceKind.NEWS, feed.source) for feed in get_settings(NewsSettings).news_feeds]
+    keys += [
+        (SourceKind.CALENDAR, source.name)
+        for source in get_settings(CalendarSettings).calendar_sources
+    ]
     times = {(each.kind, each.name): each.last_success_at for each in list_source_statuses()}
     return [SourceAge(*key, get_age_seconds(times.get(key))) for key in keys]
 

@@ -15,14 +15,14 @@ from prometheus_client.core import CounterMetricFamily, GaugeMetricFamily, Metri
 from prometheus_client.multiprocess import MultiProcessCollector
 from prometheus_client.registry import Collector
 
-from tickwire.context import get_redis
-from tickwire.database import db
-from tickwire.feed.rejections import REJECTED_TICKS_KEY
+from tickwire.core.context import get_redis
+from tickwire.core.database import db
 from tickwire.funds.models import OPEN_STATUSES, Transaction
 from tickwire.funds.transitions import STATUS_BY_STAGE
 from tickwire.gateways.quote_source import RejectionCause
 from tickwire.notifications.models import Channel, Notification
 from tickwire.operations.health import Health, check_health, get_age_seconds
+from tickwire.price_feed.rejections import REJECTED_TICKS_KEY
 
 OPEN_STAGES = [stage for stage, status in STATUS_BY_STAGE.items() if status in OPEN_STATUSES]
 

@@ -9,10 +9,11 @@ from flask import Blueprint, Response, abort
 from prometheus_client import CONTENT_TYPE_LATEST
 
 from tickwire.auth.guard import get_bearer_token
-from tickwire.context import get_settings
+from tickwire.core.context import get_settings
 from tickwire.operations.health import check_health
 from tickwire.operations.metrics import render_metrics
 from tickwire.operations.request_log import record_request, start_request_timer
+from tickwire.operations.settings import OperationsSettings
 
 VERSION = version("tickwire")
 
@@ -45,7 +46,7 @@ def get_readiness() -> tuple[dict[str, Any], int]:
 
 @blueprint.get("/metrics")
 def get_metrics() -> Response:
-    token = get_settings().metrics_token
+    token = get_settings(OperationsSettings).metrics_token
     if not (
         token and compare_digest(get_bearer_token().encode(), token.get_secret_value().encode())
     ):

@@ -4,7 +4,7 @@ import sqlalchemy as sa
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column
 
-from tickwire.database import Model, UuidPrimaryKey
+from tickwire.core.database import Model, UuidPrimaryKey
 
 MAX_NAME_LENGTH = 30
 MAX_SYMBOL_COUNT = 30

@@ -1,8 +1,8 @@
 import uuid
 from typing import Any
 
-from tickwire.api.pagination import Page, PageQuerySchema
 from tickwire.auth.guard import PrivateBlueprint, get_current_user
+from tickwire.core.api.pagination import Page, PageQuerySchema
 from tickwire.portfolios import service
 from tickwire.portfolios.models import Portfolio
 from tickwire.portfolios.schemas import (

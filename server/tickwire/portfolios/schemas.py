@@ -1,7 +1,7 @@
 from marshmallow import fields, validate
 
-from tickwire.api.pagination import create_page_schema
-from tickwire.api.schemas import ApiSchema
+from tickwire.core.api.pagination import create_page_schema
+from tickwire.core.api.schemas import ApiSchema
 from tickwire.portfolios.service import MAX_PORTFOLIO_COUNT
 
 

@@ -7,10 +7,10 @@ from http import HTTPStatus
 
 import sqlalchemy as sa
 
-from tickwire.api.pagination import Page, fetch_page
 from tickwire.auth.service import lock_user
-from tickwire.database import db
-from tickwire.errors import NotFoundError, RefusalError
+from tickwire.core.api.pagination import Page, fetch_page
+from tickwire.core.database import db
+from tickwire.core.errors import NotFoundError, RefusalError
 from tickwire.market.instruments import get_instrument, list_instruments
 from tickwire.portfolios.models import MAX_NAME_LENGTH, MAX_SYMBOL_COUNT, Portfolio
 from tickwire.realtime.bus import publish_user_change

@@ -6,7 +6,7 @@ from datetime import datetime
 
 import sqlalchemy as sa
 
-from tickwire.database import db
+from tickwire.core.database import db
 from tickwire.economic_calendar.countries import EVENT_CURRENCIES
 from tickwire.economic_calendar.models import HIGH_IMPACT, MEDIUM_IMPACT, EconomicEvent
 from tickwire.market.instruments import get_instrument

@@ -7,7 +7,7 @@ from typing import NamedTuple
 
 import sqlalchemy as sa
 
-from tickwire.database import db, get_utc_now
+from tickwire.core.database import db, get_utc_now
 from tickwire.market.models import Instrument
 from tickwire.market.trading_clock import Frame, get_candle_start, is_trading_week
 

@@ -3,9 +3,9 @@ from datetime import datetime
 
 from flask import Response
 
-from tickwire.api.blueprint import Blueprint
-from tickwire.api.json import encode_json
-from tickwire.api.pagination import Page
+from tickwire.core.api.blueprint import Blueprint
+from tickwire.core.api.json import encode_json
+from tickwire.core.api.pagination import Page
 from tickwire.market.instruments import list_instruments
 from tickwire.market.response_cache import ResponseCache
 from tickwire.market.trading_clock import Frame

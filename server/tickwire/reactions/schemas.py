@@ -2,8 +2,8 @@ from typing import Any
 
 from marshmallow import ValidationError, fields, validate, validates_schema
 
-from tickwire.api.pagination import create_page_schema
-from tickwire.api.schemas import ApiSchema, TimeField
+from tickwire.core.api.pagination import create_page_schema
+from tickwire.core.api.schemas import ApiSchema, TimeField
 from tickwire.economic_calendar.schemas import SurpriseSchema
 from tickwire.market.trading_clock import FRAME_DURATIONS, Frame
 from tickwire.reactions.markers import MAX_CANDLE_COUNT

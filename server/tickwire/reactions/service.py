@@ -8,7 +8,7 @@ from datetime import datetime, timedelta
 
 import sqlalchemy as sa
 
-from tickwire.database import db, get_utc_now
+from tickwire.core.database import db, get_utc_now
 from tickwire.economic_calendar.models import EconomicEvent
 from tickwire.economic_calendar.service import EventFilter, get_event, select_events
 from tickwire.market.instruments import get_instrument

@@ -6,7 +6,7 @@ from datetime import timedelta
 
 import sqlalchemy as sa
 
-from tickwire.database import db
+from tickwire.core.database import db
 from tickwire.market.models import Instrument
 from tickwire.reactions.measurement import convert_to_pips
 

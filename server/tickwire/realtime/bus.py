@@ -7,9 +7,9 @@ from typing import Any, NamedTuple
 
 from redis import Redis, RedisError
 
-from tickwire.api.json import encode_json
-from tickwire.context import get_redis
-from tickwire.database import run_after_commit
+from tickwire.core.api.json import encode_json
+from tickwire.core.context import get_redis
+from tickwire.core.database import run_after_commit
 
 logger = logging.getLogger(__name__)
 

@@ -12,7 +12,7 @@ from gevent.event import Event
 from redis import RedisError
 from redis.client import PubSub
 
-from tickwire.context import get_redis
+from tickwire.core.context import get_redis
 from tickwire.realtime.bus import RoomEvent, get_channel_name
 from tickwire.realtime.fan_out import FanOut
 from tickwire.realtime.status import get_status

@@ -1,4 +1,4 @@
-from tickwire.api.blueprint import Blueprint
+from tickwire.core.api.blueprint import Blueprint
 from tickwire.realtime import status
 from tickwire.realtime.schemas import StatusSchema
 

@@ -1,6 +1,6 @@
 from marshmallow import fields, validate
 
-from tickwire.api.schemas import ApiSchema, TimeField
+from tickwire.core.api.schemas import ApiSchema, TimeField
 from tickwire.market.instruments import SYMBOL_PATTERN
 from tickwire.realtime.bus import CALENDAR_ROOM, NEWS_ROOM, SEMINARS_ROOM, get_quotes_room
 

@@ -11,10 +11,10 @@ from marshmallow import ValidationError
 from redis import RedisError
 from sqlalchemy.exc import SQLAlchemyError
 
-from tickwire.api.errors import render_refusal
 from tickwire.auth.service import resume_session
-from tickwire.database import db
-from tickwire.errors import RefusalError
+from tickwire.core.api.errors import render_refusal
+from tickwire.core.database import db
+from tickwire.core.errors import RefusalError
 from tickwire.market.quote_cache import get_quotes
 from tickwire.realtime.bus import QUOTES_ROOM_PREFIX, get_user_room
 from tickwire.realtime.client_socket import ClientSocket

@@ -6,8 +6,8 @@ from typing import TypedDict, cast
 import orjson
 from redis import RedisError
 
-from tickwire.context import get_redis
-from tickwire.database import get_utc_now
+from tickwire.core.context import get_redis
+from tickwire.core.database import get_utc_now
 from tickwire.market.quote_cache import FEED_ALIVE_KEY
 from tickwire.market.trading_clock import is_trading_week
 

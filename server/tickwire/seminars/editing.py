@@ -9,12 +9,11 @@ from zoneinfo import available_timezones
 import sqlalchemy as sa
 from marshmallow import ValidationError, validate
 
-from tickwire.api.pagination import DEFAULT_PAGE_SIZE, Page, fetch_page
 from tickwire.auth.models import User
-from tickwire.database import db, get_utc_now
-from tickwire.errors import RefusalError
-from tickwire.languages import Language
-from tickwire.profiles.models import Profile
+from tickwire.core.api.pagination import DEFAULT_PAGE_SIZE, Page, fetch_page
+from tickwire.core.database import db, get_utc_now
+from tickwire.core.errors import RefusalError
+from tickwire.core.languages import Language
 from tickwire.realtime.bus import SEMINARS_ROOM, RoomEvent, publish_after_commit
 from tickwire.seminars.messages import queue_cancellation_notice, queue_change_notice
 from tickwire.seminars.models import Registration, Seminar
@@ -24,6 +23,7 @@ from tickwire.seminars.service import (
     check_not_started,
     get_seminar,
 )
+from tickwire.verification.models import Profile
 
 MAX_SEATS = 10_000
 MAX_DURATION = timedelta(days=14)

@@ -9,8 +9,9 @@ import icalendar
 from babel.dates import format_datetime
 from flask_babel import LazyString, get_locale, lazy_gettext
 
-from tickwire.context import get_settings
-from tickwire.database import get_utc_now
+from tickwire.core.context import get_settings
+from tickwire.core.database import get_utc_now
+from tickwire.core.settings import CoreSettings
 from tickwire.notifications.models import Channel
 from tickwire.notifications.outbox import Message, queue_messages
 from tickwire.seminars.models import Seminar
@@ -74,7 +75,7 @@ def format_address(seminar: Seminar) -> str:
 def build_calendar_attachment(seminar: Seminar) -> str:
     """A calendar replaces its entry when it gets the same UID with a higher SEQUENCE."""
     event = icalendar.Event()
-    event.add("uid", f"{seminar.id}@{get_settings().public_url.host}")
+    event.add("uid", f"{seminar.id}@{get_settings(CoreSettings).public_url.host}")
     event.add("sequence", seminar.version)
     event.add("dtstamp", get_utc_now())
     event.add("dtstart", seminar.starts_at.astimezone(UTC))

@@ -5,8 +5,8 @@ from enum import StrEnum
 import sqlalchemy as sa
 from sqlalchemy.orm import Mapped, mapped_column
 
-from tickwire.database import CreatedAt, Model, UuidPrimaryKey
-from tickwire.languages import Language
+from tickwire.core.database import CreatedAt, Model, UuidPrimaryKey
+from tickwire.core.languages import Language
 
 
 class RegistrationStatus(StrEnum):

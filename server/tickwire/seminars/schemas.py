@@ -1,8 +1,8 @@
 from marshmallow import fields, validate
 
-from tickwire.api.pagination import PageQuerySchema, create_page_schema
-from tickwire.api.schemas import ApiSchema, TimeField
-from tickwire.languages import Language
+from tickwire.core.api.pagination import PageQuerySchema, create_page_schema
+from tickwire.core.api.schemas import ApiSchema, TimeField
+from tickwire.core.languages import Language
 from tickwire.seminars.models import RegistrationStatus
 
 

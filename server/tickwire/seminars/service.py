@@ -8,11 +8,11 @@ from http import HTTPStatus
 import sqlalchemy as sa
 from sqlalchemy.dialects.postgresql import insert
 
-from tickwire.api.pagination import Page, fetch_page
 from tickwire.auth.service import lock_user
-from tickwire.database import db, get_utc_now
-from tickwire.errors import NotFoundError, RefusalError
-from tickwire.languages import Language
+from tickwire.core.api.pagination import Page, fetch_page
+from tickwire.core.database import db, get_utc_now
+from tickwire.core.errors import NotFoundError, RefusalError
+from tickwire.core.languages import Language
 from tickwire.realtime.bus import (
     SEMINARS_ROOM,
     RoomEvent,

@@ -3,7 +3,7 @@ from enum import StrEnum
 
 from sqlalchemy.orm import Mapped, mapped_column
 
-from tickwire.database import Model
+from tickwire.core.database import Model
 
 
 class SourceKind(StrEnum):

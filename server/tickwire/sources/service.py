@@ -8,9 +8,9 @@ from datetime import timedelta
 import sqlalchemy as sa
 from sqlalchemy.dialects.postgresql import insert
 
-from tickwire.database import db, get_utc_now
-from tickwire.errors import ImportFileError
-from tickwire.sources.fetching import FetchError, Validators, fetch_reply
+from tickwire.core.database import db, get_utc_now
+from tickwire.core.errors import ImportFileError
+from tickwire.gateways.source_client import FetchError, Validators, fetch_reply
 from tickwire.sources.models import SourceKind, SourceStatus
 
 logger = logging.getLogger(__name__)

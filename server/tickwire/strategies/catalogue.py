@@ -11,9 +11,9 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import with_expression
 
 from tickwire.accounts.models import AccountType, TradingAccount
-from tickwire.api.pagination import Page, SortColumns, fetch_page
-from tickwire.database import db
-from tickwire.errors import NotFoundError
+from tickwire.core.api.pagination import Page, SortColumns, fetch_page
+from tickwire.core.database import db
+from tickwire.core.errors import NotFoundError
 from tickwire.gateways.trading_platform import StrategyListing
 from tickwire.strategies.models import Follow, FollowStatus, Strategy
 from tickwire.strategies.performance import compute_performance

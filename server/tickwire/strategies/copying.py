@@ -7,15 +7,15 @@ from flask_babel import LazyString, lazy_gettext
 from tickwire.accounts.balances import release_amount
 from tickwire.accounts.messages import format_money, notify_client
 from tickwire.accounts.records import lock_record
-from tickwire.background import enqueue_after_commit
-from tickwire.context import get_gateways
-from tickwire.database import db, get_utc_now
-from tickwire.gateways.errors import GatewayRefusedError
+from tickwire.core.database import db, get_utc_now
+from tickwire.core.errors import GatewayRefusedError
+from tickwire.core.tasks import enqueue_after_commit
+from tickwire.gateways.container import get_gateways
 from tickwire.gateways.trading_platform import CopyRequest
 from tickwire.realtime.bus import publish_user_change
 from tickwire.strategies.models import CopyState, Follow, FollowStatus, StopReason
 
-SWEEP_TASK = "tickwire.strategies.tasks.synchronize_follows"
+SWEEP_TASK = "synchronize_follows"
 COPY_CHECK_INTERVAL = timedelta(hours=1)
 STOP_REASONS_BY_CODE = {reason.value: reason for reason in StopReason}
 

@@ -9,7 +9,7 @@ from sqlalchemy.orm import Mapped, mapped_column, query_expression, relationship
 
 from tickwire.accounts.models import TradingAccount
 from tickwire.accounts.records import ClientRecord
-from tickwire.database import Model, Money, UuidPrimaryKey
+from tickwire.core.database import Model, Money, UuidPrimaryKey
 
 
 class FollowStatus(StrEnum):
@@ -65,7 +65,7 @@ class Strategy(Model):
 class Follow(ClientRecord):
     __tablename__ = "follows"
     __table_args__ = (
-        sa.UniqueConstraint("user_id", "idempotency_key"),
+        sa.Index(None, "user_id"),
         sa.CheckConstraint("amount > 0", name="amount_positive"),
         sa.CheckConstraint(
             "(status = 'active') = (copy_state IN ('starting', 'copying'))",

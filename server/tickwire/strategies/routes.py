@@ -1,9 +1,9 @@
 import uuid
 from typing import Any
 
-from tickwire.api.pagination import Page, create_page_schema
-from tickwire.api.schemas import IdempotencyHeadersSchema
 from tickwire.auth.guard import PrivateBlueprint, get_current_user
+from tickwire.core.api.pagination import Page, create_page_schema
+from tickwire.core.api.schemas import IdempotencyHeadersSchema
 from tickwire.strategies import catalogue, service
 from tickwire.strategies.models import Follow, Strategy
 from tickwire.strategies.schemas import (

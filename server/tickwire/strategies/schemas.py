@@ -1,8 +1,8 @@
 from marshmallow import fields
 
 from tickwire.accounts.models import AccountType, Currency
-from tickwire.api.pagination import PageQuerySchema
-from tickwire.api.schemas import ApiSchema, MoneyField, TimeField
+from tickwire.core.api.pagination import PageQuerySchema
+from tickwire.core.api.schemas import ApiSchema, MoneyField, TimeField
 from tickwire.strategies.catalogue import SortOrder
 from tickwire.strategies.models import CopyState, FollowStatus, StopReason
 

@@ -9,11 +9,13 @@ import sqlalchemy as sa
 
 from tickwire.accounts.balances import get_active_account, reserve_amount
 from tickwire.accounts.limits import AmountLimits
-from tickwire.accounts.records import find_repeated_request, get_own_record, hash_request
-from tickwire.api.pagination import Page, fetch_page
+from tickwire.accounts.records import get_own_record
+from tickwire.auth.models import SubmittedResource
 from tickwire.auth.service import lock_user
-from tickwire.database import db
-from tickwire.errors import RefusalError
+from tickwire.auth.submissions import create_once
+from tickwire.core.api.pagination import Page, fetch_page
+from tickwire.core.database import db
+from tickwire.core.errors import RefusalError
 from tickwire.strategies.catalogue import get_strategy
 from tickwire.strategies.copying import set_copy_state
 from tickwire.strategies.models import CopyState, Follow, FollowStatus
@@ -26,7 +28,7 @@ class FollowRequest:
     amount: Decimal
 
 
-def add_follow(user_id: uuid.UUID, idempotency_key: str, request: FollowRequest) -> Follow:
+def add_follow(user_id: uuid.UUID, request: FollowRequest) -> Follow:
     strategy = get_strategy(user_id, request.strategy_id)
     if strategy.is_followed:
         raise RefusalError(
@@ -41,8 +43,6 @@ def add_follow(user_id: uuid.UUID, idempotency_key: str, request: FollowRequest)
     follow = Follow(
         id=uuid.uuid4(),
         user_id=user_id,
-        idempotency_key=idempotency_key,
-        request_hash=hash_request(request),
         strategy=strategy,
         account=account,
         amount=request.amount,
@@ -54,10 +54,14 @@ def add_follow(user_id: uuid.UUID, idempotency_key: str, request: FollowRequest)
 
 
 def start_follow(user_id: uuid.UUID, idempotency_key: str, request: FollowRequest) -> Follow:
-    follow = find_repeated_request(Follow, user_id, idempotency_key, request)
-    follow = follow or add_follow(user_id, idempotency_key, request)
-    db.session.commit()
-    return follow
+    follow_id = create_once(
+        user_id,
+        SubmittedResource.FOLLOWS,
+        idempotency_key,
+        request,
+        lambda: add_follow(user_id, request).id,
+    )
+    return get_own_record(Follow, user_id, follow_id)
 
 
 def stop_follow(user_id: uuid.UUID, follow_id: uuid.UUID) -> Follow:

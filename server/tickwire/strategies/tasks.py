@@ -1,16 +1,20 @@
-from tickwire.accounts.records import SWEEP_INTERVAL_SECONDS, sweep_due_records
-from tickwire.background import periodic_task
-from tickwire.context import get_gateways
+from tickwire.core.sweeps import SWEEP_INTERVAL_SECONDS, Sweep
+from tickwire.core.tasks import Task
+from tickwire.gateways.container import get_gateways
 from tickwire.strategies.catalogue import store_listings
 from tickwire.strategies.copying import synchronize_follow
 from tickwire.strategies.models import Follow
 
 
-@periodic_task(seconds=SWEEP_INTERVAL_SECONDS)
 def synchronize_follows() -> None:
-    sweep_due_records(Follow, synchronize_follow)
+    Sweep(Follow).handle_rows(synchronize_follow)
 
 
-@periodic_task(seconds=300)
 def import_strategies() -> None:
     store_listings(get_gateways().trading_platform.list_strategies())
+
+
+TASKS = [
+    Task(synchronize_follows, interval_seconds=SWEEP_INTERVAL_SECONDS),
+    Task(import_strategies, interval_seconds=300),
+]

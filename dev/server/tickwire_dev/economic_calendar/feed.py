@@ -4,7 +4,7 @@ from collections.abc import Iterable
 from datetime import datetime, timedelta
 from typing import Any
 
-from tickwire.api.json import encode_json
+from tickwire.core.api.json import encode_json
 from tickwire_dev.economic_calendar.schedule import (
     Release,
     list_frequent_releases,

@@ -2,7 +2,7 @@ from datetime import timedelta
 
 import sqlalchemy as sa
 
-from tickwire.database import db, get_utc_now
+from tickwire.core.database import db, get_utc_now
 from tickwire.economic_calendar.importing import import_calendar
 from tickwire.economic_calendar.models import EconomicEvent
 from tickwire_dev.economic_calendar.feed import FREQUENT_LIFETIME, SOURCE_NAME, render_feed

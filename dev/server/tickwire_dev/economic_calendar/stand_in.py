@@ -8,7 +8,7 @@ from typing import Any
 from flask import Blueprint, Response, request
 from pydantic import BaseModel, Field, ValidationError
 
-from tickwire.database import get_utc_now
+from tickwire.core.database import get_utc_now
 from tickwire_dev.economic_calendar.feed import render_feed, render_release
 from tickwire_dev.economic_calendar.schedule import Release
 from tickwire_dev.environment import DevEnvironment

@@ -2,7 +2,7 @@
 
 from datetime import datetime, timedelta
 
-from tickwire.database import db, get_utc_now
+from tickwire.core.database import db, get_utc_now
 from tickwire.market.candles import (
     CandleRow,
     copy_rows,

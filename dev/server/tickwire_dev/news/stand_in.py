@@ -9,7 +9,7 @@ from xml.etree import ElementTree
 from flask import Blueprint, Response, request
 from werkzeug.wrappers import Response as BaseResponse
 
-from tickwire.database import get_utc_now
+from tickwire.core.database import get_utc_now
 from tickwire_dev.environment import DevEnvironment
 from tickwire_dev.news.stories import DISCLAIMER, FEEDS_BY_KIND, Story
 

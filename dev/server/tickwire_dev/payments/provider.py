@@ -9,7 +9,7 @@ import requests
 from standardwebhooks import Webhook
 from werkzeug.exceptions import NotFound
 
-from tickwire.database import get_utc_now
+from tickwire.core.database import get_utc_now
 from tickwire.gateways.json_client import Payload
 from tickwire.gateways.payment_provider import (
     Card,

@@ -7,8 +7,8 @@ from zoneinfo import ZoneInfo
 import sqlalchemy as sa
 
 from tickwire.auth.service import upsert_user
-from tickwire.database import db, get_utc_now
-from tickwire.languages import Language
+from tickwire.core.database import db, get_utc_now
+from tickwire.core.languages import Language
 from tickwire.notifications.models import Notification
 from tickwire.seminars.editing import SeminarDetails, create_seminar
 from tickwire.seminars.models import Seminar

@@ -7,7 +7,7 @@ from uuid import UUID
 
 from werkzeug.exceptions import NotFound
 
-from tickwire.gateways.errors import GatewayRefusedError
+from tickwire.core.errors import GatewayRefusedError
 from tickwire.gateways.json_client import Payload
 from tickwire.gateways.trading_platform import (
     INSUFFICIENT_FUNDS,

@@ -7,13 +7,12 @@ import sqlalchemy as sa
 
 from tickwire.accounts.models import AccountType, Currency, Platform, TradingAccount
 from tickwire.accounts.synchronization import activate_account, build_account_request
-from tickwire.database import db
-from tickwire_dev.documents.clients import create_verified_user
+from tickwire.core.database import db
 from tickwire_dev.environment import DevEnvironment
 from tickwire_dev.trading_platform.bridge import Bridge
+from tickwire_dev.verification.clients import create_verified_user
 
 DEFAULT_BALANCE = Decimal("100.00")
-IDEMPOTENCY_KEY = "funded-client"
 
 
 def create_funded_account(
@@ -25,17 +24,17 @@ def create_funded_account(
     in this process, because seeds run before its server starts.
     """
     user = create_verified_user(email)
-    identity = {"user_id": user.id, "idempotency_key": IDEMPOTENCY_KEY}
-    if existing_account := db.session.scalar(sa.select(TradingAccount).filter_by(**identity)):
+    if existing_account := db.session.scalar(
+        sa.select(TradingAccount).filter_by(user_id=user.id, type=AccountType.LIVE)
+    ):
         return existing_account
     account = TradingAccount(
         id=uuid.uuid4(),
-        request_hash="",
+        user_id=user.id,
         type=AccountType.LIVE,
         platform=Platform.MT5,
         currency=Currency.USD,
         leverage=30,
-        **identity,
     )
     db.session.add(account)
     db.session.flush()

@@ -3,7 +3,7 @@
 from datetime import date, timedelta
 from random import Random
 
-from tickwire.database import get_utc_now
+from tickwire.core.database import get_utc_now
 from tickwire.gateways.trading_platform import DailyReturn, StrategyListing
 
 HISTORY_DAY_COUNT = 365

@@ -10,15 +10,15 @@ from flask_admin import expose
 from wtforms import SelectField, SelectMultipleField, StringField, TextAreaField
 from wtforms.validators import DataRequired, InputRequired, Length
 
-from tickwire.api.pagination import DEFAULT_PAGE_SIZE, fetch_page
 from tickwire.backoffice import audit
 from tickwire.backoffice.formatting import format_label
 from tickwire.backoffice.forms import ConsoleForm, ZonedDateTimeField, build_choices
 from tickwire.backoffice.models import AuditAction, Role
 from tickwire.backoffice.security import get_current_member
 from tickwire.backoffice.views.base import ConsoleView
-from tickwire.database import db
-from tickwire.errors import NotFoundError
+from tickwire.core.api.pagination import DEFAULT_PAGE_SIZE, fetch_page
+from tickwire.core.database import db
+from tickwire.core.errors import NotFoundError
 from tickwire.market.instruments import list_instruments
 from tickwire.news import models, publishing
 from tickwire.news.models import Article, ArticleKind, ArticleStatus, Category

@@ -10,13 +10,13 @@ from flask import Blueprint, abort, flash, g, redirect, request, url_for
 from flask.typing import ResponseReturnValue
 from flask_admin import Admin, BaseView
 
-from tickwire.api.pagination import Page
 from tickwire.backoffice.clients import get_profiles
 from tickwire.backoffice.forms import ConsoleForm
 from tickwire.backoffice.models import Role
 from tickwire.backoffice.refusals import register_error_pages
 from tickwire.backoffice.security import add_security_headers, check_request, load_member
-from tickwire.database import db
+from tickwire.core.api.pagination import Page
+from tickwire.core.database import db
 
 
 class Console(Admin):

@@ -7,7 +7,7 @@ from flask_admin import expose
 from tickwire.backoffice import clients
 from tickwire.backoffice.models import Role
 from tickwire.backoffice.views.base import ConsoleView
-from tickwire.documents.verification import find_profile, get_missing_steps
+from tickwire.verification.steps import find_profile, get_missing_steps
 
 
 class ClientView(ConsoleView):

@@ -14,11 +14,11 @@ from tickwire.backoffice.forms import ConsoleForm
 from tickwire.backoffice.models import AuditAction, Role
 from tickwire.backoffice.security import get_current_member
 from tickwire.backoffice.views.base import QueueView
-from tickwire.database import db
-from tickwire.documents import review
-from tickwire.documents.models import Document, DocumentKind
-from tickwire.documents.service import read_document_file
-from tickwire.documents.verification import find_profile
+from tickwire.core.database import db
+from tickwire.verification import review
+from tickwire.verification.documents import read_document_file
+from tickwire.verification.models import Document, DocumentKind
+from tickwire.verification.steps import find_profile
 
 SUGGESTED_REASONS = {
     DocumentKind.IDENTITY: {

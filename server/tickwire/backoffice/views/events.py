@@ -9,15 +9,15 @@ from flask_admin import expose
 from wtforms import BooleanField, Field, SelectField, StringField
 from wtforms.validators import DataRequired, InputRequired, Length
 
-from tickwire.api.pagination import DEFAULT_PAGE_SIZE, fetch_page
-from tickwire.api.schemas import MAX_TIME, MIN_TIME
 from tickwire.backoffice import audit
 from tickwire.backoffice.formatting import format_country, format_label
 from tickwire.backoffice.forms import MINUTE_FORMAT, ConsoleForm, ZonedDateTimeField, build_choices
 from tickwire.backoffice.models import AuditAction, Role
 from tickwire.backoffice.security import get_current_member
 from tickwire.backoffice.views.base import ConsoleView
-from tickwire.database import db, get_utc_now
+from tickwire.core.api.pagination import DEFAULT_PAGE_SIZE, fetch_page
+from tickwire.core.api.schemas import MAX_TIME, MIN_TIME
+from tickwire.core.database import db, get_utc_now
 from tickwire.economic_calendar import corrections
 from tickwire.economic_calendar.countries import COUNTRY_NAMES
 from tickwire.economic_calendar.models import (

@@ -10,18 +10,18 @@ from flask import request, url_for
 from flask.typing import ResponseReturnValue
 from flask_admin import expose
 
-from tickwire.api.pagination import DEFAULT_PAGE_SIZE, fetch_page
 from tickwire.backoffice import audit
 from tickwire.backoffice.formatting import format_label, format_money
 from tickwire.backoffice.forms import ConsoleForm
 from tickwire.backoffice.models import AuditAction
 from tickwire.backoffice.security import get_current_member
 from tickwire.backoffice.views.base import QueueView
-from tickwire.database import db
-from tickwire.documents.verification import find_profile
-from tickwire.errors import NotFoundError
+from tickwire.core.api.pagination import DEFAULT_PAGE_SIZE, fetch_page
+from tickwire.core.database import db
+from tickwire.core.errors import NotFoundError
 from tickwire.funds.incidents import is_withdrawal_blocked
 from tickwire.funds.models import Transaction
+from tickwire.verification.steps import find_profile
 
 
 @dataclass(frozen=True, kw_only=True)

@@ -13,8 +13,8 @@ from tickwire.backoffice.forms import ConsoleForm, ZonedDateTimeField, build_cho
 from tickwire.backoffice.models import AuditAction, Role
 from tickwire.backoffice.security import get_current_member
 from tickwire.backoffice.views.base import ConsoleView
-from tickwire.database import get_utc_now
-from tickwire.languages import Language
+from tickwire.core.database import get_utc_now
+from tickwire.core.languages import Language
 from tickwire.seminars import editing
 from tickwire.seminars.models import Seminar
 from tickwire.seminars.service import get_seminar

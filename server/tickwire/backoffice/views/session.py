@@ -9,8 +9,10 @@ from wtforms.validators import DataRequired, Length
 from tickwire.auth.rate_limits import limit_sign_in
 from tickwire.backoffice import security, staff
 from tickwire.backoffice.forms import ConsoleForm
+from tickwire.backoffice.settings import BackOfficeSettings
 from tickwire.backoffice.views.base import ConsoleView
-from tickwire.context import get_settings
+from tickwire.core.context import get_settings
+from tickwire.gateways.identity_verifier import GoogleSettings
 
 
 class SignInForm(ConsoleForm):
@@ -46,7 +48,12 @@ class SessionView(ConsoleView):
                 session.clear()
                 session[security.SESSION_ID_KEY] = staff_session.id
                 return redirect(get_next_path(), HTTPStatus.SEE_OTHER)
-        page = self.render_page("sign_in", form=form, settings=get_settings())
+        page = self.render_page(
+            "sign_in",
+            form=form,
+            client_id=get_settings(GoogleSettings).google_client_id,
+            script_url=get_settings(BackOfficeSettings).google_sign_in_script_url,
+        )
         return security.set_policy(make_response(page), security.build_sign_in_policy())
 
     @expose("/renew")

@@ -7,8 +7,8 @@ import time
 from collections.abc import Generator, Iterator, Mapping
 from contextlib import suppress
 
-from tickwire.feed.settings import FeedSettings
 from tickwire.gateways.fix.session import FixSession
+from tickwire.gateways.fix.settings import FixSettings
 from tickwire.gateways.quote_source import TickBatch
 
 logger = logging.getLogger(__name__)
@@ -56,7 +56,7 @@ def yield_disconnected_batches(seconds: float) -> Iterator[TickBatch]:
 class FixQuoteSource:
     simulated = False
 
-    def __init__(self, settings: FeedSettings) -> None:
+    def __init__(self, settings: FixSettings) -> None:
         self._settings = settings
 
     def stream_ticks(self, provider_symbols: Mapping[str, str]) -> Generator[TickBatch, None, None]:

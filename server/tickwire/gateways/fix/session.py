@@ -7,8 +7,7 @@ because a late price is of no use.
 import logging
 from collections.abc import Mapping
 
-from tickwire.database import get_utc_now
-from tickwire.feed.settings import FeedSettings
+from tickwire.core.database import get_utc_now
 from tickwire.gateways.fix.codec import (
     Field,
     FrameSplitter,
@@ -20,6 +19,7 @@ from tickwire.gateways.fix.codec import (
 )
 from tickwire.gateways.fix.market_data import INPUT_ERRORS, MarketDataReader
 from tickwire.gateways.fix.order_book import BID, OFFER, OrderBookOverflowError
+from tickwire.gateways.fix.settings import FixSettings
 from tickwire.gateways.quote_source import TickBatch
 
 logger = logging.getLogger(__name__)
@@ -37,7 +37,7 @@ class FixSession:
     """Every `now` is a monotonic time in seconds."""
 
     def __init__(
-        self, settings: FeedSettings, provider_symbols: Mapping[str, str], now: float
+        self, settings: FixSettings, provider_symbols: Mapping[str, str], now: float
     ) -> None:
         self.is_logged_on = False
         self.end_reason: str | None = None

@@ -1,0 +1,173 @@
+import uuid
+from functools import partial
+
+import pytest
+import sqlalchemy as sa
+
+from tests.support import capture_room_events, run_concurrently
+from tests.verification.support import (
+    PDF,
+    approve_file,
+    download_file,
+    get_statuses,
+    put_profile,
+    reject_file,
+    submit_file,
+    upload_file,
+)
+from tickwire.core.database import db
+from tickwire.core.errors import NotFoundError, RefusalError
+from tickwire.notifications.models import Notification
+from tickwire.verification.documents import read_document_file
+from tickwire.verification.review import (
+    approve_document,
+    fetch_review_queue,
+    get_submitted_document,
+)
+
+
+def list_notifications():
+    return db.session.scalars(sa.select(Notification)).all()
+
+
+def get_refusal_reason(function):
+    try:
+        function()
+    except RefusalError as refusal:
+        return refusal.reason
+    return None
+
+
+def test_upload_is_hidden_from_reviewers_until_it_is_sent(client):
+    document_id = uuid.UUID(upload_file(client).json["id"])
+
+    assert fetch_review_queue().items == []
+    with pytest.raises(NotFoundError):
+        get_submitted_document(document_id)
+
+
+def test_sending_needs_a_profile(client):
+    response = client.post(f"/documents/{upload_file(client).json['id']}/submit")
+
+    assert response.json["reason"] == "profile_incomplete"
+
+
+def test_queue_is_oldest_first_and_a_repeated_submission_keeps_its_position(client, other_client):
+    document_ids = [submit_file(client), submit_file(other_client)]
+
+    client.post(f"/documents/{document_ids[0]}/submit")
+
+    first_page = fetch_review_queue(limit=1)
+    items = [*first_page.items, *fetch_review_queue(cursor=first_page.next_cursor).items]
+    assert [document.id for document in items] == document_ids
+
+
+def test_reviewer_reads_the_decrypted_file(client):
+    assert read_document_file(get_submitted_document(submit_file(client))) == PDF
+
+
+def test_another_user_can_neither_read_nor_send_a_document(client, other_client):
+    document_id = upload_file(client).json["id"]
+
+    assert download_file(other_client, document_id).status_code == 404
+    assert other_client.post(f"/documents/{document_id}/submit").status_code == 404
+
+
+def test_guest_cannot_read_a_document(client, guest):
+    assert download_file(guest, upload_file(client).json["id"]).status_code == 401
+
+
+def test_document_under_review_cannot_be_replaced(client):
+    submit_file(client)
+
+    assert upload_file(client).json["reason"] == "document_locked"
+
+
+def test_approved_document_cannot_be_replaced(client):
+    approve_file(client, submit_file(client))
+
+    assert upload_file(client).json["reason"] == "document_locked"
+
+
+def test_client_sees_the_rejection_reason(client):
+    reject_file(client, submit_file(client), " 100% blurred ")
+
+    (item,) = client.get("/documents").json["items"]
+    assert (item["status"], item["reason"]) == ("rejected", "100% blurred")
+    assert all("100% blurred" in notification.body for notification in list_notifications())
+
+
+@pytest.mark.parametrize("reason", ["", " \n", "x" * 501])
+def test_rejection_needs_a_reason(client, reason):
+    with pytest.raises(RefusalError, match="reason"):
+        reject_file(client, submit_file(client), reason)
+
+
+def test_replacing_a_rejected_document_resets_it_to_uploaded(client):
+    reject_file(client, submit_file(client))
+
+    upload_file(client)
+
+    (item,) = client.get("/documents").json["items"]
+    assert (item["status"], item["reason"]) == ("uploaded", None)
+
+
+@pytest.mark.parametrize("decide", [approve_file, reject_file])
+def test_decision_queues_a_push_and_a_mail(client, decide):
+    decide(client, submit_file(client))
+
+    assert sorted(each.channel for each in list_notifications()) == ["mail", "push"]
+
+
+def test_decision_makes_the_app_refetch(client):
+    document_id = submit_file(client)
+
+    with capture_room_events() as events:
+        approve_file(client, document_id)
+
+    assert (f"user:{client.user.id}", "changed", {"resource": "documents"}) in events
+
+
+def test_decision_on_a_replaced_file_is_refused(client):
+    first_id = submit_file(client)
+    reject_file(client, first_id)
+    submit_file(client)
+
+    assert get_refusal_reason(partial(approve_file, client, first_id)) == "not_found"
+    assert get_statuses(client) == {"address": "under_review"}
+
+
+def test_decision_on_a_changed_profile_is_refused(client):
+    document_id = submit_file(client, "identity")
+    put_profile(client, country="IE")
+
+    approve = partial(approve_document, document_id, profile_revision=1)
+
+    assert get_refusal_reason(approve) == "profile_changed"
+
+
+def test_one_of_two_simultaneous_decisions_wins(app, client):
+    document_id = submit_file(client)
+    decisions = [partial(decide, client, document_id) for decide in (approve_file, reject_file)]
+
+    reasons = run_concurrently(app, [partial(get_refusal_reason, each) for each in decisions])
+
+    assert set(reasons) == {None, "already_decided"}
+    assert len(list_notifications()) == 2
+
+
+def test_simultaneous_approval_and_move_leave_no_approved_address(app, client):
+    approve = partial(approve_document, submit_file(client), profile_revision=1)
+
+    run_concurrently(
+        app, [partial(get_refusal_reason, approve), partial(put_profile, client, city="Leeds")]
+    )
+
+    assert get_statuses(client) == {}
+
+
+def test_simultaneous_uploads_leave_one_document(app, client):
+    responses = run_concurrently(app, [partial(upload_file, client)] * 4)
+
+    assert {response.status_code for response in responses} == {201}
+    assert get_statuses(client) == {"address": "uploaded"}

@@ -1,0 +1,83 @@
+"""Carries due rows to an outside service, and retries them until their handler succeeds.
+
+A sweep leases a row by committing the time of its next attempt, then calls the handler with no
+transaction open. The handler finishes the row by rescheduling or deleting it; after a failure or
+a crash the lease expires and the row is due again.
+"""
+
+import logging
+import time
+from collections.abc import Callable, Sequence
+from dataclasses import dataclass
+from datetime import datetime, timedelta
+from typing import Generic, TypeVar
+
+import sqlalchemy as sa
+from sqlalchemy.orm import Mapped, mapped_column
+
+from tickwire.core.database import Model, atomic, db, get_utc_now
+from tickwire.core.errors import GatewayRefusedError, GatewayUnavailableError
+
+logger = logging.getLogger(__name__)
+
+SWEEP_INTERVAL_SECONDS = 5
+RETRY_DELAYS = tuple(timedelta(seconds=seconds) for seconds in (15, 15, 30, 30, 60, 120, 300))
+
+
+class SweptModel(Model):
+    __abstract__ = True
+
+    attempt_count: Mapped[int] = mapped_column(default=0)
+    next_attempt_at: Mapped[datetime | None] = mapped_column(index=True)
+
+    def schedule_attempt(self, due_at: datetime | None) -> None:
+        """Set when the sweep next handles this row; None means never."""
+        self.attempt_count = 0
+        self.next_attempt_at = due_at
+
+
+Row = TypeVar("Row", bound=SweptModel)
+
+
+@dataclass(frozen=True)
+class Sweep(Generic[Row]):
+    """The rows of `model` that match `condition`, in the order of `priority` and then due time.
+
+    `retry_delays` holds the lease of each attempt; the last one repeats.
+    """
+
+    model: type[Row]
+    condition: sa.ColumnElement[bool] = sa.true()  # noqa: RUF009
+    priority: Sequence[sa.ColumnElement[bool]] = ()
+    retry_delays: Sequence[timedelta] = RETRY_DELAYS
+
+    @atomic()
+    def lease_rows(self, row_count: int) -> Sequence[Row]:
+        now = get_utc_now()
+        rows = db.session.scalars(
+            sa.select(self.model)
+            .where(self.model.next_attempt_at <= now, self.condition)
+            .order_by(*self.priority, self.model.next_attempt_at)
+            .limit(row_count)
+            .with_for_update(of=self.model, key_share=True, skip_locked=True)
+            .execution_options(populate_existing=True)
+        ).all()
+        for row in rows:
+            delay_index = min(row.attempt_count, len(self.retry_delays) - 1)
+            row.next_attempt_at = now + self.retry_delays[delay_index]
+            row.attempt_count += 1
+        return rows
+
+    def handle_batches(self, handle_batch: Callable[[Sequence[Row]], None], size: int) -> None:
+        """Stop after one sweep interval, so that a slow service frees the worker's thread."""
+        deadline = time.monotonic() + SWEEP_INTERVAL_SECONDS
+        while time.monotonic() < deadline and (rows := self.lease_rows(size)):
+            row_ids = [str(key) for row in rows for key in sa.inspect(row).identity or ()]
+            try:
+                handle_batch(rows)
+            except (GatewayUnavailableError, GatewayRefusedError) as error:
+                db.session.rollback()
+                logger.warning("%s %.200s will be retried: %s", self.model.__name__, row_ids, error)
+
+    def handle_rows(self, handle_row: Callable[[Row], None]) -> None:
+        self.handle_batches(lambda rows: handle_row(rows[0]), size=1)
