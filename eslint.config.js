@@ -27,8 +27,19 @@ const layerZones = LAYERS.slice(1).map((target, index) => ({
   from: LAYERS.slice(0, index + 1).flat(),
 }));
 
+/** These would double the bundle's module count. */
+const BARREL_MODULES = ['lucide-react-native', 'date-fns', 'date-fns/locale'];
+const WRAPPED_HOOKS = [
+  { name: 'react-hook-form', importNames: ['useForm'], message: 'Use useAppForm.' },
+  {
+    name: '@tanstack/react-query',
+    importNames: ['useMutation', 'useInfiniteQuery'],
+    message: 'Use useAction or usePagedQuery.',
+  },
+];
+
 module.exports = defineConfig([
-  { ignores: ['dist', 'server', 'dev/server', '**/.expo', 'src/services/apiTypes.d.ts'] },
+  { ignores: ['dist', 'server', 'dev/server', '**/.expo', 'src/services/api/types.d.ts'] },
   expoConfig,
   {
     rules: {
@@ -50,9 +61,12 @@ module.exports = defineConfig([
         'error',
         { zones: [{ target: ['app', 'src', 'index.js'], from: ['dev', 'tests'] }, ...layerZones] },
       ],
-      // These barrel modules would double the bundle's module count.
-      'no-restricted-imports': ['error', 'lucide-react-native', 'date-fns', 'date-fns/locale'],
+      'no-restricted-imports': ['error', ...BARREL_MODULES, ...WRAPPED_HOOKS],
     },
+  },
+  {
+    files: ['src/hooks/common/**'],
+    rules: { 'no-restricted-imports': ['error', ...BARREL_MODULES] },
   },
   {
     files: ['*.js', 'dev/**', 'e2e/**', 'tests/**', 'benchmarks/**'],

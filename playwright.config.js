@@ -21,7 +21,7 @@ module.exports = defineConfig({
     launchOptions: { executablePath: findChromium() },
   },
   webServer: {
-    command: 'node dev/start.js --reset',
+    command: 'node dev/start.js --reset --private-redis',
     url: `${APP_URL}/status`,
     env: STACK_ENVIRONMENT,
     timeout: 240_000,

@@ -6,18 +6,20 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { FirstRun } from '../src/components/onboarding/FirstRun';
 import { AppProviders } from '../src/components/shell/AppProviders';
 import { ScreenOverlays } from '../src/components/shell/ScreenOverlays';
-import { usePushNotifications } from '../src/hooks/usePushNotifications';
-import { useQuoteSnapshot } from '../src/hooks/useQuotes';
-import { useSessionUpkeep } from '../src/hooks/useSessionUpkeep';
-import { useStartup } from '../src/hooks/useStartup';
-import { reconcileDirection } from '../src/services/language';
+import { usePushNotifications } from '../src/hooks/alerts/usePushNotifications';
+import { useQuoteSnapshot } from '../src/hooks/market/useQuotes';
+import { useSessionSync } from '../src/hooks/session/useSessionSync';
+import { useStartup } from '../src/hooks/shell/useStartup';
+import { reconcileDirection } from '../src/services/shell/language';
 
 export { RenderErrorScreen as ErrorBoundary } from '../src/components/shell/RenderErrorScreen';
 
 /** A screen that a deep link opens has the tabs beneath it. */
 export const unstable_settings = { anchor: '(tabs)' };
 
-const renderScreenLayout = ({ children }) => <ScreenOverlays>{children}</ScreenOverlays>;
+const renderScreenLayout = ({ route, children }) => (
+  <ScreenOverlays route={route}>{children}</ScreenOverlays>
+);
 
 /** Renders nothing, so that the state of these hooks never re-renders the navigator. */
 function BackgroundWork() {
@@ -26,7 +28,7 @@ function BackgroundWork() {
     reconcileDirection(initialPath).finally(hideSplashScreen);
   }, [initialPath]);
   useQuoteSnapshot();
-  useSessionUpkeep();
+  useSessionSync();
   usePushNotifications();
   return null;
 }

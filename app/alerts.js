@@ -5,7 +5,7 @@ import { AlertList } from '../src/components/alerts/AlertList';
 import { QueryBoundary } from '../src/components/common/QueryBoundary';
 import { Screen } from '../src/components/common/Screen';
 import { SignInGate } from '../src/components/common/SignInGate';
-import { useAlerts } from '../src/hooks/useAlerts';
+import { useAlerts } from '../src/hooks/alerts/useAlerts';
 
 export default function AlertsScreen() {
   const { t } = useTranslation();

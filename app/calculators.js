@@ -8,7 +8,7 @@ import { QueryBoundary } from '../src/components/common/QueryBoundary';
 import { Screen } from '../src/components/common/Screen';
 import { ScrollBody } from '../src/components/common/ScrollBody';
 import { SegmentedControl } from '../src/components/common/SegmentedControl';
-import { useInstruments } from '../src/hooks/useInstruments';
+import { useInstruments } from '../src/hooks/market/useInstruments';
 
 const TABS = ['profit', 'pip', 'converter', 'position'];
 

@@ -5,7 +5,7 @@ import { QueryBoundary } from '../src/components/common/QueryBoundary';
 import { Screen } from '../src/components/common/Screen';
 import { SignInGate } from '../src/components/common/SignInGate';
 import { DeletionReview } from '../src/components/deletion/DeletionReview';
-import { useDeletionPreview } from '../src/hooks/useDeletion';
+import { useDeletionPreview } from '../src/hooks/deletion/useDeletion';
 
 export default function DeleteAccountScreen() {
   const { t } = useTranslation();

@@ -5,7 +5,7 @@ import { QueryBoundary } from '../src/components/common/QueryBoundary';
 import { Screen } from '../src/components/common/Screen';
 import { SignInGate } from '../src/components/common/SignInGate';
 import { FeedSettingsForm } from '../src/components/news/FeedSettingsForm';
-import { useFeedPreferences } from '../src/hooks/useFeedPreferences';
+import { useFeedPreferences } from '../src/hooks/news/useFeedPreferences';
 
 export default function FeedSettingsScreen() {
   const { t } = useTranslation();

@@ -5,7 +5,7 @@ import { AccountGate } from '../src/components/account/AccountGate';
 import { QueryBoundary } from '../src/components/common/QueryBoundary';
 import { Screen } from '../src/components/common/Screen';
 import { Funds } from '../src/components/funds/Funds';
-import { useAccounts } from '../src/hooks/useAccounts';
+import { useAccounts } from '../src/hooks/account/useAccounts';
 
 export default function FundsScreen() {
   const { t } = useTranslation();

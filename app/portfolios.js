@@ -7,7 +7,7 @@ import { IconButton } from '../src/components/common/IconButton';
 import { Screen } from '../src/components/common/Screen';
 import { PortfolioGate } from '../src/components/portfolios/PortfolioGate';
 import { PortfolioList } from '../src/components/portfolios/PortfolioList';
-import { usePortfolios } from '../src/hooks/usePortfolios';
+import { usePortfolios } from '../src/hooks/portfolios/usePortfolios';
 
 export default function PortfoliosScreen() {
   const { t } = useTranslation();

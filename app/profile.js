@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { QueryBoundary } from '../src/components/common/QueryBoundary';
 import { Screen } from '../src/components/common/Screen';
 import { SignInGate } from '../src/components/common/SignInGate';
-import { ProfileSkeleton } from '../src/components/profile/ProfileFields';
-import { ProfileForm } from '../src/components/profile/ProfileForm';
-import { useVerification } from '../src/hooks/useVerification';
+import { ProfileSkeleton } from '../src/components/verification/ProfileFields';
+import { ProfileForm } from '../src/components/verification/ProfileForm';
+import { useVerification } from '../src/hooks/verification/useVerification';
 
 export default function ProfileScreen() {
   const { t } = useTranslation();

@@ -12,7 +12,7 @@ import { Logo } from '../src/components/common/Logo';
 import { Screen } from '../src/components/common/Screen';
 import { ScrollBody } from '../src/components/common/ScrollBody';
 import { Text } from '../src/components/common/Text';
-import { useSignIn } from '../src/hooks/useSignIn';
+import { useSignIn } from '../src/hooks/session/useSignIn';
 import { getErrorMessage } from '../src/i18n/errors';
 
 export default function SignInScreen() {

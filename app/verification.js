@@ -8,7 +8,7 @@ import {
   VerificationSkeleton,
   VerificationSteps,
 } from '../src/components/verification/VerificationSteps';
-import { useVerification } from '../src/hooks/useVerification';
+import { useVerification } from '../src/hooks/verification/useVerification';
 
 export default function VerificationScreen() {
   const { t } = useTranslation();

@@ -1,8 +1,9 @@
 /**
  * Prepares the dev database, then runs the server's processes and Expo until Ctrl-C.
  *
- * --reset        delete the stack's data first
- * --server-only  do not start Expo
+ * --reset          delete the stack's data first
+ * --private-redis  run a Redis of the stack's own, on the port of REDIS_URL
+ * --server-only    do not start Expo
  */
 const { spawn, spawnSync } = require('node:child_process');
 const { once } = require('node:events');
@@ -13,7 +14,11 @@ const { parseArgs } = require('node:util');
 const { ROOT_DIRECTORY, buildEnvironment, findPython } = require('./stack');
 
 const { values: options } = parseArgs({
-  options: { reset: { type: 'boolean' }, 'server-only': { type: 'boolean' } },
+  options: {
+    reset: { type: 'boolean' },
+    'private-redis': { type: 'boolean' },
+    'server-only': { type: 'boolean' },
+  },
 });
 const env = buildEnvironment();
 const python = findPython();
@@ -26,6 +31,8 @@ function buildGunicornCommand(port, ...serverArguments) {
     bind,
     '--log-level=warning',
     '--graceful-timeout=1',
+    // Longer than any client's idle timeout, so that a connection never closes as it is reused.
+    '--keep-alive=900',
     '--no-control-socket',
     ...serverArguments,
   ];
@@ -58,7 +65,7 @@ async function checkPortIsFree(variable) {
 function prepareDatabase() {
   const prepareArguments = ['-m', 'tickwire_dev.prepare', ...(options.reset ? ['--reset'] : [])];
   const { status } = spawnSync(python, prepareArguments, { env, stdio: 'inherit' });
-  if (status !== 0) process.exit(1);
+  return status === 0;
 }
 
 function stopChildren() {
@@ -83,6 +90,18 @@ function startServerProcess(name, command) {
     createInterface({ input }).on('line', (line) => console.log(`[${name}] ${line}`));
   }
   superviseChild(name, child);
+}
+
+async function startRedis() {
+  const address = ['--bind', '127.0.0.1', '--port', new URL(env.REDIS_URL).port];
+  const child = spawn('redis-server', [...address, '--save', ''], {
+    stdio: ['ignore', 'pipe', 'inherit'],
+  });
+  superviseChild('Redis', child);
+  for await (const line of createInterface({ input: child.stdout })) {
+    if (line.includes('Ready to accept connections')) return;
+  }
+  process.exit(1);
 }
 
 function startExpo() {
@@ -111,8 +130,12 @@ function startExpo() {
 async function main() {
   await checkPortIsFree('DEV_API_PORT');
   await checkPortIsFree('DEV_STAND_IN_PORT');
-  prepareDatabase();
   process.on('SIGINT', stopChildren).on('SIGTERM', stopChildren);
+  if (options['private-redis']) await startRedis();
+  if (!prepareDatabase()) {
+    stopChildren();
+    process.exit(1);
+  }
   Object.entries(SERVER_COMMANDS).forEach(([name, command]) => startServerProcess(name, command));
   if (!options['server-only']) startExpo();
   console.log(`Server, with simulated data: http://${env.DEV_PUBLIC_HOST}:${env.DEV_API_PORT}`);

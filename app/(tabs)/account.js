@@ -12,7 +12,7 @@ import { Screen } from '../../src/components/common/Screen';
 import { ScrollBody } from '../../src/components/common/ScrollBody';
 import { SignInGate } from '../../src/components/common/SignInGate';
 import { TutorialTarget } from '../../src/components/onboarding/TutorialTarget';
-import { refetchUserResources } from '../../src/hooks/useSession';
+import { refetchUserResources } from '../../src/services/cache/queryClient';
 
 export default function AccountHubScreen() {
   const { t } = useTranslation();

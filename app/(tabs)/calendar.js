@@ -15,9 +15,9 @@ import { QueryBoundary } from '../../src/components/common/QueryBoundary';
 import { Screen } from '../../src/components/common/Screen';
 import { SearchField } from '../../src/components/common/SearchField';
 import { TutorialTarget } from '../../src/components/onboarding/TutorialTarget';
-import { useCalendar } from '../../src/hooks/useCalendar';
+import { useCalendar } from '../../src/hooks/calendar/useCalendar';
 import { clearCalendarFilter, updateCalendarFilter } from '../../src/stores/calendarFilterStore';
-import { countActiveFilters } from '../../src/utils/calendarFilter';
+import { countActiveFilters } from '../../src/utils/calendar/calendarFilter';
 
 export default function CalendarScreen() {
   const { t } = useTranslation();

@@ -11,7 +11,7 @@ import { DashboardRates } from '../../src/components/dashboard/DashboardRates';
 import { QuickAccess } from '../../src/components/dashboard/QuickAccess';
 import { BreakingHeadlines } from '../../src/components/news/BreakingHeadlines';
 import { DashboardReleases } from '../../src/components/releases/DashboardReleases';
-import { queryClient } from '../../src/services/queryClient';
+import { queryClient } from '../../src/services/cache/queryClient';
 
 export default function DashboardScreen() {
   const { t } = useTranslation();

@@ -14,9 +14,9 @@ import { MarketList } from '../../src/components/market/MarketList';
 import { MarketStatus } from '../../src/components/market/MarketStatus';
 import { TutorialTarget } from '../../src/components/onboarding/TutorialTarget';
 import { PortfolioStar } from '../../src/components/portfolios/PortfolioStar';
-import { useInstruments } from '../../src/hooks/useInstruments';
+import { useInstruments } from '../../src/hooks/market/useInstruments';
 import { getInstrumentSearchText } from '../../src/i18n/names';
-import { matchesQuery } from '../../src/utils/search';
+import { matchesQuery } from '../../src/utils/common/search';
 
 const GROUPS = ['major', 'minor', 'exotic', 'metal'];
 

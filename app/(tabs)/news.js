@@ -13,8 +13,9 @@ import { NewsActions } from '../../src/components/news/NewsActions';
 import { NewsList } from '../../src/components/news/NewsList';
 import { NewsRow } from '../../src/components/news/NewsRow';
 import { TopicChips } from '../../src/components/news/TopicChips';
-import { useDebouncedValue } from '../../src/hooks/useDebouncedValue';
-import { requireSignIn, useIsSignedIn } from '../../src/hooks/useSession';
+import { useDebouncedValue } from '../../src/hooks/common/useDebouncedValue';
+import { useIsSignedIn } from '../../src/hooks/session/useSession';
+import { requireSignIn } from '../../src/services/session/signInPrompt';
 import { useNewsStore } from '../../src/stores/newsStore';
 
 function switchMyFeed(isOn) {

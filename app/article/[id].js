@@ -9,9 +9,9 @@ import { QueryBoundary } from '../../src/components/common/QueryBoundary';
 import { Screen } from '../../src/components/common/Screen';
 import { ArticleView } from '../../src/components/news/ArticleView';
 import { NewsSkeleton } from '../../src/components/news/NewsListStates';
-import { useArticle } from '../../src/hooks/useNews';
-import { shareArticle } from '../../src/services/articleActions';
-import { findCachedSummary } from '../../src/services/newsCache';
+import { useArticle } from '../../src/hooks/news/useNews';
+import { findCachedSummary } from '../../src/services/cache/newsCache';
+import { shareArticle } from '../../src/services/news/articleActions';
 
 export default function ArticleScreen() {
   const { t } = useTranslation();

@@ -7,9 +7,9 @@ import { InstrumentChart } from '../../src/components/chart/InstrumentChart';
 import { EmptyState } from '../../src/components/common/EmptyState';
 import { QueryBoundary } from '../../src/components/common/QueryBoundary';
 import { Screen } from '../../src/components/common/Screen';
-import { useInstruments } from '../../src/hooks/useInstruments';
-import { FRAME_DURATIONS } from '../../src/utils/frames';
-import { compactSymbol } from '../../src/utils/symbols';
+import { useInstruments } from '../../src/hooks/market/useInstruments';
+import { FRAME_DURATIONS } from '../../src/utils/chart/frames';
+import { compactSymbol } from '../../src/utils/market/symbols';
 
 /** /chart/EURUSD, optionally with `frame` and with `at`, the ISO time to open the chart at. */
 export default function ChartScreen() {

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Screen } from '../../src/components/common/Screen';
 import { Checkout } from '../../src/components/funds/Checkout';
 import { TransactionGate } from '../../src/components/funds/TransactionGate';
-import { useTransaction } from '../../src/hooks/useTransactions';
+import { useTransaction } from '../../src/hooks/funds/useTransactions';
 
 /** The checkout's address comes from the server, never from the link. */
 export default function CheckoutScreen() {

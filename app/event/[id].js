@@ -11,7 +11,7 @@ import { QueryBoundary } from '../../src/components/common/QueryBoundary';
 import { Screen } from '../../src/components/common/Screen';
 import { ScrollBody } from '../../src/components/common/ScrollBody';
 import { EventMarket } from '../../src/components/releases/EventMarket';
-import { useEvent } from '../../src/hooks/useEvents';
+import { useEvent } from '../../src/hooks/calendar/useEvents';
 
 export default function EventScreen() {
   const { t } = useTranslation();

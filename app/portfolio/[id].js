@@ -7,8 +7,8 @@ import { Screen } from '../../src/components/common/Screen';
 import { PortfolioActions } from '../../src/components/portfolios/PortfolioActions';
 import { PortfolioGate } from '../../src/components/portfolios/PortfolioGate';
 import { PortfolioInstruments } from '../../src/components/portfolios/PortfolioInstruments';
-import { usePortfolios } from '../../src/hooks/usePortfolios';
-import { goBack } from '../../src/services/navigation';
+import { usePortfolios } from '../../src/hooks/portfolios/usePortfolios';
+import { goBack } from '../../src/services/shell/navigation';
 
 export default function PortfolioScreen() {
   const { t } = useTranslation();

@@ -5,7 +5,7 @@ import { Screen } from '../../src/components/common/Screen';
 import { TransactionDetail } from '../../src/components/funds/TransactionDetail';
 import { TransactionGate } from '../../src/components/funds/TransactionGate';
 import { getTransactionTitle } from '../../src/components/funds/transactionText';
-import { useTransaction } from '../../src/hooks/useTransactions';
+import { useTransaction } from '../../src/hooks/funds/useTransactions';
 
 export default function TransactionScreen() {
   const { t } = useTranslation();

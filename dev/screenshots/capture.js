@@ -24,7 +24,7 @@ function reportFailure(subject, error) {
 }
 
 function startStack() {
-  return spawn(process.execPath, ['dev/start.js', '--reset'], {
+  return spawn(process.execPath, ['dev/start.js', '--reset', '--private-redis'], {
     cwd: ROOT_DIRECTORY,
     env: STACK_ENVIRONMENT,
     stdio: ['ignore', 'ignore', 'inherit'],

@@ -5,6 +5,7 @@ const { APP_URL } = require('../../e2e/support/stack');
 const API_PATTERN = 'http://*/api/**';
 const ANIMATION_MS = 700;
 const LOAD_TIMEOUT_MS = 180_000;
+const SAFE_AREA_INSETS = { top: 47, bottom: 34 };
 
 const FAILURE = {
   status: 503,
@@ -31,7 +32,7 @@ const NETWORK_STATES = {
   },
 };
 
-/** A paged list always ends in a skeleton, so only those in the viewport count. */
+/** Only the progress indicators in the viewport count. */
 function waitUntilLoaded(page) {
   return page.waitForFunction(() =>
     [...document.querySelectorAll('[role=progressbar]')]
@@ -66,6 +67,8 @@ async function openGroupPage(browser, group, variant, session) {
     timezoneId: 'UTC',
     deviceScaleFactor: 2,
   });
+  const devTools = await page.context().newCDPSession(page);
+  await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets: SAFE_AREA_INSETS });
   page.setDefaultNavigationTimeout(LOAD_TIMEOUT_MS);
   await page.addInitScript((scale) => {
     if (window === top) localStorage.setItem('textScale', scale);

@@ -1,22 +1,19 @@
-/** The end-to-end tests' own database and ports, or with E2E_USE_DEV_STACK=1 a running dev stack. */
+/** The end-to-end tests' own database, Redis and ports, or with E2E_USE_DEV_STACK=1 a running dev stack. */
 const { buildEnvironment } = require('../../dev/stack');
 
 const devEnvironment = buildEnvironment();
 const basePort = Number(process.env.E2E_BASE_PORT ?? 8100);
 
-function replacePath(url, buildPath) {
-  const parsedUrl = new URL(url);
-  parsedUrl.pathname = buildPath(parsedUrl.pathname);
-  return parsedUrl.href;
-}
+const databaseUrl = new URL(devEnvironment.DATABASE_URL);
+databaseUrl.pathname += '_e2e';
 
 const STACK_ENVIRONMENT =
   process.env.E2E_USE_DEV_STACK === '1'
     ? devEnvironment
     : buildEnvironment({
         ...process.env,
-        DATABASE_URL: replacePath(devEnvironment.DATABASE_URL, (path) => `${path}_e2e`),
-        REDIS_URL: replacePath(devEnvironment.REDIS_URL, () => '/1'),
+        DATABASE_URL: databaseUrl.href,
+        REDIS_URL: `redis://127.0.0.1:${basePort + 3}/0`,
         DEV_HOST: '127.0.0.1',
         DEV_API_PORT: String(basePort),
         DEV_STAND_IN_PORT: String(basePort + 1),

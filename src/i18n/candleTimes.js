@@ -1,4 +1,4 @@
-import { getLabelDate, isIntraday } from '../utils/frames';
+import { getLabelDate, isIntraday } from '../utils/chart/frames';
 import { formatDate } from './dates';
 
 /** The start of an intraday candle, or the trading date of a D1 or W1 candle. */

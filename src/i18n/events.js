@@ -3,8 +3,8 @@ import { format } from 'date-fns/format';
 import { isSameYear } from 'date-fns/isSameYear';
 import { parseISO } from 'date-fns/parseISO';
 
-import { getEventDay } from '../utils/calendarDays';
-import { NO_VALUE } from '../utils/prices';
+import { getEventDay } from '../utils/calendar/calendarDays';
+import { NO_VALUE } from '../utils/market/prices';
 import { formatDate } from './dates';
 import { getCountryName } from './names';
 import { i18n } from './index';

@@ -1,5 +1,5 @@
 /** Names of countries, currencies and instruments. Hermes has no Intl.DisplayNames. */
-import { compactSymbol } from '../utils/symbols';
+import { compactSymbol } from '../utils/market/symbols';
 import { i18n } from './index';
 
 export function getCountryName(countryCode, language = i18n.language) {

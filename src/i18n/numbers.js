@@ -1,7 +1,7 @@
 /** Amounts with the current language's separators. Digits are Latin, as in MetaTrader. */
 import Big from 'big.js';
 
-import { getSign } from '../utils/prices';
+import { getSign } from '../utils/market/prices';
 import { i18n } from './index';
 
 /** Rounds half away from zero. `signed` also marks a positive amount; zero never has a sign. */

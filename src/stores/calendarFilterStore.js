@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
-import { CUSTOM_RANGE, DEFAULT_FILTER } from '../utils/calendarFilter';
+import { CUSTOM_RANGE, DEFAULT_FILTER } from '../utils/calendar/calendarFilter';
 
 export const useCalendarFilterStore = create(
   persist(() => DEFAULT_FILTER, {

@@ -1,16 +1,13 @@
 /** The one way to render a screen in a test: the whole app, with a mocked API and socket. */
+import { readdirSync } from 'node:fs';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import MockAdapter from 'axios-mock-adapter';
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 
-import { api } from '../../src/services/api';
+import { api } from '../../src/services/api/client';
+import { queryClient } from '../../src/services/cache/queryClient';
 import { provideServices } from '../../src/services/providedServices';
-import { queryClient } from '../../src/services/queryClient';
 import { useClockStore } from '../../src/stores/clockStore';
-import { useConnectionStore } from '../../src/stores/connectionStore';
-import { usePushStore } from '../../src/stores/pushStore';
-import { useQuoteStore } from '../../src/stores/quoteStore';
-import { useSessionStore } from '../../src/stores/sessionStore';
 import { useSettingsStore } from '../../src/stores/settingsStore';
 import { createFakePushService } from './fakePushService';
 import { socketServer } from './fakeSocket';
@@ -19,7 +16,11 @@ import { createPage, INSTRUMENTS, NOW, QUOTES, USER } from './fixtures';
 /** Declare replies before `renderApp`: `server.onGet('/alerts').reply(200, page)`. Others get 404. */
 export const server = new MockAdapter(api);
 
-const secureValues = new Map();
+export const secureValues = new Map();
+
+const STORES = readdirSync('src/stores')
+  .flatMap((fileName) => Object.values(require(`../../src/stores/${fileName}`)))
+  .filter((value) => value.getInitialState);
 
 function createServices() {
   return {
@@ -37,28 +38,22 @@ function createServices() {
 }
 
 /** Forgets everything in memory, as closing the app does. The phone's storage stays. */
-export function closeApp() {
+export async function closeApp() {
   screen.unmount();
+  const storedEntries = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
   resetMemory();
+  await AsyncStorage.multiSet(storedEntries);
+  await Promise.all(STORES.map((store) => store.persist?.rehydrate()));
 }
 
 function resetMemory() {
   queryClient.clear();
-  for (const store of [
-    useClockStore,
-    useConnectionStore,
-    usePushStore,
-    useQuoteStore,
-    useSessionStore,
-  ]) {
-    store.setState(store.getInitialState(), true);
-  }
+  for (const store of STORES) store.setState(store.getInitialState(), true);
 }
 
 beforeEach(async () => {
   jest.useFakeTimers({ now: NOW });
   resetMemory();
-  useSettingsStore.setState(useSettingsStore.getInitialState(), true);
   await AsyncStorage.clear();
   secureValues.clear();
   socketServer.isUp = true;

@@ -5,8 +5,8 @@ import { QueryBoundary } from '../../../src/components/common/QueryBoundary';
 import { Screen } from '../../../src/components/common/Screen';
 import { FollowSetup } from '../../../src/components/strategies/FollowSetup';
 import { StrategyGate } from '../../../src/components/strategies/StrategyGate';
-import { useAccounts } from '../../../src/hooks/useAccounts';
-import { useStrategy } from '../../../src/hooks/useStrategies';
+import { useAccounts } from '../../../src/hooks/account/useAccounts';
+import { useStrategy } from '../../../src/hooks/strategies/useStrategies';
 
 export default function FollowScreen() {
   const { t } = useTranslation();

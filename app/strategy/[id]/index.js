@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Screen } from '../../../src/components/common/Screen';
 import { StrategyDetail } from '../../../src/components/strategies/StrategyDetail';
 import { StrategyGate } from '../../../src/components/strategies/StrategyGate';
-import { useStrategy } from '../../../src/hooks/useStrategies';
+import { useStrategy } from '../../../src/hooks/strategies/useStrategies';
 
 export default function StrategyScreen() {
   const { t } = useTranslation();

@@ -4,9 +4,9 @@ import ArrowUpFromLine from 'lucide-react-native/icons/arrow-up-from-line';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useIsOffline } from '../../hooks/useConnection';
+import { useIsOffline } from '../../hooks/common/useConnection';
 import { formatAmount, isolateLeftToRight } from '../../i18n/numbers';
-import { describeAccount, isFundable } from '../../utils/accounts';
+import { describeAccount, isFundable } from '../../utils/account/accounts';
 import { Button } from '../common/Button';
 import { CARD_CLASS_NAME } from '../common/Card';
 import { Figure } from '../common/Figure';

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { formatMoney, isolateLeftToRight } from '../../i18n/numbers';
-import { describeAccount } from '../../utils/accounts';
+import { describeAccount } from '../../utils/account/accounts';
 import { Card } from '../common/Card';
 import { ListRow } from '../common/ListRow';
 import { OptionSheet } from '../common/OptionSheet';

@@ -1,7 +1,7 @@
 import Wallet from 'lucide-react-native/icons/wallet';
 import { useTranslation } from 'react-i18next';
 
-import { useAccountOptions } from '../../hooks/useAccounts';
+import { useAccountOptions } from '../../hooks/account/useAccounts';
 import { QueryBoundary } from '../common/QueryBoundary';
 import { SignInGate } from '../common/SignInGate';
 

@@ -4,9 +4,9 @@ import Wallet from 'lucide-react-native/icons/wallet';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useAccounts } from '../../hooks/useAccounts';
-import { useRefetchOnFocus } from '../../hooks/useSocket';
-import { isFundable } from '../../utils/accounts';
+import { useAccounts } from '../../hooks/account/useAccounts';
+import { useRefetchOnFocus } from '../../hooks/common/useSocket';
+import { isFundable } from '../../utils/account/accounts';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
 import { EmptyState } from '../common/EmptyState';

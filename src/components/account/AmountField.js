@@ -7,7 +7,7 @@ import { NumberField } from '../common/NumberField';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
 
-/** The `amount` field of a useNumberForm `form`, with chips of `presets` and a Max of `maxAmount`. */
+/** The `amount` field of a useAppForm `form`, with chips of `presets` and a Max of `maxAmount`. */
 export function AmountField({ form, currency, presets = [], maxAmount, ...props }) {
   const { t } = useTranslation();
   const trailing = (
@@ -17,7 +17,7 @@ export function AmountField({ form, currency, presets = [], maxAmount, ...props 
       </Text>
       {maxAmount !== undefined && (
         <Touchable
-          onPress={() => form.setText('amount', maxAmount)}
+          onPress={() => form.setValue('amount', maxAmount)}
           className="-me-2 min-h-11 min-w-11 items-center justify-center px-1"
         >
           <Text variant="secondary" weight="semibold" tone="accentText">
@@ -44,8 +44,8 @@ export function AmountField({ form, currency, presets = [], maxAmount, ...props 
             key={preset}
             numeric
             label={formatAmount(preset, { decimals: 0 })}
-            selected={form.values?.amount.eq(preset)}
-            onPress={() => form.setText('amount', String(preset))}
+            selected={form.numbers?.amount.eq(preset)}
+            onPress={() => form.setValue('amount', String(preset))}
           />
         ))}
       </ChipGroup>

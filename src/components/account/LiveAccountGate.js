@@ -2,8 +2,8 @@ import { router } from 'expo-router';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import { useTranslation } from 'react-i18next';
 
-import { useVerification } from '../../hooks/useVerification';
-import { listSteps } from '../../utils/verification';
+import { useVerification } from '../../hooks/verification/useVerification';
+import { listSteps } from '../../utils/verification/verification';
 import { Button } from '../common/Button';
 import { ListCard } from '../common/Card';
 import { EmptyState } from '../common/EmptyState';

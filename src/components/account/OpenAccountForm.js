@@ -1,18 +1,18 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useOpenAccount } from '../../hooks/useAccounts';
-import { useIsOffline } from '../../hooks/useConnection';
-import { useNumberForm } from '../../hooks/useNumberForm';
+import { useOpenAccount } from '../../hooks/account/useAccounts';
+import { useAppForm } from '../../hooks/common/useAppForm';
+import { useIsOffline } from '../../hooks/common/useConnection';
 import { getErrorMessage } from '../../i18n/errors';
-import { showSuccess } from '../../services/feedback';
-import { goBack } from '../../services/navigation';
-import { createMoneyRules } from '../../utils/accounts';
+import { showSuccess } from '../../services/shell/feedback';
+import { goBack } from '../../services/shell/navigation';
+import { createMoneyRules } from '../../utils/account/accounts';
 import { Button } from '../common/Button';
 import { Chip, ChipGroup } from '../common/Chip';
+import { ChoiceField } from '../common/ChoiceField';
 import { Field, FieldError } from '../common/Field';
 import { ScrollBody } from '../common/ScrollBody';
-import { SegmentedControl } from '../common/SegmentedControl';
+import { SubmissionNotice } from '../common/SubmissionNotice';
 import { Text } from '../common/Text';
 import { AmountField } from './AmountField';
 import { RiskWarning } from './RiskWarning';
@@ -28,16 +28,18 @@ export function OpenAccountForm({ type, options }) {
   const isDemo = type === 'demo';
   const isOffline = useIsOffline();
   const mutation = useOpenAccount();
-  const [platform, setPlatform] = useState(options.platforms.at(-1));
-  const [currency, setCurrency] = useState(options.currencies[0]);
-  const [leverage, setLeverage] = useState(
-    options.leverages.findLast((value) => value <= MAX_PRESELECTED_LEVERAGE) ??
-      options.leverages[0],
-  );
-  const form = useNumberForm(
-    { amount: createMoneyRules(options.demoBalanceLimits) },
-    { amount: '10000' },
-  );
+  const form = useAppForm({
+    numberRules: { amount: createMoneyRules(options.demoBalanceLimits) },
+    defaultValues: {
+      amount: '10000',
+      platform: options.platforms.at(-1),
+      currency: options.currencies[0],
+      leverage:
+        options.leverages.findLast((value) => value <= MAX_PRESELECTED_LEVERAGE) ??
+        options.leverages[0],
+    },
+  });
+  const { platform, currency, leverage } = form.values;
 
   function handleOpened() {
     showSuccess(isDemo ? t('openAccount.demoOpened') : t('openAccount.liveRequested'));
@@ -45,7 +47,7 @@ export function OpenAccountForm({ type, options }) {
   }
 
   function submit() {
-    const startingBalance = isDemo ? form.values.amount.toFixed(2) : undefined;
+    const startingBalance = isDemo ? form.numbers.amount.toFixed(2) : undefined;
     mutation.mutate(
       { type, platform, currency, leverage, startingBalance },
       { onSuccess: handleOpened },
@@ -55,10 +57,11 @@ export function OpenAccountForm({ type, options }) {
   const footer = (
     <>
       {mutation.error && <FieldError message={getErrorMessage(mutation.error)} />}
+      <SubmissionNotice mutation={mutation} />
       <Button
         label={t(`openAccount.submit.${type}`)}
         loading={mutation.isPending}
-        disabled={isOffline || !form.values}
+        disabled={isOffline || !form.numbers || mutation.isBlocked}
         onPress={submit}
       />
     </>
@@ -67,22 +70,18 @@ export function OpenAccountForm({ type, options }) {
   return (
     <ScrollBody footer={footer} className="gap-4 px-4">
       <Text tone="textSecondary">{t(`openAccount.introduction.${type}`)}</Text>
-      <Field label={t('openAccount.platform')}>
-        <SegmentedControl
-          numeric
-          options={createOptions(options.platforms)}
-          value={platform}
-          onChange={setPlatform}
-        />
-      </Field>
-      <Field label={t('calculators.accountCurrency')}>
-        <SegmentedControl
-          numeric
-          options={createOptions(options.currencies)}
-          value={currency}
-          onChange={setCurrency}
-        />
-      </Field>
+      <ChoiceField
+        {...form.getFieldProps('platform')}
+        numeric
+        label={t('openAccount.platform')}
+        options={createOptions(options.platforms)}
+      />
+      <ChoiceField
+        {...form.getFieldProps('currency')}
+        numeric
+        label={t('calculators.accountCurrency')}
+        options={createOptions(options.currencies)}
+      />
       <Field label={t('openAccount.leverage')} hint={t('openAccount.leverageHint')}>
         <ChipGroup>
           {options.leverages.map((value) => (
@@ -91,7 +90,7 @@ export function OpenAccountForm({ type, options }) {
               numeric
               label={`1:${value}`}
               selected={value === leverage}
-              onPress={() => setLeverage(value)}
+              onPress={() => form.setValue('leverage', value)}
             />
           ))}
         </ChipGroup>

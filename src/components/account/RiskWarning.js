@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { useAccountOptions } from '../../hooks/useAccounts';
+import { useAccountOptions } from '../../hooks/account/useAccounts';
 import { Text } from '../common/Text';
 
 /** The broker's own warning, in the user's language. */

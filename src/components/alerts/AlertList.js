@@ -4,8 +4,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useInstrument } from '../../hooks/useInstruments';
-import { useQuoteSubscription } from '../../hooks/useQuotes';
+import { useInstrument } from '../../hooks/market/useInstruments';
+import { useQuoteSubscription } from '../../hooks/market/useQuotes';
 import { Button } from '../common/Button';
 import { ListCard } from '../common/Card';
 import { EmptyState } from '../common/EmptyState';

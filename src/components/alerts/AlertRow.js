@@ -6,10 +6,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 
-import { useAlertSwitch } from '../../hooks/useAlerts';
-import { useTheme } from '../../hooks/useTheme';
+import { useAlertSwitch } from '../../hooks/alerts/useAlerts';
+import { useTheme } from '../../hooks/common/useTheme';
 import { formatDate } from '../../i18n/dates';
-import { showError } from '../../services/feedback';
+import { showError } from '../../services/shell/feedback';
 import { Icon } from '../common/Icon';
 import { IconButton } from '../common/IconButton';
 import { Switch } from '../common/Switch';

@@ -2,7 +2,7 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useDeleteAlert } from '../../hooks/useAlerts';
+import { useDeleteAlert } from '../../hooks/alerts/useAlerts';
 import { getErrorMessage } from '../../i18n/errors';
 import { Button } from '../common/Button';
 import { ConfirmDialog } from '../common/ConfirmDialog';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { useQuote } from '../../hooks/useQuotes';
-import { convertToPips } from '../../utils/prices';
+import { useQuote } from '../../hooks/market/useQuotes';
+import { convertToPips } from '../../utils/market/prices';
 import { Text } from '../common/Text';
 
 /** The live distance in pips from the bid to `price`. */

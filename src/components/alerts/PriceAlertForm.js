@@ -2,16 +2,17 @@ import BellPlus from 'lucide-react-native/icons/bell-plus';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useSaveAlert } from '../../hooks/useAlerts';
+import { useSaveAlert } from '../../hooks/alerts/useAlerts';
+import { useAppForm } from '../../hooks/common/useAppForm';
 import { getErrorMessage } from '../../i18n/errors';
 import { getInstrumentName } from '../../i18n/names';
 import { useQuoteStore } from '../../stores/quoteStore';
-import { parseNumber } from '../../utils/parseNumber';
-import { formatPercent, formatPrice } from '../../utils/prices';
+import { parseNumber } from '../../utils/common/parseNumber';
+import { formatPercent, formatPrice } from '../../utils/market/prices';
 import { Button } from '../common/Button';
 import { Chip, ChipGroup } from '../common/Chip';
 import { FieldError } from '../common/Field';
@@ -77,7 +78,7 @@ export function PriceAlertForm({ instrument, alert, initialError, onClose }) {
     formState: { isSubmitted },
     handleSubmit,
     setValue,
-  } = useForm({
+  } = useAppForm({
     defaultValues: { price: initialPrice ? formatPrice(initialPrice, instrument) : '' },
   });
   const { save, reset, isPending, error } = useSaveAlert({

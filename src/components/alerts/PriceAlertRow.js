@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useInstrument } from '../../hooks/useInstruments';
-import { showError } from '../../services/feedback';
-import { formatPrice } from '../../utils/prices';
-import { getChartPath } from '../../utils/symbols';
+import { useInstrument } from '../../hooks/market/useInstruments';
+import { showError } from '../../services/shell/feedback';
+import { formatPrice } from '../../utils/market/prices';
+import { getChartPath } from '../../utils/market/symbols';
 import { InstrumentIcon } from '../market/InstrumentIcon';
 import { AlertRow } from './AlertRow';
 import { LevelDistance } from './LevelDistance';

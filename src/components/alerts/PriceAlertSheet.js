@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { useQuoteSubscription } from '../../hooks/useQuotes';
+import { useQuoteSubscription } from '../../hooks/market/useQuotes';
 import { Sheet } from '../common/Sheet';
 import { PriceAlertForm } from './PriceAlertForm';
 

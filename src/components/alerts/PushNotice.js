@@ -2,7 +2,7 @@ import BellOff from 'lucide-react-native/icons/bell-off';
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 
-import { requestPushPermission } from '../../services/pushRegistration';
+import { requestPushPermission } from '../../services/session/pushRegistration';
 import { usePushStore } from '../../stores/pushStore';
 import { useSettingsStore } from '../../stores/settingsStore';
 import { Notice } from '../common/Notice';

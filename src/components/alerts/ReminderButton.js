@@ -3,9 +3,9 @@ import BellRing from 'lucide-react-native/icons/bell-ring';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useAlerts } from '../../hooks/useAlerts';
+import { useAlerts } from '../../hooks/alerts/useAlerts';
 import { useClockStore } from '../../stores/clockStore';
-import { canSetReminder } from '../../utils/reminders';
+import { canSetReminder } from '../../utils/alerts/reminders';
 import { Button } from '../common/Button';
 import { describeTiming } from './alertText';
 import { ReminderSheet } from './ReminderSheet';

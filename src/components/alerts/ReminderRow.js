@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { usePortfolios } from '../../hooks/usePortfolios';
+import { usePortfolios } from '../../hooks/portfolios/usePortfolios';
 import { formatDate } from '../../i18n/dates';
 import { Flag } from '../common/Flag';
 import { Icon } from '../common/Icon';

@@ -3,8 +3,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useSaveAlert } from '../../hooks/useAlerts';
-import { SECOND_MS, useNow } from '../../hooks/useClock';
+import { SECOND_MS } from '../../constants/time';
+import { useSaveAlert } from '../../hooks/alerts/useAlerts';
+import { useNow } from '../../hooks/common/useClock';
 import { formatDate } from '../../i18n/dates';
 import { getErrorMessage } from '../../i18n/errors';
 import {
@@ -12,7 +13,7 @@ import {
   isFigureAhead,
   LEAD_MINUTES,
   listAvailableLeads,
-} from '../../utils/reminders';
+} from '../../utils/alerts/reminders';
 import { Button } from '../common/Button';
 import { Chip, ChipGroup } from '../common/Chip';
 import { Field, FieldError } from '../common/Field';

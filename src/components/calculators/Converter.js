@@ -1,11 +1,10 @@
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useExchangeRate } from '../../hooks/useExchangeRate';
-import { useNumberForm } from '../../hooks/useNumberForm';
+import { useExchangeRate } from '../../hooks/calculators/useExchangeRate';
+import { useAppForm } from '../../hooks/common/useAppForm';
 import { formatAmount, isolateLeftToRight } from '../../i18n/numbers';
-import { convertAmount } from '../../utils/calculators';
+import { convertAmount } from '../../utils/calculators/calculators';
 import { IconButton } from '../common/IconButton';
 import { NumberField } from '../common/NumberField';
 import { CurrencyField } from './CurrencyField';
@@ -16,15 +15,18 @@ const RATE_SIGNIFICANT_DIGITS = 6;
 
 export function Converter({ instruments }) {
   const { t } = useTranslation();
-  const [{ from, to }, setPair] = useState({ from: 'EUR', to: 'USD' });
-  const form = useNumberForm({ amount: AMOUNT_RULES }, { amount: '100' });
+  const form = useAppForm({
+    numberRules: { amount: AMOUNT_RULES },
+    defaultValues: { amount: '100', from: 'EUR', to: 'USD' },
+  });
+  const { from, to } = form.values;
   const exchange = useExchangeRate(from, to);
   const currencies = [...new Set(instruments.flatMap(({ symbol }) => symbol.split('/')))];
   // Metals, whose codes start with X, are converted to fractions of an ounce.
   const decimals = to.startsWith('X') ? 4 : 2;
-  const result = form.values &&
+  const result = form.numbers &&
     exchange.rate && {
-      figure: formatAmount(convertAmount(form.values.amount, exchange.rate), { decimals }),
+      figure: formatAmount(convertAmount(form.numbers.amount, exchange.rate), { decimals }),
       unit: to,
       detail: t('calculators.rateDetail', {
         rate: isolateLeftToRight(
@@ -32,6 +34,11 @@ export function Converter({ instruments }) {
         ),
       }),
     };
+
+  function swapCurrencies() {
+    form.setValue('from', to);
+    form.setValue('to', from);
+  }
 
   return (
     <>
@@ -45,20 +52,20 @@ export function Converter({ instruments }) {
         label={t('calculators.from')}
         currencies={currencies}
         value={from}
-        onSelect={(currency) => setPair({ from: currency, to })}
+        onSelect={(currency) => form.setValue('from', currency)}
       />
       <IconButton
         icon={ArrowUpDown}
         tone="accentText"
         label={t('calculators.swap')}
-        onPress={() => setPair({ from: to, to: from })}
+        onPress={swapCurrencies}
         className="z-10 -mb-6 self-center"
       />
       <CurrencyField
         label={t('calculators.to')}
         currencies={currencies}
         value={to}
-        onSelect={(currency) => setPair({ from, to: currency })}
+        onSelect={(currency) => form.setValue('to', currency)}
       />
     </>
   );

@@ -1,18 +1,18 @@
 import { useTranslation } from 'react-i18next';
 
-import { useNumberForm } from '../../hooks/useNumberForm';
+import { useAppForm } from '../../hooks/common/useAppForm';
 import { formatAmount } from '../../i18n/numbers';
-import { calculatePipValue, LOT_RULES } from '../../utils/calculators';
+import { calculatePipValue, LOT_RULES } from '../../utils/calculators/calculators';
 import { ResultCard } from './ResultCard';
 import { LotsField } from './TradeFields';
 
 export function PipCalculator({ instrument, exchange, instrumentField, currencyField }) {
   const { t } = useTranslation();
-  const form = useNumberForm({ lots: LOT_RULES }, { lots: '1.00' });
-  const result = form.values &&
+  const form = useAppForm({ numberRules: { lots: LOT_RULES }, defaultValues: { lots: '1.00' } });
+  const result = form.numbers &&
     exchange.rate && {
       figure: formatAmount(
-        calculatePipValue({ instrument, lots: form.values.lots, rate: exchange.rate }),
+        calculatePipValue({ instrument, lots: form.numbers.lots, rate: exchange.rate }),
       ),
       unit: exchange.to,
       detail: t('calculators.pipDetail', {

@@ -1,9 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useNumberForm } from '../../hooks/useNumberForm';
+import { useAppForm } from '../../hooks/common/useAppForm';
 import { formatAmount, formatMoney, isolateLeftToRight } from '../../i18n/numbers';
-import { calculatePipValue, calculatePositionSize, LOT_RULES } from '../../utils/calculators';
+import {
+  calculatePipValue,
+  calculatePositionSize,
+  LOT_RULES,
+} from '../../utils/calculators/calculators';
 import { NumberField } from '../common/NumberField';
 import { ResultCard } from './ResultCard';
 
@@ -21,10 +25,13 @@ export function PositionCalculator({
   initialStopPips = '30',
 }) {
   const { t } = useTranslation();
-  const form = useNumberForm(RULES, {
-    balance: '10000',
-    riskPercent: '1',
-    stopPips: initialStopPips,
+  const form = useAppForm({
+    numberRules: RULES,
+    defaultValues: {
+      balance: '10000',
+      riskPercent: '1',
+      stopPips: initialStopPips,
+    },
   });
 
   function describePosition(inputs) {
@@ -47,9 +54,9 @@ export function PositionCalculator({
   }
 
   const result =
-    form.values &&
+    form.numbers &&
     exchange.rate &&
-    describePosition({ ...form.values, instrument, rate: exchange.rate });
+    describePosition({ ...form.numbers, instrument, rate: exchange.rate });
   return (
     <>
       <ResultCard title={t('calculators.positionSize')} result={result} exchange={exchange} />

@@ -1,12 +1,12 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useNumberForm } from '../../hooks/useNumberForm';
-import { useQuote } from '../../hooks/useQuotes';
+import { useAppForm } from '../../hooks/common/useAppForm';
+import { useQuote } from '../../hooks/market/useQuotes';
 import { formatAmount, formatMoney, isolateLeftToRight } from '../../i18n/numbers';
-import { calculatePipValue, calculateProfit, LOT_RULES } from '../../utils/calculators';
-import { formatPrice, getChangeTone } from '../../utils/prices';
+import { calculatePipValue, calculateProfit, LOT_RULES } from '../../utils/calculators/calculators';
+import { formatPrice, getChangeTone } from '../../utils/market/prices';
 import { NumberField } from '../common/NumberField';
 import { SegmentedControl } from '../common/SegmentedControl';
 import { ResultCard } from './ResultCard';
@@ -16,17 +16,18 @@ const EXAMPLE_MOVE_PIPS = 20;
 
 export function ProfitCalculator({ instrument, exchange, instrumentField, currencyField }) {
   const { t } = useTranslation();
-  const [side, setSide] = useState('buy');
   const bid = useQuote(instrument.symbol)?.bid;
   const priceRules = { referenceValue: bid, maxDecimals: instrument.digits, max: 1_000_000 };
-  const form = useNumberForm(
-    { openPrice: priceRules, closePrice: priceRules, lots: LOT_RULES },
-    { openPrice: '', closePrice: '', lots: '1.00' },
-  );
+  const form = useAppForm({
+    numberRules: { openPrice: priceRules, closePrice: priceRules, lots: LOT_RULES },
+    defaultValues: { side: 'buy', openPrice: '', closePrice: '', lots: '1.00' },
+  });
+
+  const { side } = form.values;
 
   const fillPrices = useEffectEvent(() => {
-    form.setText('openPrice', formatPrice(bid, instrument));
-    form.setText(
+    form.setValue('openPrice', formatPrice(bid, instrument));
+    form.setValue(
       'closePrice',
       formatPrice(bid + EXAMPLE_MOVE_PIPS * instrument.pipSize, instrument),
     );
@@ -36,8 +37,8 @@ export function ProfitCalculator({ instrument, exchange, instrumentField, curren
     if (hasQuote) fillPrices();
   }, [instrument.symbol, hasQuote]);
 
-  const trade = form.values &&
-    exchange.rate && { ...form.values, instrument, side, rate: exchange.rate };
+  const trade = form.numbers &&
+    exchange.rate && { ...form.numbers, instrument, side, rate: exchange.rate };
   const profit = trade && calculateProfit(trade);
   const result = profit && {
     figure: formatAmount(profit.amount, { signed: true }),
@@ -61,7 +62,11 @@ export function ProfitCalculator({ instrument, exchange, instrumentField, curren
         exchange={exchange}
       />
       {instrumentField}
-      <SegmentedControl options={sides} value={side} onChange={setSide} />
+      <SegmentedControl
+        options={sides}
+        value={side}
+        onChange={(value) => form.setValue('side', value)}
+      />
       <View className="flex-row gap-3">
         <NumberField
           {...form.getFieldProps('openPrice')}

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { useIsOffline } from '../../hooks/useConnection';
-import { useIsQuoteOld } from '../../hooks/useQuotes';
+import { useIsOffline } from '../../hooks/common/useConnection';
+import { useIsQuoteOld } from '../../hooks/market/useQuotes';
 import { formatDate } from '../../i18n/dates';
 import { Card } from '../common/Card';
 import { Figure } from '../common/Figure';

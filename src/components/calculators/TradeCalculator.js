@@ -1,4 +1,4 @@
-import { useExchangeRate } from '../../hooks/useExchangeRate';
+import { useExchangeRate } from '../../hooks/calculators/useExchangeRate';
 import { PipCalculator } from './PipCalculator';
 import { PositionCalculator } from './PositionCalculator';
 import { ProfitCalculator } from './ProfitCalculator';

@@ -5,10 +5,10 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useQuoteSubscription } from '../../hooks/useQuotes';
-import { LOT_RULES } from '../../utils/calculators';
-import { clamp } from '../../utils/clamp';
-import { parseNumber } from '../../utils/parseNumber';
+import { useQuoteSubscription } from '../../hooks/market/useQuotes';
+import { LOT_RULES } from '../../utils/calculators/calculators';
+import { clamp } from '../../utils/common/clamp';
+import { parseNumber } from '../../utils/common/parseNumber';
 import { Field } from '../common/Field';
 import { IconButton } from '../common/IconButton';
 import { NumberField } from '../common/NumberField';
@@ -49,15 +49,15 @@ export function InstrumentField({ instrument, onSelect }) {
   );
 }
 
-/** The `lots` field of a useNumberForm `form`. Its buttons step by 0.01 up to 0.10, then by 0.10. */
+/** The `lots` field of a useAppForm `form`. Its buttons step by 0.01 up to 0.10, then by 0.10. */
 export function LotsField({ form }) {
   const { t } = useTranslation();
 
   function stepLots(direction) {
-    const lots = parseNumber(form.getText('lots')).value ?? new Big(0);
+    const lots = parseNumber(form.getValues('lots')).value ?? new Big(0);
     const isFineStep = direction > 0 ? lots.lt(0.1) : lots.lte(0.1);
     const nextLots = lots.plus(direction * (isFineStep ? 0.01 : 0.1)).toNumber();
-    form.setText('lots', clamp(nextLots, LOT_RULES.min, LOT_RULES.max).toFixed(2));
+    form.setValue('lots', clamp(nextLots, LOT_RULES.min, LOT_RULES.max).toFixed(2));
   }
 
   return (

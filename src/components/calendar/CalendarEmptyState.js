@@ -3,7 +3,7 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { useTranslation } from 'react-i18next';
 
 import { clearCalendarFilter, updateCalendarFilter } from '../../stores/calendarFilterStore';
-import { countActiveFilters } from '../../utils/calendarFilter';
+import { countActiveFilters } from '../../utils/calendar/calendarFilter';
 import { EmptyState } from '../common/EmptyState';
 
 export function CalendarEmptyState({ filter }) {

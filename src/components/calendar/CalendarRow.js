@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { formatDate } from '../../i18n/dates';
 import { formatDay, formatTimeZone } from '../../i18n/events';
-import { getDay, shiftDay } from '../../utils/calendarDays';
+import { getDay, shiftDay } from '../../utils/calendar/calendarDays';
 import { Pill } from '../common/Pill';
 import { SectionHeader } from '../common/SectionHeader';
 import { EventRow } from './EventRow';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useNow } from '../../hooks/useClock';
+import { useNow } from '../../hooks/common/useClock';
 import { formatEventDate, getEventCountryName } from '../../i18n/events';
 import { Flag } from '../common/Flag';
 import { Pill } from '../common/Pill';

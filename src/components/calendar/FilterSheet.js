@@ -2,7 +2,7 @@ import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useEventCountries } from '../../hooks/useEvents';
+import { useEventCountries } from '../../hooks/calendar/useEvents';
 import { getEventCountryName } from '../../i18n/events';
 import {
   clearCalendarFilter,
@@ -14,7 +14,7 @@ import {
   CUSTOM_RANGE,
   EVENT_CATEGORIES,
   IMPACTS,
-} from '../../utils/calendarFilter';
+} from '../../utils/calendar/calendarFilter';
 import { Button } from '../common/Button';
 import { Chip, ChipGroup } from '../common/Chip';
 import { DateField } from '../common/DateField';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { formatDate } from '../../i18n/dates';
 import { updateCalendarFilter } from '../../stores/calendarFilterStore';
-import { CUSTOM_RANGE, QUICK_RANGES } from '../../utils/calendarFilter';
+import { CUSTOM_RANGE, QUICK_RANGES } from '../../utils/calendar/calendarFilter';
 import { Chip, ChipRow } from '../common/Chip';
 
 /** The quick ranges, after the custom range while one is chosen. */

@@ -2,10 +2,10 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
-import { useTheme } from '../../hooks/useTheme';
+import { useTheme } from '../../hooks/common/useTheme';
 import { formatDate } from '../../i18n/dates';
-import { listPriceTicks, listTimeTicks } from '../../utils/chartTicks';
-import { formatPrice } from '../../utils/prices';
+import { listPriceTicks, listTimeTicks } from '../../utils/chart/chartTicks';
+import { formatPrice } from '../../utils/market/prices';
 import { Text } from '../common/Text';
 
 export const PRICE_AXIS_WIDTH = 66;

@@ -1,4 +1,4 @@
-import { useIsStale, useQuote } from '../../hooks/useQuotes';
+import { useIsStale, useQuote } from '../../hooks/market/useQuotes';
 import { PriceLine } from './PriceLine';
 
 /** The live bid, coloured by its direction from `openPrice`. */

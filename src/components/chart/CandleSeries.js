@@ -1,7 +1,7 @@
 import Svg, { G, Path } from 'react-native-svg';
 
-import { useTheme } from '../../hooks/useTheme';
-import { buildBodyPath, buildRangePath, buildTickPath } from '../../utils/chartGeometry';
+import { useTheme } from '../../hooks/common/useTheme';
+import { buildBodyPath, buildRangePath, buildTickPath } from '../../utils/chart/chartGeometry';
 
 const BODY_WIDTH_RATIO = 0.68;
 

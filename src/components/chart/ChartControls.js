@@ -6,7 +6,7 @@ import ChartNoAxesColumn from 'lucide-react-native/icons/chart-no-axes-column';
 import { useTranslation } from 'react-i18next';
 
 import { useChartStore } from '../../stores/chartStore';
-import { FRAME_DURATIONS } from '../../utils/frames';
+import { FRAME_DURATIONS } from '../../utils/chart/frames';
 import { IconButton } from '../common/IconButton';
 import { SegmentedControl } from '../common/SegmentedControl';
 import { TutorialTarget } from '../onboarding/TutorialTarget';

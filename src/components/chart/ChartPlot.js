@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
-import { useChartGestures } from '../../hooks/useChartGestures';
-import { createGeometry } from '../../utils/chartGeometry';
+import { useChartGestures } from '../../hooks/chart/useChartGestures';
+import { createGeometry } from '../../utils/chart/chartGeometry';
 import { IconButton } from '../common/IconButton';
 import { Axes, PRICE_AXIS_WIDTH, TIME_AXIS_HEIGHT } from './Axes';
 import { BidLine } from './BidLine';

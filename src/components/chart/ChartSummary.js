@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useCandleHistory, useCandleSeries } from '../../hooks/useCandles';
-import { useIsStale, useQuote } from '../../hooks/useQuotes';
-import { formatPrice, NO_VALUE } from '../../utils/prices';
+import { useCandleHistory, useCandleSeries } from '../../hooks/chart/useCandles';
+import { useIsStale, useQuote } from '../../hooks/market/useQuotes';
+import { formatPrice, NO_VALUE } from '../../utils/market/prices';
 import { Text } from '../common/Text';
 import { DayChange } from '../market/Change';
 import { MarketStatus } from '../market/MarketStatus';

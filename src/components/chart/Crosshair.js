@@ -1,9 +1,9 @@
 import { View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
 
-import { useTheme } from '../../hooks/useTheme';
+import { useTheme } from '../../hooks/common/useTheme';
 import { formatCandleTime } from '../../i18n/candleTimes';
-import { clamp } from '../../utils/clamp';
+import { clamp } from '../../utils/common/clamp';
 import { Text } from '../common/Text';
 import { PriceLine } from './PriceLine';
 

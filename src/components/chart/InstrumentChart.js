@@ -5,9 +5,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useAlertLevels } from '../../hooks/useAlerts';
-import { useLandscape } from '../../hooks/useLandscape';
-import { useQuoteSubscription } from '../../hooks/useQuotes';
+import { useAlertLevels } from '../../hooks/alerts/useAlerts';
+import { useLandscape } from '../../hooks/chart/useLandscape';
+import { useQuoteSubscription } from '../../hooks/market/useQuotes';
 import { useChartStore } from '../../stores/chartStore';
 import { PriceAlertSheet } from '../alerts/PriceAlertSheet';
 import { Button } from '../common/Button';

@@ -1,8 +1,8 @@
 import { I18nManager, View } from 'react-native';
 import { LineChart } from 'react-native-gifted-charts';
 
-import { useTheme } from '../../hooks/useTheme';
-import { clamp } from '../../utils/clamp';
+import { useTheme } from '../../hooks/common/useTheme';
+import { clamp } from '../../utils/common/clamp';
 
 /** gifted-charts draws a value this many points above where its scale puts it. */
 const LIBRARY_OFFSET = 1;

@@ -3,7 +3,7 @@ import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useClusterItems } from '../../hooks/useChartMarkers';
+import { useClusterItems } from '../../hooks/chart/useChartMarkers';
 import { formatDate } from '../../i18n/dates';
 import { EventRow } from '../calendar/EventRow';
 import { QueryBoundary } from '../common/QueryBoundary';

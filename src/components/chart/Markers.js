@@ -3,10 +3,10 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useMarkerClusters } from '../../hooks/useChartMarkers';
+import { useMarkerClusters } from '../../hooks/chart/useChartMarkers';
 import { formatCandleTime } from '../../i18n/candleTimes';
-import { MARKER_SPACING } from '../../utils/chartMarkers';
-import { HIGH_IMPACT } from '../../utils/releases';
+import { MARKER_SPACING } from '../../utils/chart/chartMarkers';
+import { HIGH_IMPACT } from '../../utils/releases/releases';
 import { Flag } from '../common/Flag';
 import { Icon } from '../common/Icon';
 import { Text } from '../common/Text';

@@ -1,7 +1,7 @@
 import Svg, { Line } from 'react-native-svg';
 
-import { useTheme } from '../../hooks/useTheme';
-import { FRAME_DURATIONS } from '../../utils/frames';
+import { useTheme } from '../../hooks/common/useTheme';
+import { FRAME_DURATIONS } from '../../utils/chart/frames';
 
 /** A dashed line behind the candle that contains `moment`, while that candle is visible. */
 export function MomentLine({ moment, frame, geometry }) {

@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { formatPrice } from '../../utils/prices';
+import { formatPrice } from '../../utils/market/prices';
 import { Text } from '../common/Text';
 
 export const READOUT_HEIGHT = 24;

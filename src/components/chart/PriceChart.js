@@ -4,11 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { LEFT_TO_RIGHT } from '../../constants/typography';
-import { CANDLE_PAGE_SIZE, useCandleHistory, useCandleSeries } from '../../hooks/useCandles';
+import { useCandleHistory, useCandleSeries } from '../../hooks/chart/useCandles';
+import { loadNextPage } from '../../services/cache/paging';
 import { getServerTime } from '../../stores/clockStore';
-import { FRAME_DURATIONS } from '../../utils/frames';
+import { CANDLE_PAGE_SIZE, FRAME_DURATIONS } from '../../utils/chart/frames';
 import { EmptyState } from '../common/EmptyState';
-import { Notice } from '../common/Notice';
+import { NextPageFooter } from '../common/NextPageFooter';
 import { QueryBoundary } from '../common/QueryBoundary';
 import { ChartPlot } from './ChartPlot';
 import { ChartSkeleton } from './ChartSkeleton';
@@ -38,10 +39,6 @@ export function PriceChart({ instrument, frame, moment, onLeaveMoment, ...plotPr
     isLive: !before,
   });
 
-  function loadOlderCandles() {
-    if (query.hasNextPage && !query.isFetching && !query.isError) query.fetchNextPage();
-  }
-
   function renderPlot() {
     if (series.length > 0) {
       return (
@@ -53,7 +50,7 @@ export function PriceChart({ instrument, frame, moment, onLeaveMoment, ...plotPr
             series={series}
             size={size}
             moment={moment}
-            onNearOldest={loadOlderCandles}
+            onNearOldest={() => loadNextPage(query)}
             onLeaveMoment={onLeaveMoment}
             onSelectCluster={setCluster}
           />
@@ -78,13 +75,7 @@ export function PriceChart({ instrument, frame, moment, onLeaveMoment, ...plotPr
       <QueryBoundary query={query} errorTitle={t('chart.loadError')} skeleton={<ChartSkeleton />}>
         {renderPlot}
       </QueryBoundary>
-      {query.isFetchNextPageError && (
-        <Notice
-          message={t('chart.olderError')}
-          action={{ label: t('common.retry'), onPress: () => query.fetchNextPage() }}
-          className="mx-4 mt-7"
-        />
-      )}
+      {query.isFetchNextPageError && <NextPageFooter query={query} />}
       {cluster && (
         <MarkerSheet symbol={symbol} frame={frame} cluster={cluster} onClose={closeCluster} />
       )}

@@ -1,9 +1,9 @@
 import { View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
 
-import { useTheme } from '../../hooks/useTheme';
-import { clamp } from '../../utils/clamp';
-import { formatPrice } from '../../utils/prices';
+import { useTheme } from '../../hooks/common/useTheme';
+import { clamp } from '../../utils/common/clamp';
+import { formatPrice } from '../../utils/market/prices';
 import { Text } from '../common/Text';
 import { PRICE_AXIS_WIDTH } from './Axes';
 

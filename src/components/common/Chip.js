@@ -1,6 +1,6 @@
 import { ScrollView, View } from 'react-native';
 
-import { playSelectionHaptic } from '../../services/feedback';
+import { playSelectionHaptic } from '../../services/shell/feedback';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 

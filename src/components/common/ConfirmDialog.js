@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 import { Dialog, Portal } from 'react-native-paper';
 
-import { useTheme } from '../../hooks/useTheme';
+import { useTheme } from '../../hooks/common/useTheme';
 import { Button } from './Button';
 import { FieldError } from './Field';
 import { Text } from './Text';

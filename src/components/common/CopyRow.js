@@ -3,7 +3,7 @@ import Copy from 'lucide-react-native/icons/copy';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { showSuccess } from '../../services/feedback';
+import { showSuccess } from '../../services/shell/feedback';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 

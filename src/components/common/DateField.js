@@ -6,7 +6,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useTheme } from '../../hooks/useTheme';
+import { useTheme } from '../../hooks/common/useTheme';
 import { formatDate } from '../../i18n/dates';
 import { services } from '../../services/providedServices';
 import { SelectField } from './SelectField';

@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { View } from 'react-native';
 
-import { useTheme } from '../../hooks/useTheme';
+import { useTheme } from '../../hooks/common/useTheme';
 
 const MIRRORED = { transform: [{ scaleX: -1 }] };
 

@@ -3,7 +3,7 @@ import { createContext, useContext } from 'react';
 import { TextInput } from 'react-native';
 
 import { FIGURE_STYLE, FONTS, MAX_FONT_SCALE, TEXT_VARIANTS } from '../../constants/typography';
-import { useTheme } from '../../hooks/useTheme';
+import { useTheme } from '../../hooks/common/useTheme';
 
 /** True inside a Sheet, which stays above the keyboard only with its own kind of input. */
 export const InsideSheetContext = createContext(false);

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { formatAmount } from '../../i18n/numbers';
-import { parseNumber } from '../../utils/parseNumber';
+import { parseNumber } from '../../utils/common/parseNumber';
 import { TextField } from './TextField';
 
 function formatLimit(limit) {

@@ -3,8 +3,8 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useNow } from '../../hooks/useClock';
-import { useIsOffline } from '../../hooks/useConnection';
+import { useNow } from '../../hooks/common/useClock';
+import { useIsOffline } from '../../hooks/common/useConnection';
 import { formatDate } from '../../i18n/dates';
 import { useConnectionStore } from '../../stores/connectionStore';
 import { Icon } from './Icon';

@@ -5,8 +5,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { playSelectionHaptic } from '../../services/feedback';
-import { matchesQuery } from '../../utils/search';
+import { playSelectionHaptic } from '../../services/shell/feedback';
+import { matchesQuery } from '../../utils/common/search';
 import { EmptyState } from './EmptyState';
 import { Icon } from './Icon';
 import { ListRow } from './ListRow';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { RefreshControl } from 'react-native';
 
-import { useTheme } from '../../hooks/useTheme';
+import { useTheme } from '../../hooks/common/useTheme';
 
 /** A list's `refreshControl`. It spins until the promise of `onRefresh` settles. */
 export function PullToRefresh({ onRefresh, ...props }) {

@@ -1,7 +1,8 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useIsOffline } from '../../hooks/useConnection';
+import { useIsOffline } from '../../hooks/common/useConnection';
 import { getErrorMessage } from '../../i18n/errors';
 import { formatAmount } from '../../i18n/numbers';
 import { Button } from './Button';
@@ -11,7 +12,7 @@ import { Figure } from './Figure';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
 
-/** The last step before money moves. `children` are DetailRows; `mutation` is the request's state. */
+/** The last step before money moves. `children` are DetailRows; `mutation` is a useSubmission. */
 export function ReviewSheet({
   title,
   amount,
@@ -25,7 +26,14 @@ export function ReviewSheet({
 }) {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
-  const { error, isPending } = mutation;
+  const { error, isPending, isBlocked } = mutation;
+  const isUnsettled = isBlocked && !isPending;
+
+  // The form beneath shows the SubmissionNotice.
+  useEffect(() => {
+    if (isUnsettled) onClose();
+  }, [isUnsettled, onClose]);
+
   return (
     <Sheet visible title={title} onClose={onClose}>
       <View className="items-center">

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MAX_CONTROL_SCALE } from '../../constants/typography';
-import { goBack } from '../../services/navigation';
+import { goBack } from '../../services/shell/navigation';
 import { IconButton } from './IconButton';
 import { OfflineBanner } from './OfflineBanner';
 import { Text } from './Text';

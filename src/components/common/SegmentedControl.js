@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
 import { MAX_CONTROL_SCALE } from '../../constants/typography';
-import { playSelectionHaptic } from '../../services/feedback';
+import { playSelectionHaptic } from '../../services/shell/feedback';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';

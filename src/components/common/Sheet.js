@@ -6,8 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useBackHandler } from '../../hooks/useBackHandler';
-import { useTheme } from '../../hooks/useTheme';
+import { useBackHandler } from '../../hooks/common/useBackHandler';
+import { useTheme } from '../../hooks/common/useTheme';
 import { IconButton } from './IconButton';
 import { InsideSheetContext } from './Input';
 import { Text } from './Text';

@@ -2,7 +2,8 @@ import LogIn from 'lucide-react-native/icons/log-in';
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { requireSignIn, useUser } from '../../hooks/useSession';
+import { useUser } from '../../hooks/session/useSession';
+import { requireSignIn } from '../../services/session/signInPrompt';
 import { EmptyState } from './EmptyState';
 
 /** Shows a guest what signing in gives. Its children remount for another user. */

@@ -1,6 +1,6 @@
 import { Switch as PaperSwitch } from 'react-native-paper';
 
-import { useTheme } from '../../hooks/useTheme';
+import { useTheme } from '../../hooks/common/useTheme';
 
 export function Switch({ label, ...props }) {
   const { colors } = useTheme();

@@ -9,7 +9,7 @@ import {
   MAX_FONT_SCALE,
   TEXT_VARIANTS,
 } from '../../constants/typography';
-import { useTheme } from '../../hooks/useTheme';
+import { useTheme } from '../../hooks/common/useTheme';
 import { isolateLeftToRight } from '../../i18n/numbers';
 
 // React Native mirrors `left` and `right` in a right-to-left layout.

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 
-import { useMajorSymbols, usePortfolios } from '../../hooks/usePortfolios';
+import { useMajorSymbols, usePortfolios } from '../../hooks/portfolios/usePortfolios';
 import { Button } from '../common/Button';
 import { SectionHeader } from '../common/SectionHeader';
 import { MarketStatus } from '../market/MarketStatus';

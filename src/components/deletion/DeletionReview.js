@@ -2,8 +2,8 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useIsOffline } from '../../hooks/useConnection';
-import { useDeleteUserData } from '../../hooks/useDeletion';
+import { useIsOffline } from '../../hooks/common/useConnection';
+import { useDeleteUserData } from '../../hooks/deletion/useDeletion';
 import { getErrorMessage } from '../../i18n/errors';
 import { Button } from '../common/Button';
 import { ConfirmDialog } from '../common/ConfirmDialog';

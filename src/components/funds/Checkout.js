@@ -4,9 +4,9 @@ import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { refetchUserResources } from '../../hooks/useSession';
-import { goBack } from '../../services/navigation';
+import { refetchUserResources } from '../../services/cache/queryClient';
 import { services } from '../../services/providedServices';
+import { goBack } from '../../services/shell/navigation';
 import { EmptyState } from '../common/EmptyState';
 import { ListSkeleton } from '../common/Skeleton';
 

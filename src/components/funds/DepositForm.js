@@ -2,17 +2,17 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useIsOffline } from '../../hooks/useConnection';
-import { useNumberForm } from '../../hooks/useNumberForm';
-import { useCreateTransaction } from '../../hooks/useTransactions';
-import { createMoneyRules, describeAccount } from '../../utils/accounts';
+import { useAppForm } from '../../hooks/common/useAppForm';
+import { useIsOffline } from '../../hooks/common/useConnection';
+import { useCreateTransaction } from '../../hooks/funds/useTransactions';
+import { createMoneyRules, describeAccount } from '../../utils/account/accounts';
 import { AmountField } from '../account/AmountField';
 import { RiskWarning } from '../account/RiskWarning';
 import { Button } from '../common/Button';
+import { ChoiceField } from '../common/ChoiceField';
 import { DetailRow } from '../common/DetailRow';
-import { Field } from '../common/Field';
 import { ReviewSheet } from '../common/ReviewSheet';
-import { SegmentedControl } from '../common/SegmentedControl';
+import { SubmissionNotice } from '../common/SubmissionNotice';
 
 const AMOUNT_PRESETS = [100, 250, 500, 1000];
 const METHODS = ['card', 'bank'];
@@ -20,20 +20,23 @@ const METHODS = ['card', 'bank'];
 export function DepositForm({ account, limits }) {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
-  const [method, setMethod] = useState(METHODS[0]);
   const [isReviewing, setIsReviewing] = useState(false);
-  const form = useNumberForm({ amount: createMoneyRules(limits) }, { amount: '' });
+  const form = useAppForm({
+    numberRules: { amount: createMoneyRules(limits) },
+    defaultValues: { amount: '', method: METHODS[0] },
+  });
+  const { method } = form.values;
   const mutation = useCreateTransaction();
-  const amount = form.values?.amount.toFixed(2);
+  const amount = form.numbers?.amount.toFixed(2);
 
-  function closeReview() {
-    setIsReviewing(false);
-    if (!mutation.isPending) mutation.reset();
+  function openReview() {
+    mutation.reset();
+    setIsReviewing(true);
   }
 
   function handleCreated({ id, checkoutUrl }) {
     setIsReviewing(false);
-    form.reset();
+    form.resetField('amount');
     router.push(`/transaction/${id}`);
     if (checkoutUrl) router.push(`/checkout/${id}`);
   }
@@ -41,17 +44,18 @@ export function DepositForm({ account, limits }) {
   return (
     <>
       <AmountField form={form} currency={account.currency} presets={AMOUNT_PRESETS} />
-      <Field label={t('funds.method')} hint={t(`funds.methodHints.${method}`)}>
-        <SegmentedControl
-          options={METHODS.map((value) => ({ value, label: t(`funds.methods.${value}`) }))}
-          value={method}
-          onChange={setMethod}
-        />
-      </Field>
+      <ChoiceField
+        {...form.getFieldProps('method')}
+        label={t('funds.method')}
+        hint={t(`funds.methodHints.${method}`)}
+        options={METHODS.map((value) => ({ value, label: t(`funds.methods.${value}`) }))}
+      />
+      <SubmissionNotice mutation={mutation} />
       <Button
         label={t('funds.reviewDeposit')}
-        disabled={isOffline || !amount}
-        onPress={() => setIsReviewing(true)}
+        loading={mutation.isPending}
+        disabled={isOffline || !amount || mutation.isBlocked}
+        onPress={openReview}
       />
       <RiskWarning />
       {isReviewing && amount && (
@@ -68,7 +72,7 @@ export function DepositForm({ account, limits }) {
               { onSuccess: handleCreated },
             )
           }
-          onClose={closeReview}
+          onClose={() => setIsReviewing(false)}
         >
           <DetailRow numeric label={t('funds.toAccount')} value={describeAccount(account)} />
           <DetailRow label={t('funds.method')} value={t(`funds.methods.${method}`)} />

@@ -4,9 +4,9 @@ import Wallet from 'lucide-react-native/icons/wallet';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useIsOffline } from '../../hooks/useConnection';
-import { refetchUserResources } from '../../hooks/useSession';
-import { isFundable } from '../../utils/accounts';
+import { useIsOffline } from '../../hooks/common/useConnection';
+import { refetchUserResources } from '../../services/cache/queryClient';
+import { isFundable } from '../../utils/account/accounts';
 import { AccountField } from '../account/AccountField';
 import { EmptyState } from '../common/EmptyState';
 import { Notice } from '../common/Notice';

@@ -3,9 +3,9 @@ import CreditCard from 'lucide-react-native/icons/credit-card';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useIsOffline } from '../../hooks/useConnection';
-import { useCancelTransaction } from '../../hooks/useTransactions';
-import { showError } from '../../services/feedback';
+import { useIsOffline } from '../../hooks/common/useConnection';
+import { useCancelTransaction } from '../../hooks/funds/useTransactions';
+import { showError } from '../../services/shell/feedback';
 import { Button } from '../common/Button';
 import { ConfirmDialog } from '../common/ConfirmDialog';
 
@@ -44,10 +44,7 @@ export function TransactionActions({ transaction }) {
         cancelLabel={t('funds.keep')}
         loading={cancellation.isPending}
         onConfirm={() =>
-          cancellation
-            .mutateAsync(id)
-            .catch(showError)
-            .finally(() => setIsConfirming(false))
+          cancellation.mutate(id, { onError: showError, onSettled: () => setIsConfirming(false) })
         }
         onCancel={() => setIsConfirming(false)}
       />

@@ -5,13 +5,13 @@ import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useTransactions } from '../../hooks/useTransactions';
+import { useTransactions } from '../../hooks/funds/useTransactions';
 import { formatDate } from '../../i18n/dates';
-import { Button } from '../common/Button';
 import { Card, ListCard } from '../common/Card';
 import { EmptyState } from '../common/EmptyState';
 import { Icon } from '../common/Icon';
 import { ListRow } from '../common/ListRow';
+import { NextPageFooter } from '../common/NextPageFooter';
 import { TINTS } from '../common/Pill';
 import { QueryBoundary } from '../common/QueryBoundary';
 import { SectionHeader } from '../common/SectionHeader';
@@ -64,19 +64,14 @@ export function TransactionHistory({ accountId }) {
       );
     }
     return (
-      <ListCard>
-        {transactions.map((transaction) => (
-          <TransactionRow key={transaction.id} transaction={transaction} />
-        ))}
-        {query.hasNextPage && (
-          <Button
-            variant="plain"
-            label={query.isFetchNextPageError ? t('common.retry') : t('funds.showOlder')}
-            loading={query.isFetchingNextPage}
-            onPress={() => query.fetchNextPage()}
-          />
-        )}
-      </ListCard>
+      <>
+        <ListCard>
+          {transactions.map((transaction) => (
+            <TransactionRow key={transaction.id} transaction={transaction} />
+          ))}
+        </ListCard>
+        <NextPageFooter query={query} />
+      </>
     );
   }
 

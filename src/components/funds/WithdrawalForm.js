@@ -2,20 +2,21 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useBankAccountForm } from '../../hooks/useBankAccountForm';
-import { useIsOffline } from '../../hooks/useConnection';
-import { useNumberForm } from '../../hooks/useNumberForm';
-import { useCreateTransaction, useWithdrawalPreview } from '../../hooks/useTransactions';
+import { useAppForm } from '../../hooks/common/useAppForm';
+import { useIsOffline } from '../../hooks/common/useConnection';
+import { useBankAccountForm } from '../../hooks/funds/useBankAccountForm';
+import { useCreateTransaction, useWithdrawalPreview } from '../../hooks/funds/useTransactions';
 import { getErrorMessage } from '../../i18n/errors';
 import { formatMoney, isolateLeftToRight } from '../../i18n/numbers';
-import { showSuccess } from '../../services/feedback';
-import { createMoneyRules, describeAccount } from '../../utils/accounts';
+import { showSuccess } from '../../services/shell/feedback';
+import { createMoneyRules, describeAccount } from '../../utils/account/accounts';
 import { AmountField } from '../account/AmountField';
 import { Button } from '../common/Button';
 import { DetailRow } from '../common/DetailRow';
 import { Field } from '../common/Field';
 import { Notice } from '../common/Notice';
 import { ReviewSheet } from '../common/ReviewSheet';
+import { SubmissionNotice } from '../common/SubmissionNotice';
 import { BankAccountFields } from './BankAccountFields';
 import { PayoutList } from './PayoutList';
 import { describeMethod } from './transactionText';
@@ -24,15 +25,17 @@ export function WithdrawalForm({ account, limits }) {
   const { t } = useTranslation();
   const { currency } = account;
   const isOffline = useIsOffline();
-  const amountForm = useNumberForm({ amount: createMoneyRules(limits) }, { amount: '' });
-  const amount = amountForm.values?.amount.toFixed(2);
+  const amountForm = useAppForm({
+    numberRules: { amount: createMoneyRules(limits) },
+    defaultValues: { amount: '' },
+  });
+  const amount = amountForm.numbers?.amount.toFixed(2);
   const preview = useWithdrawalPreview(account.id, amount);
   const refusal = preview.error?.isRefusal ? preview.error : null;
   const plan = preview.isSuccess ? preview.data : null;
   const bank = useBankAccountForm(plan?.previousBankAccount);
   const mutation = useCreateTransaction();
-  // Frozen on opening the review: after a timeout the amount may already be reserved, and the
-  // preview then refuses it, but Retry must still send the same request.
+  // Frozen on opening the review, since the preview changes once the amount is reserved.
   const [review, setReview] = useState(null);
 
   const openReview = bank.form.handleSubmit(() => {
@@ -80,10 +83,11 @@ export function WithdrawalForm({ account, limits }) {
           action={{ label: t('common.retry'), onPress: () => preview.refetch() }}
         />
       )}
+      <SubmissionNotice mutation={mutation} />
       <Button
         label={t('funds.reviewWithdrawal')}
-        loading={preview.isLoading}
-        disabled={isOffline || !plan}
+        loading={preview.isLoading || mutation.isPending}
+        disabled={isOffline || !plan || mutation.isBlocked}
         onPress={openReview}
       />
       {review && (

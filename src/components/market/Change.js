@@ -5,8 +5,8 @@ import { memo } from 'react';
 import { View } from 'react-native';
 
 import { LEFT_TO_RIGHT } from '../../constants/typography';
-import { useIsStale, useQuote } from '../../hooks/useQuotes';
-import { formatPercent, getChangeTone, NO_VALUE } from '../../utils/prices';
+import { useIsStale, useQuote } from '../../hooks/market/useQuotes';
+import { formatPercent, getChangeTone, NO_VALUE } from '../../utils/market/prices';
 import { Icon } from '../common/Icon';
 import { Text } from '../common/Text';
 

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 
-import { useQuoteLabel } from '../../hooks/useQuoteLabel';
-import { getChartPath } from '../../utils/symbols';
+import { useQuoteLabel } from '../../hooks/market/useQuoteLabel';
+import { getChartPath } from '../../utils/market/symbols';
 import { Touchable } from '../common/Touchable';
 
 /** Opens the chart of `instrument`. A tick updates its label without re-rendering its children. */

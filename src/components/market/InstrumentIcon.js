@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { View } from 'react-native';
 
 import { LEFT_TO_RIGHT } from '../../constants/typography';
-import { useTheme } from '../../hooks/useTheme';
+import { useTheme } from '../../hooks/common/useTheme';
 import { Flag } from '../common/Flag';
 import { Text } from '../common/Text';
 

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { useInstruments } from '../../hooks/useInstruments';
+import { useInstruments } from '../../hooks/market/useInstruments';
 import { getInstrumentName, getInstrumentSearchText } from '../../i18n/names';
 import { OptionSheet } from '../common/OptionSheet';
 import { InstrumentIcon } from './InstrumentIcon';

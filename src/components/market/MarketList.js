@@ -2,8 +2,8 @@ import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useQuoteSubscription } from '../../hooks/useQuotes';
-import { queryClient } from '../../services/queryClient';
+import { useQuoteSubscription } from '../../hooks/market/useQuotes';
+import { queryClient } from '../../services/cache/queryClient';
 import { PullToRefresh } from '../common/PullToRefresh';
 import { Text } from '../common/Text';
 import { MarketRow, useRowLayout } from './MarketRow';

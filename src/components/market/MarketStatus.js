@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { useIsOffline } from '../../hooks/useConnection';
-import { useIsQuoteOld, useQuote } from '../../hooks/useQuotes';
+import { useIsOffline } from '../../hooks/common/useConnection';
+import { useIsQuoteOld, useQuote } from '../../hooks/market/useQuotes';
 import { useConnectionStore } from '../../stores/connectionStore';
 import { Pill } from '../common/Pill';
 

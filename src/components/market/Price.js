@@ -2,10 +2,10 @@ import { memo } from 'react';
 import { Text, View } from 'react-native';
 
 import { FIGURE_STYLE, FONTS, LEFT_TO_RIGHT, MAX_FIGURE_SCALE } from '../../constants/typography';
-import { useIsStale, useQuote } from '../../hooks/useQuotes';
-import { useTheme } from '../../hooks/useTheme';
-import { useTickTone } from '../../hooks/useTickTone';
-import { formatPrice, NO_VALUE, splitPrice } from '../../utils/prices';
+import { useTheme } from '../../hooks/common/useTheme';
+import { useIsStale, useQuote } from '../../hooks/market/useQuotes';
+import { useTickTone } from '../../hooks/market/useTickTone';
+import { formatPrice, NO_VALUE, splitPrice } from '../../utils/market/prices';
 
 const ROW_STYLE = {
   ...LEFT_TO_RIGHT,

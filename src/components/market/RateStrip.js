@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
-import { useInstruments } from '../../hooks/useInstruments';
-import { useQuoteSubscription } from '../../hooks/useQuotes';
-import { selectInstruments } from '../../utils/symbols';
+import { useInstruments } from '../../hooks/market/useInstruments';
+import { useQuoteSubscription } from '../../hooks/market/useQuotes';
+import { selectInstruments } from '../../utils/market/symbols';
 import { QueryBoundary } from '../common/QueryBoundary';
 import { Skeleton, SkeletonBlock } from '../common/Skeleton';
 import { RateCard } from './RateCard';

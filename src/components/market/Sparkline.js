@@ -2,10 +2,10 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import Svg, { Polygon, Polyline } from 'react-native-svg';
 
-import { useIsStale, useQuote } from '../../hooks/useQuotes';
-import { useSparkline } from '../../hooks/useSparkline';
-import { useTheme } from '../../hooks/useTheme';
-import { getChangeTone } from '../../utils/prices';
+import { useTheme } from '../../hooks/common/useTheme';
+import { useIsStale, useQuote } from '../../hooks/market/useQuotes';
+import { useSparkline } from '../../hooks/market/useSparkline';
+import { getChangeTone } from '../../utils/market/prices';
 
 const STROKE_WIDTH = 1.5;
 

@@ -2,8 +2,8 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useLiveSpread } from '../../hooks/useSpreads';
-import { formatPips } from '../../utils/releases';
+import { useLiveSpread } from '../../hooks/market/useSpreads';
+import { formatPips } from '../../utils/releases/releases';
 import { Icon } from '../common/Icon';
 import { Text } from '../common/Text';
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { formatDate } from '../../i18n/dates';
-import { openArticleSource } from '../../services/articleActions';
+import { openArticleSource } from '../../services/news/articleActions';
 import { Button } from '../common/Button';
 import { QueryBoundary } from '../common/QueryBoundary';
 import { ScrollBody } from '../common/ScrollBody';

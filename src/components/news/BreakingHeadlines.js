@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { BREAKING_FILTER } from '../../constants/news';
-import { useArticleAge } from '../../hooks/useArticleAge';
-import { useNewsList } from '../../hooks/useNews';
+import { useArticleAge } from '../../hooks/news/useArticleAge';
+import { useNewsList } from '../../hooks/news/useNews';
 import { formatShortArticleAge } from '../../i18n/articleTimes';
 import { ListCard } from '../common/Card';
 import { QueryBoundary } from '../common/QueryBoundary';

@@ -6,10 +6,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { MAX_FEED_SYMBOLS, NEWS_CATEGORIES } from '../../constants/news';
-import { useFeedPreferencesEditor } from '../../hooks/useFeedPreferences';
+import { useFeedPreferencesEditor } from '../../hooks/news/useFeedPreferences';
 import { getErrorMessage } from '../../i18n/errors';
 import { getInstrumentName } from '../../i18n/names';
-import { showNotification } from '../../services/feedback';
+import { showNotification } from '../../services/shell/feedback';
 import { useNewsStore } from '../../stores/newsStore';
 import { Button } from '../common/Button';
 import { ListCard } from '../common/Card';

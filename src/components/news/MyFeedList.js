@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useTranslation } from 'react-i18next';
 
-import { useFeedPreferences } from '../../hooks/useFeedPreferences';
+import { useFeedPreferences } from '../../hooks/news/useFeedPreferences';
 import { EmptyState } from '../common/EmptyState';
 import { QueryBoundary } from '../common/QueryBoundary';
 import { NewsList } from './NewsList';

@@ -6,16 +6,18 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Animated, { FadeInUp } from 'react-native-reanimated';
 
-import { useNewsList } from '../../hooks/useNews';
-import { useQuoteSubscription } from '../../hooks/useQuotes';
-import { useShownArticles } from '../../hooks/useShownArticles';
+import { useQuoteSubscription } from '../../hooks/market/useQuotes';
+import { useNewsList } from '../../hooks/news/useNews';
+import { useShownArticles } from '../../hooks/news/useShownArticles';
+import { loadNextPage } from '../../services/cache/paging';
 import { Icon } from '../common/Icon';
+import { NextPageFooter } from '../common/NextPageFooter';
 import { PullToRefresh } from '../common/PullToRefresh';
 import { QueryBoundary } from '../common/QueryBoundary';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
 import { getTeaserSymbols } from './ArticleTeaser';
-import { NewsSkeleton, NextPageStatus, NoNews } from './NewsListStates';
+import { NewsSkeleton, NoNews } from './NewsListStates';
 
 const SCROLLED_OFFSET = 24;
 
@@ -44,13 +46,6 @@ function ArticleRows({ query, Row }) {
   useScrollToTop(listRef);
   useQuoteSubscription(shownArticles.flatMap(getTeaserSymbols).sort());
 
-  async function loadNextPage() {
-    if (!query.hasNextPage || query.isError) return;
-    // Waits for a running refetch, which fetchNextPage would cancel or be absorbed by.
-    if (query.isRefetching) await query.refetch({ cancelRefetch: false });
-    query.fetchNextPage({ cancelRefetch: false });
-  }
-
   function renderRow({ item }) {
     if (!enteringIds.includes(item.id)) return <Row article={item} />;
     // The key remounts a recycled cell, which starts the animation.
@@ -71,9 +66,9 @@ function ArticleRows({ query, Row }) {
         renderItem={renderRow}
         maintainVisibleContentPosition={{ disabled: true }}
         onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > SCROLLED_OFFSET)}
-        onEndReached={loadNextPage}
+        onEndReached={() => loadNextPage(query)}
         onEndReachedThreshold={1}
-        ListFooterComponent={<NextPageStatus query={query} />}
+        ListFooterComponent={<NextPageFooter query={query} />}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         refreshControl={<PullToRefresh onRefresh={() => query.refetch()} />}

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { EmptyState } from '../common/EmptyState';
-import { Notice } from '../common/Notice';
 import { Skeleton, SkeletonBlock } from '../common/Skeleton';
 
 export function NewsSkeleton({ rowCount = 5 }) {
@@ -34,20 +33,6 @@ export function NoNews({ query, compact }) {
         loading: query.isFetching,
         onPress: () => query.refetch(),
       }}
-    />
-  );
-}
-
-export function NextPageStatus({ query }) {
-  const { t } = useTranslation();
-  if (!query.hasNextPage) return null;
-  if (!query.isError || query.isFetching) return <NewsSkeleton rowCount={1} />;
-  return (
-    <Notice
-      tint="neutral"
-      message={t('news.loadMoreError')}
-      action={{ label: t('common.retry'), onPress: () => query.fetchNextPage() }}
-      className="m-4"
     />
   );
 }

@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { View } from 'react-native';
 
-import { useArticleAge } from '../../hooks/useArticleAge';
+import { useArticleAge } from '../../hooks/news/useArticleAge';
 import { formatArticleAge } from '../../i18n/articleTimes';
 import { Text } from '../common/Text';
 import { ArticleLink } from './ArticleLink';

@@ -2,10 +2,10 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useInstruments } from '../../hooks/useInstruments';
-import { useQuoteSubscription } from '../../hooks/useQuotes';
-import { useBasePrices } from '../../hooks/useReleases';
-import { selectInstruments } from '../../utils/symbols';
+import { useInstruments } from '../../hooks/market/useInstruments';
+import { useQuoteSubscription } from '../../hooks/market/useQuotes';
+import { useBasePrices } from '../../hooks/releases/useReleases';
+import { selectInstruments } from '../../utils/market/symbols';
 import { ListCard } from '../common/Card';
 import { Icon } from '../common/Icon';
 import { SectionHeader } from '../common/SectionHeader';

@@ -3,7 +3,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useArticleAge } from '../../hooks/useArticleAge';
+import { useArticleAge } from '../../hooks/news/useArticleAge';
 import { formatDate } from '../../i18n/dates';
 import { Text } from '../common/Text';
 import { ArticleLink } from './ArticleLink';

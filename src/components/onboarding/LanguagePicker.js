@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { LANGUAGES } from '../../i18n/languages';
-import { playSelectionHaptic } from '../../services/feedback';
+import { playSelectionHaptic } from '../../services/shell/feedback';
 import { Button } from '../common/Button';
 import { Icon } from '../common/Icon';
 import { ScrollBody } from '../common/ScrollBody';

@@ -3,11 +3,11 @@ import { useState } from 'react';
 import { BackHandler, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useBackHandler } from '../../hooks/useBackHandler';
-import { showError } from '../../services/feedback';
-import { changeLanguage } from '../../services/language';
-import { openFromTabs } from '../../services/openFromTabs';
-import { startTutorial } from '../../services/tutorial';
+import { useBackHandler } from '../../hooks/common/useBackHandler';
+import { showError } from '../../services/shell/feedback';
+import { changeLanguage } from '../../services/shell/language';
+import { openFromTabs } from '../../services/shell/openFromTabs';
+import { startTutorial } from '../../services/shell/tutorial';
 import { useSettingsStore } from '../../stores/settingsStore';
 import { LanguagePicker } from './LanguagePicker';
 import { TutorialOffer } from './TutorialOffer';

@@ -2,7 +2,7 @@ import { useNavigation } from 'expo-router';
 import Compass from 'lucide-react-native/icons/compass';
 import { useTranslation } from 'react-i18next';
 
-import { startTutorial } from '../../services/tutorial';
+import { startTutorial } from '../../services/shell/tutorial';
 import { ListRow } from '../common/ListRow';
 
 export function ReplayTutorialRow() {

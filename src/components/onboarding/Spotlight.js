@@ -1,7 +1,7 @@
 import { useWindowDimensions, View } from 'react-native';
 import Svg, { Mask, Rect } from 'react-native-svg';
 
-import { useTheme } from '../../hooks/useTheme';
+import { useTheme } from '../../hooks/common/useTheme';
 import { useTutorialStore } from '../../stores/tutorialStore';
 
 const WINDOW_MARGIN = 4;

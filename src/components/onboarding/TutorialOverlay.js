@@ -3,9 +3,9 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { TUTORIAL_STEPS } from '../../constants/tutorial';
-import { useBackHandler } from '../../hooks/useBackHandler';
-import { playSelectionHaptic } from '../../services/feedback';
-import { finishTutorial, showTutorialStep } from '../../services/tutorial';
+import { useBackHandler } from '../../hooks/common/useBackHandler';
+import { playSelectionHaptic } from '../../services/shell/feedback';
+import { finishTutorial, showTutorialStep } from '../../services/shell/tutorial';
 import { Spotlight } from './Spotlight';
 import { TutorialCard } from './TutorialCard';
 

@@ -4,8 +4,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useCloseAccount } from '../../hooks/useAccounts';
-import { useIsOffline } from '../../hooks/useConnection';
+import { useCloseAccount } from '../../hooks/account/useAccounts';
+import { useIsOffline } from '../../hooks/common/useConnection';
 import { getErrorMessage } from '../../i18n/errors';
 import { AccountHeading } from '../account/AccountCard';
 import { Button } from '../common/Button';

@@ -3,7 +3,7 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 
-import { useAccounts } from '../../hooks/useAccounts';
+import { useAccounts } from '../../hooks/account/useAccounts';
 import { EmptyState } from '../common/EmptyState';
 import { QueryBoundary } from '../common/QueryBoundary';
 import { SignInGate } from '../common/SignInGate';

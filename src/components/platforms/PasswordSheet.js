@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { useResetTradingPassword } from '../../hooks/useAccounts';
+import { useResetTradingPassword } from '../../hooks/account/useAccounts';
 import { getErrorMessage } from '../../i18n/errors';
 import { Button } from '../common/Button';
 import { ListCard } from '../common/Card';

@@ -3,7 +3,7 @@ import Download from 'lucide-react-native/icons/download';
 import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
 
-import { showError } from '../../services/feedback';
+import { showError } from '../../services/shell/feedback';
 import { CARD_CLASS_NAME } from '../common/Card';
 import { Icon } from '../common/Icon';
 import { Text } from '../common/Text';

@@ -3,10 +3,10 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { usePortfolioMutation } from '../../hooks/usePortfolios';
+import { usePortfolioMutation } from '../../hooks/portfolios/usePortfolios';
 import { getErrorMessage } from '../../i18n/errors';
-import { goBack } from '../../services/navigation';
-import { deletePortfolio } from '../../services/portfoliosApi';
+import { deletePortfolio } from '../../services/api/portfolios';
+import { goBack } from '../../services/shell/navigation';
 import { ConfirmDialog } from '../common/ConfirmDialog';
 import { IconButton } from '../common/IconButton';
 import { PortfolioNameSheet } from './PortfolioNameSheet';

@@ -2,8 +2,9 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { toggleSymbol, usePortfolioMutation, usePortfolios } from '../../hooks/usePortfolios';
-import { showError } from '../../services/feedback';
+import { usePortfolioMutation, usePortfolios } from '../../hooks/portfolios/usePortfolios';
+import { toggleSymbol } from '../../services/portfolios/portfolios';
+import { showError } from '../../services/shell/feedback';
 import { Button } from '../common/Button';
 import { OptionSheet } from '../common/OptionSheet';
 import { PortfolioNameSheet } from './PortfolioNameSheet';

@@ -4,10 +4,11 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useInstruments } from '../../hooks/useInstruments';
-import { toggleSymbol, usePortfolioMutation } from '../../hooks/usePortfolios';
-import { showError } from '../../services/feedback';
-import { selectInstruments } from '../../utils/symbols';
+import { useInstruments } from '../../hooks/market/useInstruments';
+import { usePortfolioMutation } from '../../hooks/portfolios/usePortfolios';
+import { toggleSymbol } from '../../services/portfolios/portfolios';
+import { showError } from '../../services/shell/feedback';
+import { selectInstruments } from '../../utils/market/symbols';
 import { Button } from '../common/Button';
 import { EmptyState } from '../common/EmptyState';
 import { IconButton } from '../common/IconButton';

@@ -4,9 +4,9 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { usePortfolioMutation } from '../../hooks/usePortfolios';
-import { showError } from '../../services/feedback';
-import { reorderPortfolios } from '../../services/portfoliosApi';
+import { usePortfolioMutation } from '../../hooks/portfolios/usePortfolios';
+import { reorderPortfolios } from '../../services/api/portfolios';
+import { showError } from '../../services/shell/feedback';
 import { Button } from '../common/Button';
 import { EmptyState } from '../common/EmptyState';
 import { Notice } from '../common/Notice';

@@ -1,9 +1,9 @@
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { usePortfolioMutation } from '../../hooks/usePortfolios';
+import { useAppForm } from '../../hooks/common/useAppForm';
+import { usePortfolioMutation } from '../../hooks/portfolios/usePortfolios';
 import { getErrorMessage } from '../../i18n/errors';
-import { createPortfolio, renamePortfolio } from '../../services/portfoliosApi';
+import { createPortfolio, renamePortfolio } from '../../services/api/portfolios';
 import { Button } from '../common/Button';
 import { Sheet } from '../common/Sheet';
 import { TextField } from '../common/TextField';
@@ -12,7 +12,7 @@ const MAX_NAME_LENGTH = 30;
 
 function NameForm({ portfolio, symbols, onSaved }) {
   const { t } = useTranslation();
-  const { control, handleSubmit, setError } = useForm({
+  const { control, handleSubmit, setError } = useAppForm({
     defaultValues: { name: portfolio?.name ?? '' },
   });
   const mutation = usePortfolioMutation((name) =>

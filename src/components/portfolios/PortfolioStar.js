@@ -2,15 +2,11 @@ import Star from 'lucide-react-native/icons/star';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import {
-  loadPortfolios,
-  toggleSymbol,
-  usePortfolioMutation,
-  usePortfolios,
-} from '../../hooks/usePortfolios';
-import { requireSignIn } from '../../hooks/useSession';
-import { showError, showSuccess } from '../../services/feedback';
-import { createPortfolio } from '../../services/portfoliosApi';
+import { usePortfolioMutation, usePortfolios } from '../../hooks/portfolios/usePortfolios';
+import { createPortfolio } from '../../services/api/portfolios';
+import { loadPortfolios, toggleSymbol } from '../../services/portfolios/portfolios';
+import { requireSignIn } from '../../services/session/signInPrompt';
+import { showError, showSuccess } from '../../services/shell/feedback';
 import { IconButton } from '../common/IconButton';
 import { PortfolioChooser } from './PortfolioChooser';
 

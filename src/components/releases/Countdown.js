@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { SECOND_MS, useNow } from '../../hooks/useClock';
-import { splitCountdown } from '../../utils/releases';
+import { SECOND_MS } from '../../constants/time';
+import { useNow } from '../../hooks/common/useClock';
+import { splitCountdown } from '../../utils/releases/releases';
 import { Text } from '../common/Text';
 
 /** The time left until `time` on the server's clock. */

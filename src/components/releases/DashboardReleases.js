@@ -7,7 +7,7 @@ import {
   useEventPairs,
   useFollowedSymbols,
   useLiveReleases,
-} from '../../hooks/useReleases';
+} from '../../hooks/releases/useReleases';
 import { formatDate } from '../../i18n/dates';
 import { formatFigure } from '../../i18n/events';
 import { isolateLeftToRight } from '../../i18n/numbers';

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { useEventPairs } from '../../hooks/useReleases';
+import { useEventPairs } from '../../hooks/releases/useReleases';
 import { LiveReleaseCard } from './LiveReleaseCard';
 import { ReactionHistory } from './ReactionHistory';
 

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useElapsedCount } from '../../hooks/useReleases';
-import { FRAME_DURATIONS } from '../../utils/frames';
+import { useElapsedCount } from '../../hooks/releases/useReleases';
+import { FRAME_DURATIONS } from '../../utils/chart/frames';
 import { hasFigures } from '../calendar/EventFigures';
 import { Card } from '../common/Card';
 import { Pill } from '../common/Pill';

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useQuoteSubscription } from '../../hooks/useQuotes';
-import { useBasePrices } from '../../hooks/useReleases';
+import { useQuoteSubscription } from '../../hooks/market/useQuotes';
+import { useBasePrices } from '../../hooks/releases/useReleases';
 import { isolateLeftToRight } from '../../i18n/numbers';
 import { Text } from '../common/Text';
 import { PipMove } from './PipMove';

@@ -2,7 +2,7 @@ import ChartNoAxesColumn from 'lucide-react-native/icons/chart-no-axes-column';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useReactions } from '../../hooks/useReleases';
+import { useReactions } from '../../hooks/releases/useReleases';
 import { isolateLeftToRight } from '../../i18n/numbers';
 import { Card } from '../common/Card';
 import { Chip, ChipRow } from '../common/Chip';

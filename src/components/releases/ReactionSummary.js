@@ -7,8 +7,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { isolateLeftToRight } from '../../i18n/numbers';
-import { playSelectionHaptic } from '../../services/feedback';
-import { formatPips, WINDOW_MINUTES } from '../../utils/releases';
+import { playSelectionHaptic } from '../../services/shell/feedback';
+import { formatPips, WINDOW_MINUTES } from '../../utils/releases/releases';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
 import { Icon } from '../common/Icon';

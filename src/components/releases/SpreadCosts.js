@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useAccounts } from '../../hooks/useAccounts';
-import { useExchangeRate } from '../../hooks/useExchangeRate';
-import { useQuoteSubscription } from '../../hooks/useQuotes';
-import { useLiveSpread } from '../../hooks/useSpreads';
+import { useAccounts } from '../../hooks/account/useAccounts';
+import { useExchangeRate } from '../../hooks/calculators/useExchangeRate';
+import { useQuoteSubscription } from '../../hooks/market/useQuotes';
+import { useLiveSpread } from '../../hooks/market/useSpreads';
 import { formatMoney } from '../../i18n/numbers';
-import { calculatePipValue } from '../../utils/calculators';
-import { NO_VALUE } from '../../utils/prices';
-import { formatPips } from '../../utils/releases';
+import { calculatePipValue } from '../../utils/calculators/calculators';
+import { NO_VALUE } from '../../utils/market/prices';
+import { formatPips } from '../../utils/releases/releases';
 import { ListCard } from '../common/Card';
 import { Pill } from '../common/Pill';
 import { SectionHeader } from '../common/SectionHeader';

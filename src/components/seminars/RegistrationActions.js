@@ -3,10 +3,10 @@ import Video from 'lucide-react-native/icons/video';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useIsOffline } from '../../hooks/useConnection';
-import { useCancelRegistration, useCreateRegistration } from '../../hooks/useSeminars';
+import { useIsOffline } from '../../hooks/common/useConnection';
+import { useCancelRegistration, useCreateRegistration } from '../../hooks/seminars/useSeminars';
 import { getErrorMessage } from '../../i18n/errors';
-import { showError, showSuccess } from '../../services/feedback';
+import { showError, showSuccess } from '../../services/shell/feedback';
 import { Button } from '../common/Button';
 import { ConfirmDialog } from '../common/ConfirmDialog';
 import { FieldError } from '../common/Field';

@@ -4,9 +4,9 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import Video from 'lucide-react-native/icons/video';
 import { View } from 'react-native';
 
-import { useNow } from '../../hooks/useClock';
+import { useNow } from '../../hooks/common/useClock';
 import { findLanguage } from '../../i18n/languages';
-import { getSeminarStatus } from '../../utils/seminars';
+import { getSeminarStatus } from '../../utils/seminars/seminars';
 import { CARD_CLASS_NAME } from '../common/Card';
 import { Icon } from '../common/Icon';
 import { Text } from '../common/Text';

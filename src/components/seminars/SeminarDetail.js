@@ -3,10 +3,10 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useNow } from '../../hooks/useClock';
-import { useSeminar } from '../../hooks/useSeminars';
+import { useNow } from '../../hooks/common/useClock';
+import { useSeminar } from '../../hooks/seminars/useSeminars';
 import { findLanguage } from '../../i18n/languages';
-import { getSeminarStatus } from '../../utils/seminars';
+import { getSeminarStatus } from '../../utils/seminars/seminars';
 import { Notice } from '../common/Notice';
 import { QueryBoundary } from '../common/QueryBoundary';
 import { ScrollBody } from '../common/ScrollBody';

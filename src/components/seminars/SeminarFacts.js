@@ -13,7 +13,7 @@ import { Platform } from 'react-native';
 
 import { findLanguage } from '../../i18n/languages';
 import { isolateLeftToRight } from '../../i18n/numbers';
-import { showError, showSuccess } from '../../services/feedback';
+import { showError, showSuccess } from '../../services/shell/feedback';
 import { ListCard } from '../common/Card';
 import { ListRow } from '../common/ListRow';
 import { describeLocation, formatSchedule } from './seminarText';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { findLanguage } from '../../i18n/languages';
-import { listDistinctCities, SEMINAR_SCOPES } from '../../utils/seminars';
+import { listDistinctCities, SEMINAR_SCOPES } from '../../utils/seminars/seminars';
 import { Button } from '../common/Button';
 import { Chip, ChipGroup } from '../common/Chip';
 import { Field } from '../common/Field';

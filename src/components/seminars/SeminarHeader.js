@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { formatDate } from '../../i18n/dates';
-import { countFreeSeats } from '../../utils/seminars';
+import { countFreeSeats } from '../../utils/seminars/seminars';
 import { Pill } from '../common/Pill';
 import { Text } from '../common/Text';
 

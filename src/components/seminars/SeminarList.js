@@ -4,8 +4,8 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useSeminars } from '../../hooks/useSeminars';
-import { DEFAULT_SEMINAR_FILTER, filterSeminars } from '../../utils/seminars';
+import { useSeminars } from '../../hooks/seminars/useSeminars';
+import { DEFAULT_SEMINAR_FILTER, filterSeminars } from '../../utils/seminars/seminars';
 import { EmptyState } from '../common/EmptyState';
 import { PullToRefresh } from '../common/PullToRefresh';
 import { QueryBoundary } from '../common/QueryBoundary';

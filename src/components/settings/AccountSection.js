@@ -6,9 +6,10 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { requireSignIn, useUser } from '../../hooks/useSession';
-import { showError } from '../../services/feedback';
-import { signOut } from '../../services/session';
+import { useUser } from '../../hooks/session/useSession';
+import { signOut } from '../../services/session/session';
+import { requireSignIn } from '../../services/session/signInPrompt';
+import { showError } from '../../services/shell/feedback';
 import { ListCard } from '../common/Card';
 import { ConfirmDialog } from '../common/ConfirmDialog';
 import { ListRow } from '../common/ListRow';

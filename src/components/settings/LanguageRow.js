@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { findLanguage, LANGUAGES } from '../../i18n/languages';
-import { changeLanguage } from '../../services/language';
+import { changeLanguage } from '../../services/shell/language';
 import { ListRow } from '../common/ListRow';
 import { OptionSheet } from '../common/OptionSheet';
 

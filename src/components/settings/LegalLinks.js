@@ -3,8 +3,8 @@ import ExternalLink from 'lucide-react-native/icons/external-link';
 import FileText from 'lucide-react-native/icons/file-text';
 import { useTranslation } from 'react-i18next';
 
-import { useLegalLinks } from '../../hooks/useLegalLinks';
-import { showError } from '../../services/feedback';
+import { useLegalLinks } from '../../hooks/settings/useLegalLinks';
+import { showError } from '../../services/shell/feedback';
 import { ListCard } from '../common/Card';
 import { ListRow } from '../common/ListRow';
 import { QueryBoundary } from '../common/QueryBoundary';

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
-import { createPersistOptions, queryClient } from '../../services/queryClient';
+import { createPersistOptions, queryClient } from '../../services/cache/queryClient';
 import { ThemeProvider } from './ThemeProvider';
 import { ToastHost } from './ToastHost';
 

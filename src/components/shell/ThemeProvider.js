@@ -8,7 +8,7 @@ import { useColorScheme, View } from 'react-native';
 import { DefaultTheme as PaperTheme, PaperProvider } from 'react-native-paper';
 
 import palettes from '../../constants/colors';
-import { ThemeContext } from '../../hooks/useTheme';
+import { ThemeContext } from '../../hooks/common/useTheme';
 import { findLanguage } from '../../i18n/languages';
 import { services } from '../../services/providedServices';
 import { useSettingsStore } from '../../stores/settingsStore';

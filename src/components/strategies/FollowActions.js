@@ -3,11 +3,11 @@ import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useIsOffline } from '../../hooks/useConnection';
-import { useStopFollow } from '../../hooks/useStrategies';
+import { useIsOffline } from '../../hooks/common/useConnection';
+import { useStopFollow } from '../../hooks/strategies/useStrategies';
 import { getErrorMessage } from '../../i18n/errors';
 import { formatMoney, isolateLeftToRight } from '../../i18n/numbers';
-import { showSuccess } from '../../services/feedback';
+import { showSuccess } from '../../services/shell/feedback';
 import { Button } from '../common/Button';
 import { ConfirmDialog } from '../common/ConfirmDialog';
 

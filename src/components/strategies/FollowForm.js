@@ -4,12 +4,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
-import { useIsOffline } from '../../hooks/useConnection';
-import { useNumberForm } from '../../hooks/useNumberForm';
-import { useStartFollow } from '../../hooks/useStrategies';
+import { useAppForm } from '../../hooks/common/useAppForm';
+import { useIsOffline } from '../../hooks/common/useConnection';
+import { useStartFollow } from '../../hooks/strategies/useStrategies';
 import { formatAmount, formatMoney, isolateLeftToRight } from '../../i18n/numbers';
-import { showSuccess } from '../../services/feedback';
-import { createMoneyRules, describeAccount } from '../../utils/accounts';
+import { showSuccess } from '../../services/shell/feedback';
+import { createMoneyRules, describeAccount } from '../../utils/account/accounts';
 import { AccountField } from '../account/AccountField';
 import { AmountField } from '../account/AmountField';
 import { RiskWarning } from '../account/RiskWarning';
@@ -19,6 +19,7 @@ import { Field } from '../common/Field';
 import { Notice } from '../common/Notice';
 import { ReviewSheet } from '../common/ReviewSheet';
 import { ScrollBody } from '../common/ScrollBody';
+import { SubmissionNotice } from '../common/SubmissionNotice';
 import { formatRisk, RiskScore } from './RiskScore';
 import { StrategyHeader } from './StrategyHeader';
 
@@ -80,13 +81,15 @@ export function FollowForm({ strategy, accounts, defaultAccountId }) {
   const { minInvest } = strategy;
   const isOffline = useIsOffline();
   const mutation = useStartFollow();
-  const [accountId, setAccountId] = useState(defaultAccountId);
   // Frozen on opening the review, so that Retry sends the same request whatever was refetched.
   const [review, setReview] = useState(null);
-  const form = useNumberForm({ amount: createMoneyRules({ minimum: minInvest }) }, { amount: '' });
-  const account = accounts.find(({ id }) => id === accountId) ?? accounts[0];
+  const form = useAppForm({
+    numberRules: { amount: createMoneyRules({ minimum: minInvest }) },
+    defaultValues: { amount: '', accountId: defaultAccountId },
+  });
+  const account = accounts.find(({ id }) => id === form.values.accountId) ?? accounts[0];
   const { currency, availableBalance } = account;
-  const amount = form.values?.amount;
+  const amount = form.numbers?.amount;
   // While the review is open, availableBalance may already exclude this follow's own amount.
   const exceedsBalance = !review && amount?.gt(availableBalance);
   const formatLimit = (limit) => isolateLeftToRight(formatMoney(limit, currency));
@@ -97,19 +100,27 @@ export function FollowForm({ strategy, accounts, defaultAccountId }) {
     setReview({ account, amount: amount.toFixed(2) });
   }
 
-  const reviewButton = (
-    <Button
-      label={t('strategies.review')}
-      disabled={isOffline || !amount || exceedsBalance}
-      onPress={openReview}
-    />
+  const footer = (
+    <>
+      <SubmissionNotice mutation={mutation} />
+      <Button
+        label={t('strategies.review')}
+        loading={mutation.isPending}
+        disabled={isOffline || !amount || exceedsBalance || mutation.isBlocked}
+        onPress={openReview}
+      />
+    </>
   );
 
   return (
-    <ScrollBody footer={reviewButton} className="gap-4 px-4">
+    <ScrollBody footer={footer} className="gap-4 px-4">
       <StrategyHeader strategy={strategy} trailing={<RiskScore risk={strategy.risk} />} />
       <Field label={t('funds.fromAccount')}>
-        <AccountField accounts={accounts} account={account} onSelect={setAccountId} />
+        <AccountField
+          accounts={accounts}
+          account={account}
+          onSelect={(id) => form.setValue('accountId', id)}
+        />
       </Field>
       <AccountNotice account={account} minInvest={minInvest} />
       <AmountField

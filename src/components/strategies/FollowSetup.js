@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { useTranslation } from 'react-i18next';
 
-import { isFundable } from '../../utils/accounts';
+import { isFundable } from '../../utils/account/accounts';
 import { EmptyState } from '../common/EmptyState';
 import { FollowForm } from './FollowForm';
 

@@ -5,8 +5,8 @@ import { View } from 'react-native';
 
 import { LEFT_TO_RIGHT } from '../../constants/typography';
 import { formatDate } from '../../i18n/dates';
-import { formatPercent } from '../../utils/prices';
-import { rebaseCurve, RETURN_PERIODS } from '../../utils/returnCurve';
+import { formatPercent } from '../../utils/market/prices';
+import { rebaseCurve, RETURN_PERIODS } from '../../utils/strategies/returnCurve';
 import { Card } from '../common/Card';
 import { SegmentedControl } from '../common/SegmentedControl';
 import { Text } from '../common/Text';

@@ -3,10 +3,10 @@ import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Svg, { Circle, Line } from 'react-native-svg';
 
-import { useTheme } from '../../hooks/useTheme';
-import { listPriceTicks } from '../../utils/chartTicks';
-import { formatPercent } from '../../utils/prices';
-import { createCurveGeometry } from '../../utils/returnCurve';
+import { useTheme } from '../../hooks/common/useTheme';
+import { listPriceTicks } from '../../utils/chart/chartTicks';
+import { formatPercent } from '../../utils/market/prices';
+import { createCurveGeometry } from '../../utils/strategies/returnCurve';
 import { LineSeries } from '../chart/LineSeries';
 import { Text } from '../common/Text';
 

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { getChangeTone } from '../../utils/prices';
+import { getChangeTone } from '../../utils/market/prices';
 import { CARD_CLASS_NAME } from '../common/Card';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';

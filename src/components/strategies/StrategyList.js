@@ -3,8 +3,10 @@ import UsersRound from 'lucide-react-native/icons/users-round';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useStrategies } from '../../hooks/useStrategies';
+import { useStrategies } from '../../hooks/strategies/useStrategies';
+import { loadNextPage } from '../../services/cache/paging';
 import { EmptyState } from '../common/EmptyState';
+import { NextPageFooter } from '../common/NextPageFooter';
 import { PullToRefresh } from '../common/PullToRefresh';
 import { QueryBoundary } from '../common/QueryBoundary';
 import { SectionHeader } from '../common/SectionHeader';
@@ -69,10 +71,14 @@ export function StrategyList() {
         renderItem={({ index }) => <StrategyRow strategies={strategies} index={index} />}
         maintainVisibleContentPosition={{ disabled: true }}
         refreshControl={<PullToRefresh onRefresh={query.refetch} />}
+        onEndReached={() => loadNextPage(query)}
         ListFooterComponent={
-          <Text variant="caption" tone="textSecondary" className="px-4 pb-6">
-            {t('strategies.pastPerformance')}
-          </Text>
+          <>
+            <NextPageFooter query={query} />
+            <Text variant="caption" tone="textSecondary" className="px-4 pb-6">
+              {t('strategies.pastPerformance')}
+            </Text>
+          </>
         }
       />
     );

@@ -8,8 +8,8 @@ import { StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useBackHandler } from '../../hooks/useBackHandler';
-import { usePhoto } from '../../hooks/useDocumentCapture';
+import { useBackHandler } from '../../hooks/common/useBackHandler';
+import { usePhoto } from '../../hooks/verification/useDocumentCapture';
 import { services } from '../../services/providedServices';
 import { Button } from '../common/Button';
 import { FieldError } from '../common/Field';

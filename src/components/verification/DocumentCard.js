@@ -4,13 +4,13 @@ import MapPinHouse from 'lucide-react-native/icons/map-pin-house';
 import Send from 'lucide-react-native/icons/send';
 import { useTranslation } from 'react-i18next';
 
-import { useIsOffline } from '../../hooks/useConnection';
-import { useDocumentUpload } from '../../hooks/useDocumentUpload';
-import { useSubmitDocument } from '../../hooks/useVerification';
+import { useIsOffline } from '../../hooks/common/useConnection';
+import { useDocumentUpload } from '../../hooks/verification/useDocumentUpload';
+import { useSubmitDocument } from '../../hooks/verification/useVerification';
 import { formatDate } from '../../i18n/dates';
 import { getErrorMessage } from '../../i18n/errors';
 import { formatAmount, isolateLeftToRight } from '../../i18n/numbers';
-import { BYTES_PER_MEGABYTE, isDocumentLocked } from '../../utils/verification';
+import { BYTES_PER_MEGABYTE, isDocumentLocked } from '../../utils/verification/verification';
 import { Button } from '../common/Button';
 import { FieldError } from '../common/Field';
 import { Notice } from '../common/Notice';

@@ -1,14 +1,14 @@
 import { useEffect, useState } from 'react';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
-import { useIsOffline } from '../../hooks/useConnection';
-import { useSaveProfile } from '../../hooks/useVerification';
+import { useAppForm } from '../../hooks/common/useAppForm';
+import { useIsOffline } from '../../hooks/common/useConnection';
+import { useSaveProfile } from '../../hooks/verification/useVerification';
 import { getErrorMessage } from '../../i18n/errors';
-import { showSuccess } from '../../services/feedback';
-import { goBack } from '../../services/navigation';
-import { isNewProofOfAddressNeeded } from '../../utils/verification';
+import { showSuccess } from '../../services/shell/feedback';
+import { goBack } from '../../services/shell/navigation';
+import { isNewProofOfAddressNeeded } from '../../utils/verification/verification';
 import { Button } from '../common/Button';
 import { ConfirmDialog } from '../common/ConfirmDialog';
 import { FieldError } from '../common/Field';
@@ -31,7 +31,8 @@ export function ProfileForm({ profile, documents }) {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
   const { complete, identityLocked, ...savedDetails } = profile;
-  const form = useForm({
+  const form = useAppForm({
+    mode: 'onSubmit',
     values: savedDetails,
     resetOptions: { keepDirtyValues: true, keepDirty: true },
   });

@@ -5,8 +5,8 @@ import Paperclip from 'lucide-react-native/icons/paperclip';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useIsOffline } from '../../hooks/useConnection';
-import { useDocumentCapture } from '../../hooks/useDocumentCapture';
+import { useIsOffline } from '../../hooks/common/useConnection';
+import { useDocumentCapture } from '../../hooks/verification/useDocumentCapture';
 import { getErrorMessage } from '../../i18n/errors';
 import { Button } from '../common/Button';
 import { FieldError } from '../common/Field';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { useVerification } from '../../hooks/useVerification';
-import { getOverallStatus, listSteps } from '../../utils/verification';
+import { useVerification } from '../../hooks/verification/useVerification';
+import { getOverallStatus, listSteps } from '../../utils/verification/verification';
 import { Pill } from '../common/Pill';
 
 const TINTS_BY_STATUS = {

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { getOverallStatus } from '../../utils/verification';
+import { getOverallStatus } from '../../utils/verification/verification';
 import { Text } from '../common/Text';
 
 const BAR_CLASS_NAMES = { approved: 'bg-positive', under_review: 'bg-accent' };

@@ -3,13 +3,13 @@ import Lock from 'lucide-react-native/icons/lock';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useTranslation } from 'react-i18next';
 
-import { refetchVerification } from '../../hooks/useVerification';
+import { refetchVerification } from '../../services/cache/verificationCache';
 import {
   DOCUMENT_KINDS,
   findDocument,
   getOverallStatus,
   listSteps,
-} from '../../utils/verification';
+} from '../../utils/verification/verification';
 import { Button } from '../common/Button';
 import { Notice } from '../common/Notice';
 import { ScrollBody } from '../common/ScrollBody';

@@ -1,4 +1,4 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 
 import {
   closeAccount,
@@ -6,9 +6,11 @@ import {
   fetchAccounts,
   openAccount,
   resetTradingPassword,
-} from '../services/accountsApi';
-import { useIdempotentMutation } from './useIdempotentMutation';
-import { refetchUserResources, useUserQuery } from './useSession';
+} from '../../services/api/accounts';
+import { refetchUserResources } from '../../services/cache/queryClient';
+import { useAction } from '../common/useAction';
+import { useSubmission } from '../common/useSubmission';
+import { useUserQuery } from '../session/useSession';
 
 const refetchAccounts = () => refetchUserResources('accounts');
 
@@ -25,14 +27,14 @@ export function useAccountOptions() {
 }
 
 export function useOpenAccount() {
-  return useIdempotentMutation(openAccount, { onSuccess: refetchAccounts });
+  return useSubmission('accounts', openAccount, { onSuccess: refetchAccounts });
 }
 
 export function useCloseAccount() {
-  return useMutation({ mutationFn: closeAccount, onSuccess: refetchAccounts });
+  return useAction(closeAccount, { onSuccess: refetchAccounts });
 }
 
 /** The password leaves memory as soon as the component that asked for it unmounts. */
 export function useResetTradingPassword() {
-  return useMutation({ mutationFn: resetTradingPassword, gcTime: 0 });
+  return useAction(resetTradingPassword, { gcTime: 0 });
 }

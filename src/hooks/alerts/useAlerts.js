@@ -1,10 +1,12 @@
-import { useMutation } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
-import { createAlert, deleteAlert, fetchAlerts, updateAlert } from '../services/alertsApi';
-import { showError, showSuccess } from '../services/feedback';
-import { requestPushPermission } from '../services/pushRegistration';
-import { refetchUserResources, requireSignIn, useIsSignedIn, useUserQuery } from './useSession';
+import { createAlert, deleteAlert, fetchAlerts, updateAlert } from '../../services/api/alerts';
+import { refetchUserResources } from '../../services/cache/queryClient';
+import { requestPushPermission } from '../../services/session/pushRegistration';
+import { requireSignIn } from '../../services/session/signInPrompt';
+import { showError, showSuccess } from '../../services/shell/feedback';
+import { useAction } from '../common/useAction';
+import { useIsSignedIn, useUserQuery } from '../session/useSession';
 
 const selectItems = (page) => page.items;
 const refetchAlerts = () => refetchUserResources('alerts');
@@ -54,7 +56,7 @@ export function useSaveAlert({ alert, fixedValues, successMessage, onClose }) {
     requestPushPermission();
   }
 
-  const { mutate, reset, isPending, error } = useMutation({ mutationFn: saveAlert });
+  const { mutate, reset, isPending, error } = useAction(saveAlert);
 
   function save(values) {
     if (isSignedIn) {
@@ -70,18 +72,19 @@ export function useSaveAlert({ alert, fixedValues, successMessage, onClose }) {
 
 /** The value of an alert's switch, which shows a change before the server confirms it. */
 export function useAlertSwitch(alert, onError) {
-  const { mutate, isPending, variables } = useMutation({
-    mutationFn: (active) => updateAlert(alert.id, { active }),
-    scope: { id: alert.id },
-    onSuccess: refetchAlerts,
-    onError,
-  });
+  const { mutate, isPending, variables } = useAction(
+    (active) => updateAlert(alert.id, { active }),
+    {
+      scope: { id: alert.id },
+      onSuccess: refetchAlerts,
+      onError,
+    },
+  );
   return { value: isPending ? variables : alert.active, onValueChange: (active) => mutate(active) };
 }
 
 export function useDeleteAlert(onDeleted) {
-  return useMutation({
-    mutationFn: (alert) => deleteAlert(alert.id),
+  return useAction(({ id }) => deleteAlert(id), {
     onSuccess: async () => {
       await refetchAlerts();
       onDeleted();

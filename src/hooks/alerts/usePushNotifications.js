@@ -3,19 +3,20 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
 
-import { fetchReminderSchedule } from '../services/alertsApi';
-import { showNotification } from '../services/feedback';
-import { services } from '../services/providedServices';
+import { fetchReminderSchedule } from '../../services/api/alerts';
+import { refetchUserResources } from '../../services/cache/queryClient';
+import { services } from '../../services/providedServices';
 import {
   clearNotifications,
   scheduleLocalReminders,
   synchronizeRegistration,
-} from '../services/pushRegistration';
-import { useConnectionStore } from '../stores/connectionStore';
-import { usePushStore } from '../stores/pushStore';
-import { useSessionStore } from '../stores/sessionStore';
-import { useSettingsStore } from '../stores/settingsStore';
-import { refetchUserResources, useUserQuery } from './useSession';
+} from '../../services/session/pushRegistration';
+import { showNotification } from '../../services/shell/feedback';
+import { useConnectionStore } from '../../stores/connectionStore';
+import { usePushStore } from '../../stores/pushStore';
+import { addSignOutListener, useSessionStore } from '../../stores/sessionStore';
+import { useSettingsStore } from '../../stores/settingsStore';
+import { useUserQuery } from '../session/useSession';
 
 const MAX_REMEMBERED_IDS = 200;
 
@@ -39,10 +40,6 @@ function dropRepeats(handler) {
   };
 }
 
-function handleSessionChange({ user }, { user: previousUser }) {
-  if (previousUser && previousUser.id !== user?.id) clearNotifications();
-}
-
 /** The permission may have changed, and events may have moved, while the app was away. */
 function handleAppStateChange(appState) {
   if (appState !== 'active') return;
@@ -61,7 +58,7 @@ function useRegistration() {
   useEffect(() => {
     if (isConnected) synchronizeRegistration();
   }, [isConnected]);
-  useEffect(() => useSessionStore.subscribe(handleSessionChange), []);
+  useEffect(() => addSignOutListener(clearNotifications), []);
   useEffect(() => {
     const subscription = AppState.addEventListener('change', handleAppStateChange);
     return () => subscription.remove();

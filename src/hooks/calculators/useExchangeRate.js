@@ -1,9 +1,9 @@
 import { useShallow } from 'zustand/react/shallow';
 
-import { useQuoteStore } from '../stores/quoteStore';
-import { calculateRate, findConversionLegs } from '../utils/calculators';
-import { useInstruments } from './useInstruments';
-import { useQuoteSubscription } from './useQuotes';
+import { useQuoteStore } from '../../stores/quoteStore';
+import { calculateRate, findConversionLegs } from '../../utils/calculators/calculators';
+import { useInstruments } from '../market/useInstruments';
+import { useQuoteSubscription } from '../market/useQuotes';
 
 /**
  * Returns the live `rate` from one currency to another, which is null without the quotes that it

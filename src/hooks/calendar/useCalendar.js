@@ -1,8 +1,8 @@
-import { useCalendarFilterStore } from '../stores/calendarFilterStore';
-import { getDay } from '../utils/calendarDays';
-import { buildEventParams, getFilterDays } from '../utils/calendarFilter';
-import { useNow } from './useClock';
-import { useDebouncedValue } from './useDebouncedValue';
+import { useCalendarFilterStore } from '../../stores/calendarFilterStore';
+import { getDay } from '../../utils/calendar/calendarDays';
+import { buildEventParams, getFilterDays } from '../../utils/calendar/calendarFilter';
+import { useNow } from '../common/useClock';
+import { useDebouncedValue } from '../common/useDebouncedValue';
 import { useEvents } from './useEvents';
 
 /** The remembered filter, the days that it covers, and the query of its events. */

@@ -1,18 +1,18 @@
-import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 
+import { fetchEvent, fetchEventCountries, fetchEvents } from '../../services/api/events';
 import {
   applyEventChanges,
-  flattenEventPages,
   getEventKey,
   getEventListKey,
   listCachedEvents,
   refetchEvents,
-} from '../services/eventCache';
-import { fetchEvent, fetchEventCountries, fetchEvents } from '../services/eventsApi';
-import { PERSISTED } from '../services/queryClient';
-import { matchesEventParams } from '../utils/calendarFilter';
-import { useIsOffline } from './useConnection';
-import { useRefetchOnFocus, useRooms, useSocketEvent } from './useSocket';
+} from '../../services/cache/eventCache';
+import { PERSISTED } from '../../services/cache/queryClient';
+import { matchesEventParams } from '../../utils/calendar/calendarFilter';
+import { useIsOffline } from '../common/useConnection';
+import { usePagedQuery } from '../common/usePagedQuery';
+import { useRefetchOnFocus, useRooms, useSocketEvent } from '../common/useSocket';
 
 /** Two pages of this size fit the phone's offline budget. */
 const PAGE_SIZE = 200;
@@ -33,13 +33,10 @@ function useEventUpdates() {
 export function useEvents(params) {
   useEventUpdates();
   const isOffline = useIsOffline();
-  const query = useInfiniteQuery({
+  const query = usePagedQuery({
     ...PERSISTED,
     queryKey: getEventListKey(params),
-    queryFn: ({ pageParam }) => fetchEvents({ limit: PAGE_SIZE, ...params, cursor: pageParam }),
-    initialPageParam: null,
-    getNextPageParam: (page) => page.nextCursor,
-    select: flattenEventPages,
+    fetchPage: (cursor) => fetchEvents({ limit: PAGE_SIZE, ...params, cursor }),
   });
   if (query.data || !isOffline) return query;
 

@@ -1,24 +1,27 @@
-import { useInfiniteQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 
-import { fetchCandles } from '../services/marketApi';
-import { PERSISTED } from '../services/queryClient';
-import { createSeries, joinCandlePages, parseCandle, upsertCandle } from '../utils/candleSeries';
-import { useQuote } from './useQuotes';
-import { useRefetchOnFocus, useSocketEvent } from './useSocket';
-
-export const CANDLE_PAGE_SIZE = 300;
+import { fetchCandles } from '../../services/api/market';
+import { PERSISTED } from '../../services/cache/queryClient';
+import {
+  createSeries,
+  joinCandlePages,
+  parseCandle,
+  upsertCandle,
+} from '../../utils/chart/candleSeries';
+import { CANDLE_PAGE_SIZE } from '../../utils/chart/frames';
+import { usePagedQuery } from '../common/usePagedQuery';
+import { useRefetchOnFocus, useSocketEvent } from '../common/useSocket';
+import { useQuote } from '../market/useQuotes';
 
 const selectHistory = ({ pages }) => joinCandlePages(pages);
 
 /** The query of stored candles up to `before`, or up to now; `fetchNextPage` loads older ones. */
 export function useCandleHistory({ symbol, frame, before = null, limit = CANDLE_PAGE_SIZE }) {
-  const query = useInfiniteQuery({
+  const query = usePagedQuery({
     ...PERSISTED,
     queryKey: ['candles', symbol, frame, before, limit],
-    queryFn: ({ pageParam }) => fetchCandles({ symbol, frame, before: pageParam, limit }),
+    fetchPage: (cursor) => fetchCandles({ symbol, frame, before: cursor, limit }),
     initialPageParam: before,
-    getNextPageParam: (page) => page.nextCursor,
     select: selectHistory,
     staleTime: 0,
   });

@@ -2,9 +2,14 @@ import { useEffect, useMemo, useReducer } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import { playSelectionHaptic } from '../services/feedback';
-import { centerViewport, LATEST_VIEWPORT, panViewport, zoomViewport } from '../utils/chartViewport';
-import { createMomentum } from '../utils/momentum';
+import { playSelectionHaptic } from '../../services/shell/feedback';
+import {
+  centerViewport,
+  LATEST_VIEWPORT,
+  panViewport,
+  zoomViewport,
+} from '../../utils/chart/chartViewport';
+import { createMomentum } from '../../utils/chart/momentum';
 
 const LONG_PRESS_MS = 250;
 

@@ -1,14 +1,14 @@
 import { useQueries, useQuery } from '@tanstack/react-query';
 
-import { fetchEvents } from '../services/eventsApi';
-import { fetchNews } from '../services/newsApi';
-import { queryClient } from '../services/queryClient';
-import { fetchMarkers } from '../services/reactionsApi';
-import { clusterMarkers, getPageDuration, getPageStart } from '../utils/chartMarkers';
-import { FRAME_DURATIONS, isIntraday } from '../utils/frames';
-import { HIGH_IMPACT, listEventCurrencies, MEDIUM_IMPACT } from '../utils/releases';
-import { MINUTE_MS } from './useClock';
-import { useRefetchOnFocus, useRooms, useSocketEvent } from './useSocket';
+import { MINUTE_MS } from '../../constants/time';
+import { fetchEvents } from '../../services/api/events';
+import { fetchNews } from '../../services/api/news';
+import { fetchMarkers } from '../../services/api/reactions';
+import { queryClient } from '../../services/cache/queryClient';
+import { clusterMarkers, getPageDuration, getPageStart } from '../../utils/chart/chartMarkers';
+import { FRAME_DURATIONS, isIntraday } from '../../utils/chart/frames';
+import { HIGH_IMPACT, listEventCurrencies, MEDIUM_IMPACT } from '../../utils/releases/releases';
+import { useRefetchOnFocus, useRooms, useSocketEvent } from '../common/useSocket';
 
 const MAX_LISTED_COUNT = 50;
 

@@ -1,8 +1,8 @@
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useState } from 'react';
 
-import { services } from '../services/providedServices';
-import { useBackHandler } from './useBackHandler';
+import { services } from '../../services/providedServices';
+import { useBackHandler } from '../common/useBackHandler';
 
 /** State that holds the phone in landscape while it is true. Leaving the screen resets it. */
 export function useLandscape() {

@@ -1,4 +1,4 @@
-import { useConnectionStore } from '../stores/connectionStore';
+import { useConnectionStore } from '../../stores/connectionStore';
 
 /** True when the phone has no network or the server cannot be reached. */
 export function useIsOffline() {

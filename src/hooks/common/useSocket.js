@@ -1,7 +1,7 @@
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useEffect, useEffectEvent, useRef } from 'react';
 
-import { addSocketListener, joinRooms } from '../services/socket';
+import { addSocketListener, joinRooms } from '../../services/realtime/socket';
 
 /** Stays in `rooms` while the screen is focused. */
 export function useRooms(rooms) {

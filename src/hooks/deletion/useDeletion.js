@@ -1,13 +1,9 @@
-import { useMutation } from '@tanstack/react-query';
-import { router } from 'expo-router';
-
-import { i18n } from '../i18n';
-import { deleteUserData, fetchDeletionPreview } from '../services/deletionApi';
-import { showError, showSuccess } from '../services/feedback';
-import { services } from '../services/providedServices';
-import { clearSession } from '../services/session';
-import { refetchUserResources, useUserQuery } from './useSession';
-import { useRefetchOnFocus } from './useSocket';
+import { deleteUserData, fetchDeletionPreview } from '../../services/api/deletion';
+import { refetchUserResources } from '../../services/cache/queryClient';
+import { completeDeletion } from '../../services/session/deletion';
+import { useAction } from '../common/useAction';
+import { useRefetchOnFocus } from '../common/useSocket';
+import { useUserQuery } from '../session/useSession';
 
 const refetchAccounts = () => refetchUserResources('accounts');
 
@@ -21,20 +17,8 @@ export function useDeletionPreview() {
   });
 }
 
-async function clearPhone() {
-  await clearSession();
-  await services.googleSignIn.signOut();
-}
-
-function completeDeletion() {
-  clearPhone().catch(showError);
-  router.dismissTo('/');
-  showSuccess(i18n.t('deletion.done'));
-}
-
 export function useDeleteUserData() {
-  return useMutation({
-    mutationFn: deleteUserData,
+  return useAction(deleteUserData, {
     onSuccess: completeDeletion,
     onError: refetchAccounts,
   });

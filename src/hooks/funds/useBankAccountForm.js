@@ -1,10 +1,10 @@
-import { useForm, useWatch } from 'react-hook-form';
+import { useAppForm } from '../common/useAppForm';
 
 const FIELD_NAMES_BY_FORMAT = { iban: ['iban'], accountNumber: ['accountNumber', 'bic'] };
 
 /** A form of an IBAN, or of an account number and a BIC. It starts as `previousAccount`. */
 export function useBankAccountForm(previousAccount) {
-  const form = useForm({
+  const form = useAppForm({
     values: {
       format: previousAccount?.accountNumber ? 'accountNumber' : 'iban',
       iban: previousAccount?.iban ?? '',
@@ -13,7 +13,7 @@ export function useBankAccountForm(previousAccount) {
     },
     resetOptions: { keepDirtyValues: true },
   });
-  const texts = useWatch({ control: form.control });
+  const texts = form.values;
   const fieldNames = FIELD_NAMES_BY_FORMAT[texts.format];
   const bankAccount = Object.fromEntries(fieldNames.map((name) => [name, texts[name].trim()]));
 

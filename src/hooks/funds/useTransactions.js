@@ -1,27 +1,23 @@
-import { useInfiniteQuery, useMutation } from '@tanstack/react-query';
-
-import { USER_SCOPE } from '../services/queryClient';
 import {
   cancelTransaction,
   createTransaction,
   fetchTransaction,
   fetchTransactions,
   fetchWithdrawalPreview,
-} from '../services/transactionsApi';
-import { useIdempotentMutation } from './useIdempotentMutation';
-import { refetchUserResources, useUserQuery } from './useSession';
+} from '../../services/api/transactions';
+import { refetchUserResources } from '../../services/cache/queryClient';
+import { useAction } from '../common/useAction';
+import { useSubmission } from '../common/useSubmission';
+import { usePagedUserQuery, useUserQuery } from '../session/useSession';
 
 function refetchFunds() {
   refetchUserResources('transactions', 'accounts');
 }
 
 export function useTransactions(accountId) {
-  return useInfiniteQuery({
-    queryKey: [USER_SCOPE, 'transactions', 'list', accountId],
-    queryFn: ({ pageParam }) => fetchTransactions({ accountId, cursor: pageParam }),
-    initialPageParam: null,
-    getNextPageParam: (page) => page.nextCursor,
-    select: ({ pages }) => pages.flatMap((page) => page.items),
+  return usePagedUserQuery({
+    queryKey: ['transactions', 'list', accountId],
+    fetchPage: (cursor) => fetchTransactions({ accountId, cursor }),
   });
 }
 
@@ -40,12 +36,11 @@ export function useWithdrawalPreview(accountId, amount) {
 }
 
 export function useCreateTransaction() {
-  return useIdempotentMutation(createTransaction, { onSuccess: refetchFunds });
+  return useSubmission('transactions', createTransaction, { onSuccess: refetchFunds });
 }
 
 export function useCancelTransaction() {
-  return useMutation({
-    mutationFn: cancelTransaction,
+  return useAction(cancelTransaction, {
     onSettled: () => refetchUserResources('transactions', 'accounts'),
   });
 }

@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { fetchInstruments } from '../services/marketApi';
-import { PERSISTED } from '../services/queryClient';
+import { fetchInstruments } from '../../services/api/market';
+import { PERSISTED } from '../../services/cache/queryClient';
 
 const selectItems = (page) => page.items;
 

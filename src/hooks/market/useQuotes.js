@@ -1,10 +1,10 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { fetchQuotes } from '../services/marketApi';
-import { useClockStore } from '../stores/clockStore';
-import { useConnectionStore } from '../stores/connectionStore';
-import { applyQuotes, useQuoteStore } from '../stores/quoteStore';
-import { useRooms } from './useSocket';
+import { fetchQuotes } from '../../services/api/market';
+import { useClockStore } from '../../stores/clockStore';
+import { useConnectionStore } from '../../stores/connectionStore';
+import { applyQuotes, useQuoteStore } from '../../stores/quoteStore';
+import { useRooms } from '../common/useSocket';
 
 const STALE_AGE_MS = 60_000;
 

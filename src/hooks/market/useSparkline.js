@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { fetchSparklines } from '../services/marketApi';
-import { PERSISTED } from '../services/queryClient';
+import { fetchSparklines } from '../../services/api/market';
+import { PERSISTED } from '../../services/cache/queryClient';
 
 const REFRESH_INTERVAL_MS = 5 * 60 * 1000;
 

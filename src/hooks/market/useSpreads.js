@@ -1,9 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { fetchUsualSpreads } from '../services/reactionsApi';
-import { useQuoteStore } from '../stores/quoteStore';
-import { convertToPips } from '../utils/prices';
-import { MINUTE_MS } from './useClock';
+import { MINUTE_MS } from '../../constants/time';
+import { fetchUsualSpreads } from '../../services/api/reactions';
+import { useQuoteStore } from '../../stores/quoteStore';
+import { convertToPips } from '../../utils/market/prices';
 
 const REFRESH_MS = 10 * MINUTE_MS;
 

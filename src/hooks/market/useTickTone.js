@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-import { getChangeTone } from '../utils/prices';
+import { getChangeTone } from '../../utils/market/prices';
 
 const TINT_DURATION_MS = 300;
 

@@ -1,4 +1,5 @@
-import { MINUTE_MS, SECOND_MS, useNow } from './useClock';
+import { MINUTE_MS, SECOND_MS } from '../../constants/time';
+import { useNow } from '../common/useClock';
 
 const RESOLUTION_MS = 15 * SECOND_MS;
 const FRESH_AGE_MS = 5 * MINUTE_MS;

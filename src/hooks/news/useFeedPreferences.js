@@ -1,9 +1,8 @@
-import { useMutation } from '@tanstack/react-query';
-
-import { showError } from '../services/feedback';
-import { fetchFeedPreferences, saveFeedPreferences } from '../services/newsApi';
-import { PERSISTED } from '../services/queryClient';
-import { refetchUserResources, useUserQuery } from './useSession';
+import { fetchFeedPreferences, saveFeedPreferences } from '../../services/api/news';
+import { PERSISTED, refetchUserResources } from '../../services/cache/queryClient';
+import { showError } from '../../services/shell/feedback';
+import { useAction } from '../common/useAction';
+import { useUserQuery } from '../session/useSession';
 
 const RESOURCE = 'feed-preferences';
 
@@ -13,13 +12,15 @@ export function useFeedPreferences() {
 
 /** Saves each change at once, in order. `preferences` includes a pending or failed change. */
 export function useFeedPreferencesEditor(savedPreferences) {
-  const { mutate, variables, isPending, error } = useMutation({
-    mutationFn: (preferences) => saveFeedPreferences(preferences),
-    scope: { id: RESOURCE },
-    onSuccess: () => refetchUserResources(RESOURCE),
-    // The inline error is hidden behind the instrument sheet, and gone after leaving the screen.
-    onError: showError,
-  });
+  const { mutate, variables, isPending, error } = useAction(
+    (preferences) => saveFeedPreferences(preferences),
+    {
+      scope: { id: RESOURCE },
+      onSuccess: () => refetchUserResources(RESOURCE),
+      // The inline error is hidden behind the instrument sheet, and gone after leaving the screen.
+      onError: showError,
+    },
+  );
   const preferences = isPending || error ? variables : savedPreferences;
 
   function toggleValue(listName, value) {

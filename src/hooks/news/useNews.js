@@ -1,10 +1,10 @@
-import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
-import { fetchArticle, fetchNews } from '../services/newsApi';
-import { getArticleKey, getNewsListKey, subscribeToNews } from '../services/newsCache';
-import { PERSISTED } from '../services/queryClient';
-import { flattenPages } from '../utils/newsLists';
+import { fetchArticle, fetchNews } from '../../services/api/news';
+import { getArticleKey, getNewsListKey, subscribeToNews } from '../../services/cache/newsCache';
+import { PERSISTED } from '../../services/cache/queryClient';
+import { usePagedQuery } from '../common/usePagedQuery';
 
 /**
  * The live list for `filter`, the parameters of `GET /news`; `data` is the array of articles.
@@ -12,13 +12,10 @@ import { flattenPages } from '../utils/newsLists';
  */
 export function useNewsList(filter) {
   useEffect(() => subscribeToNews(), []);
-  return useInfiniteQuery({
+  return usePagedQuery({
     ...(!filter.q && PERSISTED),
     queryKey: getNewsListKey(filter),
-    queryFn: ({ pageParam }) => fetchNews({ ...filter, cursor: pageParam }),
-    initialPageParam: null,
-    getNextPageParam: (page) => page.nextCursor,
-    select: flattenPages,
+    fetchPage: (cursor) => fetchNews({ ...filter, cursor }),
     // A list receives no new articles while no screen shows it.
     staleTime: 0,
   });

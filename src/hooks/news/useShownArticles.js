@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { findNewIds, holdBackArticles } from '../utils/newsLists';
+import { findNewIds, holdBackArticles } from '../../utils/news/newsLists';
 
 /**
  * Holds new `articles` back while `isScrolled`. Returns the articles to show, the number held

@@ -1,9 +1,10 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useShallow } from 'zustand/react/shallow';
 
-import { fetchBasePrices, fetchReactions } from '../services/reactionsApi';
-import { useClockStore } from '../stores/clockStore';
-import { FRAME_DURATIONS } from '../utils/frames';
+import { MINUTE_MS } from '../../constants/time';
+import { fetchBasePrices, fetchReactions } from '../../services/api/reactions';
+import { useClockStore } from '../../stores/clockStore';
+import { FRAME_DURATIONS } from '../../utils/chart/frames';
 import {
   HIGH_IMPACT,
   listCurrencyPairs,
@@ -11,11 +12,11 @@ import {
   RECENT_RELEASE_MS,
   selectLiveEvents,
   WINDOW_MINUTES,
-} from '../utils/releases';
-import { MINUTE_MS, useNow } from './useClock';
-import { useEvents } from './useEvents';
-import { useInstruments } from './useInstruments';
-import { useMajorSymbols, usePortfolios } from './usePortfolios';
+} from '../../utils/releases/releases';
+import { useEvents } from '../calendar/useEvents';
+import { useNow } from '../common/useClock';
+import { useInstruments } from '../market/useInstruments';
+import { useMajorSymbols, usePortfolios } from '../portfolios/usePortfolios';
 
 /** The server has stored a candle's close this long after the candle ends. */
 const STORAGE_DELAY_MS = 4000;

@@ -1,15 +1,16 @@
-import { skipToken, useMutation, useQuery } from '@tanstack/react-query';
+import { skipToken, useQuery } from '@tanstack/react-query';
 
-import { queryClient, USER_SCOPE } from '../services/queryClient';
 import {
   cancelRegistration,
   createRegistration,
   fetchSeminar,
   fetchSeminars,
-} from '../services/seminarsApi';
-import { applySeatUpdate } from '../utils/seminars';
-import { refetchUserResources, useUserQuery } from './useSession';
-import { useRefetchOnFocus, useRooms, useSocketEvent } from './useSocket';
+} from '../../services/api/seminars';
+import { getUserKey, queryClient, refetchUserResources } from '../../services/cache/queryClient';
+import { applySeatUpdate } from '../../utils/seminars/seminars';
+import { useAction } from '../common/useAction';
+import { useRefetchOnFocus, useRooms, useSocketEvent } from '../common/useSocket';
+import { useUserQuery } from '../session/useSession';
 
 const LIST_KEY = ['seminars', 'list'];
 const SEAT_UPDATES_KEY = ['seminarSeats'];
@@ -52,20 +53,19 @@ export function useSeminar(id) {
     queryKey: ['seminars', 'detail', id],
     queryFn: () => fetchSeminar(id),
     initialData: () =>
-      queryClient.getQueryData([USER_SCOPE, ...LIST_KEY])?.find((seminar) => seminar.id === id),
+      queryClient.getQueryData(getUserKey(...LIST_KEY))?.find((seminar) => seminar.id === id),
     select: (seminar) => applySeatUpdate(seminar, updates[seminar.id]),
     staleTime: 0,
   });
 }
 
 export function useCreateRegistration() {
-  return useMutation({
-    mutationFn: createRegistration,
+  return useAction(createRegistration, {
     onSuccess: refetchSeminars,
     onError: (error) => error.isRefusal && refetchSeminars(),
   });
 }
 
 export function useCancelRegistration() {
-  return useMutation({ mutationFn: cancelRegistration, onSuccess: refetchSeminars });
+  return useAction(cancelRegistration, { onSuccess: refetchSeminars });
 }

@@ -1,29 +1,17 @@
-import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
-import { goBack } from '../services/navigation';
-import { clearSession, signIn } from '../services/session';
-import { useSessionStore } from '../stores/sessionStore';
-
-function completeSignIn(isSignedIn) {
-  if (!isSignedIn) return;
-  const { pendingAction } = useSessionStore.getState();
-  goBack();
-  pendingAction?.();
-}
-
-function handleScreenClose() {
-  useSessionStore.setState({ pendingAction: null });
-  if (useSessionStore.getState().isExpired) clearSession();
-}
+import { signIn } from '../../services/session/session';
+import { closeSignIn, completeSignIn } from '../../services/session/signInPrompt';
+import { useSessionStore } from '../../stores/sessionStore';
+import { useAction } from '../common/useAction';
 
 /** The Sign-in screen's state. Success returns to the screen that asked and runs its action. */
 export function useSignIn() {
   const isExpired = useSessionStore((state) => state.isExpired);
-  const { mutate, isPending, error } = useMutation({ mutationFn: signIn });
-  useEffect(() => handleScreenClose, []);
+  const { mutate, isPending, error } = useAction(signIn);
+  useEffect(() => closeSignIn, []);
   return {
-    signIn: () => mutate(undefined, { onSuccess: completeSignIn }),
+    signIn: () => mutate(undefined, { onSuccess: (isSignedIn) => isSignedIn && completeSignIn() }),
     isPending,
     isExpired,
     error,

@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { fetchLegalLinks } from '../services/brokerApi';
+import { fetchLegalLinks } from '../../services/api/broker';
 
 export function useLegalLinks() {
   return useQuery({ queryKey: ['legalLinks'], queryFn: fetchLegalLinks });

@@ -1,13 +1,13 @@
 import { useFonts } from 'expo-font';
 import { useEffect, useState } from 'react';
 
-import { FONT_ASSETS } from '../constants/typography';
-import { startConnection } from '../services/connection';
-import { restoreLanguage } from '../services/language';
-import { restoreMarketSnapshot } from '../services/marketSnapshot';
-import { services } from '../services/providedServices';
-import { restoreSession } from '../services/session';
-import { useSettingsStore } from '../stores/settingsStore';
+import { FONT_ASSETS } from '../../constants/typography';
+import { restoreMarketSnapshot } from '../../services/cache/marketSnapshot';
+import { services } from '../../services/providedServices';
+import { startConnection } from '../../services/realtime/connection';
+import { restoreSession } from '../../services/session/session';
+import { restoreLanguage } from '../../services/shell/language';
+import { useSettingsStore } from '../../stores/settingsStore';
 
 /** A part that cannot be restored starts empty; it must not keep the splash screen up. */
 function restoreState() {

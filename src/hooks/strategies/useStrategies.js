@@ -1,4 +1,4 @@
-import { keepPreviousData, useMutation } from '@tanstack/react-query';
+import { keepPreviousData } from '@tanstack/react-query';
 
 import {
   fetchLatestFollow,
@@ -6,9 +6,11 @@ import {
   fetchStrategy,
   startFollow,
   stopFollow,
-} from '../services/strategiesApi';
-import { useIdempotentMutation } from './useIdempotentMutation';
-import { refetchUserResources, useUserQuery } from './useSession';
+} from '../../services/api/strategies';
+import { refetchUserResources } from '../../services/cache/queryClient';
+import { useAction } from '../common/useAction';
+import { useSubmission } from '../common/useSubmission';
+import { usePagedUserQuery, useUserQuery } from '../session/useSession';
 
 function refetchStrategies() {
   // The mutation does not await the balances, which need a call to the trading platform.
@@ -17,9 +19,9 @@ function refetchStrategies() {
 }
 
 export function useStrategies(sort) {
-  return useUserQuery({
+  return usePagedUserQuery({
     queryKey: ['strategies', 'list', sort],
-    queryFn: async () => (await fetchStrategies(sort)).items,
+    fetchPage: (cursor) => fetchStrategies({ sort, cursor }),
     placeholderData: keepPreviousData,
   });
 }
@@ -36,9 +38,9 @@ export function useStrategy(id) {
 }
 
 export function useStartFollow() {
-  return useIdempotentMutation(startFollow, { onSuccess: refetchStrategies });
+  return useSubmission('follows', startFollow, { onSuccess: refetchStrategies });
 }
 
 export function useStopFollow() {
-  return useMutation({ mutationFn: stopFollow, onSuccess: refetchStrategies });
+  return useAction(stopFollow, { onSuccess: refetchStrategies });
 }

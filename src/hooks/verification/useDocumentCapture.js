@@ -1,13 +1,12 @@
-import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 
-import { services } from '../services/providedServices';
+import { services } from '../../services/providedServices';
+import { useAction } from '../common/useAction';
 
 /** Gets a file from the picker or the camera and passes it to `onFile`. */
 export function useDocumentCapture(onFile) {
   const [cameraState, setCameraState] = useState('closed');
-  const picking = useMutation({
-    mutationFn: () => services.documentCapture.pickFile(),
+  const picking = useAction(() => services.documentCapture.pickFile(), {
     onSuccess: (file) => file && acceptFile(file),
   });
 
@@ -37,15 +36,13 @@ export function useDocumentCapture(onFile) {
 
 /** Takes a compressed photo with the camera at `cameraRef`. An unused photo is deleted. */
 export function usePhoto(cameraRef) {
-  const { data, mutate, reset, isPending, isError } = useMutation({
-    async mutationFn() {
-      const original = await cameraRef.current.takePictureAsync();
-      try {
-        return await services.documentCapture.compressPhoto(original);
-      } finally {
-        services.documentCapture.deleteFile(original);
-      }
-    },
+  const { data, mutate, reset, isPending, isError } = useAction(async () => {
+    const original = await cameraRef.current.takePictureAsync();
+    try {
+      return await services.documentCapture.compressPhoto(original);
+    } finally {
+      services.documentCapture.deleteFile(original);
+    }
   });
 
   function discardPhoto() {

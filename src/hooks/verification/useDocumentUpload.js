@@ -1,26 +1,28 @@
-import { useMutation } from '@tanstack/react-query';
 import { isCancel } from 'axios';
 import { useState } from 'react';
 
-import { ApiError } from '../services/api';
-import { uploadDocument } from '../services/documentsApi';
-import { services } from '../services/providedServices';
-import { MAX_FILE_BYTES } from '../utils/verification';
-import { refetchVerification } from './useVerification';
+import { ApiError } from '../../services/api/client';
+import { uploadDocument } from '../../services/api/documents';
+import { refetchVerification } from '../../services/cache/verificationCache';
+import { services } from '../../services/providedServices';
+import { MAX_FILE_BYTES } from '../../utils/verification/verification';
+import { useAction } from '../common/useAction';
 
 const isRetryable = (error) => Boolean(error) && !isCancel(error) && !error.isRefusal;
 
 /** One slot's upload. The phone's copy of a file is kept only while the upload can be retried. */
 export function useDocumentUpload(kind) {
   const [progress, setProgress] = useState(0);
-  const { mutate, variables, error, isPending } = useMutation({
-    mutationFn({ file, controller }) {
-      if (file.size > MAX_FILE_BYTES) {
-        const message = `file.size ${file.size} exceeds ${MAX_FILE_BYTES}.`;
-        throw new ApiError({ reason: 'file_too_large', message, status: 413 });
-      }
-      return uploadDocument({ kind, file, controller, onProgress: setProgress });
-    },
+
+  function uploadFile({ file, controller }) {
+    if (file.size > MAX_FILE_BYTES) {
+      const message = `file.size ${file.size} exceeds ${MAX_FILE_BYTES}.`;
+      throw new ApiError({ reason: 'file_too_large', message, status: 413 });
+    }
+    return uploadDocument({ kind, file, controller, onProgress: setProgress });
+  }
+
+  const { mutate, variables, error, isPending } = useAction(uploadFile, {
     onSuccess: refetchVerification,
     onSettled(document, failure, { file }) {
       if (!isRetryable(failure)) services.documentCapture.deleteFile(file);

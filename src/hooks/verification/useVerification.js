@@ -1,10 +1,8 @@
-import { useMutation } from '@tanstack/react-query';
-
-import { fetchDocuments, submitDocument } from '../services/documentsApi';
-import { fetchProfile, saveProfile } from '../services/profileApi';
-import { refetchUserResources, useUserQuery } from './useSession';
-
-export const refetchVerification = () => refetchUserResources('profile', 'documents');
+import { fetchDocuments, submitDocument } from '../../services/api/documents';
+import { fetchProfile, saveProfile } from '../../services/api/profile';
+import { refetchVerification } from '../../services/cache/verificationCache';
+import { useAction } from '../common/useAction';
+import { useUserQuery } from '../session/useSession';
 
 export function useProfile() {
   return useUserQuery({ queryKey: ['profile'], queryFn: fetchProfile });
@@ -24,9 +22,9 @@ export function useVerification() {
 }
 
 export function useSaveProfile() {
-  return useMutation({ mutationFn: saveProfile, onSuccess: refetchVerification });
+  return useAction(saveProfile, { onSuccess: refetchVerification });
 }
 
 export function useSubmitDocument() {
-  return useMutation({ mutationFn: submitDocument, onSuccess: refetchVerification });
+  return useAction(submitDocument, { onSuccess: refetchVerification });
 }

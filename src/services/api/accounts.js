@@ -1,5 +1,5 @@
-/** @typedef {import('./apiTypes').components['schemas']} Schemas */
-import { api, withIdempotencyKey } from './api';
+/** @typedef {import('./types').components['schemas']} Schemas */
+import { api, withIdempotencyKey } from './client';
 
 /** @returns {Promise<Schemas['AccountOptions']>} */
 export const fetchAccountOptions = () => api.get('/account-options');

@@ -1,5 +1,5 @@
-/** @typedef {import('./apiTypes').components['schemas']} Schemas */
-import { api } from './api';
+/** @typedef {import('./types').components['schemas']} Schemas */
+import { api } from './client';
 
 /** @returns {Promise<Schemas['AlertPage']>} */
 export const fetchAlerts = () => api.get('/alerts');

@@ -1,5 +1,5 @@
-/** @typedef {import('./apiTypes').components['schemas']} Schemas */
-import { api } from './api';
+/** @typedef {import('./types').components['schemas']} Schemas */
+import { api } from './client';
 
 /** @returns {Promise<Schemas['SignIn']>} */
 export const createSession = (idToken) => api.post('/auth/google', { idToken });
@@ -12,3 +12,7 @@ export const deleteSession = (token) =>
  * @returns {Promise<Schemas['User']>}
  */
 export const updateUser = (changes) => api.patch('/me', changes);
+
+/** @returns {Promise<Schemas['Submission']>} */
+export const fetchSubmissionOutcome = (resource, idempotencyKey) =>
+  api.post('/submissions/resolve', { resource, idempotencyKey });

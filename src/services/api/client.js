@@ -1,7 +1,7 @@
 import { create, isCancel } from 'axios';
 
-import { useSessionStore } from '../stores/sessionStore';
-import { services } from './providedServices';
+import { getUserId, useSessionStore, waitForSessionChange } from '../../stores/sessionStore';
+import { services } from '../providedServices';
 
 export const REQUEST_TIMEOUT_MS = 15_000;
 
@@ -38,23 +38,44 @@ export const api = create({
 api.interceptors.request.use((config) => {
   const { token } = useSessionStore.getState();
   config.baseURL = `${services.serverUrl}/api`;
-  if (token) config.headers.Authorization ??= `Bearer ${token}`;
+  if (token && !config.headers.Authorization) {
+    config.headers.Authorization = `Bearer ${token}`;
+    config.userId = getUserId();
+  }
   return config;
 });
 
-api.interceptors.response.use(
-  (response) => response.data,
-  (error) => {
-    if (isCancel(error)) throw error;
-    const apiError = convertToApiError(error);
-    const { token } = useSessionStore.getState();
-    const usedCurrentToken = error.config?.headers.Authorization === `Bearer ${token}`;
-    if (apiError.reason === 'unauthenticated' && usedCurrentToken) {
-      useSessionStore.setState({ isExpired: true });
-    }
-    throw apiError;
-  },
-);
+const isFromPreviousUser = ({ userId }) => Boolean(userId) && userId !== getUserId();
+
+function unwrapResponse({ config, data }) {
+  if (config.method !== 'get' && isFromPreviousUser(config)) {
+    throw new ApiError({
+      reason: 'unauthenticated',
+      message: `User ${config.userId} left before the reply.`,
+    });
+  }
+  return data;
+}
+
+/** Holds a request that the session's expiry refused, and repeats it if its user signs in again. */
+async function repeatAfterSignIn(config, error) {
+  if (config.headers.Authorization === `Bearer ${useSessionStore.getState().token}`) {
+    const sessionChange = waitForSessionChange();
+    useSessionStore.setState({ isExpired: true, isDeleted: Boolean(error.details.userDeleted) });
+    config.onHold?.();
+    await sessionChange;
+  }
+  if (isFromPreviousUser(config)) throw error;
+  config.headers.delete('Authorization');
+  return api.request(config);
+}
+
+api.interceptors.response.use(unwrapResponse, (error) => {
+  if (isCancel(error)) throw error;
+  const apiError = convertToApiError(error);
+  if (apiError.reason !== 'unauthenticated' || !error.config.userId) throw apiError;
+  return repeatAfterSignIn(error.config, apiError);
+});
 
 export function withIdempotencyKey(key) {
   return { headers: { 'Idempotency-Key': key } };

@@ -1,6 +1,6 @@
-/** @typedef {import('./apiTypes').components['schemas']} Schemas */
-import { api, ApiError, REQUEST_TIMEOUT_MS } from './api';
-import { services } from './providedServices';
+/** @typedef {import('./types').components['schemas']} Schemas */
+import { services } from '../providedServices';
+import { api, ApiError, REQUEST_TIMEOUT_MS } from './client';
 
 /** @returns {Promise<Schemas['Document'][]>} */
 export const fetchDocuments = async () => (await api.get('/documents')).items;
@@ -34,6 +34,7 @@ export async function uploadDocument({ kind, file, controller, onProgress }) {
       headers: { 'Content-Type': 'multipart/form-data' },
       timeout: 0,
       signal: controller.signal,
+      onHold: () => clearTimeout(timer),
       onUploadProgress({ progress = 0 }) {
         restartTimer();
         onProgress(progress);

@@ -1,11 +1,9 @@
-/** @typedef {import('./apiTypes').components['schemas']} Schemas */
-import { api, withIdempotencyKey } from './api';
-
-const MAX_CATALOGUE_SIZE = 1000;
+/** @typedef {import('./types').components['schemas']} Schemas */
+import { api, withIdempotencyKey } from './client';
 
 /** @returns {Promise<Schemas['StrategyPage']>} */
-export const fetchStrategies = (sort) =>
-  api.get('/strategies', { params: { sort, limit: MAX_CATALOGUE_SIZE } });
+export const fetchStrategies = ({ sort, cursor }) =>
+  api.get('/strategies', { params: { sort, cursor } });
 
 /** @returns {Promise<Schemas['StrategyDetail']>} */
 export const fetchStrategy = (id) => api.get(`/strategies/${encodeURIComponent(id)}`);

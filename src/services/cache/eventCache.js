@@ -1,5 +1,5 @@
 /** Keeps the cached event lists and details in step with the `calendar` room. */
-import { matchesEventParams } from '../utils/calendarFilter';
+import { matchesEventParams } from '../../utils/calendar/calendarFilter';
 import { queryClient } from './queryClient';
 
 const EVENTS_KEY = ['events'];

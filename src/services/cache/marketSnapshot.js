@@ -1,9 +1,9 @@
 /** Saves the latest quotes on the phone, for a cold start with no network. */
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-import { setServerTime, useClockStore } from '../stores/clockStore';
-import { useConnectionStore } from '../stores/connectionStore';
-import { applyQuotes, useQuoteStore } from '../stores/quoteStore';
+import { setServerTime, useClockStore } from '../../stores/clockStore';
+import { useConnectionStore } from '../../stores/connectionStore';
+import { applyQuotes, useQuoteStore } from '../../stores/quoteStore';
 
 const STORAGE_KEY = 'marketSnapshot';
 

@@ -1,7 +1,8 @@
 /** Applies the events of the `news` room to the cached lists and articles. */
-import { flattenPages, matchesFilter, removeArticle, upsertArticle } from '../utils/newsLists';
+import { flattenPages } from '../../utils/common/pages';
+import { matchesFilter, removeArticle, upsertArticle } from '../../utils/news/newsLists';
+import { addSocketListener, joinRooms } from '../realtime/socket';
 import { queryClient } from './queryClient';
-import { addSocketListener, joinRooms } from './socket';
 
 // Past this length, a first page that has grown by live items is fetched anew.
 const MAX_FIRST_PAGE_LENGTH = 100;

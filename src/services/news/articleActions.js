@@ -1,8 +1,8 @@
 import { openURL } from 'expo-linking';
 
-import { formatDate } from '../i18n/dates';
-import { showError } from './feedback';
-import { services } from './providedServices';
+import { formatDate } from '../../i18n/dates';
+import { services } from '../providedServices';
+import { showError } from '../shell/feedback';
 
 const MAX_FILE_NAME_LENGTH = 50;
 

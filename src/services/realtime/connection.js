@@ -2,12 +2,12 @@
 import NetInfo from '@react-native-community/netinfo';
 import { AppState } from 'react-native';
 
-import { setServerTime, startClock } from '../stores/clockStore';
-import { useConnectionStore } from '../stores/connectionStore';
-import { applyQuotes } from '../stores/quoteStore';
-import { useSessionStore } from '../stores/sessionStore';
-import { saveMarketSnapshot } from './marketSnapshot';
-import { queryClient, USER_SCOPE } from './queryClient';
+import { setServerTime, startClock } from '../../stores/clockStore';
+import { useConnectionStore } from '../../stores/connectionStore';
+import { applyQuotes } from '../../stores/quoteStore';
+import { useSessionStore } from '../../stores/sessionStore';
+import { saveMarketSnapshot } from '../cache/marketSnapshot';
+import { queryClient, refetchUserResources } from '../cache/queryClient';
 import { addSocketListener, getSocket } from './socket';
 
 const SNAPSHOT_INTERVAL_MS = 15_000;
@@ -75,9 +75,7 @@ export function startConnection() {
     addSocketListener('connect_error', handleConnectError),
     addSocketListener('status', handleStatus),
     addSocketListener('quote', (quote) => applyQuotes([quote])),
-    addSocketListener('changed', ({ resource }) =>
-      queryClient.invalidateQueries({ queryKey: [USER_SCOPE, resource] }),
-    ),
+    addSocketListener('changed', ({ resource }) => refetchUserResources(resource)),
     NetInfo.addEventListener(handleNetworkChange),
     useSessionStore.subscribe(handleSessionChange),
   ];

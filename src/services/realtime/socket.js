@@ -1,8 +1,8 @@
 /** The one Socket.IO connection, with reference-counted rooms that survive a reconnection. */
 import { io } from 'socket.io-client';
 
-import { useSessionStore } from '../stores/sessionStore';
-import { services } from './providedServices';
+import { useSessionStore } from '../../stores/sessionStore';
+import { services } from '../providedServices';
 
 const subscriberCounts = new Map();
 let socket;

@@ -1,10 +1,10 @@
 /** Keeps the server's push token and the phone's local reminders in line with the user's choices. */
-import { i18n } from '../i18n';
-import { usePushStore } from '../stores/pushStore';
-import { useSessionStore } from '../stores/sessionStore';
-import { useSettingsStore } from '../stores/settingsStore';
-import { registerDevice, unregisterDevice } from './devicesApi';
-import { services } from './providedServices';
+import { i18n } from '../../i18n';
+import { usePushStore } from '../../stores/pushStore';
+import { useSessionStore } from '../../stores/sessionStore';
+import { useSettingsStore } from '../../stores/settingsStore';
+import { registerDevice, unregisterDevice } from '../api/devices';
+import { services } from '../providedServices';
 
 let queue = Promise.resolve();
 

@@ -1,37 +1,48 @@
 /** Signing in and out, and keeping the session in secure storage. */
-import { useSessionStore } from '../stores/sessionStore';
-import { createSession, deleteSession } from './authApi';
-import { services } from './providedServices';
-import { queryClient, USER_SCOPE } from './queryClient';
+import { useCalendarFilterStore } from '../../stores/calendarFilterStore';
+import { useNewsStore } from '../../stores/newsStore';
+import { getUserId, useSessionStore } from '../../stores/sessionStore';
+import { useSubmissionStore } from '../../stores/submissionStore';
+import { createSession, deleteSession } from '../api/auth';
+import { getUserKey, queryClient, removeUserData } from '../cache/queryClient';
+import { services } from '../providedServices';
+import { hideToast } from '../shell/feedback';
+import { deleteSecureValue, readSecureValue, writeSecureValue } from './secureValues';
+import { deleteSubmissions, resolveSubmissions, restoreSubmissions } from './submissions';
 
 const SESSION_KEY = 'session';
 const UNREVOKED_TOKENS_KEY = 'unrevokedTokens';
+const USER_STORES = [useCalendarFilterStore, useNewsStore, useSubmissionStore];
 
-async function readSecureValue(key) {
-  return JSON.parse(await services.secureStorage.getItemAsync(key));
-}
-
-function writeSecureValue(key, value) {
-  return services.secureStorage.setItemAsync(key, JSON.stringify(value));
-}
-
-function removeUserQueries() {
-  queryClient.removeQueries({ queryKey: [USER_SCOPE] });
-  // The keys of the "My feed" lists hold the user's choices.
-  queryClient.removeQueries({
-    queryKey: ['news'],
-    predicate: ({ queryKey }) => Boolean(queryKey[1]?.feedSymbol),
+/** Every change of user passes through here, so nothing of the previous one outlasts it. */
+function setSession(token, user) {
+  const previous = useSessionStore.getState();
+  const isUserLeaving = previous.user !== null && previous.user.id !== user?.id;
+  const session = { token, user, isExpired: false, isDeleted: false };
+  if (!isUserLeaving) {
+    useSessionStore.setState(session);
+    return;
+  }
+  removeUserData();
+  hideToast();
+  USER_STORES.forEach((store) => store.setState(store.getInitialState(), true));
+  useSessionStore.setState({
+    ...session,
+    pendingAction: null,
+    signOutCount: previous.signOutCount + 1,
   });
 }
 
 export async function restoreSession() {
   const session = await readSecureValue(SESSION_KEY);
-  if (session) useSessionStore.setState(session);
+  if (!session) return;
+  setSession(session.token, session.user);
+  await restoreSubmissions(session.user.id);
 }
 
 export async function saveUser(user) {
   const { token } = useSessionStore.getState();
-  if (user.id !== useSessionStore.getState().user?.id) return;
+  if (user.id !== getUserId()) return;
   useSessionStore.setState({ user });
   await writeSecureValue(SESSION_KEY, { token, user });
 }
@@ -42,17 +53,25 @@ export async function signIn() {
   if (!idToken) return false;
   const { token, user } = await createSession(idToken);
   await writeSecureValue(SESSION_KEY, { token, user });
-  if (user.id !== useSessionStore.getState().user?.id) removeUserQueries();
-  useSessionStore.setState({ token, user, isExpired: false });
-  queryClient.invalidateQueries({ queryKey: [USER_SCOPE] });
+  setSession(token, user);
+  await restoreSubmissions(user.id);
+  resolveSubmissions();
+  queryClient.invalidateQueries({ queryKey: getUserKey() }, { cancelRefetch: false });
   return true;
 }
 
 /** Removes the session and the user's data from the phone, without calling the server. */
 export async function clearSession() {
-  useSessionStore.setState({ token: null, user: null, isExpired: false });
-  removeUserQueries();
-  await services.secureStorage.deleteItemAsync(SESSION_KEY);
+  setSession(null, null);
+  await deleteSecureValue(SESSION_KEY);
+}
+
+/** Ends the session of a user whose data the server has deleted. */
+export async function clearDeletedSession() {
+  const userId = getUserId();
+  await clearSession();
+  await deleteSubmissions(userId);
+  await services.googleSignIn.signOut();
 }
 
 /** Revokes the sessions that were signed out, and keeps for a retry those that got no answer. */

@@ -2,7 +2,7 @@
 import * as Haptics from 'expo-haptics';
 import Toast from 'react-native-toast-message';
 
-import { getErrorMessage } from '../i18n/errors';
+import { getErrorMessage } from '../../i18n/errors';
 
 export function showSuccess(title) {
   Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success);
@@ -20,4 +20,8 @@ export function showNotification({ title, body, onPress }) {
 
 export function playSelectionHaptic() {
   Haptics.selectionAsync();
+}
+
+export function hideToast() {
+  Toast.hide();
 }

@@ -1,10 +1,10 @@
 import { getLocales } from 'expo-localization';
 
-import { i18n } from '../i18n';
-import { findLanguage } from '../i18n/languages';
-import { useSettingsStore } from '../stores/settingsStore';
+import { i18n } from '../../i18n';
+import { findLanguage } from '../../i18n/languages';
+import { useSettingsStore } from '../../stores/settingsStore';
+import { services } from '../providedServices';
 import { openFromTabs } from './openFromTabs';
-import { services } from './providedServices';
 
 /** Returns the first of the phone's preferred languages that the app has, else English. */
 export function getDeviceLanguage() {

@@ -1,6 +1,6 @@
-import { TUTORIAL_STEPS } from '../constants/tutorial';
-import { useSettingsStore } from '../stores/settingsStore';
-import { useTutorialStore } from '../stores/tutorialStore';
+import { TUTORIAL_STEPS } from '../../constants/tutorial';
+import { useSettingsStore } from '../../stores/settingsStore';
+import { useTutorialStore } from '../../stores/tutorialStore';
 import { openFromTabs } from './openFromTabs';
 
 /** Shows the first step over the Dashboard, which the caller opens. The end opens `returnPath`. */

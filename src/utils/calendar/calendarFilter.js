@@ -2,8 +2,8 @@ import { addHours } from 'date-fns/addHours';
 import { parseISO } from 'date-fns/parseISO';
 import { startOfWeek } from 'date-fns/startOfWeek';
 
+import { matchesQuery } from '../common/search';
 import { getDay, shiftDay } from './calendarDays';
-import { matchesQuery } from './search';
 
 export const QUICK_RANGES = ['today', 'tomorrow', 'thisWeek', 'nextWeek', 'lastWeek'];
 export const CUSTOM_RANGE = 'custom';

@@ -1,6 +1,6 @@
 /** Maps the visible candles to points. Every chart style, both axes and the crosshair use it. */
+import { clamp } from '../common/clamp';
 import { getEndIndex } from './chartViewport';
-import { clamp } from './clamp';
 
 const TOP_PADDING = 14;
 const BOTTOM_PADDING = 36;

@@ -3,8 +3,8 @@
  * after the candle at `anchorTime`. Anchoring by time keeps it still when history loads or a
  * candle opens. With a null `anchorTime` it follows the latest candle.
  */
+import { clamp } from '../common/clamp';
 import { findCandleIndex } from './candleSeries';
-import { clamp } from './clamp';
 
 const MIN_CANDLE_WIDTH = 2;
 const MAX_CANDLE_WIDTH = 40;

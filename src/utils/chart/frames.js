@@ -1,5 +1,7 @@
 const MINUTE_MS = 60_000;
 const HOUR_MS = 60 * MINUTE_MS;
+export const CANDLE_PAGE_SIZE = 300;
+
 export const DAY_MS = 24 * HOUR_MS;
 
 export const FRAME_DURATIONS = {

@@ -9,12 +9,6 @@ function isPastEnd(article, articles) {
   return articles.length > 0 && compareArticles(article, articles.at(-1)) > 0;
 }
 
-export function flattenPages({ pages }) {
-  // An article whose time the source corrects can appear on two pages.
-  const articles = pages.flatMap((page) => page.items);
-  return [...new Map(articles.map((article) => [article.id, article])).values()];
-}
-
 /** Applies the parameters of `GET /news` other than `q`, which only the server can evaluate. */
 export function matchesFilter(article, { kind, category, feedCategory = [], feedSymbol = [] }) {
   const isInFeed =

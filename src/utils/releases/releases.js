@@ -1,6 +1,6 @@
 /** Which releases concern which instruments, and the clock around a release. */
-import { FRAME_DURATIONS } from './frames';
-import { NO_VALUE } from './prices';
+import { FRAME_DURATIONS } from '../chart/frames';
+import { NO_VALUE } from '../market/prices';
 
 export const WINDOW_MINUTES = [5, 15, 60];
 export const MEDIUM_IMPACT = 2;

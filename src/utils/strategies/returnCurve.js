@@ -2,8 +2,8 @@
 import { parseISO } from 'date-fns/parseISO';
 import { subMonths } from 'date-fns/subMonths';
 
-import { getDay, shiftDay } from './calendarDays';
-import { clamp } from './clamp';
+import { getDay, shiftDay } from '../calendar/calendarDays';
+import { clamp } from '../common/clamp';
 
 const PERIOD_MONTH_COUNTS = { month: 1, quarter: 3, halfYear: 6, all: null };
 export const RETURN_PERIODS = Object.keys(PERIOD_MONTH_COUNTS);

@@ -2,8 +2,8 @@ import * as Clipboard from 'expo-clipboard';
 import { screen } from 'expo-router/testing-library';
 import { Linking, Platform } from 'react-native';
 
-import { LIVE_ACCOUNT, mockAccounts } from '../support/accounts';
-import { press, renderApp, server, stopServer, type } from '../support/renderApp';
+import { LIVE_ACCOUNT, mockAccounts } from '../../support/accounts';
+import { press, renderApp, server, stopServer, type } from '../../support/renderApp';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
 

@@ -1,8 +1,8 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 
-import { createAlertEvent, createPriceAlert, createReminder } from '../support/alertFixtures';
-import { createPage } from '../support/fixtures';
-import { advanceTime, renderApp, server } from '../support/renderApp';
+import { createAlertEvent, createPriceAlert, createReminder } from '../../support/alertFixtures';
+import { createPage } from '../../support/fixtures';
+import { advanceTime, renderApp, server } from '../../support/renderApp';
 
 const PASSED_LEVEL = { reason: 'level_already_passed', details: { bid: 1.1 } };
 

@@ -2,12 +2,12 @@ import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { AppState } from 'react-native';
 import Toast from 'react-native-toast-message';
 
-import { signOut } from '../../src/services/session';
-import { useSettingsStore } from '../../src/stores/settingsStore';
-import { createAlertEvent } from '../support/alertFixtures';
-import { createFakePushService } from '../support/fakePushService';
-import { createPage } from '../support/fixtures';
-import { advanceTime, renderApp, server } from '../support/renderApp';
+import { signOut } from '../../../src/services/session/session';
+import { useSettingsStore } from '../../../src/stores/settingsStore';
+import { createAlertEvent } from '../../support/alertFixtures';
+import { createFakePushService } from '../../support/fakePushService';
+import { createPage } from '../../support/fixtures';
+import { advanceTime, renderApp, server } from '../../support/renderApp';
 
 const NOTIFICATION = { id: 'push-1', link: '/markets', title: 'EUR/USD rose', body: 'To 1.09' };
 

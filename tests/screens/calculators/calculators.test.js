@@ -1,7 +1,14 @@
 import { screen } from 'expo-router/testing-library';
 
-import { createPage, createQuote, QUOTES } from '../support/fixtures';
-import { press, renderApp, sendSocketEvent, server, stopServer, type } from '../support/renderApp';
+import { createPage, createQuote, QUOTES } from '../../support/fixtures';
+import {
+  press,
+  renderApp,
+  sendSocketEvent,
+  server,
+  stopServer,
+  type,
+} from '../../support/renderApp';
 
 const getResult = () => screen.getByTestId('result');
 

@@ -1,11 +1,17 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 
-import { updateCalendarFilter } from '../../src/stores/calendarFilterStore';
-import { DEFAULT_FILTER } from '../../src/utils/calendarFilter';
-import { createEvent } from '../support/eventFixtures';
-import { socketServer } from '../support/fakeSocket';
-import { createPage } from '../support/fixtures';
-import { advanceTime, renderApp, sendSocketEvent, server, stopServer } from '../support/renderApp';
+import { updateCalendarFilter } from '../../../src/stores/calendarFilterStore';
+import { DEFAULT_FILTER } from '../../../src/utils/calendar/calendarFilter';
+import { createEvent } from '../../support/eventFixtures';
+import { socketServer } from '../../support/fakeSocket';
+import { createPage } from '../../support/fixtures';
+import {
+  advanceTime,
+  renderApp,
+  sendSocketEvent,
+  server,
+  stopServer,
+} from '../../support/renderApp';
 
 const PAYROLLS = createEvent();
 const RELEASED_PAYROLLS = createEvent({

@@ -1,9 +1,9 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
-import { createCandles, MINUTE_MS } from '../support/candles';
-import { longPressChart, panChart, renderChart } from '../support/chart';
-import { createPage, createQuote, NOW } from '../support/fixtures';
+import { createCandles, MINUTE_MS } from '../../support/candles';
+import { longPressChart, panChart, renderChart } from '../../support/chart';
+import { createPage, createQuote, NOW } from '../../support/fixtures';
 import {
   advanceTime,
   renderApp,
@@ -11,7 +11,7 @@ import {
   server,
   startServer,
   stopServer,
-} from '../support/renderApp';
+} from '../../support/renderApp';
 
 const CANDLES = createCandles(300);
 const NEXT_MINUTE = new Date(NOW + MINUTE_MS).toISOString();

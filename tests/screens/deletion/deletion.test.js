@@ -1,6 +1,6 @@
 import { screen } from 'expo-router/testing-library';
 
-import { advanceTime, press, renderApp, server, stopServer } from '../support/renderApp';
+import { advanceTime, press, renderApp, server, stopServer } from '../../support/renderApp';
 
 const getDeleteButton = () => screen.getByRole('button', { name: 'Delete my data' });
 

@@ -1,8 +1,8 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 
-import { socketServer } from '../support/fakeSocket';
-import { createPage, createQuote, INSTRUMENTS } from '../support/fixtures';
-import { advanceTime, renderApp, sendSocketEvent, server } from '../support/renderApp';
+import { socketServer } from '../../support/fakeSocket';
+import { createPage, createQuote, INSTRUMENTS } from '../../support/fixtures';
+import { advanceTime, renderApp, sendSocketEvent, server } from '../../support/renderApp';
 
 function search(text) {
   fireEvent.changeText(screen.getByLabelText('Search symbol or currency'), text);

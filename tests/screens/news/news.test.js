@@ -1,9 +1,9 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 
-import { useNewsStore } from '../../src/stores/newsStore';
-import { socketServer } from '../support/fakeSocket';
-import { createPage } from '../support/fixtures';
-import { createArticle, createSummary } from '../support/newsFixtures';
+import { useNewsStore } from '../../../src/stores/newsStore';
+import { socketServer } from '../../support/fakeSocket';
+import { createPage } from '../../support/fixtures';
+import { createArticle, createSummary } from '../../support/newsFixtures';
 import {
   advanceTime,
   closeApp,
@@ -13,7 +13,7 @@ import {
   server,
   startServer,
   stopServer,
-} from '../support/renderApp';
+} from '../../support/renderApp';
 
 const mockWakeLock = { isHeld: false };
 
@@ -154,7 +154,7 @@ describe('News', () => {
   test('an opened article is readable offline after a restart', async () => {
     await renderApp('/article/a');
     await advanceTime(4000);
-    closeApp();
+    await closeApp();
     socketServer.isUp = false;
     server.onGet('/news/a').networkError();
 

@@ -2,11 +2,11 @@ import { getLocales } from 'expo-localization';
 import { act, screen } from 'expo-router/testing-library';
 import { AccessibilityInfo, BackHandler, Platform } from 'react-native';
 
-import { i18n } from '../../src/i18n';
-import { useSettingsStore } from '../../src/stores/settingsStore';
-import { useTutorialStore } from '../../src/stores/tutorialStore';
-import { socketServer } from '../support/fakeSocket';
-import { advanceTime, closeApp, press, renderApp, server } from '../support/renderApp';
+import { i18n } from '../../../src/i18n';
+import { useSettingsStore } from '../../../src/stores/settingsStore';
+import { useTutorialStore } from '../../../src/stores/tutorialStore';
+import { socketServer } from '../../support/fakeSocket';
+import { advanceTime, closeApp, press, renderApp, server } from '../../support/renderApp';
 
 jest.mock('expo-localization', () => ({
   ...jest.requireActual('expo-localization'),
@@ -26,9 +26,9 @@ function createRightToLeftServices() {
 }
 
 /** Starts the app again at its initial route, with the settings that it had saved. */
-function reloadApp(services) {
+async function reloadApp(services) {
   const settings = useSettingsStore.getState();
-  closeApp();
+  await closeApp();
   return renderApp('/', { settings, services });
 }
 

@@ -1,7 +1,7 @@
 import { fireEvent, screen, within } from 'expo-router/testing-library';
 
-import { createPage } from '../support/fixtures';
-import { press, renderApp, server } from '../support/renderApp';
+import { createPage } from '../../support/fixtures';
+import { press, renderApp, server } from '../../support/renderApp';
 
 const ASIA = { id: 'p1', name: 'Asia', symbols: ['USD/JPY'], position: 0 };
 const METALS = { id: 'p2', name: 'Gold and silver', symbols: ['XAU/USD'], position: 1 };

@@ -1,13 +1,13 @@
 import { act, fireEvent, screen, within } from 'expo-router/testing-library';
 
-import { useChartStore } from '../../src/stores/chartStore';
-import { setServerTime } from '../../src/stores/clockStore';
-import { createCandles, MINUTE_MS } from '../support/candles';
-import { renderChart } from '../support/chart';
-import { createEvent } from '../support/eventFixtures';
-import { createPage, createQuote, NOW } from '../support/fixtures';
-import { createArticle } from '../support/newsFixtures';
-import { advanceTime, press, renderApp, sendSocketEvent, server } from '../support/renderApp';
+import { useChartStore } from '../../../src/stores/chartStore';
+import { setServerTime } from '../../../src/stores/clockStore';
+import { createCandles, MINUTE_MS } from '../../support/candles';
+import { renderChart } from '../../support/chart';
+import { createEvent } from '../../support/eventFixtures';
+import { createPage, createQuote, NOW } from '../../support/fixtures';
+import { createArticle } from '../../support/newsFixtures';
+import { advanceTime, press, renderApp, sendSocketEvent, server } from '../../support/renderApp';
 
 const formatTime = (offsetMs) => new Date(NOW + offsetMs).toISOString();
 const UPCOMING_EVENT = createEvent({ time: formatTime(10_000) });

@@ -1,7 +1,7 @@
 import { screen } from 'expo-router/testing-library';
 
-import { socketServer } from '../support/fakeSocket';
-import { createPage } from '../support/fixtures';
+import { socketServer } from '../../support/fakeSocket';
+import { createPage } from '../../support/fixtures';
 import {
   advanceTime,
   press,
@@ -9,7 +9,7 @@ import {
   sendSocketEvent,
   server,
   stopServer,
-} from '../support/renderApp';
+} from '../../support/renderApp';
 
 const WEBINAR = {
   id: 'w1',

@@ -1,6 +1,6 @@
 import { fireEvent, screen, testRouter } from 'expo-router/testing-library';
 
-import { createPage, USER } from '../support/fixtures';
+import { createPage, USER } from '../../support/fixtures';
 import {
   advanceTime,
   closeApp,
@@ -9,10 +9,15 @@ import {
   server,
   startServer,
   stopServer,
-} from '../support/renderApp';
+} from '../../support/renderApp';
 
 const ASIA = { id: 'p1', name: 'Asia', symbols: ['USD/JPY'], position: 0 };
 const UNAUTHENTICATED = { reason: 'unauthenticated', details: {} };
+
+const listPortfolioTokens = () =>
+  server.history.post
+    .filter(({ url }) => url === '/portfolios')
+    .map(({ headers }) => headers.Authorization);
 
 async function signOut() {
   await press('Sign out');
@@ -21,7 +26,7 @@ async function signOut() {
 }
 
 async function expireSessionWhileTyping() {
-  server.onPost('/portfolios').reply(401, UNAUTHENTICATED);
+  server.onPost('/portfolios').replyOnce(401, UNAUTHENTICATED);
   await renderApp('/portfolios', { signedIn: true });
   await press('New portfolio');
   fireEvent.changeText(screen.getByLabelText('Name'), 'Metals');
@@ -72,7 +77,7 @@ test('a refused sign-in shows its reason', async () => {
 test('the session survives a restart', async () => {
   await renderApp('/sign-in');
   await press('Continue with Google');
-  closeApp();
+  await closeApp();
 
   await renderApp('/settings');
 
@@ -85,6 +90,36 @@ test('an expired session keeps what was typed', async () => {
   await press('Continue with Google');
 
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Metals');
+});
+
+test('the interrupted action completes when the same user signs in again', async () => {
+  await expireSessionWhileTyping();
+  server.onPost('/auth/google').reply(200, { token: 'renewed', user: USER });
+  server.onPost('/portfolios').reply(201, { ...ASIA, id: 'p2', name: 'Metals' });
+
+  await press('Continue with Google');
+  await advanceTime();
+
+  expect(listPortfolioTokens()).toEqual(['Bearer token', 'Bearer renewed']);
+  expect(screen.queryByLabelText('Name')).toBeNull();
+});
+
+test('the interrupted action is dropped when another user signs in', async () => {
+  await expireSessionWhileTyping();
+  server.onPost('/auth/google').reply(200, { token: 'other', user: { ...USER, id: 'user-2' } });
+
+  await press('Continue with Google');
+
+  expect(listPortfolioTokens()).toEqual(['Bearer token']);
+});
+
+test('leaving Sign-in after an expiry closes the open sheet', async () => {
+  await expireSessionWhileTyping();
+
+  testRouter.back();
+  await advanceTime();
+
+  expect(screen.queryByLabelText('Name', { includeHiddenElements: true })).toBeNull();
 });
 
 test('leaving Sign-in after an expiry signs the user out', async () => {

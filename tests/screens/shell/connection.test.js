@@ -1,8 +1,8 @@
 import { act, screen, testRouter } from 'expo-router/testing-library';
 import { AppState } from 'react-native';
 
-import { socketServer } from '../support/fakeSocket';
-import { createPage, createQuote, NOW } from '../support/fixtures';
+import { socketServer } from '../../support/fakeSocket';
+import { createPage, createQuote, NOW } from '../../support/fixtures';
 import {
   advanceTime,
   closeApp,
@@ -11,7 +11,7 @@ import {
   server,
   startServer,
   stopServer,
-} from '../support/renderApp';
+} from '../../support/renderApp';
 
 const HOUR_MS = 3_600_000;
 const MAJOR_ROOMS = ['quotes:EUR/USD', 'quotes:GBP/USD', 'quotes:USD/JPY'];
@@ -149,7 +149,7 @@ test('a cold start without a network shows the cached rates under the banner', a
   await sendStatus({});
   await advanceTime(4000);
   await stopServer();
-  closeApp();
+  await closeApp();
   server.reset();
   server.onAny().networkError();
 

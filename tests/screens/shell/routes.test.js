@@ -1,8 +1,8 @@
 import { readdirSync } from 'node:fs';
 import { screen } from 'expo-router/testing-library';
 
-import { i18n } from '../../src/i18n';
-import { renderApp, server } from '../support/renderApp';
+import { i18n } from '../../../src/i18n';
+import { renderApp, server } from '../../support/renderApp';
 
 const PATHS = readdirSync('app', { recursive: true })
   .filter((fileName) => fileName.endsWith('.js') && !fileName.endsWith('_layout.js'))

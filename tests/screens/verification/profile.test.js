@@ -1,9 +1,14 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 import { Button } from 'react-native';
 
-import { createPage } from '../support/fixtures';
-import { advanceTime, renderApp, sendSocketEvent, server } from '../support/renderApp';
-import { createDocument, DETAILS, EMPTY_PROFILE, PROFILE } from '../support/verificationFixtures';
+import { createPage } from '../../support/fixtures';
+import { advanceTime, renderApp, sendSocketEvent, server } from '../../support/renderApp';
+import {
+  createDocument,
+  DETAILS,
+  EMPTY_PROFILE,
+  PROFILE,
+} from '../../support/verificationFixtures';
 
 async function renderProfile({ profile = PROFILE, documents = [], ...options } = {}) {
   server.onGet('/profile').reply(200, profile);

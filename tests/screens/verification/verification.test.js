@@ -1,10 +1,10 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { useEffect, useImperativeHandle } from 'react';
 
-import { useConnectionStore } from '../../src/stores/connectionStore';
-import { createPage } from '../support/fixtures';
-import { advanceTime, renderApp, sendSocketEvent, server } from '../support/renderApp';
-import { createDocument, EMPTY_PROFILE, PROFILE } from '../support/verificationFixtures';
+import { useConnectionStore } from '../../../src/stores/connectionStore';
+import { createPage } from '../../support/fixtures';
+import { advanceTime, renderApp, sendSocketEvent, server } from '../../support/renderApp';
+import { createDocument, EMPTY_PROFILE, PROFILE } from '../../support/verificationFixtures';
 
 const FILE = { uri: 'file:///bill.pdf', name: 'bill.pdf', mimeType: 'application/pdf', size: 900 };
 const ORIGINAL_PHOTO = { uri: 'file:///original.jpg', width: 8000, height: 6000 };

@@ -1,4 +1,4 @@
-import { formatAmount } from '../../src/i18n/numbers';
+import { formatAmount } from '../../../src/i18n/numbers';
 import {
   calculatePipValue,
   calculatePositionSize,
@@ -6,8 +6,8 @@ import {
   calculateRate,
   convertAmount,
   findConversionLegs,
-} from '../../src/utils/calculators';
-import { INSTRUMENTS } from '../support/fixtures';
+} from '../../../src/utils/calculators/calculators';
+import { INSTRUMENTS } from '../../support/fixtures';
 
 const findInstrument = (symbol) => INSTRUMENTS.find((instrument) => instrument.symbol === symbol);
 

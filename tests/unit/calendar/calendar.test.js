@@ -1,8 +1,8 @@
-import { formatFigure } from '../../src/i18n/events';
-import { buildCalendarRows, findInitialRowIndex } from '../../src/utils/calendarDays';
-import { getFilterDays } from '../../src/utils/calendarFilter';
-import { createEvent } from '../support/eventFixtures';
-import { NOW } from '../support/fixtures';
+import { formatFigure } from '../../../src/i18n/events';
+import { buildCalendarRows, findInitialRowIndex } from '../../../src/utils/calendar/calendarDays';
+import { getFilterDays } from '../../../src/utils/calendar/calendarFilter';
+import { createEvent } from '../../support/eventFixtures';
+import { NOW } from '../../support/fixtures';
 
 const WEEK = { firstDay: '2027-01-03', lastDay: '2027-01-09' };
 

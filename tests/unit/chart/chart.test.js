@@ -1,15 +1,15 @@
-import { createSeries, parseCandle } from '../../src/utils/candleSeries';
-import { createGeometry } from '../../src/utils/chartGeometry';
-import { listPriceTicks, listTimeTicks } from '../../src/utils/chartTicks';
+import { createSeries, parseCandle } from '../../../src/utils/chart/candleSeries';
+import { createGeometry } from '../../../src/utils/chart/chartGeometry';
+import { listPriceTicks, listTimeTicks } from '../../../src/utils/chart/chartTicks';
 import {
   centerViewport,
   LATEST_VIEWPORT,
   panViewport,
   zoomViewport,
-} from '../../src/utils/chartViewport';
-import { getLabelDate } from '../../src/utils/frames';
-import { createCandles, MINUTE_MS } from '../support/candles';
-import { NOW } from '../support/fixtures';
+} from '../../../src/utils/chart/chartViewport';
+import { getLabelDate } from '../../../src/utils/chart/frames';
+import { createCandles, MINUTE_MS } from '../../support/candles';
+import { NOW } from '../../support/fixtures';
 
 const WIDTH = 320;
 

@@ -1,4 +1,7 @@
-import { MAX_CHARACTERS_PER_RESOURCE, selectQueriesToPersist } from '../../src/utils/cacheBudget';
+import {
+  MAX_CHARACTERS_PER_RESOURCE,
+  selectQueriesToPersist,
+} from '../../../src/utils/common/cacheBudget';
 
 const LARGE_DATA = 'x'.repeat(MAX_CHARACTERS_PER_RESOURCE * 0.6);
 

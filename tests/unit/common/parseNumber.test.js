@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 
-import { LOT_RULES } from '../../src/utils/calculators';
-import { parseNumber } from '../../src/utils/parseNumber';
+import { LOT_RULES } from '../../../src/utils/calculators/calculators';
+import { parseNumber } from '../../../src/utils/common/parseNumber';
 
 const MONEY_RULES = { maxDecimals: 2 };
 const PROPERTY_OPTIONS = { seed: 1, numRuns: 300 };

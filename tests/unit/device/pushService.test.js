@@ -1,6 +1,6 @@
 import * as Notifications from 'expo-notifications';
 
-import { pushService } from '../../src/services/device/pushService';
+import { pushService } from '../../../src/services/device/pushService';
 
 jest.mock('expo-notifications', () => ({
   AndroidImportance: { HIGH: 6 },

@@ -1,4 +1,4 @@
-import { formatPercent, splitPrice } from '../../src/utils/prices';
+import { formatPercent, splitPrice } from '../../../src/utils/market/prices';
 
 test.each([
   [1.08412, '0.0001', 5, ['1.08', '41', '2']],

@@ -1,11 +1,7 @@
-import {
-  flattenPages,
-  holdBackArticles,
-  matchesFilter,
-  upsertArticle,
-} from '../../src/utils/newsLists';
-import { createPage } from '../support/fixtures';
-import { createSummary } from '../support/newsFixtures';
+import { flattenPages } from '../../../src/utils/common/pages';
+import { holdBackArticles, matchesFilter, upsertArticle } from '../../../src/utils/news/newsLists';
+import { createPage } from '../../support/fixtures';
+import { createSummary } from '../../support/newsFixtures';
 
 const [A, B, C, D] = ['a', 'b', 'c', 'd'].map((id, index) => createSummary(id, (index + 1) * 10));
 const DATA = { pages: [createPage([A, B], 'cursor-1'), createPage([C, D], 'cursor-2')] };

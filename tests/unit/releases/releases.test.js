@@ -1,7 +1,11 @@
-import { clusterMarkers, MARKER_SPACING } from '../../src/utils/chartMarkers';
-import { listCurrencyPairs, selectLiveEvents, splitCountdown } from '../../src/utils/releases';
-import { createEvent } from '../support/eventFixtures';
-import { INSTRUMENTS, NOW } from '../support/fixtures';
+import { clusterMarkers, MARKER_SPACING } from '../../../src/utils/chart/chartMarkers';
+import {
+  listCurrencyPairs,
+  selectLiveEvents,
+  splitCountdown,
+} from '../../../src/utils/releases/releases';
+import { createEvent } from '../../support/eventFixtures';
+import { INSTRUMENTS, NOW } from '../../support/fixtures';
 
 const createEventIn = (minutes, overrides) =>
   createEvent({ id: minutes, time: new Date(NOW + minutes * 60_000).toISOString(), ...overrides });

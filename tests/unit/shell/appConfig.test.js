@@ -1,9 +1,9 @@
-import chinese from '../../src/i18n/locales/zh.json';
+import chinese from '../../../src/i18n/locales/zh.json';
 
 function loadConfig(variables = {}) {
   const environment = jest.replaceProperty(process, 'env', { ...process.env, ...variables });
   jest.resetModules();
-  const config = require('../../app.config');
+  const config = require('../../../app.config');
   environment.restore();
   return config;
 }

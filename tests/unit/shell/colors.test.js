@@ -1,4 +1,4 @@
-import palettes from '../../src/constants/colors';
+import palettes from '../../../src/constants/colors';
 
 const SURFACES = ['background', 'card', 'inset'];
 const TEXT_TOKENS = ['text', 'textSecondary', 'accentText', 'positive', 'negative'];

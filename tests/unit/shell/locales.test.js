@@ -1,8 +1,8 @@
 import { readdirSync, readFileSync } from 'node:fs';
 
-import { i18n } from '../../src/i18n';
-import { formatDate } from '../../src/i18n/dates';
-import { LANGUAGES } from '../../src/i18n/languages';
+import { i18n } from '../../../src/i18n';
+import { formatDate } from '../../../src/i18n/dates';
+import { LANGUAGES } from '../../../src/i18n/languages';
 
 const PLURAL_SUFFIX = /_(zero|one|two|few|many|other)$/;
 const CODES = LANGUAGES.map(({ code }) => code);

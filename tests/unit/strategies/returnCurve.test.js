@@ -1,4 +1,4 @@
-import { createCurveGeometry, rebaseCurve } from '../../src/utils/returnCurve';
+import { createCurveGeometry, rebaseCurve } from '../../../src/utils/strategies/returnCurve';
 
 const createCurve = (returnsByDate) =>
   Object.entries(returnsByDate).map(([date, returnPct]) => ({ date, returnPct }));

@@ -1,5 +1,5 @@
-import { getOverallStatus, listSteps } from '../../src/utils/verification';
-import { createDocument, PROFILE } from '../support/verificationFixtures';
+import { getOverallStatus, listSteps } from '../../../src/utils/verification/verification';
+import { createDocument, PROFILE } from '../../support/verificationFixtures';
 
 test.each([
   ['approved', 'approved', 'approved'],

@@ -1,0 +1,3 @@
+import { refetchUserResources } from './queryClient';
+
+export const refetchVerification = () => refetchUserResources('profile', 'documents');
