@@ -66,8 +66,7 @@ async function repeatAfterSignIn(config, error) {
     await sessionChange;
   }
   if (isFromPreviousUser(config)) throw error;
-  config.headers.delete('Authorization');
-  return api.request(config);
+  return api.request({ ...config, headers: { ...config.headers, Authorization: undefined } });
 }
 
 api.interceptors.response.use(unwrapResponse, (error) => {
