@@ -8,7 +8,7 @@ from pydantic import AwareDatetime, BaseModel, ConfigDict, Field, ValidationErro
 from pydantic_core import to_jsonable_python
 
 from tickwire.core.api.schemas import MAX_TIME, MIN_TIME
-from tickwire.core.database import db
+from tickwire.core.database import atomic, db
 from tickwire.core.errors import NotFoundError, RefusalError
 from tickwire.economic_calendar.countries import COUNTRY_NAMES, get_country_currency
 from tickwire.economic_calendar.models import (
@@ -85,6 +85,7 @@ def validate_changes(event: EconomicEvent, changes: dict[str, Any]) -> EventValu
         ) from error
 
 
+@atomic()
 def correct_event(event_id: uuid.UUID, **changes: Any) -> EconomicEvent:
     """Set fields of EventValues. Those whose value changes are protected from later imports.
 
@@ -102,10 +103,10 @@ def correct_event(event_id: uuid.UUID, **changes: Any) -> EconomicEvent:
             event.source_values = {name: source_value} | event.source_values
             setattr(event, name, value)
     publish_event_changes([event])
-    db.session.commit()
     return event
 
 
+@atomic()
 def revert_corrections(event_id: uuid.UUID) -> EconomicEvent:
     """Restore the source's latest values, and let imports set every field again."""
     event = lock_event(event_id)
@@ -113,5 +114,4 @@ def revert_corrections(event_id: uuid.UUID) -> EconomicEvent:
         setattr(event, name, value)
     event.source_values = {}
     publish_event_changes([event])
-    db.session.commit()
     return event

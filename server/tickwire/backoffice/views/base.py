@@ -10,6 +10,7 @@ from flask import Blueprint, abort, flash, g, redirect, request, url_for
 from flask.typing import ResponseReturnValue
 from flask_admin import Admin, BaseView
 
+from tickwire.backoffice.audit_guard import disable_guard, enable_guard
 from tickwire.backoffice.clients import get_profiles
 from tickwire.backoffice.forms import ConsoleForm
 from tickwire.backoffice.models import Role
@@ -53,6 +54,8 @@ class ConsoleView(BaseView):
         blueprint: Blueprint = super().create_blueprint(admin)
         blueprint.before_request(check_request)
         blueprint.before_request(load_member)
+        blueprint.before_request(enable_guard)
+        blueprint.teardown_request(disable_guard)
         blueprint.after_request(add_security_headers)
         register_error_pages(blueprint)
         return blueprint

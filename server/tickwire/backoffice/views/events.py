@@ -17,7 +17,7 @@ from tickwire.backoffice.security import get_current_member
 from tickwire.backoffice.views.base import ConsoleView
 from tickwire.core.api.pagination import DEFAULT_PAGE_SIZE, fetch_page
 from tickwire.core.api.schemas import MAX_TIME, MIN_TIME
-from tickwire.core.database import db, get_utc_now
+from tickwire.core.database import atomic, get_utc_now
 from tickwire.economic_calendar import corrections
 from tickwire.economic_calendar.countries import COUNTRY_NAMES
 from tickwire.economic_calendar.models import (
@@ -107,25 +107,25 @@ class EventView(ConsoleView):
             changes = form.get_changes()
             if not changes:
                 return self.confirm_change("Nothing was changed.", request.path)
-            with form.catch_refusal():
+            with form.catch_refusal(), atomic():
                 corrections.correct_event(event_id, **changes)
                 described_changes = (
                     f"{form[name].label.text}: {'empty' if value is None else value}"
                     for name, value in changes.items()
                 )
-                self.commit_entry(event, AuditAction.EVENT_CORRECTED, "; ".join(described_changes))
+                self.add_entry(event, AuditAction.EVENT_CORRECTED, "; ".join(described_changes))
                 url = url_for(".list_events", date=event.time.date())
                 return self.confirm_change("The correction is live in the app.", url)
         return self.render_page("event", form=form, event=event)
 
     @expose("/<uuid:event_id>/restore", methods=("POST",))
     def restore_event(self, event_id: uuid.UUID) -> ResponseReturnValue:
-        self.commit_entry(corrections.revert_corrections(event_id), AuditAction.EVENT_RESTORED)
+        with atomic():
+            self.add_entry(corrections.revert_corrections(event_id), AuditAction.EVENT_RESTORED)
         url = url_for(".correct_event", event_id=event_id)
         return self.confirm_change("The event follows its source again.", url)
 
     @staticmethod
-    def commit_entry(event: EconomicEvent, action: AuditAction, note: str | None = None) -> None:
+    def add_entry(event: EconomicEvent, action: AuditAction, note: str | None = None) -> None:
         summary = f"{event.country} {event.title}"
         audit.add_entry(get_current_member(), action, summary, subject_id=event.id, note=note)
-        db.session.commit()

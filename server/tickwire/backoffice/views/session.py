@@ -8,6 +8,7 @@ from wtforms.validators import DataRequired, Length
 
 from tickwire.auth.rate_limits import limit_sign_in
 from tickwire.backoffice import security, staff
+from tickwire.backoffice.audit_guard import allow_unaudited_commits
 from tickwire.backoffice.forms import ConsoleForm
 from tickwire.backoffice.settings import BackOfficeSettings
 from tickwire.backoffice.views.base import ConsoleView
@@ -43,7 +44,7 @@ class SessionView(ConsoleView):
             return redirect(get_next_path())
         form = SignInForm()
         if form.validate_on_submit():
-            with limit_sign_in, form.catch_refusal():
+            with limit_sign_in, form.catch_refusal(), allow_unaudited_commits():
                 staff_session = staff.sign_in(str(form.id_token.data))
                 session.clear()
                 session[security.SESSION_ID_KEY] = staff_session.id
@@ -64,7 +65,8 @@ class SessionView(ConsoleView):
     @expose("/sign-out", methods=("POST",))
     def sign_out(self) -> ResponseReturnValue:
         if session_id := security.get_session_id():
-            staff.revoke_session(session_id)
+            with allow_unaudited_commits():
+                staff.revoke_session(session_id)
         session.clear()
         flash("You are signed out.", "positive")
         return redirect(url_for(".sign_in"), HTTPStatus.SEE_OTHER)
