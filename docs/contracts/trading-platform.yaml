@@ -54,6 +54,10 @@ paths:
       description: |
         Refuse a debit above the balance or the free margin with `insufficient_funds`.
         The reading in the reply includes the operation.
+
+        MetaTrader has no idempotency key, so store the operation id before posting the deal, and
+        post `comment` unchanged. If the platform's reply is lost, answer 5xx. On the repeated call,
+        search the account's deals for the stored comment, and post again only if none has it.
       requestBody:
         required: true
         content:
@@ -68,7 +72,10 @@ paths:
                   description: Negative for a debit.
                 comment:
                   type: string
-                  description: The transaction's kind and id. It may be shortened for the platform.
+                  maxLength: 31
+                  description: |
+                    `Deposit`, `Withdrawal` or `Reversal`, a space, and the first hexadecimal digits
+                    of `operationId`. Unique to the operation.
       responses:
         '200': { $ref: '#/components/responses/AccountReading' }
         '422': { $ref: '#/components/responses/Refusal' }

@@ -1,9 +1,11 @@
 from decimal import Decimal
+from unittest.mock import Mock
 
 import pytest
 import sqlalchemy as sa
 
 from tests.funds.support import (
+    IBAN,
     STAFF_EMAIL,
     apply_decision,
     approve_and_settle,
@@ -14,8 +16,10 @@ from tests.funds.support import (
 )
 from tests.support import run_concurrently
 from tickwire.core.database import db
-from tickwire.funds import queues, review
+from tickwire.funds import queues, review, service
+from tickwire.funds.bank_accounts import BankAccount
 from tickwire.funds.models import Payout, Transaction, Transition
+from tickwire.gateways.container import get_gateways
 
 
 def test_more_than_the_balance_is_refused(trader):
@@ -146,3 +150,29 @@ def test_deleting_transactions_deletes_their_log_and_payouts(trader):
     db.session.execute(sa.delete(Transaction))
 
     assert fetch_all(sa.select(Transition)) == fetch_all(sa.select(Payout)) == []
+
+
+def test_remainder_below_the_minimum_goes_to_review(create_trader):
+    trader = create_trader(balance="3.20")
+
+    withdrawal = service.withdraw_remainder(trader.user.id, trader.account_id, BankAccount(IBAN))
+
+    assert fetch_all(queues.select_withdrawals()) == [withdrawal]
+    assert withdrawal.amount == Decimal("3.20")
+
+
+def test_debit_and_its_reversal_have_distinct_deal_comments(trader, monkeypatch):
+    platform = get_gateways().trading_platform
+    monkeypatch.setattr(platform, "post_operation", Mock(wraps=platform.post_operation))
+    withdrawal_id = trader.start_withdrawal(60)
+    approve_and_settle(withdrawal_id)
+
+    apply_decision(review.claim_bank_transfer, withdrawal_id)
+    apply_decision(review.fail_bank_transfer, withdrawal_id, "The account is closed.")
+    run_sweeps()
+
+    (_, debit_id, debit), (_, reversal_id, reversal) = (
+        call.args for call in platform.post_operation.call_args_list
+    )
+    assert debit.comment == f"Withdrawal {debit_id.hex[:20]}"
+    assert reversal.comment == f"Reversal {reversal_id.hex[:22]}"

@@ -5,6 +5,7 @@ transaction open. The handler finishes the row by rescheduling or deleting it; a
 a crash the lease expires and the row is due again.
 """
 
+import itertools
 import logging
 import time
 from collections.abc import Callable, Sequence
@@ -43,13 +44,15 @@ Row = TypeVar("Row", bound=SweptModel)
 class Sweep(Generic[Row]):
     """The rows of `model` that match `condition`, in the order of `priority` and then due time.
 
-    `retry_delays` holds the lease of each attempt; the last one repeats.
+    `retry_delays` holds the lease of each attempt; the last one repeats. `on_refusal` receives
+    the row and the reason of a GatewayRefusedError that escapes the handler.
     """
 
     model: type[Row]
     condition: sa.ColumnElement[bool] = sa.true()  # noqa: RUF009
     priority: Sequence[sa.ColumnElement[bool]] = ()
     retry_delays: Sequence[timedelta] = RETRY_DELAYS
+    on_refusal: Callable[[Row, str], None] | None = None
 
     @atomic()
     def lease_rows(self, row_count: int) -> Sequence[Row]:
@@ -68,16 +71,23 @@ class Sweep(Generic[Row]):
             row.attempt_count += 1
         return rows
 
-    def handle_batches(self, handle_batch: Callable[[Sequence[Row]], None], size: int) -> None:
-        """Stop after one sweep interval, so that a slow service frees the worker's thread."""
+    def handle_batches(
+        self, handle_batch: Callable[[Sequence[Row]], None], size: int, max_count: int | None = None
+    ) -> None:
+        """Handle up to `max_count` batches of `size` rows, for at most one sweep interval."""
         deadline = time.monotonic() + SWEEP_INTERVAL_SECONDS
-        while time.monotonic() < deadline and (rows := self.lease_rows(size)):
+        for _ in itertools.islice(itertools.count(), max_count):
+            if time.monotonic() >= deadline or not (rows := self.lease_rows(size)):
+                return
             row_ids = [str(key) for row in rows for key in sa.inspect(row).identity or ()]
             try:
                 handle_batch(rows)
             except (GatewayUnavailableError, GatewayRefusedError) as error:
                 db.session.rollback()
-                logger.warning("%s %.200s will be retried: %s", self.model.__name__, row_ids, error)
+                logger.warning("%s %.200s failed: %s", self.model.__name__, row_ids, error)
+                if isinstance(error, GatewayRefusedError) and self.on_refusal:
+                    for row in rows:
+                        self.on_refusal(row, error.reason)
 
-    def handle_rows(self, handle_row: Callable[[Row], None]) -> None:
-        self.handle_batches(lambda rows: handle_row(rows[0]), size=1)
+    def handle_rows(self, handle_row: Callable[[Row], None], max_count: int | None = None) -> None:
+        self.handle_batches(lambda rows: handle_row(rows[0]), size=1, max_count=max_count)

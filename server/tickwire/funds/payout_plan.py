@@ -7,7 +7,7 @@ from decimal import Decimal
 import sqlalchemy as sa
 
 from tickwire.accounts.balances import check_available_balance, get_active_live_account
-from tickwire.accounts.limits import WITHDRAWAL_LIMITS
+from tickwire.accounts.limits import WITHDRAWAL_LIMITS, AmountLimits
 from tickwire.accounts.models import TradingAccount
 from tickwire.core.database import db
 from tickwire.core.errors import RefusalError
@@ -90,11 +90,16 @@ def get_verified_name(user_id: uuid.UUID) -> str:
     return profile.full_name
 
 
-def plan_withdrawal(user_id: uuid.UUID, account_id: uuid.UUID, amount: Decimal) -> PayoutPlan:
-    """Refuse a withdrawal that breaks a rule; otherwise return where its money would go."""
+def plan_withdrawal(
+    user_id: uuid.UUID,
+    account_id: uuid.UUID,
+    amount: Decimal,
+    limits: AmountLimits = WITHDRAWAL_LIMITS,
+) -> PayoutPlan:
+    """Return the payouts of a withdrawal, or raise RefusalError if it breaks a rule."""
     account = get_active_live_account(user_id, account_id)
     check_withdrawal_allowed(user_id)
-    WITHDRAWAL_LIMITS.check_amount(amount, account.currency)
+    limits.check_amount(amount, account.currency)
     check_available_balance(account, amount)
     payouts = plan_card_payouts(account_id, amount)
     if bank_amount := amount - sum(payout.amount for payout in payouts):

@@ -10,13 +10,13 @@ from typing import Any
 import sqlalchemy as sa
 
 from tickwire.accounts.balances import get_active_live_account, reserve_amount
-from tickwire.accounts.limits import DEPOSIT_LIMITS
+from tickwire.accounts.limits import DEPOSIT_LIMITS, WITHDRAWAL_LIMITS, AmountLimits
 from tickwire.accounts.records import get_own_record
 from tickwire.auth.models import SubmittedResource
 from tickwire.auth.service import lock_user
 from tickwire.auth.submissions import create_once
 from tickwire.core.api.pagination import Page, fetch_page
-from tickwire.core.database import db, get_utc_now
+from tickwire.core.database import atomic, db, get_utc_now
 from tickwire.core.errors import RefusalError
 from tickwire.funds import payout_plan
 from tickwire.funds.bank_accounts import BankAccount
@@ -25,6 +25,7 @@ from tickwire.funds.models import OPEN_STATUSES, Method, Stage, Transaction, Tra
 from tickwire.funds.transitions import apply_transition, create_conflict_error
 
 MAX_OPEN_TRANSACTION_COUNT = 20
+REMAINDER_LIMITS = AmountLimits(Decimal("0.01"))
 CHECKOUT_LIFETIME = timedelta(hours=1)
 BANK_DEPOSIT_LIFETIME = timedelta(weeks=2)
 # No 0, 1, I, L or O, which are confused when a reference is typed.
@@ -71,8 +72,12 @@ def start_deposit(deposit: Transaction, request: TransactionRequest) -> None:
         apply_transition(deposit, Stage.AWAITING_TRANSFER)
 
 
-def start_withdrawal(withdrawal: Transaction, request: TransactionRequest) -> None:
-    plan = payout_plan.plan_withdrawal(withdrawal.user_id, request.account_id, request.amount)
+def start_withdrawal(
+    withdrawal: Transaction, request: TransactionRequest, limits: AmountLimits
+) -> None:
+    plan = payout_plan.plan_withdrawal(
+        withdrawal.user_id, request.account_id, request.amount, limits
+    )
     if plan.needs_bank_account:
         payout_plan.assign_bank_account(plan.payouts[-1], request.bank_account)
     reserve_amount(plan.account, withdrawal.id, request.amount)
@@ -82,7 +87,11 @@ def start_withdrawal(withdrawal: Transaction, request: TransactionRequest) -> No
     apply_transition(withdrawal, Stage.AWAITING_REVIEW)
 
 
-def add_transaction(user_id: uuid.UUID, request: TransactionRequest) -> Transaction:
+def add_transaction(
+    user_id: uuid.UUID,
+    request: TransactionRequest,
+    withdrawal_limits: AmountLimits = WITHDRAWAL_LIMITS,
+) -> Transaction:
     check_open_count(user_id)
     transaction = Transaction(
         id=uuid.uuid4(),
@@ -95,8 +104,21 @@ def add_transaction(user_id: uuid.UUID, request: TransactionRequest) -> Transact
     if request.kind == TransactionKind.DEPOSIT:
         start_deposit(transaction, request)
     else:
-        start_withdrawal(transaction, request)
+        start_withdrawal(transaction, request, withdrawal_limits)
     return transaction
+
+
+@atomic()
+def withdraw_remainder(
+    user_id: uuid.UUID, account_id: uuid.UUID, bank_account: BankAccount | None = None
+) -> Transaction:
+    """Request a withdrawal of the account's whole balance, without the usual minimum."""
+    lock_user(user_id)
+    balance = get_active_live_account(user_id, account_id).balance
+    request = TransactionRequest(
+        account_id, TransactionKind.WITHDRAWAL, balance, bank_account=bank_account
+    )
+    return add_transaction(user_id, request, REMAINDER_LIMITS)
 
 
 def create_transaction(

@@ -24,12 +24,28 @@ from tickwire.funds.models import (
 from tickwire.funds.transitions import apply_transition
 from tickwire.gateways.container import get_gateways
 from tickwire.gateways.payment_provider import RefundRequest
-from tickwire.gateways.trading_platform import INSUFFICIENT_FUNDS, BalanceOperation
+from tickwire.gateways.trading_platform import (
+    INSUFFICIENT_FUNDS,
+    MAX_COMMENT_LENGTH,
+    BalanceOperation,
+)
 from tickwire.realtime.bus import publish_user_change
+
+OPERATION_NAMES_BY_STAGE = {
+    Stage.CREDITING: "Deposit",
+    Stage.DEBITING: "Withdrawal",
+    Stage.CREDITING_BACK: "Reversal",
+}
 
 
 def sum_payouts(withdrawal: Transaction, status: PayoutStatus) -> Decimal:
     return sum((payout.amount for payout in withdrawal.payouts if payout.status == status), ZERO)
+
+
+def build_deal_comment(transaction: Transaction) -> str:
+    """Return a comment that is unique to the stage's operation and fits a MetaTrader deal."""
+    name = OPERATION_NAMES_BY_STAGE[transaction.stage]
+    return f"{name} {transaction.operation_id.hex}"[:MAX_COMMENT_LENGTH]
 
 
 def post_operation(
@@ -39,7 +55,7 @@ def post_operation(
 ) -> None:
     """Change the platform's balance by `amount`, once, and commit the outcome."""
     operation_id = transaction.operation_id
-    operation = BalanceOperation(amount=amount, comment=f"{transaction.kind} {transaction.id}")
+    operation = BalanceOperation(amount=amount, comment=build_deal_comment(transaction))
     platform = get_gateways().trading_platform
     try:
         reading = platform.post_operation(transaction.account_id, operation_id, operation)

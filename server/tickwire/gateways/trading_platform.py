@@ -9,6 +9,8 @@ from pydantic import BaseModel, Field, HttpUrl, SecretStr
 from tickwire.gateways.json_client import TEXT_PATTERN, Amount, JsonClient, Label, Payload
 
 INSUFFICIENT_FUNDS = "insufficient_funds"
+# MetaTrader stores a deal's comment in 32 characters, including the terminator.
+MAX_COMMENT_LENGTH = 31
 
 
 class TradingPlatformSettings(BaseModel):
@@ -46,7 +48,7 @@ class BalanceOperation(Payload):
     """A positive `amount` credits the account, a negative one debits it."""
 
     amount: Amount
-    comment: str
+    comment: str = Field(max_length=MAX_COMMENT_LENGTH)
 
 
 class TradingPassword(Payload):

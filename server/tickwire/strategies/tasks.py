@@ -1,3 +1,4 @@
+from tickwire.accounts.incidents import suspend_record
 from tickwire.core.sweeps import SWEEP_INTERVAL_SECONDS, Sweep
 from tickwire.core.tasks import Task
 from tickwire.gateways.container import get_gateways
@@ -7,7 +8,7 @@ from tickwire.strategies.models import Follow
 
 
 def synchronize_follows() -> None:
-    Sweep(Follow).handle_rows(synchronize_follow)
+    Sweep(Follow, on_refusal=suspend_record).handle_rows(synchronize_follow)
 
 
 def import_strategies() -> None:
