@@ -42,6 +42,7 @@ def build_settings(environment: DevEnvironment) -> dict[str, Any]:
         "redis_url": environment.redis_url,
         "secret_key": "dev-secret-key-that-protects-nothing",
         "public_url": environment.public_api_url,
+        "trusted_proxy_count": 0,
         "google_client_id": google.CLIENT_ID,
         "terms_url": "https://broker.example/terms",
         "privacy_url": "https://broker.example/privacy",

@@ -33,3 +33,21 @@ def test_oversized_body_is_refused(guest):
     response = guest.post("/auth/google", json={"idToken": "a" * 300_000})
 
     assert (response.status_code, response.json["reason"]) == (413, "too_large")
+
+
+@pytest.mark.parametrize(
+    "symbols", ["[" + ",".join("1" * 120_000) + "]", "[" * 1010 + "]" * 1010], ids=["long", "deep"]
+)
+def test_body_past_the_limits_is_refused_before_validation(client, symbols):
+    body = f'{{"name": "Asia", "symbols": {symbols}}}'
+
+    response = client.post("/portfolios", data=body, content_type="application/json")
+
+    assert (response.status_code, response.json["reason"]) == (413, "too_large")
+
+
+def test_reply_to_many_invalid_fields_is_bounded(client):
+    response = client.post("/portfolios", json={"name": "Asia", "symbols": [1] * 1900})
+
+    assert response.status_code == 422
+    assert len(response.data) < 2000

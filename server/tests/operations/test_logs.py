@@ -19,7 +19,9 @@ def catch_error():
         try:
             raise KeyError(PRIVATE_TEXT)
         except KeyError as error:
-            raise ValueError(PRIVATE_TEXT) from error
+            raise ValueError(
+                f"Invalid name {PRIVATE_TEXT!r} for DE89370400440532013000."
+            ) from error
     except ValueError:
         return sys.exc_info()
 
@@ -42,13 +44,22 @@ def test_message_is_redacted(text, expected_message):
     assert json.loads(format_record("%s", text))["message"] == expected_message
 
 
-def test_exception_is_logged_by_type_and_stack_without_its_text():
+def test_exception_is_logged_by_type_and_stack():
     line = format_record("Failed.", exc_info=catch_error())
 
     exceptions = json.loads(line)["exceptions"]
-    assert [each["type"] for each in exceptions] == ["builtins.ValueError", "builtins.KeyError"]
+    assert [exception["type"] for exception in exceptions] == [
+        "builtins.ValueError",
+        "builtins.KeyError",
+    ]
     assert exceptions[0]["stack"][0].endswith("catch_error")
-    assert PRIVATE_TEXT not in line
+
+
+def test_values_in_the_text_of_an_exception_are_redacted():
+    exceptions = json.loads(format_record("Failed.", exc_info=catch_error()))["exceptions"]
+
+    texts = [exception["text"] for exception in exceptions]
+    assert texts == ["Invalid name [redacted] for [redacted].", "[redacted]"]
 
 
 def test_library_error_is_logged_without_its_arguments():

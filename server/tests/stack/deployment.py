@@ -106,6 +106,14 @@ class Deployment:
         process.url = get_url(listener)
         return process
 
+    def restart_api_and_worker(self):
+        """Apply changes of `variables` to both."""
+        self.api.kill()
+        self.worker.kill()
+        self.api = self.start_api(self._listener)
+        self.worker = self.start_process("worker")
+        self.wait_until_healthy()
+
     @contextmanager
     def run_second_api(self, **variables):
         with create_listener() as listener:

@@ -12,7 +12,6 @@ class CoreSettings(BaseModel):
         description="The address at which phones, staff and the payment provider reach the api."
     )
     trusted_proxy_count: int = Field(
-        default=0,
         ge=0,
         description="The number of proxies in front of the api that append to X-Forwarded-For.",
     )

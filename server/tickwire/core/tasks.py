@@ -1,6 +1,7 @@
 """Celery set-up. Tasks hold no state: each one sweeps rows that PostgreSQL says are due."""
 
 import logging
+import ssl
 import threading
 from collections.abc import Callable, Sequence
 from dataclasses import dataclass
@@ -11,6 +12,7 @@ import celery
 from flask import Flask, current_app
 from kombu.exceptions import OperationalError
 
+from tickwire.core.connections import REDIS_TIMEOUTS
 from tickwire.core.database import run_after_commit
 
 logger = logging.getLogger(__name__)
@@ -78,11 +80,9 @@ def create_celery(app: Flask, broker_url: str, tasks: Sequence[Task]) -> celery.
         broker_url=broker_url,
         broker_connection_retry_on_startup=True,
         broker_connection_max_retries=None,
-        broker_transport_options={
-            "max_retries": 0,
-            "socket_connect_timeout": 2,
-            "socket_timeout": 5,
-        },
+        broker_transport_options={"max_retries": 0, **REDIS_TIMEOUTS},
+        # By default, kombu accepts any certificate.
+        broker_use_ssl=broker_url.startswith("rediss:") and {"ssl_cert_reqs": ssl.CERT_REQUIRED},
         task_ignore_result=True,
         worker_hijack_root_logger=False,
         worker_enable_remote_control=False,

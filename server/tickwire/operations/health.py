@@ -69,7 +69,9 @@ def list_source_ages() -> list[SourceAge]:
         (SourceKind.CALENDAR, source.name)
         for source in get_settings(CalendarSettings).calendar_sources
     ]
-    times = {(each.kind, each.name): each.last_success_at for each in list_source_statuses()}
+    times = {
+        (status.kind, status.name): status.last_success_at for status in list_source_statuses()
+    }
     return [SourceAge(*key, get_age_seconds(times.get(key))) for key in keys]
 
 

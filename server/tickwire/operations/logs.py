@@ -29,6 +29,9 @@ SENSITIVE_PATTERN = re.compile(
     """,
     re.VERBOSE | re.DOTALL,
 )
+# Quoted values, also when cut off, and words with the digits of a phone, card or account number.
+VALUE_PATTERN = re.compile(r"""(?<!\w)b?('[^']*'?|"[^"]*"?)|\w*\d(?:[ -]?\d){5,}\w*""")
+REDACTED = "[redacted]"
 
 LEVELS_BY_LOGGER = {
     # At INFO, Celery logs several lines for each run of each sweep.
@@ -39,21 +42,27 @@ LEVELS_BY_LOGGER = {
 }
 
 
+def redact_text(text: str) -> str:
+    redacted_text = SENSITIVE_PATTERN.sub(REDACTED, text[:MAX_MESSAGE_LENGTH])
+    return redacted_text.encode(errors="replace").decode()
+
+
 def format_message(record: logging.LogRecord) -> str:
     """Libraries fill an error's template with the exception, the URI or a task's arguments."""
     is_library_error = record.exc_info and not record.name.startswith("tickwire")
     message = str(record.msg) if is_library_error else record.getMessage()
-    return SENSITIVE_PATTERN.sub("[redacted]", message[:MAX_MESSAGE_LENGTH])
+    return redact_text(message)
 
 
 def describe_exceptions(error: BaseException | None) -> list[dict[str, Any]]:
-    """Describe `error` and its causes, omitting their text, which may quote any input."""
+    """Describe `error` and its causes. Their text may quote any input, so values are redacted."""
     descriptions: list[dict[str, Any]] = []
     while error is not None and len(descriptions) < MAX_CAUSE_COUNT:
         frames = traceback.extract_tb(error.__traceback__)
         descriptions.append(
             {
                 "type": f"{type(error).__module__}.{type(error).__qualname__}",
+                "text": redact_text(VALUE_PATTERN.sub(REDACTED, str(error)[:MAX_MESSAGE_LENGTH])),
                 "stack": [f"{frame.filename}:{frame.lineno} {frame.name}" for frame in frames],
             }
         )
@@ -70,7 +79,7 @@ class JsonFormatter(logging.Formatter):
             "level": record.levelname,
             "logger": record.name,
             "pid": record.process,
-            "message": format_message(record).encode(errors="replace").decode(),
+            "message": format_message(record),
             **getattr(record, "fields", {}),
         }
         if record.exc_info:

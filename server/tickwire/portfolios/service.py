@@ -9,7 +9,7 @@ import sqlalchemy as sa
 
 from tickwire.auth.service import lock_user
 from tickwire.core.api.pagination import Page, fetch_page
-from tickwire.core.database import db
+from tickwire.core.database import atomic, db
 from tickwire.core.errors import NotFoundError, RefusalError
 from tickwire.market.instruments import get_instrument, list_instruments
 from tickwire.portfolios.models import MAX_NAME_LENGTH, MAX_SYMBOL_COUNT, Portfolio
@@ -40,10 +40,9 @@ def find_portfolio(portfolios: Sequence[Portfolio], portfolio_id: uuid.UUID) -> 
     raise NotFoundError("Portfolio", portfolio_id)
 
 
-def commit_change(user_id: uuid.UUID) -> None:
+def publish_change(user_id: uuid.UUID) -> None:
     # The standing reminder covers the portfolios' currencies, so its schedule changes too.
     publish_user_change(user_id, "portfolios", "alerts")
-    db.session.commit()
 
 
 def set_name(portfolio: Portfolio, name: str, portfolios: Sequence[Portfolio]) -> None:
@@ -81,6 +80,7 @@ def set_symbols(portfolio: Portfolio, symbols: Sequence[str]) -> None:
     ]
 
 
+@atomic()
 def create_portfolio(user_id: uuid.UUID, name: str, symbols: Sequence[str] = ()) -> Portfolio:
     portfolios = lock_portfolios(user_id)
     if len(portfolios) >= MAX_PORTFOLIO_COUNT:
@@ -94,10 +94,11 @@ def create_portfolio(user_id: uuid.UUID, name: str, symbols: Sequence[str] = ())
     set_name(portfolio, name, portfolios)
     set_symbols(portfolio, symbols)
     db.session.add(portfolio)
-    commit_change(user_id)
+    publish_change(user_id)
     return portfolio
 
 
+@atomic()
 def update_portfolio(
     user_id: uuid.UUID,
     portfolio_id: uuid.UUID,
@@ -110,10 +111,11 @@ def update_portfolio(
         set_name(portfolio, name, portfolios)
     if symbols is not None:
         set_symbols(portfolio, symbols)
-    commit_change(user_id)
+    publish_change(user_id)
     return portfolio
 
 
+@atomic()
 def reorder_portfolios(user_id: uuid.UUID, ids: Sequence[uuid.UUID]) -> list[Portfolio]:
     """Portfolios that `ids` omits, such as one just created on another device, go last."""
     portfolios = lock_portfolios(user_id)
@@ -121,24 +123,27 @@ def reorder_portfolios(user_id: uuid.UUID, ids: Sequence[uuid.UUID]) -> list[Por
     ordered_portfolios = list(dict.fromkeys([*listed_portfolios, *portfolios]))
     for position, portfolio in enumerate(ordered_portfolios):
         portfolio.position = position
-    commit_change(user_id)
+    publish_change(user_id)
     return ordered_portfolios
 
 
+@atomic()
 def delete_portfolio(user_id: uuid.UUID, portfolio_id: uuid.UUID) -> None:
     db.session.delete(find_portfolio(lock_portfolios(user_id), portfolio_id))
-    commit_change(user_id)
+    publish_change(user_id)
 
 
+@atomic()
 def add_symbol(user_id: uuid.UUID, portfolio_id: uuid.UUID, symbol: str) -> Portfolio:
     portfolio = find_portfolio(lock_portfolios(user_id), portfolio_id)
     set_symbols(portfolio, [*portfolio.symbols, symbol])
-    commit_change(user_id)
+    publish_change(user_id)
     return portfolio
 
 
+@atomic()
 def remove_symbol(user_id: uuid.UUID, portfolio_id: uuid.UUID, symbol: str) -> Portfolio:
     portfolio = find_portfolio(lock_portfolios(user_id), portfolio_id)
     portfolio.symbols = [other for other in portfolio.symbols if other != symbol]
-    commit_change(user_id)
+    publish_change(user_id)
     return portfolio

@@ -2,6 +2,7 @@
 
 import logging
 from http import HTTPStatus
+from itertools import islice
 from typing import Any
 
 from flask import Flask
@@ -14,6 +15,10 @@ from werkzeug.exceptions import HTTPException
 from tickwire.core.errors import GatewayUnavailableError, RefusalError
 
 logger = logging.getLogger(__name__)
+
+MAX_FIELD_ERROR_COUNT = 20
+MAX_FIELD_NAME_LENGTH = 100
+MAX_MESSAGE_LENGTH = 1000
 
 ErrorResponse = tuple[dict[str, Any], int]
 
@@ -31,8 +36,22 @@ class RefusalSchema(Schema):
     details = fields.Dict(required=True)
 
 
+def trim_messages(messages: Any) -> Any:
+    """Bound the field errors, whose number and names the request chooses."""
+    if not isinstance(messages, dict):
+        return messages
+    return {
+        str(name)[:MAX_FIELD_NAME_LENGTH]: trim_messages(value)
+        for name, value in islice(messages.items(), MAX_FIELD_ERROR_COUNT)
+    }
+
+
 def render_refusal(error: RefusalError) -> ErrorResponse:
-    body = {"reason": error.reason, "message": error.message, "details": error.details}
+    body = {
+        "reason": error.reason,
+        "message": error.message[:MAX_MESSAGE_LENGTH],
+        "details": error.details,
+    }
     return body, error.status
 
 
@@ -43,8 +62,8 @@ def render_http_error(error: HTTPException) -> tuple[dict[str, Any], int, list[t
     # webargs attaches {location: {field: [message]}} to the errors that it raises.
     if messages_by_location := getattr(error, "data", {}).get("messages"):
         (field_messages,) = messages_by_location.values()
-        body["message"] = f"Invalid fields: {field_messages}"
-        body["details"] = {"fields": field_messages}
+        body["details"] = {"fields": trim_messages(field_messages)}
+        body["message"] = f"Invalid fields: {body['details']['fields']}"
     headers = [header for header in error.get_headers() if header[0] != "Content-Type"]
     return body, status, headers
 
