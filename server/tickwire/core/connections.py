@@ -57,11 +57,11 @@ class TimeLimitedConnection(psycopg.Connection[Any]):
             options.setdefault("timeout", timeouts.statement_seconds + REPLY_GRACE_SECONDS)
         try:
             return super().wait(*arguments, **options)
-        except Exception as error:
-            if self.info.transaction_status != psycopg.pq.TransactionStatus.ACTIVE:
-                raise
-            self.close()
-            raise psycopg.OperationalError("PostgreSQL did not reply in time.") from error
+        except psycopg.OperationalError:
+            # After a timeout the statement is still in progress, so the connection is unusable.
+            if self.info.transaction_status == psycopg.pq.TransactionStatus.ACTIVE:
+                self.close()
+            raise
 
 
 def open_connection(_dialect: object, _record: object, _args: object, params: Any) -> Any:
