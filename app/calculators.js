@@ -8,6 +8,7 @@ import { QueryBoundary } from '../src/components/common/QueryBoundary';
 import { Screen } from '../src/components/common/Screen';
 import { ScrollBody } from '../src/components/common/ScrollBody';
 import { SegmentedControl } from '../src/components/common/SegmentedControl';
+import { useAppForm } from '../src/hooks/common/useAppForm';
 import { useInstruments } from '../src/hooks/market/useInstruments';
 
 const TABS = ['profit', 'pip', 'converter', 'position'];
@@ -17,20 +18,18 @@ export default function CalculatorsScreen() {
   const { t } = useTranslation();
   const params = useLocalSearchParams();
   const [tab, setTab] = useState(params.stopPips ? 'position' : 'profit');
-  const [symbol, setSymbol] = useState(params.symbol);
-  const [currency, setCurrency] = useState('USD');
+  const sharedForm = useAppForm({ defaultValues: { symbol: params.symbol, currency: 'USD' } });
 
   function renderCalculator(instruments) {
     if (tab === 'converter') return <Converter instruments={instruments} />;
-    const instrument = instruments.find((item) => item.symbol === symbol) ?? instruments[0];
+    const instrument =
+      instruments.find((item) => item.symbol === sharedForm.values.symbol) ?? instruments[0];
     return (
       <TradeCalculator
         kind={tab}
         instrument={instrument}
-        onSelectSymbol={setSymbol}
-        currency={currency}
-        onChangeCurrency={setCurrency}
-        initialStopPips={params.stopPips?.toString()}
+        sharedForm={sharedForm}
+        initialStopPips={Number(params.stopPips)}
       />
     );
   }

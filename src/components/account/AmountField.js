@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { formatAmount } from '../../i18n/numbers';
+import { formatAmount, formatDecimal } from '../../i18n/numbers';
 import { Chip, ChipGroup } from '../common/Chip';
 import { NumberField } from '../common/NumberField';
 import { Text } from '../common/Text';
@@ -17,7 +17,7 @@ export function AmountField({ form, currency, presets = [], maxAmount, ...props 
       </Text>
       {maxAmount !== undefined && (
         <Touchable
-          onPress={() => form.setValue('amount', maxAmount)}
+          onPress={() => form.setValue('amount', formatDecimal(maxAmount, 2))}
           className="-me-2 min-h-11 min-w-11 items-center justify-center px-1"
         >
           <Text variant="secondary" weight="semibold" tone="accentText">

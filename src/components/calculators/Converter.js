@@ -1,4 +1,5 @@
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useExchangeRate } from '../../hooks/calculators/useExchangeRate';
@@ -10,30 +11,44 @@ import { NumberField } from '../common/NumberField';
 import { CurrencyField } from './CurrencyField';
 import { ResultCard } from './ResultCard';
 
-const AMOUNT_RULES = { maxDecimals: 2, max: 1_000_000_000 };
+const MAX_AMOUNT = 1_000_000_000;
 const RATE_SIGNIFICANT_DIGITS = 6;
+
+/** Metals, whose codes start with X, are counted in fractions of an ounce. */
+const getDecimalCount = (currency) => (currency.startsWith('X') ? 4 : 2);
+
+const createNumberRules = ({ from }) => ({
+  amount: { maxDecimals: getDecimalCount(from), allowsTinyValues: true, max: MAX_AMOUNT },
+});
+
+function formatRate({ from, to, rate }) {
+  const unitValue = convertAmount(1, rate).prec(RATE_SIGNIFICANT_DIGITS);
+  return isolateLeftToRight(`1 ${from} = ${unitValue.toFixed()} ${to}`);
+}
 
 export function Converter({ instruments }) {
   const { t } = useTranslation();
   const form = useAppForm({
-    numberRules: { amount: AMOUNT_RULES },
+    numberRules: createNumberRules,
     defaultValues: { amount: '100', from: 'EUR', to: 'USD' },
   });
   const { from, to } = form.values;
   const exchange = useExchangeRate(from, to);
   const currencies = [...new Set(instruments.flatMap(({ symbol }) => symbol.split('/')))];
-  // Metals, whose codes start with X, are converted to fractions of an ounce.
-  const decimals = to.startsWith('X') ? 4 : 2;
   const result = form.numbers &&
     exchange.rate && {
-      figure: formatAmount(convertAmount(form.numbers.amount, exchange.rate), { decimals }),
-      unit: to,
-      detail: t('calculators.rateDetail', {
-        rate: isolateLeftToRight(
-          `1 ${from} = ${convertAmount(1, exchange.rate).prec(RATE_SIGNIFICANT_DIGITS).toFixed()} ${to}`,
-        ),
+      figure: formatAmount(convertAmount(form.numbers.amount, exchange.rate), {
+        decimals: getDecimalCount(to),
+        showsTinyValues: true,
       }),
+      unit: to,
+      detail: t('calculators.rateDetail', { rate: formatRate(exchange) }),
     };
+
+  const { trigger } = form;
+  useEffect(() => {
+    trigger('amount');
+  }, [from, trigger]);
 
   function swapCurrencies() {
     form.setValue('from', to);

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useAppForm } from '../../hooks/common/useAppForm';
-import { formatAmount, formatMoney, isolateLeftToRight } from '../../i18n/numbers';
+import { formatAmount, formatDecimal, formatMoney, isolateLeftToRight } from '../../i18n/numbers';
 import {
   calculatePipValue,
   calculatePositionSize,
@@ -11,6 +11,7 @@ import {
 import { NumberField } from '../common/NumberField';
 import { ResultCard } from './ResultCard';
 
+const DEFAULT_STOP_PIPS = 30;
 const RULES = {
   balance: { maxDecimals: 2, max: 1_000_000_000 },
   riskPercent: { maxDecimals: 2, max: 100 },
@@ -22,7 +23,7 @@ export function PositionCalculator({
   exchange,
   instrumentField,
   currencyField,
-  initialStopPips = '30',
+  initialStopPips,
 }) {
   const { t } = useTranslation();
   const form = useAppForm({
@@ -30,7 +31,9 @@ export function PositionCalculator({
     defaultValues: {
       balance: '10000',
       riskPercent: '1',
-      stopPips: initialStopPips,
+      stopPips: formatDecimal(
+        Number.isFinite(initialStopPips) ? initialStopPips : DEFAULT_STOP_PIPS,
+      ),
     },
   });
 
@@ -42,7 +45,7 @@ export function PositionCalculator({
     const pipValue = calculatePipValue({ ...inputs, lots });
     const amounts = {
       risk: isolateLeftToRight(formatMoney(pipValue.times(inputs.stopPips), exchange.to)),
-      pipValue: isolateLeftToRight(formatMoney(pipValue, exchange.to)),
+      pipValue: isolateLeftToRight(formatMoney(pipValue, exchange.to, { showsTinyValues: true })),
     };
     return {
       figure: formatAmount(lots),

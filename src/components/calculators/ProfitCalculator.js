@@ -1,18 +1,16 @@
-import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { usePricePrefill } from '../../hooks/calculators/usePricePrefill';
 import { useAppForm } from '../../hooks/common/useAppForm';
 import { useQuote } from '../../hooks/market/useQuotes';
-import { formatAmount, formatMoney, isolateLeftToRight } from '../../i18n/numbers';
+import { formatAmount, formatDecimal, formatMoney, isolateLeftToRight } from '../../i18n/numbers';
 import { calculatePipValue, calculateProfit, LOT_RULES } from '../../utils/calculators/calculators';
-import { formatPrice, getChangeTone } from '../../utils/market/prices';
+import { getChangeTone } from '../../utils/market/prices';
 import { NumberField } from '../common/NumberField';
 import { SegmentedControl } from '../common/SegmentedControl';
 import { ResultCard } from './ResultCard';
 import { LotsField } from './TradeFields';
-
-const EXAMPLE_MOVE_PIPS = 20;
 
 export function ProfitCalculator({ instrument, exchange, instrumentField, currencyField }) {
   const { t } = useTranslation();
@@ -20,22 +18,10 @@ export function ProfitCalculator({ instrument, exchange, instrumentField, curren
   const priceRules = { referenceValue: bid, maxDecimals: instrument.digits, max: 1_000_000 };
   const form = useAppForm({
     numberRules: { openPrice: priceRules, closePrice: priceRules, lots: LOT_RULES },
-    defaultValues: { side: 'buy', openPrice: '', closePrice: '', lots: '1.00' },
+    defaultValues: { side: 'buy', openPrice: '', closePrice: '', lots: formatDecimal(1, 2) },
   });
-
   const { side } = form.values;
-
-  const fillPrices = useEffectEvent(() => {
-    form.setValue('openPrice', formatPrice(bid, instrument));
-    form.setValue(
-      'closePrice',
-      formatPrice(bid + EXAMPLE_MOVE_PIPS * instrument.pipSize, instrument),
-    );
-  });
-  const hasQuote = bid !== undefined;
-  useEffect(() => {
-    if (hasQuote) fillPrices();
-  }, [instrument.symbol, hasQuote]);
+  usePricePrefill(form, instrument);
 
   const trade = form.numbers &&
     exchange.rate && { ...form.numbers, instrument, side, rate: exchange.rate };
@@ -46,7 +32,9 @@ export function ProfitCalculator({ instrument, exchange, instrumentField, curren
     tone: getChangeTone(profit.amount.round(2).toNumber()),
     detail: t('calculators.profitDetail', {
       pips: isolateLeftToRight(formatAmount(profit.pips, { decimals: 1 })),
-      pipValue: isolateLeftToRight(formatMoney(calculatePipValue(trade), exchange.to)),
+      pipValue: isolateLeftToRight(
+        formatMoney(calculatePipValue(trade), exchange.to, { showsTinyValues: true }),
+      ),
     }),
   };
   const sides = [

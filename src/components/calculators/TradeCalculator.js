@@ -6,24 +6,22 @@ import { AccountCurrencyField, InstrumentField } from './TradeFields';
 
 const CALCULATORS = { profit: ProfitCalculator, pip: PipCalculator, position: PositionCalculator };
 
-/** Gives the calculator of `kind` its live rate and the two fields that all of them have. */
-export function TradeCalculator({
-  kind,
-  instrument,
-  onSelectSymbol,
-  currency,
-  onChangeCurrency,
-  initialStopPips,
-}) {
-  const exchange = useExchangeRate(instrument.symbol.split('/')[1], currency);
+/** Gives the calculator of `kind` its live rate, and the two fields of `sharedForm`. */
+export function TradeCalculator({ kind, instrument, sharedForm, initialStopPips }) {
+  const exchange = useExchangeRate(instrument.symbol.split('/')[1], sharedForm.values.currency);
   const Calculator = CALCULATORS[kind];
   return (
     <Calculator
       instrument={instrument}
       exchange={exchange}
       initialStopPips={initialStopPips}
-      instrumentField={<InstrumentField instrument={instrument} onSelect={onSelectSymbol} />}
-      currencyField={<AccountCurrencyField currency={currency} onChange={onChangeCurrency} />}
+      instrumentField={
+        <InstrumentField
+          instrument={instrument}
+          onSelect={(symbol) => sharedForm.setValue('symbol', symbol)}
+        />
+      }
+      currencyField={<AccountCurrencyField form={sharedForm} />}
     />
   );
 }

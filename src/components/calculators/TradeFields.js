@@ -6,13 +6,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useQuoteSubscription } from '../../hooks/market/useQuotes';
+import { formatDecimal, parseAmount } from '../../i18n/numbers';
 import { LOT_RULES } from '../../utils/calculators/calculators';
 import { clamp } from '../../utils/common/clamp';
-import { parseNumber } from '../../utils/common/parseNumber';
-import { Field } from '../common/Field';
+import { ChoiceField } from '../common/ChoiceField';
 import { IconButton } from '../common/IconButton';
 import { NumberField } from '../common/NumberField';
-import { SegmentedControl } from '../common/SegmentedControl';
 import { SelectField } from '../common/SelectField';
 import { InstrumentIcon } from '../market/InstrumentIcon';
 import { InstrumentSheet } from '../market/InstrumentSheet';
@@ -54,10 +53,12 @@ export function LotsField({ form }) {
   const { t } = useTranslation();
 
   function stepLots(direction) {
-    const lots = parseNumber(form.getValues('lots')).value ?? new Big(0);
+    const text = form.getValues('lots');
+    // The second parse reads a value outside LOT_RULES, which the step then clamps.
+    const lots = parseAmount(text, LOT_RULES).value ?? parseAmount(text).value ?? new Big(0);
     const isFineStep = direction > 0 ? lots.lt(0.1) : lots.lte(0.1);
     const nextLots = lots.plus(direction * (isFineStep ? 0.01 : 0.1)).toNumber();
-    form.setValue('lots', clamp(nextLots, LOT_RULES.min, LOT_RULES.max).toFixed(2));
+    form.setValue('lots', formatDecimal(clamp(nextLots, LOT_RULES.min, LOT_RULES.max), 2));
   }
 
   return (
@@ -89,11 +90,14 @@ export function LotsField({ form }) {
   );
 }
 
-export function AccountCurrencyField({ currency, onChange }) {
+export function AccountCurrencyField({ form }) {
   const { t } = useTranslation();
   return (
-    <Field label={t('calculators.accountCurrency')}>
-      <SegmentedControl numeric options={CURRENCY_OPTIONS} value={currency} onChange={onChange} />
-    </Field>
+    <ChoiceField
+      {...form.getFieldProps('currency')}
+      numeric
+      label={t('calculators.accountCurrency')}
+      options={CURRENCY_OPTIONS}
+    />
   );
 }

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { formatAmount } from '../../i18n/numbers';
-import { parseNumber } from '../../utils/common/parseNumber';
+import { formatAmount, parseAmount } from '../../i18n/numbers';
 import { TextField } from './TextField';
 
 function formatLimit(limit) {
@@ -12,13 +11,13 @@ function formatLimit(limit) {
 
 /**
  * A TextField for a positive number. The form holds the typed text: read it with
- * `parseNumber(text, numberRules)`. `validate` gets the parsed Big and may return a message.
+ * `parseAmount(text, numberRules)`. `validate` gets the parsed Big and may return a message.
  */
 export function NumberField({ numberRules = {}, validate, ...props }) {
   const { t } = useTranslation();
 
   function validateText(text) {
-    const { value, error } = parseNumber(text, numberRules);
+    const { value, error } = parseAmount(text, numberRules);
     if (!error) return validate?.(value);
     const { min, max, maxDecimals } = numberRules;
     return t(`numberErrors.${error}`, {

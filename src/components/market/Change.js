@@ -6,7 +6,8 @@ import { View } from 'react-native';
 
 import { LEFT_TO_RIGHT } from '../../constants/typography';
 import { useIsStale, useQuote } from '../../hooks/market/useQuotes';
-import { formatPercent, getChangeTone, NO_VALUE } from '../../utils/market/prices';
+import { formatPercent } from '../../i18n/numbers';
+import { getChangeTone, NO_VALUE } from '../../utils/market/prices';
 import { Icon } from '../common/Icon';
 import { Text } from '../common/Text';
 

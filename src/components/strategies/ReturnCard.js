@@ -5,7 +5,7 @@ import { View } from 'react-native';
 
 import { LEFT_TO_RIGHT } from '../../constants/typography';
 import { formatDate } from '../../i18n/dates';
-import { formatPercent } from '../../utils/market/prices';
+import { formatPercent } from '../../i18n/numbers';
 import { rebaseCurve, RETURN_PERIODS } from '../../utils/strategies/returnCurve';
 import { Card } from '../common/Card';
 import { SegmentedControl } from '../common/SegmentedControl';

@@ -4,8 +4,8 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Svg, { Circle, Line } from 'react-native-svg';
 
 import { useTheme } from '../../hooks/common/useTheme';
+import { formatPercent } from '../../i18n/numbers';
 import { listPriceTicks } from '../../utils/chart/chartTicks';
-import { formatPercent } from '../../utils/market/prices';
 import { createCurveGeometry } from '../../utils/strategies/returnCurve';
 import { LineSeries } from '../chart/LineSeries';
 import { Text } from '../common/Text';

@@ -1,8 +1,7 @@
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import { useTranslation } from 'react-i18next';
 
-import { formatAmount } from '../../i18n/numbers';
-import { formatPercent } from '../../utils/market/prices';
+import { formatAmount, formatPercent } from '../../i18n/numbers';
 import { RiskWarning } from '../account/RiskWarning';
 import { Card, ListCard } from '../common/Card';
 import { EmptyState } from '../common/EmptyState';

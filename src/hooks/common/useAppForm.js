@@ -1,19 +1,21 @@
 import { useForm, useWatch } from 'react-hook-form';
 
-import { parseNumber } from '../../utils/common/parseNumber';
+import { parseAmount } from '../../i18n/numbers';
 
 /**
  * The app's one kind of form: react-hook-form's `useForm`, validated as the user types. `values`
- * holds every field as entered. `numberRules` names the NumberFields; `numbers` holds the Big of
- * each, or is null while any is invalid. Spread `getFieldProps(name)` into a field.
+ * holds every field as entered. `numberRules`, which may be a function of `values`, names the
+ * NumberFields; `numbers` holds the Big of each, or is null while any is invalid. Spread
+ * `getFieldProps(name)` into a field.
  */
 export function useAppForm({ numberRules = {}, ...options }) {
   const form = useForm({ mode: 'onChange', ...options });
   const { control } = form;
   const values = useWatch({ control });
-  const numberEntries = Object.entries(numberRules).map(([name, rules]) => [
+  const rulesByName = typeof numberRules === 'function' ? numberRules(values) : numberRules;
+  const numberEntries = Object.entries(rulesByName).map(([name, rules]) => [
     name,
-    parseNumber(values[name], rules).value,
+    parseAmount(values[name], rules).value,
   ]);
 
   return {
@@ -25,7 +27,7 @@ export function useAppForm({ numberRules = {}, ...options }) {
     getFieldProps: (name) => ({
       control,
       name,
-      ...(name in numberRules && { numberRules: numberRules[name] }),
+      ...(name in rulesByName && { numberRules: rulesByName[name] }),
     }),
   };
 }

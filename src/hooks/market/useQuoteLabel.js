@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { formatPercent, formatPrice } from '../../utils/market/prices';
+import { formatPercent } from '../../i18n/numbers';
+import { formatPrice } from '../../utils/market/prices';
 import { useIsStale, useQuote } from './useQuotes';
 
 /** Returns the live quote of `instrument` as one phrase for a screen reader. */
