@@ -17,7 +17,7 @@ def get_id(response):
 
 def expire_source_claims():
     """Skip the delay after which the claim of an interrupted news or calendar poll expires."""
-    db.session.execute(sa.update(SourceStatus).values(claimed_until=None))
+    db.session.execute(sa.update(SourceStatus).values(next_attempt_at=SourceStatus.last_attempt_at))
     db.session.commit()
 
 

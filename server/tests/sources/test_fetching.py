@@ -1,7 +1,9 @@
 import gzip
 import time
+from datetime import UTC, datetime, timedelta
 
 import pytest
+import time_machine
 from werkzeug import Response
 from werkzeug.utils import redirect
 
@@ -66,3 +68,33 @@ def test_error_status_is_named():
 def test_connection_error_omits_the_url():
     with pytest.raises(FetchError, match=r"^the request failed \(ConnectionError\)$"):
         fetch_reply(f"http://127.0.0.1:{find_free_port()}/?key=secret", Validators())
+
+
+@pytest.mark.parametrize(
+    ("header", "expected_seconds"),
+    [("300", 300), ("Mon, 04 Mar 2030 09:10:00 GMT", 600), ("9" * 400, 86_400), ("soon", 0)],
+    ids=["seconds", "date", "excessive", "invalid"],
+)
+@time_machine.travel(datetime(2030, 3, 4, 9, tzinfo=UTC), tick=False)
+def test_retry_after_is_read(header, expected_seconds):
+    with pytest.raises(FetchError) as error:
+        fetch_response(Response(status=429, headers={"Retry-After": header}))
+
+    assert error.value.retry_after == timedelta(seconds=expected_seconds)
+
+
+def echo_api_key(request):
+    return Response(request.headers.get("X-Api-Key", "absent"))
+
+
+def test_request_headers_are_sent():
+    with serve_replies(echo_api_key) as url:
+        assert fetch_reply(url, Validators(), headers={"X-Api-Key": "key"}).content == b"key"
+
+
+def test_request_headers_are_not_sent_to_another_origin():
+    with (
+        serve_replies(echo_api_key) as other_url,
+        serve_replies(lambda request: redirect(other_url)) as url,
+    ):
+        assert fetch_reply(url, Validators(), headers={"X-Api-Key": "key"}).content == b"absent"

@@ -82,11 +82,47 @@ def test_unexpected_error_is_recorded_and_releases_the_claim(url):
 
 def test_source_is_not_polled_within_its_minimum_interval(url):
     contents = []
-    poll_wire(url, reject_content)
-    poll_wire(url, contents.append, timedelta(minutes=1))
+    poll_wire(url, contents.append)
 
-    assert contents == []
-    assert not service.is_source_due(SourceKind.NEWS, "Wire", timedelta(minutes=1))
+    poll_wire(f"{url}&language=fr", contents.append, timedelta(minutes=1))
+
+    assert len(contents) == 1
+
+
+def list_request_seconds(create_response, duration_seconds):
+    """Poll every 10 s with an interval of 10 s, and return when each request was made."""
+    start, request_seconds = get_utc_now(), []
+
+    def record_request(request):
+        request_seconds.append((get_utc_now() - start).seconds)
+        return create_response(request_seconds[-1])
+
+    with serve_replies(record_request) as url, time_machine.travel(start, tick=False) as clock:
+        for _ in range(duration_seconds // 10):
+            poll_wire(url, len, timedelta(seconds=10))
+            clock.shift(10)
+    return request_seconds
+
+
+def test_delay_doubles_with_each_failure(app):
+    assert list_request_seconds(lambda _: Response(status=500), 160) == [0, 10, 30, 70, 150]
+
+
+def test_success_ends_the_backoff(app):
+    def create_response(seconds):
+        return Response(status=200 if seconds == 70 else 500)
+
+    assert list_request_seconds(create_response, 100) == [0, 10, 30, 70, 80, 90]
+
+
+def test_backoff_is_bounded():
+    assert service.compute_backoff(10_000, timedelta(seconds=30)) == timedelta(minutes=30)
+
+
+def test_no_request_is_made_before_retry_after(app):
+    response = Response(status=429, headers={"Retry-After": "120"})
+
+    assert list_request_seconds(lambda _: response, 130) == [0, 120]
 
 
 def test_new_source_is_due(app):

@@ -48,6 +48,7 @@ def poll_calendar_source(source: CalendarSource) -> None:
         source.name,
         str(source.url),
         min_interval=get_poll_interval(source),
+        headers=source.headers,
         import_content=lambda content: import_calendar(
             content, source.name, source.time_zone, source.date_order
         ),

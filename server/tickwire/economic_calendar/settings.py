@@ -3,6 +3,7 @@ from zoneinfo import ZoneInfo
 from pydantic import BaseModel, ConfigDict, Field, HttpUrl, field_validator
 
 from tickwire.economic_calendar.times import DateOrder
+from tickwire.gateways.source_client import RequestHeaders
 
 
 class CalendarSource(BaseModel):
@@ -10,6 +11,7 @@ class CalendarSource(BaseModel):
 
     name: str = Field(min_length=1, max_length=100)
     url: HttpUrl
+    headers: RequestHeaders = {}
     time_zone: ZoneInfo | None = None
     date_order: DateOrder | None = None
     interval_seconds: float = Field(default=900, gt=0)
@@ -18,8 +20,8 @@ class CalendarSource(BaseModel):
 
 class CalendarSettings(BaseModel):
     calendar_sources: list[CalendarSource] = Field(
-        description="The calendar feeds, as a JSON list of objects with name and url and, "
-        "optionally, time_zone, date_order, interval_seconds and min_interval_seconds."
+        description="The calendar sources, as a JSON list of objects with name and url and, "
+        "optionally, headers, time_zone, date_order, interval_seconds and min_interval_seconds."
     )
 
     @field_validator("calendar_sources")

@@ -1,5 +1,6 @@
 from pydantic import BaseModel, ConfigDict, Field, HttpUrl, field_validator
 
+from tickwire.gateways.source_client import RequestHeaders
 from tickwire.news.models import MAX_SOURCE_LENGTH, ArticleKind, Category
 
 
@@ -15,6 +16,7 @@ class NewsSource(BaseModel):
 
 class NewsFeed(NewsSource):
     url: HttpUrl
+    headers: RequestHeaders = {}
     interval_seconds: int = Field(default=30, ge=1, le=86_400)
 
 
@@ -22,7 +24,7 @@ class NewsSettings(BaseModel):
     news_feeds: list[NewsFeed] = Field(
         default=[],
         description='RSS and Atom feeds as JSON: [{"source", "url", "kind", "category", '
-        '"interval_seconds"}]. source and url are required.',
+        '"interval_seconds", "headers"}]. source and url are required.',
     )
     news_editorial_source: str = Field(
         default="Tickwire",

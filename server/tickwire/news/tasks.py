@@ -18,6 +18,7 @@ def poll_feed(source: str) -> None:
             feed.source,
             str(feed.url),
             min_interval=timedelta(seconds=feed.interval_seconds),
+            headers=feed.headers,
             import_content=lambda content: import_feed(content, feed),
         )
 

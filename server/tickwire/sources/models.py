@@ -1,9 +1,11 @@
 from datetime import datetime
 from enum import StrEnum
 
+import sqlalchemy as sa
+from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column
 
-from tickwire.core.database import Model
+from tickwire.core.sweeps import SweptModel
 
 
 class SourceKind(StrEnum):
@@ -11,8 +13,11 @@ class SourceKind(StrEnum):
     CALENDAR = "calendar"
 
 
-class SourceStatus(Model):
-    """The polling state of one configured feed. The first attempt creates the row."""
+class SourceStatus(SweptModel):
+    """The polling state of one configured source. The first attempt creates the row.
+
+    `next_attempt_at` ends a claim or a backoff; the source's interval applies in addition.
+    """
 
     __tablename__ = "source_statuses"
 
@@ -22,11 +27,15 @@ class SourceStatus(Model):
     url_digest: Mapped[str | None]
     etag: Mapped[str | None]
     last_modified: Mapped[str | None]
-    claimed_until: Mapped[datetime | None]
-    last_attempt_at: Mapped[datetime]
+    last_attempt_at: Mapped[datetime | None]
     last_success_at: Mapped[datetime | None]
     last_error_at: Mapped[datetime | None]
     last_error: Mapped[str | None]
+    last_actual_at: Mapped[datetime | None]
+    """When a reply of this calendar source last held an actual."""
+    skipped_row_count: Mapped[int] = mapped_column(default=0)
+    row_errors: Mapped[list[str]] = mapped_column(ARRAY(sa.Text), default=list)
+    """The causes of the first skipped rows of the latest imported reply."""
 
     @property
     def is_failing(self) -> bool:

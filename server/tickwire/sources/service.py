@@ -1,15 +1,16 @@
-"""Polling of the feeds that the broker configures: claim, fetch, import, record the outcome."""
+"""Polls the news and calendar sources: claims one, fetches it, imports it, records the outcome."""
 
 import hashlib
 import logging
-from collections.abc import Callable, Sequence
+from collections.abc import Callable, Mapping, Sequence
 from datetime import timedelta
 
 import sqlalchemy as sa
 from sqlalchemy.dialects.postgresql import insert
 
-from tickwire.core.database import db, get_utc_now
+from tickwire.core.database import atomic, db, get_utc_now
 from tickwire.core.errors import ImportFileError
+from tickwire.core.sweeps import Sweep
 from tickwire.gateways.source_client import FetchError, Validators, fetch_reply
 from tickwire.sources.models import SourceKind, SourceStatus
 
@@ -17,7 +18,11 @@ logger = logging.getLogger(__name__)
 
 # Longer than any fetch and import. The claim of a killed worker expires after it.
 CLAIM_DURATION = timedelta(seconds=45)
+MAX_FIRST_BACKOFF = timedelta(seconds=30)
+MAX_BACKOFF = timedelta(minutes=30)
+MAX_BACKOFF_EXPONENT = 16
 MAX_ERROR_LENGTH = 500
+MAX_LISTED_ROW_ERRORS = 5
 
 ContentImporter = Callable[[bytes], object]
 
@@ -27,63 +32,81 @@ def list_source_statuses() -> Sequence[SourceStatus]:
     return db.session.scalars(statement).all()
 
 
-def build_due_condition(min_interval: timedelta) -> sa.ColumnElement[bool]:
-    now = get_utc_now()
-    return sa.and_(
-        SourceStatus.last_attempt_at <= now - min_interval,
-        sa.or_(SourceStatus.claimed_until.is_(None), SourceStatus.claimed_until <= now),
-    )
+def build_key_condition(kind: SourceKind, name: str) -> sa.ColumnElement[bool]:
+    return (SourceStatus.kind == kind) & (SourceStatus.name == name)
+
+
+def build_interval_condition(min_interval: timedelta) -> sa.ColumnElement[bool]:
+    last_attempt_at = SourceStatus.last_attempt_at
+    return last_attempt_at.is_(None) | (last_attempt_at <= get_utc_now() - min_interval)
 
 
 def is_source_due(kind: SourceKind, name: str, min_interval: timedelta) -> bool:
-    """Whether a poll is worth enqueuing. Only `claim_source` decides who runs it."""
-    statement = sa.select(build_due_condition(min_interval)).where(
-        SourceStatus.kind == kind, SourceStatus.name == name
+    """Whether a poll should be enqueued. Only `claim_source` decides which worker runs it."""
+    is_due = build_interval_condition(min_interval) & (
+        SourceStatus.next_attempt_at <= get_utc_now()
     )
-    return db.session.scalar(statement) is not False
+    return db.session.scalar(sa.select(is_due).where(build_key_condition(kind, name))) is not False
 
 
+@atomic()
 def claim_source(kind: SourceKind, name: str, min_interval: timedelta) -> SourceStatus | None:
-    """Commit a claim; return None if the source is claimed or was tried within `min_interval`."""
+    """Lease the source; return None if it is leased, in backoff or tried within `min_interval`."""
     now = get_utc_now()
-    claim = {"last_attempt_at": now, "claimed_until": now + CLAIM_DURATION}
-    statement = (
+    db.session.execute(
         insert(SourceStatus)
-        .values(kind=kind, name=name, **claim)
-        .on_conflict_do_update(
-            index_elements=[SourceStatus.kind, SourceStatus.name],
-            set_=claim,
-            where=build_due_condition(min_interval),
-        )
-        .returning(SourceStatus)
+        .values(kind=kind, name=name, next_attempt_at=now)
+        .on_conflict_do_nothing()
     )
-    status = db.session.scalars(statement, execution_options={"populate_existing": True}).first()
-    db.session.commit()
-    return status
+    condition = build_key_condition(kind, name) & build_interval_condition(min_interval)
+    for status in Sweep(SourceStatus, condition, retry_delays=[CLAIM_DURATION]).lease_rows(1):
+        status.last_attempt_at = now
+        return status
+    return None
 
 
-def import_if_modified(status: SourceStatus, url: str, import_content: ContentImporter) -> None:
+def compute_backoff(failure_count: int, min_interval: timedelta) -> timedelta:
+    """Return a delay that doubles with each consecutive failure, up to MAX_BACKOFF."""
+    factor: int = 2 ** min(failure_count - 1, MAX_BACKOFF_EXPONENT)
+    return min(min(min_interval, MAX_FIRST_BACKOFF) * factor, MAX_BACKOFF)
+
+
+def truncate_error(cause: str) -> str:
+    return cause.replace("\x00", "")[:MAX_ERROR_LENGTH]
+
+
+@atomic()
+def record_success(status: SourceStatus) -> None:
+    status.last_success_at = get_utc_now()
+    status.schedule_attempt(status.last_success_at)
+
+
+@atomic()
+def record_failure(status: SourceStatus, cause: str, retry_delay: timedelta) -> None:
+    status.last_error = truncate_error(cause)
+    status.last_error_at = get_utc_now()
+    status.next_attempt_at = status.last_error_at + retry_delay
+
+
+@atomic()
+def record_row_errors(kind: SourceKind, name: str, row_errors: Sequence[str]) -> None:
+    """Store why rows of the source's latest reply were skipped, replacing those of the last."""
+    status = db.session.get_one(SourceStatus, (kind, name))
+    status.skipped_row_count = len(row_errors)
+    status.row_errors = [truncate_error(error) for error in row_errors[:MAX_LISTED_ROW_ERRORS]]
+
+
+def import_if_modified(
+    status: SourceStatus, url: str, headers: Mapping[str, str], import_content: ContentImporter
+) -> None:
     url_digest = hashlib.sha256(url.encode()).hexdigest()
     is_same_url = status.url_digest == url_digest
     validators = Validators(status.etag, status.last_modified) if is_same_url else Validators()
-    if reply := fetch_reply(url, validators):
-        import_content(reply.content)
-        status.url_digest = url_digest
-        status.etag, status.last_modified = reply.validators
-
-
-def record_success(status: SourceStatus) -> None:
-    status.last_success_at = get_utc_now()
-    status.claimed_until = None
-    db.session.commit()
-
-
-def record_failure(status: SourceStatus, cause: str) -> None:
-    db.session.rollback()
-    status.last_error = cause.replace("\x00", "")[:MAX_ERROR_LENGTH]
-    status.last_error_at = get_utc_now()
-    status.claimed_until = None
-    db.session.commit()
+    if reply := fetch_reply(url, validators, headers=headers):
+        with atomic():
+            import_content(reply.content)
+            status.url_digest = url_digest
+            status.etag, status.last_modified = reply.validators
 
 
 def poll_source(
@@ -93,22 +116,26 @@ def poll_source(
     *,
     min_interval: timedelta,
     import_content: ContentImporter,
+    headers: Mapping[str, str] | None = None,
 ) -> None:
     """Fetch the source if it is due, and pass a changed reply to `import_content`.
 
-    `import_content` raises ImportFileError for an invalid reply, and may commit. Validators are
-    stored only after it returns, so a reply that failed to import is fetched again.
+    `import_content` raises ImportFileError for an invalid reply. The validators are stored in the
+    import's transaction, so a reply that failed to import is fetched again.
     """
     status = claim_source(kind, name, min_interval)
     if status is None:
         return
+    backoff = compute_backoff(status.attempt_count, min_interval)
     try:
-        import_if_modified(status, url, import_content)
+        import_if_modified(status, url, headers or {}, import_content)
     except (FetchError, ImportFileError) as error:
         logger.warning("Polling the %s source %r failed: %s", kind, name, error)
-        record_failure(status, str(error))
+        retry_after = error.retry_after if isinstance(error, FetchError) else timedelta(0)
+        record_failure(status, str(error), max(backoff, retry_after))
     except Exception as error:
-        record_failure(status, f"internal error ({type(error).__name__}); see the worker's log")
+        cause = f"internal error ({type(error).__name__}); see the worker's log"
+        record_failure(status, cause, backoff)
         raise
     else:
         record_success(status)

@@ -10,9 +10,11 @@ class FeedStatusView(ConsoleView):
     slug = "feeds"
     title = "Feed status"
     icon = "feed"
-    description = "When each news and calendar feed last delivered, and why it last failed."
+    description = (
+        "When each news and calendar feed last delivered, why it failed, and what it skipped."
+    )
     roles = (Role.EDITOR,)
 
     @expose("/")
-    def list_feeds(self) -> ResponseReturnValue:
+    def list_sources(self) -> ResponseReturnValue:
         return self.render_page("feeds", statuses=list_source_statuses())
