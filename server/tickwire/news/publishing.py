@@ -1,7 +1,4 @@
-"""The broker's own articles: write, preview, schedule, publish and retract.
-
-Each function that changes an article commits.
-"""
+"""Writes, schedules and publishes the broker's articles, and retracts any article."""
 
 import uuid
 from collections.abc import Sequence
@@ -12,7 +9,7 @@ from http import HTTPStatus
 import sqlalchemy as sa
 
 from tickwire.core.context import get_settings
-from tickwire.core.database import db, get_utc_now
+from tickwire.core.database import atomic, db, get_utc_now
 from tickwire.core.errors import NotFoundError, RefusalError
 from tickwire.news.events import MAX_EVENTS_PER_COMMIT, announce_articles, announce_retraction
 from tickwire.news.models import (
@@ -36,7 +33,7 @@ UNPUBLISHED_STATUSES = (ArticleStatus.DRAFT, ArticleStatus.SCHEDULED, ArticleSta
 
 @dataclass(frozen=True)
 class ArticleContent:
-    """Plain text. Each line of `body` is a paragraph; an empty `summary` is taken from `body`."""
+    """Plain text with one paragraph on each line of `body`, whose start is the default `summary`."""
 
     kind: ArticleKind
     category: Category
@@ -87,11 +84,15 @@ def lock_article(article_id: uuid.UUID, allowed_statuses: Sequence[ArticleStatus
     return article
 
 
-def commit_articles(*articles: Article) -> None:
+def check_editorial(article: Article) -> None:
+    if not article.editorial:
+        raise RefusalError("not_editorial", "The next import would undo an edit of a feed's item.")
+
+
+def index_and_announce_articles(*articles: Article) -> None:
     for article in articles:
         article.search_vector = build_search_vector(article)
     announce_articles(articles)
-    db.session.commit()
 
 
 def preview_article(content: ArticleContent) -> Article:
@@ -104,42 +105,49 @@ def preview_article(content: ArticleContent) -> Article:
     )
 
 
-def create_article(content: ArticleContent) -> Article:
-    """Save a draft."""
+@atomic()
+def create_article(content: ArticleContent, article_id: uuid.UUID | None = None) -> Article:
+    """Save a draft under `article_id`, by default a new one."""
     article = preview_article(content)
+    article.id = article_id or uuid.uuid4()
     db.session.add(article)
-    db.session.commit()
     return article
 
 
+@atomic()
 def update_article(article_id: uuid.UUID, content: ArticleContent) -> Article:
     """Change the content and keep the status. Open apps get the correction of a published one."""
     values = validate_content(content)
     article = lock_article(article_id, list(ArticleStatus))
-    if not article.editorial:
-        raise RefusalError("not_editorial", "The next import would undo an edit of a feed's item.")
+    check_editorial(article)
     for name, value in values.items():
         setattr(article, name, value)
-    commit_articles(article)
+    index_and_announce_articles(article)
     return article
 
 
+@atomic()
 def publish_article(article_id: uuid.UUID) -> Article:
+    """Publish an article now, or restore a feed's retracted item at its original time."""
     article = lock_article(article_id, UNPUBLISHED_STATUSES)
-    article.status, article.published_at = ArticleStatus.PUBLISHED, get_utc_now()
-    commit_articles(article)
+    article.status = ArticleStatus.PUBLISHED
+    if article.editorial:
+        article.published_at = get_utc_now()
+    index_and_announce_articles(article)
     return article
 
 
+@atomic()
 def schedule_article(article_id: uuid.UUID, publish_at: datetime) -> Article:
     if publish_at <= get_utc_now():
         raise RefusalError("time_in_past", f"The time {publish_at:%Y-%m-%d %H:%M %Z} has passed.")
     article = lock_article(article_id, UNPUBLISHED_STATUSES)
+    check_editorial(article)
     article.status, article.published_at = ArticleStatus.SCHEDULED, publish_at
-    db.session.commit()
     return article
 
 
+@atomic()
 def retract_article(article_id: uuid.UUID) -> Article:
     """Remove a published article from the apps, or return a scheduled one to the drafts."""
     article = lock_article(article_id, [ArticleStatus.PUBLISHED, ArticleStatus.SCHEDULED])
@@ -148,15 +156,15 @@ def retract_article(article_id: uuid.UUID) -> Article:
     else:
         article.status = ArticleStatus.RETRACTED
         announce_retraction(article)
-    db.session.commit()
     return article
 
 
+@atomic()
 def delete_draft(article_id: uuid.UUID) -> None:
     db.session.delete(lock_article(article_id, [ArticleStatus.DRAFT]))
-    db.session.commit()
 
 
+@atomic()
 def publish_due_articles() -> None:
     statement = (
         sa.select(Article)
@@ -168,4 +176,4 @@ def publish_due_articles() -> None:
     articles = db.session.scalars(statement, execution_options={"populate_existing": True}).all()
     for article in articles:
         article.status = ArticleStatus.PUBLISHED
-    commit_articles(*articles)
+    index_and_announce_articles(*articles)
