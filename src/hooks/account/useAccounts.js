@@ -27,7 +27,7 @@ export function useAccountOptions() {
 }
 
 export function useOpenAccount() {
-  return useSubmission('accounts', openAccount, { onSuccess: refetchAccounts });
+  return useSubmission('accounts', openAccount, { leadsToPush: true, onSuccess: refetchAccounts });
 }
 
 export function useCloseAccount() {

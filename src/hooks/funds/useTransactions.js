@@ -36,7 +36,7 @@ export function useWithdrawalPreview(accountId, amount) {
 }
 
 export function useCreateTransaction() {
-  return useSubmission('transactions', createTransaction, { onSuccess: refetchFunds });
+  return useSubmission('transactions', createTransaction, { leadsToPush: true, onSuccess: refetchFunds });
 }
 
 export function useCancelTransaction() {

@@ -61,6 +61,7 @@ export function useSeminar(id) {
 
 export function useCreateRegistration() {
   return useAction(createRegistration, {
+    leadsToPush: true,
     onSuccess: refetchSeminars,
     onError: (error) => error.isRefusal && refetchSeminars(),
   });

@@ -26,5 +26,5 @@ export function useSaveProfile() {
 }
 
 export function useSubmitDocument() {
-  return useAction(submitDocument, { onSuccess: refetchVerification });
+  return useAction(submitDocument, { leadsToPush: true, onSuccess: refetchVerification });
 }
