@@ -26,7 +26,7 @@ OUTAGE = sa.exc.OperationalError("INSERT", None, ConnectionError())
 @pytest.fixture
 def monitor(app):
     with closing(PriceAlertMonitor()) as monitor:
-        monitor.synchronize()
+        monitor.synchronize_alerts()
         yield monitor
 
 
@@ -36,9 +36,9 @@ def check_bids(monitor, *bids):
 
 
 def replay_bids(monitor, *bids):
-    monitor.synchronize()
+    monitor.synchronize_alerts()
     check_bids(monitor, *bids)
-    monitor.synchronize()
+    monitor.synchronize_alerts()
 
 
 def test_fired_alert_is_inactive_with_the_ticks_time(client, monitor):
@@ -103,14 +103,14 @@ def test_new_monitor_rebuilds_the_index(client):
 def test_changes_are_followed_without_a_reload(client, monitor, caplog):
     post_price_alert(client)
 
-    monitor.synchronize()
+    monitor.synchronize_alerts()
 
     assert (monitor.level_count, caplog.messages) == (1, [])
 
 
 def test_edit_that_the_index_has_not_seen_prevents_the_old_level(client, monitor):
     alert = post_price_alert(client, "above", 1.1).json
-    monitor.synchronize()
+    monitor.synchronize_alerts()
     patch_alert(client, alert, price=1.2)
 
     check_bids(monitor, 1.15)
@@ -132,7 +132,7 @@ def test_alert_switched_on_again_fires_again(client, monitor):
 @pytest.mark.parametrize("change", ["switch off", "delete", "delete user"])
 def test_index_drops_an_alert_that_is_no_longer_active(client, monitor, change):
     alert = post_price_alert(client).json
-    monitor.synchronize()
+    monitor.synchronize_alerts()
 
     if change == "switch off":
         patch_alert(client, alert, active=False)
@@ -141,19 +141,19 @@ def test_index_drops_an_alert_that_is_no_longer_active(client, monitor, change):
     else:
         db.session.execute(sa.delete(User))
         db.session.commit()
-    monitor.synchronize()
+    monitor.synchronize_alerts()
 
     assert monitor.level_count == 0
 
 
 def test_two_monitors_fire_an_alert_once(client, monitor):
     post_price_alert(client)
-    monitor.synchronize()
+    monitor.synchronize_alerts()
 
     with closing(PriceAlertMonitor()) as second_monitor:
         replay_bids(second_monitor, 1.2)
     check_bids(monitor, 1.2)
-    monitor.synchronize()
+    monitor.synchronize_alerts()
 
     assert len(list_titles()) == 1
 
@@ -164,13 +164,13 @@ def test_failed_commit_changes_nothing_and_is_retried(client, monitor):
     with patch("tickwire.alerts.firing.queue_messages", side_effect=OUTAGE):
         replay_bids(monitor, 1.2, 1.0)
     assert list_alerts(client)[0]["active"] is True
-    monitor.synchronize()
+    monitor.synchronize_alerts()
 
     assert len(list_titles()) == 1
 
 
 def test_change_during_a_lost_connection_is_recovered(client, monitor):
-    monitor.synchronize()
+    monitor.synchronize_alerts()
     terminated = db.session.scalars(
         sa.text("""
             SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity
@@ -179,7 +179,7 @@ def test_change_during_a_lost_connection_is_recovered(client, monitor):
     ).all()
     post_price_alert(client)
 
-    monitor.synchronize()
+    monitor.synchronize_alerts()
     replay_bids(monitor, 1.2)
 
     assert (terminated, len(list_titles())) == ([True], 1)
@@ -192,7 +192,7 @@ def test_large_jump_is_committed_over_several_calls(client, monitor, monkeypatch
 
     replay_bids(monitor, 1.2)
     first_count = len(list_titles())
-    monitor.synchronize()
+    monitor.synchronize_alerts()
 
     assert (first_count, len(list_titles())) == (2, 3)
 
@@ -203,10 +203,10 @@ def test_brexit_night_fires_an_alert_below_99_once(client, monitor, sample_direc
     with (sample_directory / "ticks/USDJPY_2016-06-24.csv").open() as file:
         for index, row in enumerate(csv.DictReader(file)):
             if index % 100 == 0:
-                monitor.synchronize()
+                monitor.synchronize_alerts()
             time = datetime.fromisoformat(row["time"])
             monitor.check_tick(Tick("USD/JPY", time, float(row["bid"]), float(row["ask"])))
-    monitor.synchronize()
+    monitor.synchronize_alerts()
 
     assert list_titles() == ["USD/JPY fell below 99.000"]
     assert list_alerts(client)[0]["firedAt"] == "2016-06-24T02:43:48.375000Z"

@@ -21,7 +21,7 @@ def replay_sample(feed, sample_directory):
     def replay_file(name, symbol):
         ticks = read_tick_file(sample_directory / "ticks" / name, symbol)
         received_count = 0
-        feed.alert_monitor.synchronize()
+        feed.alert_monitor.synchronize_alerts()
         with (
             FixAcceptor({symbol: lambda: ticks}) as acceptor,
             open_fix_stream(acceptor, symbol) as batches,
@@ -32,7 +32,7 @@ def replay_sample(feed, sample_directory):
                 if received_count >= len(ticks):
                     break
         feed.publish_changes()
-        feed.alert_monitor.synchronize()
+        feed.alert_monitor.synchronize_alerts()
         feed.save_state()
         return received_count - sum(map(int, get_redis().hvals("feed:rejected_ticks")))
 

@@ -18,7 +18,7 @@ from tickwire.gateways.quote_source import Tick
 
 logger = logging.getLogger(__name__)
 
-# Bounds the duration of one `synchronize` call, so that quotes keep flowing after a large jump.
+# Bounds the duration of one `synchronize_alerts` call, so that quotes keep flowing after a large jump.
 MAX_FIRINGS_PER_COMMIT = 1000
 
 
@@ -35,9 +35,9 @@ def load_levels(alert_ids: Collection[uuid.UUID] | None = None) -> list[Level]:
 
 
 class PriceAlertMonitor:
-    """`check_tick` and `synchronize` may run on two different threads.
+    """`check_tick` and `synchronize_alerts` may run on two different threads.
 
-    The first `synchronize` loads the index, so call it before the first tick.
+    The first `synchronize_alerts` loads the index, so call it before the first tick.
     """
 
     def __init__(self) -> None:
@@ -57,7 +57,7 @@ class PriceAlertMonitor:
                 levels = self._index.pop_reached_levels(tick.symbol, tick.bid)
                 self._firings.extend(Firing(level, tick) for level in levels)
 
-    def synchronize(self) -> None:
+    def synchronize_alerts(self) -> None:
         """Commit fired alerts and apply users' changes. A later call retries after an outage."""
         try:
             self._commit_firings()
@@ -73,7 +73,7 @@ class PriceAlertMonitor:
             self._commit_firings()
 
     def close(self) -> None:
-        """Release the listening connection. The next `synchronize` reloads the whole index."""
+        """Release the listening connection. The next `synchronize_alerts` reloads the whole index."""
         if self._listener is not None:
             self._listener.close()
             self._listener = None

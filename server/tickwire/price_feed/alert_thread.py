@@ -22,7 +22,7 @@ class AlertThread:
 
     def synchronize_now(self) -> None:
         self._wait_for_run()
-        self._monitor.synchronize()
+        self._monitor.synchronize_alerts()
 
     def commit_all_firings(self) -> None:
         self._executor.shutdown()
@@ -39,4 +39,4 @@ class AlertThread:
 
     def _run_in_context(self, context: AppContext) -> None:
         with context:
-            self._monitor.synchronize()
+            self._monitor.synchronize_alerts()
