@@ -47,6 +47,7 @@ def test_instruments_are_listed_in_catalogue_order(guest):
         "group": "major",
         "pipSize": "0.0001",
         "contractSize": 100_000,
+        "eventCurrencies": ["EUR", "USD"],
         "digits": 5,
     }
 

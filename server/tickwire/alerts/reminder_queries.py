@@ -12,8 +12,8 @@ from sqlalchemy.orm import aliased
 from tickwire.alerts.models import LEAD_MINUTES, Alert, AlertType, SentReminder
 from tickwire.alerts.rules import FIGURE_TIMEOUT
 from tickwire.core.database import db, get_utc_now
-from tickwire.economic_calendar.countries import EVENT_CURRENCIES
 from tickwire.economic_calendar.models import HIGH_IMPACT, EconomicEvent
+from tickwire.market.models import EVENT_CURRENCIES
 from tickwire.portfolios.models import Portfolio
 
 FIGURE_LEAD_MINUTES = 0

@@ -43,9 +43,6 @@ EURO_AREA_ADJECTIVES = {
     "spanish": "ES",
 }
 
-# Calendars list China's events under the onshore code, and brokers quote the offshore yuan.
-EVENT_CURRENCIES = {"CNH": "CNY"}
-
 
 def get_country_currency(country: str) -> str | None:
     if country == EURO_AREA:

@@ -8,6 +8,9 @@ from sqlalchemy.orm import Mapped, mapped_column
 from tickwire.core.database import Model
 from tickwire.market.trading_clock import Frame
 
+# Calendars list China's events under the onshore code, and brokers quote the offshore yuan.
+EVENT_CURRENCIES = {"CNH": "CNY"}
+
 
 class InstrumentGroup(StrEnum):
     MAJOR = "major"
@@ -29,6 +32,11 @@ class Instrument(Model):
     digits: Mapped[int]
     position: Mapped[int]
     active: Mapped[bool] = mapped_column(default=True)
+
+    @property
+    def event_currencies(self) -> list[str]:
+        """The currencies under which a calendar lists this instrument's events."""
+        return [EVENT_CURRENCIES.get(code, code) for code in self.symbol.split("/")]
 
 
 class Candle(Model):

@@ -14,6 +14,7 @@ class InstrumentSchema(ApiSchema):
     pip_size = fields.Decimal(required=True, as_string=True, metadata={"type": "string"})
     contract_size = fields.Integer(required=True)
     digits = fields.Integer(required=True)
+    event_currencies = fields.List(fields.String(), required=True)
 
 
 class QuoteSchema(ApiSchema):

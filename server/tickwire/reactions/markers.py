@@ -7,7 +7,6 @@ from datetime import datetime
 import sqlalchemy as sa
 
 from tickwire.core.database import db
-from tickwire.economic_calendar.countries import EVENT_CURRENCIES
 from tickwire.economic_calendar.models import HIGH_IMPACT, MEDIUM_IMPACT, EconomicEvent
 from tickwire.market.instruments import get_instrument
 from tickwire.market.trading_clock import FRAME_DURATIONS, Frame, get_candle_start
@@ -32,7 +31,7 @@ def list_chart_events(
     symbol: str, frame: Frame, start_time: datetime, end_time: datetime
 ) -> Sequence[sa.Row[datetime, str, int]]:
     """Return each event's time, country and impact, most volatile first."""
-    currencies = [EVENT_CURRENCIES.get(code, code) for code in symbol.split("/")]
+    currencies = get_instrument(symbol).event_currencies
     statement = sa.select(EconomicEvent.time, EconomicEvent.country, EconomicEvent.impact).where(
         ~EconomicEvent.cancelled,
         ~EconomicEvent.all_day,
@@ -59,7 +58,6 @@ def list_markers(
     symbol: str, frame: Frame, start_time: datetime, end_time: datetime
 ) -> list[Marker]:
     """Return the markers of the candles with `start_time` <= t < `end_time`, oldest first."""
-    get_instrument(symbol)
     period = (start_time, end_time + FRAME_DURATIONS[frame])
     markers: dict[datetime, Marker] = {}
     for time, country, impact in list_chart_events(symbol, frame, *period):

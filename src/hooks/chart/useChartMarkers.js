@@ -9,6 +9,7 @@ import { clusterMarkers, getPageDuration, getPageStart } from '../../utils/chart
 import { FRAME_DURATIONS, isIntraday } from '../../utils/chart/frames';
 import { HIGH_IMPACT, listEventCurrencies, MEDIUM_IMPACT } from '../../utils/releases/releases';
 import { useRefetchOnFocus, useRooms, useSocketEvent } from '../common/useSocket';
+import { useInstruments } from '../market/useInstruments';
 
 const MAX_LISTED_COUNT = 50;
 
@@ -20,7 +21,7 @@ const indexMarkers = ({ items }) => new Map(items.map((item) => [Date.parse(item
 const refetchMarkers = () => queryClient.invalidateQueries({ queryKey: ['markers'] });
 
 function useMarkerUpdates(symbol) {
-  const currencies = listEventCurrencies([symbol]);
+  const currencies = listEventCurrencies([symbol], useInstruments().data);
   useRooms(['calendar', 'news']);
   useRefetchOnFocus(refetchMarkers);
   useSocketEvent('news', ({ symbols }) => symbols.includes(symbol) && refetchMarkers());
@@ -53,10 +54,11 @@ export function useClusterItems({ symbol, frame, cluster }) {
   const period = formatPeriod(cluster.firstTime, cluster.lastTime + FRAME_DURATIONS[frame]);
   const params = { ...period, limit: MAX_LISTED_COUNT };
   const impact = isIntraday(frame) ? [MEDIUM_IMPACT, HIGH_IMPACT] : [HIGH_IMPACT];
+  const currency = listEventCurrencies([symbol], useInstruments().data);
 
   async function fetchItems() {
     const [events, articles] = await Promise.all([
-      fetchEvents({ ...params, impact, currency: listEventCurrencies([symbol]) }),
+      fetchEvents({ ...params, impact, currency }),
       cluster.headlineCount > 0 ? fetchNews({ ...params, symbol }) : { items: [] },
     ]);
     return {

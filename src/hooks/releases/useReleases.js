@@ -49,7 +49,7 @@ export function useLiveReleases(symbols) {
   const hourStart = useNow(FRAME_DURATIONS.H1);
   const query = useEvents({
     from: new Date(hourStart - RECENT_RELEASE_MS).toISOString(),
-    currency: listEventCurrencies(symbols),
+    currency: listEventCurrencies(symbols, useInstruments().data),
     impact: [HIGH_IMPACT],
     limit: UPCOMING_EVENT_COUNT,
   });

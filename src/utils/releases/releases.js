@@ -9,13 +9,14 @@ export const HIGH_IMPACT = 3;
 /** How long the Dashboard keeps showing a release that is out. */
 export const RECENT_RELEASE_MS = 15 * FRAME_DURATIONS.M1;
 
-/** Calendars list China's events under the onshore code, and brokers quote the offshore yuan. */
-const EVENT_CURRENCIES = { CNH: 'CNY' };
-
-/** Returns the currencies whose events concern `symbols`, sorted. */
-export function listEventCurrencies(symbols) {
-  const codes = symbols.flatMap((symbol) => symbol.split('/'));
-  return [...new Set(codes.map((code) => EVENT_CURRENCIES[code] ?? code))].sort();
+/** Returns the currencies whose events concern `symbols`, sorted, as `instruments` name them. */
+export function listEventCurrencies(symbols, instruments = []) {
+  const codes = symbols.flatMap(
+    (symbol) =>
+      instruments.find((instrument) => instrument.symbol === symbol)?.eventCurrencies ??
+      symbol.split('/'),
+  );
+  return [...new Set(codes)].sort();
 }
 
 /** Returns the instruments of `currency`: those in `preferredSymbols` first, in that order. */
@@ -23,7 +24,7 @@ export function listCurrencyPairs(instruments, currency, preferredSymbols) {
   const getRank = ({ symbol }) =>
     preferredSymbols.includes(symbol) ? preferredSymbols.indexOf(symbol) : preferredSymbols.length;
   return instruments
-    .filter(({ symbol }) => listEventCurrencies([symbol]).includes(currency))
+    .filter(({ symbol }) => listEventCurrencies([symbol], instruments).includes(currency))
     .sort((first, second) => getRank(first) - getRank(second));
 }
 

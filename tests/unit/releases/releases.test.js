@@ -48,7 +48,9 @@ test('the pairs of a currency start with the preferred ones', () => {
 });
 
 test('the offshore yuan is a pair of CNY events', () => {
-  expect(listCurrencyPairs([{ symbol: 'USD/CNH' }], 'CNY', [])).toHaveLength(1);
+  const instrument = { symbol: 'USD/CNH', eventCurrencies: ['USD', 'CNY'] };
+
+  expect(listCurrencyPairs([instrument], 'CNY', [])).toHaveLength(1);
 });
 
 describe('clusterMarkers', () => {
