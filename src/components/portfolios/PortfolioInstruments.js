@@ -15,6 +15,8 @@ import { IconButton } from '../common/IconButton';
 import { Footer } from '../common/ScrollBody';
 import { InstrumentSheet } from '../market/InstrumentSheet';
 import { MarketList } from '../market/MarketList';
+import { Notice } from '../common/Notice';
+import { useSymbolRemoval } from '../../hooks/portfolios/useSymbolRemoval';
 
 export function PortfolioInstruments({ portfolio }) {
   const { t } = useTranslation();
@@ -23,6 +25,7 @@ export function PortfolioInstruments({ portfolio }) {
   const toggle = usePortfolioMutation((symbol) => toggleSymbol({ portfolio, symbol }), {
     onError: showError,
   });
+  const { remove, undo, removedSymbol } = useSymbolRemoval(portfolio);
   const addAction = {
     label: t('portfolios.addInstruments'),
     icon: Plus,
@@ -35,7 +38,7 @@ export function PortfolioInstruments({ portfolio }) {
       icon={CircleMinus}
       tone="textSecondary"
       label={t('portfolios.removeSymbol', { symbol })}
-      onPress={() => toggle.mutate(symbol)}
+      onPress={() => remove(symbol)}
     />
   );
 
@@ -48,13 +51,12 @@ export function PortfolioInstruments({ portfolio }) {
           action={addAction}
         />
       ) : (
-        <>
-          <MarketList instruments={instruments} renderAction={renderRemoveButton} />
-          <Footer>
-            <Button {...addAction} />
-          </Footer>
-        </>
+<MarketList instruments={instruments} renderAction={renderRemoveButton} />
       )}
+      {removedSymbol && !portfolio.symbols.includes(removedSymbol) && (
+        <Notice tint="neutral" message={t('portfolios.removed', { symbol: removedSymbol, name: portfolio.name })} action={{ label: t('common.undo'), onPress: undo }} className="mx-4 mb-2" />
+      )}
+      {instruments.length > 0 && (<Footer><Button {...addAction} /></Footer>)}
       <InstrumentSheet
         multiple
         visible={isAdding}

@@ -24,3 +24,6 @@ export const addSymbol = (id, symbol) => api.post(`/portfolios/${id}/symbols`, {
 /** @returns {Promise<Schemas['Portfolio']>} */
 export const removeSymbol = (id, symbol) =>
   api.delete(`/portfolios/${id}/symbols`, { params: { symbol } });
+
+/** @returns {Promise<Schemas['Portfolio']>} */
+export const replaceSymbols = (id, symbols) => api.patch(`/portfolios/${id}`, { symbols });

@@ -1,7 +1,8 @@
 import { fireEvent, screen, within } from 'expo-router/testing-library';
 
 import { createPage } from '../../support/fixtures';
-import { press, renderApp, server } from '../../support/renderApp';
+import { advanceTime, press, renderApp, server, type } from '../../support/renderApp';
+import { i18n } from '../../../src/i18n';
 
 const ASIA = { id: 'p1', name: 'Asia', symbols: ['USD/JPY'], position: 0 };
 const METALS = { id: 'p2', name: 'Gold and silver', symbols: ['XAU/USD'], position: 1 };
@@ -81,4 +82,51 @@ test('with several portfolios the star asks which', async () => {
   await press('USD/JPY is in a portfolio');
 
   expect(screen.getByRole('checkbox', { name: 'Asia' })).toBeChecked();
+});
+
+test('Enter twice creates one portfolio', async () => {
+  server.onPost('/portfolios').reply(201, METALS);
+  await renderWithPortfolios('/portfolios', [ASIA]);
+  await press('New portfolio');
+  await type('Name', 'Metals');
+
+  fireEvent(screen.getByLabelText('Name'), 'submitEditing');
+  fireEvent(screen.getByLabelText('Name'), 'submitEditing');
+  await advanceTime();
+
+  expect(server.history.post.filter(({ url }) => url === '/portfolios')).toHaveLength(1);
+});
+
+test('a save that fails after its sheet is closed shows a toast', async () => {
+  server.onPost('/portfolios').reply(() => new Promise((resolve) => setTimeout(resolve, 1000, [503, {}])));
+  await renderWithPortfolios('/portfolios', [ASIA]);
+  await press('New portfolio');
+  await type('Name', 'Metals');
+  await press('Create');
+
+  await press('Close');
+  await advanceTime(1000);
+
+  expect(screen.getByText(i18n.t('refusals.server_error'))).toBeOnTheScreen();
+});
+
+describe('removing an instrument', () => {
+  beforeEach(async () => {
+    server.onDelete('/portfolios/p1/symbols').reply(200, ASIA);
+    await renderWithPortfolios('/portfolio/p1', [{ ...ASIA, symbols: ['USD/THB', 'USD/JPY'] }]);
+    server.onGet('/portfolios').reply(200, createPage([ASIA]));
+    await press('Remove USD/THB');
+  });
+
+  test('the second tap of a double tap removes nothing', async () => {
+    await press('Remove USD/JPY');
+
+    expect(server.history.delete.map(({ params }) => params?.symbol).filter(Boolean)).toEqual(['USD/THB']);
+  });
+
+  test('Undo restores it at its index', async () => {
+    await press('Undo');
+
+    expect(JSON.parse(server.history.patch[0].data)).toEqual({ symbols: ['USD/THB', 'USD/JPY'] });
+  });
 });
