@@ -32,7 +32,9 @@ async function loseWithdrawalReply(page) {
   return session;
 }
 
-test('after a restart, a withdrawal whose reply was lost is shown instead of repeated', async ({ page }) => {
+test('after a restart, a withdrawal whose reply was lost is shown instead of repeated', async ({
+  page,
+}) => {
   const session = await loseWithdrawalReply(page);
 
   await page.reload();
@@ -43,7 +45,9 @@ test('after a restart, a withdrawal whose reply was lost is shown instead of rep
   expect(await listTransactions(session)).toHaveLength(1);
 });
 
-test('a withdrawal whose reply was lost does not swallow the next of that amount', async ({ page }) => {
+test('a withdrawal whose reply was lost does not swallow the next of that amount', async ({
+  page,
+}) => {
   const session = await loseWithdrawalReply(page);
   await press(page, 'Check');
   await press(page, 'View');

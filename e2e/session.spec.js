@@ -1,4 +1,11 @@
-const { callApi, createFundedSession, expect, openApp, signInOnScreen, test } = require('./support/app');
+const {
+  callApi,
+  createFundedSession,
+  expect,
+  openApp,
+  signInOnScreen,
+  test,
+} = require('./support/app');
 
 const press = (page, name) => page.getByRole('button', { name }).last().click();
 
@@ -31,6 +38,8 @@ test('the interrupted save completes when the same user signs in again', async (
   await signInOnScreen(page, user.email);
 
   const session = await createFundedSession(user.email);
-  await expect.poll(async () => (await callApi(session, 'GET', '/profile')).phone).toBe('+447400123999');
+  await expect
+    .poll(async () => (await callApi(session, 'GET', '/profile')).phone)
+    .toBe('+447400123999');
   await expect(page.getByText('Please sign in again.')).toHaveCount(0);
 });

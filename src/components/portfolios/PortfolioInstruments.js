@@ -6,17 +6,17 @@ import { useTranslation } from 'react-i18next';
 
 import { useInstruments } from '../../hooks/market/useInstruments';
 import { usePortfolioMutation } from '../../hooks/portfolios/usePortfolios';
+import { useSymbolRemoval } from '../../hooks/portfolios/useSymbolRemoval';
 import { toggleSymbol } from '../../services/portfolios/portfolios';
 import { showError } from '../../services/shell/feedback';
 import { selectInstruments } from '../../utils/market/symbols';
 import { Button } from '../common/Button';
 import { EmptyState } from '../common/EmptyState';
 import { IconButton } from '../common/IconButton';
+import { Notice } from '../common/Notice';
 import { Footer } from '../common/ScrollBody';
 import { InstrumentSheet } from '../market/InstrumentSheet';
 import { MarketList } from '../market/MarketList';
-import { Notice } from '../common/Notice';
-import { useSymbolRemoval } from '../../hooks/portfolios/useSymbolRemoval';
 
 export function PortfolioInstruments({ portfolio }) {
   const { t } = useTranslation();
@@ -51,12 +51,21 @@ export function PortfolioInstruments({ portfolio }) {
           action={addAction}
         />
       ) : (
-<MarketList instruments={instruments} renderAction={renderRemoveButton} />
+        <MarketList instruments={instruments} renderAction={renderRemoveButton} />
       )}
       {removedSymbol && !portfolio.symbols.includes(removedSymbol) && (
-        <Notice tint="neutral" message={t('portfolios.removed', { symbol: removedSymbol, name: portfolio.name })} action={{ label: t('common.undo'), onPress: undo }} className="mx-4 mb-2" />
+        <Notice
+          tint="neutral"
+          message={t('portfolios.removed', { symbol: removedSymbol, name: portfolio.name })}
+          action={{ label: t('common.undo'), onPress: undo }}
+          className="mx-4 mb-2"
+        />
       )}
-      {instruments.length > 0 && (<Footer><Button {...addAction} /></Footer>)}
+      {instruments.length > 0 && (
+        <Footer>
+          <Button {...addAction} />
+        </Footer>
+      )}
       <InstrumentSheet
         multiple
         visible={isAdding}

@@ -13,7 +13,10 @@ export function useSymbolRemoval(portfolio) {
   const lastTapTime = useRef(0);
   const options = { onError: showError };
   const remover = usePortfolioMutation((symbol) => removeSymbol(portfolio.id, symbol), options);
-  const restorer = usePortfolioMutation((symbols) => replaceSymbols(portfolio.id, symbols), options);
+  const restorer = usePortfolioMutation(
+    (symbols) => replaceSymbols(portfolio.id, symbols),
+    options,
+  );
 
   function remove(symbol) {
     if (Date.now() - lastTapTime.current < DOUBLE_TAP_MS) return;

@@ -1,8 +1,8 @@
 import { fireEvent, screen, within } from 'expo-router/testing-library';
 
+import { i18n } from '../../../src/i18n';
 import { createPage } from '../../support/fixtures';
 import { advanceTime, press, renderApp, server, type } from '../../support/renderApp';
-import { i18n } from '../../../src/i18n';
 
 const ASIA = { id: 'p1', name: 'Asia', symbols: ['USD/JPY'], position: 0 };
 const METALS = { id: 'p2', name: 'Gold and silver', symbols: ['XAU/USD'], position: 1 };
@@ -98,7 +98,9 @@ test('Enter twice creates one portfolio', async () => {
 });
 
 test('a save that fails after its sheet is closed shows a toast', async () => {
-  server.onPost('/portfolios').reply(() => new Promise((resolve) => setTimeout(resolve, 1000, [503, {}])));
+  server
+    .onPost('/portfolios')
+    .reply(() => new Promise((resolve) => setTimeout(resolve, 1000, [503, {}])));
   await renderWithPortfolios('/portfolios', [ASIA]);
   await press('New portfolio');
   await type('Name', 'Metals');
@@ -121,7 +123,9 @@ describe('removing an instrument', () => {
   test('the second tap of a double tap removes nothing', async () => {
     await press('Remove USD/JPY');
 
-    expect(server.history.delete.map(({ params }) => params?.symbol).filter(Boolean)).toEqual(['USD/THB']);
+    expect(server.history.delete.map(({ params }) => params?.symbol).filter(Boolean)).toEqual([
+      'USD/THB',
+    ]);
   });
 
   test('Undo restores it at its index', async () => {

@@ -2,7 +2,17 @@ import { screen } from 'expo-router/testing-library';
 
 import { LIVE_ACCOUNT, mockAccounts } from '../../support/accounts';
 import { createPage } from '../../support/fixtures';
-import { advanceTime, closeApp, press, renderApp, secureValues, server, startServer, stopServer, type } from '../../support/renderApp';
+import {
+  advanceTime,
+  closeApp,
+  press,
+  renderApp,
+  secureValues,
+  server,
+  startServer,
+  stopServer,
+  type,
+} from '../../support/renderApp';
 
 const RESOLVE_PATH = '/submissions/resolve';
 

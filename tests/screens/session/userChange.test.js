@@ -6,7 +6,15 @@ import { api } from '../../../src/services/api/client';
 import { LIVE_ACCOUNT, mockAccounts } from '../../support/accounts';
 import { createPriceAlert } from '../../support/alertFixtures';
 import { createPage, USER } from '../../support/fixtures';
-import { advanceTime, closeApp, press, renderApp, secureValues, server, type } from '../../support/renderApp';
+import {
+  advanceTime,
+  closeApp,
+  press,
+  renderApp,
+  secureValues,
+  server,
+  type,
+} from '../../support/renderApp';
 import { PATHS } from '../../support/routes';
 import { createDocument, PROFILE } from '../../support/verificationFixtures';
 
@@ -20,7 +28,15 @@ const PRIVATE_REPLIES = {
   '/alerts': createPage([createPriceAlert({ price: 1.23456 })]),
 };
 const TYPED_TEXT = 'Private draft';
-const PRIVATE_TEXTS = ['Privatename', 'Private reason', '7777', PORTFOLIO.name, '1.23456', TYPED_TEXT, USER.email];
+const PRIVATE_TEXTS = [
+  'Privatename',
+  'Private reason',
+  '7777',
+  PORTFOLIO.name,
+  '1.23456',
+  TYPED_TEXT,
+  USER.email,
+];
 const PERSIST_INTERVAL_MS = 3000;
 
 function listShownPrivateTexts() {
@@ -61,7 +77,11 @@ beforeEach(() => {
   mockAccounts([]);
   // The second user's requests never finish, so nothing can overwrite what is left of the first.
   for (const [path, body] of Object.entries(PRIVATE_REPLIES)) {
-    server.onGet(path).reply(({ headers }) => headers.Authorization === 'Bearer token' ? [200, body] : new Promise(() => {}));
+    server
+      .onGet(path)
+      .reply(({ headers }) =>
+        headers.Authorization === 'Bearer token' ? [200, body] : new Promise(() => {}),
+      );
   }
 });
 
