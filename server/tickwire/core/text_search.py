@@ -10,7 +10,8 @@ MAX_WORD_LENGTH = 30
 NGRAM_LENGTH = 4
 # Thai, Japanese kana and Han characters, which are written without spaces between words.
 UNSPACED_SCRIPTS = r"\u0e01-\u0e4e\u3041-\u30ff\u3400-\u9fff"
-RUN_PATTERN = re.compile(rf"([{UNSPACED_SCRIPTS}]+)|([^\W_{UNSPACED_SCRIPTS}]+)")
+# An unspaced run, or a word. A period such as "m/m" is one word.
+RUN_PATTERN = re.compile(rf"([{UNSPACED_SCRIPTS}]+)|([mqy]/[mqy]\b|[^\W_{UNSPACED_SCRIPTS}]+)")
 # Latin accents, Arabic vowel signs and the Arabic elongation stroke.
 DIACRITICS = re.compile(r"[\u0300-\u036f\u064b-\u065f\u0670\u0640]")
 LETTER_FOLDING = str.maketrans(
@@ -18,11 +19,31 @@ LETTER_FOLDING = str.maketrans(
 )
 # The definite article, alone or after a one-letter conjunction or preposition.
 ARABIC_ARTICLE = re.compile("^[وف]?(?:[بك]?ال|لل)(?=..)")
+HYPHENATED_WORD = re.compile(r"\b[^\W\d_]+(?:[-\u2010][^\W\d_]+)+")
+# A document that matches a pattern is also indexed under each of its spellings.
+SPELLINGS_BY_PATTERN = {
+    re.compile(r"\b(?:non\W?farm|nfps?\b)"): "non farm nonfarm nfp",
+    re.compile(r"\(mom\)|\bmom$"): "m/m",
+    re.compile(r"\bqoq\b"): "q/q",
+    re.compile(r"\byoy\b"): "y/y",
+}
+
+
+def remove_diacritics(text: str) -> str:
+    letters = DIACRITICS.sub("", unicodedata.normalize("NFKD", text))
+    return unicodedata.normalize("NFC", letters).translate(LETTER_FOLDING)
 
 
 def fold_text(text: str) -> str:
-    letters = DIACRITICS.sub("", unicodedata.normalize("NFKD", text).casefold())
-    return unicodedata.normalize("NFC", letters).translate(LETTER_FOLDING)
+    return remove_diacritics(unicodedata.normalize("NFKD", text).casefold())
+
+
+def list_other_spellings(folded_text: str) -> list[str]:
+    """Return each hyphenated word without its hyphens, and the matching SPELLINGS_BY_PATTERN."""
+    joined_words = [re.sub(r"\W", "", word) for word in HYPHENATED_WORD.findall(folded_text)]
+    return joined_words + [
+        words for pattern, words in SPELLINGS_BY_PATTERN.items() if pattern.search(folded_text)
+    ]
 
 
 def slice_ngrams(run: str, count: int) -> list[str]:
@@ -30,9 +51,11 @@ def slice_ngrams(run: str, count: int) -> list[str]:
 
 
 def tokenize_document(text: str) -> list[str]:
-    """An unspaced run gives a token at each character, so that any substring is found."""
+    """Return the distinct tokens of `text`; an unspaced run gives one at each character."""
+    folded_text = fold_text(text)
+    spellings = " ".join([folded_text, *list_other_spellings(folded_text)])
     tokens = []
-    for unspaced_run, word in RUN_PATTERN.findall(fold_text(text)):
+    for unspaced_run, word in RUN_PATTERN.findall(spellings):
         if word:
             tokens += [word, ARABIC_ARTICLE.sub("", word)]
         else:
@@ -41,6 +64,7 @@ def tokenize_document(text: str) -> list[str]:
 
 
 def tokenize_query(text: str) -> list[str]:
+    """Return the tokens that a document must all match. Punctuation alone gives none."""
     tokens = []
     for unspaced_run, word in RUN_PATTERN.findall(fold_text(text)):
         if word:
