@@ -32,6 +32,9 @@ paths:
     get:
       operationId: readAccount
       summary: Read the balance and free margin
+      description: |
+        Refuse a closed account with `account_closed`, and Tickwire closes it too. `freeMargin`
+        below `balance` means that a position is open.
       responses:
         '200': { $ref: '#/components/responses/AccountReading' }
         '422': { $ref: '#/components/responses/Refusal' }

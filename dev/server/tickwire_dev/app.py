@@ -47,6 +47,9 @@ def build_settings(environment: DevEnvironment) -> dict[str, Any]:
         "terms_url": "https://broker.example/terms",
         "privacy_url": "https://broker.example/privacy",
         "risk_disclosure_url": "https://broker.example/risk",
+        "support_email": "support@broker.example",
+        "support_phone": "+44 20 7946 0000",
+        "support_url": "https://broker.example/help",
     }
     for feature in FEATURES:
         values.update(feature.build_settings(environment))

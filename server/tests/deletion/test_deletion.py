@@ -1,8 +1,9 @@
+import uuid
 from decimal import Decimal
 
 import pytest
 
-from tests.funds.support import PLATFORM, get_refusal, post_with_key
+from tests.funds.support import PLATFORM, get_refusal, post_with_key, run_sweeps
 from tests.populated_client import DEMO_TERMS, read_user_rows
 from tests.seminars.support import add_seminar, fetch_seminar, post_registration
 from tests.support import run_concurrently
@@ -11,6 +12,7 @@ from tickwire.auth.service import lock_user
 from tickwire.core.errors import GatewayRefusedError, GatewayUnavailableError, RefusalError
 from tickwire.verification.documents import delete_due_files
 from tickwire.verification.storage import read_file
+from tickwire_dev.trading_platform.bridge import Bridge
 
 
 @pytest.fixture
@@ -96,7 +98,7 @@ def test_signing_in_again_starts_empty(empty_trader, create_client):
     assert client.get("/accounts").json["items"] == client.get("/documents").json["items"] == []
 
 
-def test_money_that_the_stored_balance_misses_blocks_the_deletion(empty_trader):
+def test_balance_newer_than_the_stored_one_blocks_the_deletion(empty_trader):
     empty_trader.bridge.post_trading_result(empty_trader.account_id, Decimal(5))
 
     response = empty_trader.delete("/me")
@@ -115,15 +117,72 @@ def test_open_position_keeps_the_client_and_all_accounts(empty_trader):
     assert list_account_statuses(empty_trader) == ["active", "active"]
 
 
+def open_second_live_account(trader):
+    terms = DEMO_TERMS | {"type": "live", "startingBalance": None}
+    account_id = uuid.UUID(post_with_key(trader, "/accounts", terms).json["id"])
+    run_sweeps()
+    return account_id
+
+
+def test_position_in_a_later_account_closes_no_account(empty_trader):
+    empty_trader.bridge.set_free_margin(open_second_live_account(empty_trader), Decimal(-5))
+
+    empty_trader.delete("/me")
+
+    assert list_account_statuses(empty_trader) == ["active", "active"]
+
+
+def test_refusal_names_the_accounts_that_closed(empty_trader, monkeypatch):
+    second_id = open_second_live_account(empty_trader)
+    close_account = Bridge.close_account
+
+    def open_position_and_close(bridge, account_id):
+        bridge.set_free_margin(second_id, Decimal(-5))
+        close_account(bridge, account_id)
+
+    monkeypatch.setattr(Bridge, "close_account", open_position_and_close)
+
+    details = empty_trader.delete("/me").json["details"]
+
+    assert details["closedLogins"] == [empty_trader.get_account()["login"]]
+
+
+def test_outage_names_the_accounts_that_closed(client, set_fault):
+    first, second, _ = (post_with_key(client, "/accounts", DEMO_TERMS).json for _ in range(3))
+    set_fault(PLATFORM, count=1, path=second["id"])
+
+    details = client.delete("/me").json["details"]
+
+    assert details["closedLogins"] == [first["login"], second["login"]]
+
+
+def test_account_closed_on_the_platform_does_not_block_the_deletion(trader):
+    trader.bridge.force_closure(trader.account_id)
+
+    assert trader.delete("/me").status_code == 204
+
+
+def test_demo_balance_is_no_blocker(client):
+    post_with_key(client, "/accounts", DEMO_TERMS)
+
+    assert client.get("/me/deletion-preview").json["blockers"] == []
+
+
+def test_repeated_request_reports_the_deletion(client):
+    client.delete("/me")
+
+    assert client.delete("/me").json["details"] == {"userDeleted": True}
+
+
 def test_platform_outage_erases_nothing_and_a_retry_completes(client, set_fault):
     post_with_key(client, "/accounts", DEMO_TERMS)
-    set_fault(PLATFORM, status=503, count=1)
+    set_fault(PLATFORM, count=1)
 
     assert client.delete("/me").status_code == 503
     assert client.delete("/me").status_code == 204
 
 
-def test_deposit_and_deletion_at_once_do_not_both_succeed(app, empty_trader):
+def test_concurrent_deposit_and_deletion_do_not_both_succeed(app, empty_trader):
     responses = run_concurrently(
         app,
         [

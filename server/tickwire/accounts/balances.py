@@ -1,4 +1,4 @@
-"""Balance readings and reservations. The caller holds the user's lock and commits."""
+"""Balance readings and reservations. Each change requires `lock_user`."""
 
 import uuid
 from decimal import Decimal
@@ -25,7 +25,7 @@ def get_active_live_account(user_id: uuid.UUID, account_id: uuid.UUID) -> Tradin
 
 
 def store_reading(account: TradingAccount, reading: AccountReading) -> None:
-    """Replies can arrive out of order, so a reading older than the stored one is dropped."""
+    """Store `reading` unless a newer one is stored, as replies can arrive out of order."""
     if reading.version <= account.balance_version:
         return
     account.login = reading.login
@@ -53,5 +53,7 @@ def reserve_amount(account: TradingAccount, reservation_id: uuid.UUID, amount: D
 
 
 def release_amount(account: TradingAccount, reservation_id: uuid.UUID) -> None:
-    account.reservations = [item for item in account.reservations if item.id != reservation_id]
+    account.reservations = [
+        reservation for reservation in account.reservations if reservation.id != reservation_id
+    ]
     publish_user_change(account.user_id, "accounts")

@@ -35,7 +35,7 @@ class AccountStatus(StrEnum):
 
 
 class Reservation(Model):
-    """Money set aside for the withdrawal or follow that has the same `id`."""
+    """The amount reserved for the withdrawal or follow that has the same `id`."""
 
     __tablename__ = "reservations"
     __table_args__ = (sa.CheckConstraint("amount > 0", name="amount_positive"),)
@@ -46,9 +46,10 @@ class Reservation(Model):
 
 
 class TradingAccount(ClientRecord):
-    """`balance` and `free_margin` are the platform's reading number `balance_version`.
+    """An account on the platform. `balance_version` is the version of its last reading.
 
     A closed account whose `next_attempt_at` is set is not yet closed on the platform.
+    `closing_withdrawal_id` names the withdrawal of the remainder, after which it is closed.
     """
 
     __tablename__ = "trading_accounts"
@@ -70,6 +71,7 @@ class TradingAccount(ClientRecord):
     free_margin: Mapped[Money] = mapped_column(default=ZERO)
     balance_version: Mapped[int] = mapped_column(sa.BigInteger(), default=0)
     viewed_at: Mapped[datetime | None]
+    closing_withdrawal_id: Mapped[uuid.UUID | None] = mapped_column(index=True)
 
     reservations: Mapped[list[Reservation]] = relationship(
         lazy="selectin", cascade="all, delete-orphan"

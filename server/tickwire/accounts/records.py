@@ -1,4 +1,4 @@
-"""What accounts, transactions and follows share: ownership and locking.
+"""Ownership and locking of accounts, transactions and follows.
 
 Every change to a client's money first takes `lock_user`, so checks hold until the commit and
 locks have one order. No lock is held during a gateway call: a sweep leases the row, calls the
@@ -13,14 +13,12 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from tickwire.auth.service import lock_user
 from tickwire.core.database import CreatedAt, UuidPrimaryKey, db
-from tickwire.core.errors import (
-    NotFoundError,
-)
+from tickwire.core.errors import NotFoundError
 from tickwire.core.sweeps import SweptModel
 
 
 class ClientRecord(SweptModel):
-    """A row that a client's request creates and a sweep carries to a gateway."""
+    """A row that a client's request creates and a sweep sends to a gateway."""
 
     __abstract__ = True
 

@@ -26,6 +26,11 @@ class AccountSchema(AccountTermsSchema):
     free_margin = MoneyField(required=True)
     reserved_amount = MoneyField(required=True)
     available_balance = MoneyField(required=True)
+    closing_withdrawal_id = fields.UUID(
+        required=True,
+        allow_none=True,
+        metadata={"description": "The withdrawal after whose payout the account is closed."},
+    )
     created_at = TimeField(required=True)
 
 

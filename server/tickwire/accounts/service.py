@@ -1,7 +1,8 @@
-"""Opening and listing trading accounts."""
+"""Opening and listing trading accounts, and resetting their passwords."""
 
 import uuid
 from dataclasses import dataclass
+from datetime import timedelta
 from decimal import Decimal
 from typing import Any
 
@@ -21,17 +22,19 @@ from tickwire.accounts.models import (
 from tickwire.accounts.records import get_own_record
 from tickwire.accounts.settings import AccountSettings
 from tickwire.auth.models import SubmittedResource
-from tickwire.auth.service import lock_user
 from tickwire.auth.submissions import create_once
 from tickwire.core.api.pagination import Page, fetch_page
 from tickwire.core.context import get_settings
-from tickwire.core.database import db, get_utc_now
+from tickwire.core.database import atomic, db, get_utc_now
 from tickwire.core.errors import GatewayRefusedError, RefusalError
 from tickwire.core.languages import Language
 from tickwire.core.sweeps import RETRY_DELAYS
 from tickwire.gateways.container import get_gateways
+from tickwire.gateways.trading_platform import ACCOUNT_CLOSED
 from tickwire.realtime.bus import publish_user_change
 from tickwire.verification.steps import get_missing_steps
+
+VIEW_RECORD_INTERVAL = timedelta(minutes=1)
 
 
 @dataclass(frozen=True)
@@ -60,29 +63,43 @@ def get_account_options() -> dict[str, Any]:
     }
 
 
+@atomic()
 def list_accounts(user_id: uuid.UUID, *, limit: int, cursor: str | None) -> Page[TradingAccount]:
-    """A closed account is listed only if it was live, as its transactions refer to it."""
-    record_view(user_id)
+    """List the open accounts, and the closed live ones, to which transactions refer."""
     statement = sa.select(TradingAccount).where(
         TradingAccount.user_id == user_id,
         (TradingAccount.status != AccountStatus.CLOSED) | WAS_LIVE,
     )
     sort_columns = [TradingAccount.created_at, TradingAccount.id]
-    return fetch_page(statement, sort_columns, limit=limit, cursor=cursor)
+    page = fetch_page(statement, sort_columns, limit=limit, cursor=cursor)
+    record_view(user_id)
+    return page
 
 
 def record_view(user_id: uuid.UUID) -> None:
-    """Switch the user's active accounts from the idle to the viewed refresh interval."""
+    """Switch the user's active accounts from the idle to the viewed refresh interval.
+
+    Takes no user lock, skips locked accounts, and writes each at most once a minute.
+    """
     now = get_utc_now()
-    lock_user(user_id)
-    statement = sa.select(TradingAccount).filter_by(user_id=user_id, status=AccountStatus.ACTIVE)
-    for account in db.session.scalars(statement):
+    is_idle = (TradingAccount.attempt_count == 0) & (
+        TradingAccount.next_attempt_at > now + synchronization.VIEWED_REFRESH_INTERVAL
+    )
+    statement = (
+        sa.select(TradingAccount, is_idle)
+        .filter_by(user_id=user_id, status=AccountStatus.ACTIVE)
+        .where(
+            is_idle
+            | (TradingAccount.viewed_at < now - VIEW_RECORD_INTERVAL)
+            | TradingAccount.viewed_at.is_(None)
+        )
+        .with_for_update(key_share=True, skip_locked=True)
+        .execution_options(populate_existing=True)
+    )
+    for account, needs_refresh in db.session.execute(statement).all():
         account.viewed_at = now
-        due_at = account.next_attempt_at or now
-        is_retrying = account.attempt_count > 0
-        if due_at > now + synchronization.VIEWED_REFRESH_INTERVAL and not is_retrying:
+        if needs_refresh:
             synchronization.request_synchronization(account)
-    db.session.commit()
 
 
 def check_terms(user_id: uuid.UUID, terms: AccountTerms) -> None:
@@ -139,7 +156,7 @@ def add_account(user_id: uuid.UUID, terms: AccountTerms) -> TradingAccount:
 
 
 def open_account(user_id: uuid.UUID, idempotency_key: str, terms: AccountTerms) -> TradingAccount:
-    """A demo account is created within the request; a retry or the sweep resumes a timeout."""
+    """Store the account. Create a demo on the platform now; the sweep creates a live one."""
     account_id = create_once(
         user_id,
         SubmittedResource.ACCOUNTS,
@@ -147,7 +164,8 @@ def open_account(user_id: uuid.UUID, idempotency_key: str, terms: AccountTerms) 
         terms,
         lambda: add_account(user_id, terms).id,
     )
-    account = get_own_record(TradingAccount, user_id, account_id)
+    with atomic():
+        account = get_own_record(TradingAccount, user_id, account_id)
     if account.type == AccountType.DEMO and account.status == AccountStatus.PENDING:
         synchronization.create_on_platform(account)
     if account.status == AccountStatus.CLOSED and account.login is None:
@@ -156,14 +174,16 @@ def open_account(user_id: uuid.UUID, idempotency_key: str, terms: AccountTerms) 
 
 
 def reset_password(user_id: uuid.UUID, account_id: uuid.UUID) -> str:
-    account = get_active_account(user_id, account_id)
-    db.session.commit()
+    with atomic():
+        account = get_active_account(user_id, account_id)
     try:
         password = get_gateways().trading_platform.reset_password(account_id)
     except GatewayRefusedError as error:
+        if error.reason == ACCOUNT_CLOSED:
+            synchronization.apply_platform_closure(account)
         raise RefusalError(
             "platform_refused", f"The trading platform refused the reset: {error.reason}."
         ) from error
-    messages.notify_password_reset(account)
-    db.session.commit()
+    with atomic():
+        messages.notify_password_reset(account)
     return password

@@ -1,17 +1,23 @@
-"""Carries an account's status to the platform, and its balance back."""
+"""Creates and closes accounts on the platform, and reads their balances from it."""
 
 from datetime import timedelta
 
 from tickwire.accounts import messages
 from tickwire.accounts.balances import store_reading
-from tickwire.accounts.models import AccountStatus, AccountType, TradingAccount
+from tickwire.accounts.incidents import AccountIncidentKind, open_account_incident
+from tickwire.accounts.models import ZERO, AccountStatus, AccountType, TradingAccount
 from tickwire.accounts.records import lock_record
 from tickwire.auth.models import User
-from tickwire.core.database import db, get_utc_now
+from tickwire.core.database import atomic, db, get_utc_now
 from tickwire.core.errors import GatewayRefusedError
 from tickwire.core.tasks import enqueue_after_commit
 from tickwire.gateways.container import get_gateways
-from tickwire.gateways.trading_platform import AccountHolder, AccountReading, AccountRequest
+from tickwire.gateways.trading_platform import (
+    ACCOUNT_CLOSED,
+    AccountHolder,
+    AccountReading,
+    AccountRequest,
+)
 from tickwire.realtime.bus import publish_user_change
 from tickwire.verification.steps import find_profile
 
@@ -39,6 +45,7 @@ def schedule_refresh(account: TradingAccount) -> None:
     )
 
 
+@atomic()
 def build_account_request(account: TradingAccount) -> AccountRequest:
     profile = find_profile(account.user_id)
     return AccountRequest(
@@ -62,45 +69,77 @@ def activate_account(account: TradingAccount, reading: AccountReading) -> None:
     schedule_refresh(account)
 
 
+@atomic()
+def finish_creation(account: TradingAccount, reading: AccountReading | None) -> None:
+    """Activate a pending account with `reading`, or close it if the platform gave none."""
+    if lock_record(account).status != AccountStatus.PENDING:
+        return
+    if reading is None:
+        set_status(account, AccountStatus.CLOSED)
+        account.schedule_attempt(None)
+        messages.notify_not_opened(account)
+        return
+    activate_account(account, reading)
+    if account.type == AccountType.LIVE:
+        messages.notify_opened(account)
+
+
 def create_on_platform(account: TradingAccount) -> None:
     request = build_account_request(account)
-    db.session.commit()
     try:
         reading = get_gateways().trading_platform.create_account(account.id, request)
     except GatewayRefusedError:
-        if lock_record(account).status == AccountStatus.PENDING:
-            set_status(account, AccountStatus.CLOSED)
-            account.schedule_attempt(None)
-            messages.notify_not_opened(account)
-    else:
-        if lock_record(account).status == AccountStatus.PENDING:
-            activate_account(account, reading)
-            if account.type == AccountType.LIVE:
-                messages.notify_opened(account)
-    db.session.commit()
+        reading = None
+    finish_creation(account, reading)
+
+
+@atomic()
+def apply_platform_closure(account: TradingAccount) -> None:
+    """Close an active account that the platform has closed. Staff get a live one's last balance."""
+    if lock_record(account).status != AccountStatus.ACTIVE:
+        return
+    if account.type == AccountType.LIVE:
+        detail = f"Last balance: {account.balance} {account.currency}"
+        open_account_incident(account, AccountIncidentKind.CLOSED_ON_PLATFORM, detail)
+    account.balance = account.free_margin = ZERO
+    set_status(account, AccountStatus.CLOSED)
+    account.schedule_attempt(None)
+    messages.notify_closed(account)
 
 
 def refresh_balance(account: TradingAccount) -> None:
-    reading = get_gateways().trading_platform.read_account(account.id)
-    if lock_record(account).status == AccountStatus.ACTIVE:
-        store_reading(account, reading)
-        schedule_refresh(account)
-    db.session.commit()
+    """Store a new reading, or apply the platform's closure. Raise any other refusal."""
+    try:
+        reading = get_gateways().trading_platform.read_account(account.id)
+    except GatewayRefusedError as error:
+        if error.reason != ACCOUNT_CLOSED:
+            raise
+        apply_platform_closure(account)
+        return
+    with atomic():
+        if lock_record(account).status == AccountStatus.ACTIVE:
+            store_reading(account, reading)
+            schedule_refresh(account)
+
+
+@atomic()
+def reopen_account(account: TradingAccount) -> None:
+    if lock_record(account).status == AccountStatus.CLOSED:
+        set_status(account, AccountStatus.ACTIVE if account.login else AccountStatus.PENDING)
+        request_synchronization(account)
+        messages.notify_not_closed(account)
 
 
 def close_on_platform(account: TradingAccount) -> None:
-    """The platform refuses when it holds money that the last reading did not show."""
+    """Close the account on the platform, or reopen it here if it holds money or positions."""
     try:
         get_gateways().trading_platform.close_account(account.id)
     except GatewayRefusedError:
-        if lock_record(account).status == AccountStatus.CLOSED:
-            set_status(account, AccountStatus.ACTIVE if account.login else AccountStatus.PENDING)
-            request_synchronization(account)
-            messages.notify_not_closed(account)
-    else:
+        reopen_account(account)
+        return
+    with atomic():
         if lock_record(account).status == AccountStatus.CLOSED:
             account.schedule_attempt(None)
-    db.session.commit()
 
 
 HANDLERS_BY_STATUS = {

@@ -1,4 +1,4 @@
-"""What prevents closing an account or deleting a client's data."""
+"""The conditions that prevent closing an account or deleting a client's data."""
 
 import uuid
 from enum import StrEnum
@@ -18,7 +18,7 @@ class Blocker(StrEnum):
 
 
 def get_blockers(user_id: uuid.UUID, account_id: uuid.UUID | None = None) -> list[Blocker]:
-    """Check one account or, by default, all of them. Hold `lock_user` to rely on the result.
+    """Return the blockers of `account_id`, or of all accounts. `lock_user` keeps them valid.
 
     A transaction whose late payment or chargeback is still with staff counts as open.
     """

@@ -1,6 +1,6 @@
-"""Which rows a deletion erases and which it retains.
+"""Erases a deleted user's rows.
 
-The caller holds the user's lock, has closed every account on the platform, and commits.
+Requires `lock_user`, and that every account is closed on the platform.
 """
 
 import uuid
@@ -54,7 +54,7 @@ def erase_app_data(user_id: uuid.UUID) -> None:
 
 
 def erase_records(user_id: uuid.UUID) -> None:
-    """Erase what `erase_app_data` leaves. The profile and the audit notes go with the user."""
+    """Erase what `erase_app_data` leaves. The profile and audit notes cascade from the user."""
     delete_accounts(TradingAccount.user_id == user_id)
     discard_documents(Document.user_id == user_id)
     db.session.execute(sa.delete(User).where(User.id == user_id))

@@ -11,7 +11,7 @@ from tickwire.accounts.settings import AccountSettings
 from tickwire.auth.models import User
 from tickwire.auth.service import lock_user
 from tickwire.core.context import get_settings
-from tickwire.core.database import db, get_utc_now
+from tickwire.core.database import atomic, db, get_utc_now
 from tickwire.deletion.blockers import get_blockers
 from tickwire.deletion.erasure import erase_records
 
@@ -30,10 +30,10 @@ def get_retention_end(deleted_at: datetime) -> datetime:
 
 
 def purge_expired_records() -> None:
-    """Commit once per client. One whose payment is still with staff waits for a later run."""
+    """Erase the records whose retention has ended, except those with an open payment incident."""
     statement = sa.select(User.id).where(User.deleted_at <= get_utc_now() - get_retention_period())
     for user_id in db.session.scalars(statement).all():
-        lock_user(user_id, allow_deleted=True)
-        if not get_blockers(user_id):
-            erase_records(user_id)
-        db.session.commit()
+        with atomic():
+            lock_user(user_id, allow_deleted=True)
+            if not get_blockers(user_id):
+                erase_records(user_id)

@@ -2,6 +2,15 @@ from marshmallow import fields
 
 from tickwire.core.api.schemas import ApiSchema
 from tickwire.deletion.blockers import Blocker
+from tickwire.funds.schemas import BankAccountSchema
+
+
+class ClosureRequestSchema(ApiSchema):
+    bank_account = fields.Nested(
+        BankAccountSchema,
+        load_default=None,
+        metadata={"description": "Required if the closure's preview needs a bank account."},
+    )
 
 
 class DeletionPreviewSchema(ApiSchema):

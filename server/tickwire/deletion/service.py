@@ -1,4 +1,4 @@
-"""A client's request to delete their data.
+"""Deletes a client's data.
 
 Nothing is erased until the platform has confirmed that every account is closed. It refuses to
 close an account that holds money, and the client must then still be able to sign in and withdraw.
@@ -18,8 +18,8 @@ from tickwire.accounts.synchronization import close_on_platform, refresh_balance
 from tickwire.auth.models import User
 from tickwire.auth.service import lock_user
 from tickwire.core.context import get_settings
-from tickwire.core.database import db, get_utc_now
-from tickwire.core.errors import GatewayRefusedError, RefusalError
+from tickwire.core.database import atomic, db, get_utc_now
+from tickwire.core.errors import GatewayRefusedError, GatewayUnavailableError, RefusalError
 from tickwire.deletion.account_closure import mark_closed
 from tickwire.deletion.blockers import Blocker, get_blockers
 from tickwire.deletion.erasure import erase_app_data, erase_records
@@ -54,7 +54,7 @@ def lock_and_check_blockers(user_id: uuid.UUID) -> None:
 
 
 def list_unclosed_accounts(user_id: uuid.UUID) -> Sequence[TradingAccount]:
-    """Return the accounts not yet closed on the platform. Live ones, which it may refuse, lead."""
+    """Return the accounts not yet closed on the platform. Live ones, which can fail, first."""
     is_unclosed = TradingAccount.status != AccountStatus.CLOSED
     statement = (
         sa.select(TradingAccount)
@@ -65,44 +65,77 @@ def list_unclosed_accounts(user_id: uuid.UUID) -> Sequence[TradingAccount]:
     return db.session.scalars(statement.execution_options(populate_existing=True)).all()
 
 
-def refresh_live_balances(user_id: uuid.UUID) -> None:
-    """A stored balance can be a day old. A refused reading leaves the decision to the closure."""
-    accounts = list_unclosed_accounts(user_id)
-    db.session.commit()
-    for account in accounts:
-        if (account.type, account.status) == (AccountType.LIVE, AccountStatus.ACTIVE):
-            with suppress(GatewayRefusedError):
-                refresh_balance(account)
+def create_not_empty_error(account: TradingAccount) -> RefusalError:
+    return RefusalError(
+        "account_not_empty",
+        f"Account {account.id} holds money or open positions on the trading platform.",
+        status=HTTPStatus.CONFLICT,
+        details={"login": account.login},
+    )
 
 
-def close_account(account: TradingAccount) -> None:
-    """The caller holds the user's lock, which this releases before it calls the platform."""
-    mark_closed(account)
-    db.session.commit()
-    close_on_platform(account)
-    if account.status != AccountStatus.CLOSED:
-        raise RefusalError(
-            "account_not_empty",
-            f"The trading platform refused to close account {account.id}.",
-            status=HTTPStatus.CONFLICT,
-            details={"login": account.login},
-        )
+def check_all_accounts(user_id: uuid.UUID, accounts: Sequence[TradingAccount]) -> None:
+    """Read each live account afresh, and refuse if the platform would not close one of them."""
+    live_accounts = [
+        account
+        for account in accounts
+        if (account.type, account.status) == (AccountType.LIVE, AccountStatus.ACTIVE)
+    ]
+    for account in live_accounts:
+        # After a refused reading, the platform's reply to the closure decides.
+        with suppress(GatewayRefusedError):
+            refresh_balance(account)
+    with atomic():
+        lock_and_check_blockers(user_id)
+    for account in live_accounts:
+        if account.free_margin < account.balance:
+            raise create_not_empty_error(account)
 
 
-def delete_user_data(user: User) -> None:
-    """After a failure nothing is erased, and a repeated call closes the remaining accounts."""
-    refresh_live_balances(user.id)
+@atomic()
+def mark_next_closed_or_erase(user: User) -> TradingAccount | None:
+    """Return the next account to close on the platform. If none is left, erase the user's data."""
     lock_and_check_blockers(user.id)
-    while accounts := list_unclosed_accounts(user.id):
-        close_account(accounts[0])
-        lock_and_check_blockers(user.id)
-
+    if accounts := list_unclosed_accounts(user.id):
+        mark_closed(accounts[0])
+        return accounts[0]
     erase_app_data(user.id)
     if requires_retention(user.id):
         user.google_sub = None
         user.deleted_at = get_utc_now()
     else:
         erase_records(user.id)
-    # The user's other open apps refetch these, and so learn that their sessions are revoked.
+    # The user's open apps refetch these, and so learn that the user is deleted.
     publish_user_change(user.id, "accounts", "alerts", "portfolios")
-    db.session.commit()
+    return None
+
+
+def close_accounts_and_erase(user: User) -> None:
+    try:
+        while account := mark_next_closed_or_erase(user):
+            close_on_platform(account)
+            if account.status != AccountStatus.CLOSED:
+                raise create_not_empty_error(account)
+    except GatewayUnavailableError as error:
+        raise RefusalError(
+            "unavailable",
+            "The trading platform did not answer. Retry later.",
+            status=HTTPStatus.SERVICE_UNAVAILABLE,
+        ) from error
+
+
+def delete_user_data(user: User) -> None:
+    """Close every account and erase the data. A refusal's `closedLogins` lists those closed."""
+    with atomic():
+        accounts = list_unclosed_accounts(user.id)
+    check_all_accounts(user.id, accounts)
+    try:
+        close_accounts_and_erase(user)
+    except RefusalError as error:
+        if error.reason != "unauthenticated":
+            error.details["closedLogins"] = [
+                account.login
+                for account in accounts
+                if account.login and account.status == AccountStatus.CLOSED
+            ]
+        raise

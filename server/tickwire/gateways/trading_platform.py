@@ -8,6 +8,7 @@ from pydantic import BaseModel, Field, HttpUrl, SecretStr
 
 from tickwire.gateways.json_client import TEXT_PATTERN, Amount, JsonClient, Label, Payload
 
+ACCOUNT_CLOSED = "account_closed"
 INSUFFICIENT_FUNDS = "insufficient_funds"
 # MetaTrader stores a deal's comment in 32 characters, including the terminator.
 MAX_COMMENT_LENGTH = 31
@@ -35,7 +36,7 @@ class AccountRequest(Payload):
 
 
 class AccountReading(Payload):
-    """`version` grows whenever `balance` or `free_margin` changes."""
+    """An account's state. `version` increases whenever `balance` or `free_margin` changes."""
 
     login: Label
     server: Label
@@ -45,7 +46,7 @@ class AccountReading(Payload):
 
 
 class BalanceOperation(Payload):
-    """A positive `amount` credits the account, a negative one debits it."""
+    """A credit if `amount` is positive, a debit if it is negative."""
 
     amount: Amount
     comment: str = Field(max_length=MAX_COMMENT_LENGTH)
@@ -89,7 +90,7 @@ class Closed(Payload):
 
 
 class TradingPlatform(Protocol):
-    """The caller chooses each id. Repeating a call with the same id has no further effect."""
+    """The bridge's calls. The caller chooses each id, and a repeated call has no further effect."""
 
     def create_account(self, account_id: UUID, request: AccountRequest) -> AccountReading: ...
 

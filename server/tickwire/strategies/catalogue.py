@@ -1,4 +1,4 @@
-"""The strategies on offer: imported from the bridge, and listed for a user."""
+"""Stores the strategies that the bridge lists, and lists them for a user."""
 
 import uuid
 from collections.abc import Sequence
@@ -12,10 +12,10 @@ from sqlalchemy.orm import with_expression
 
 from tickwire.accounts.models import AccountType, TradingAccount
 from tickwire.core.api.pagination import Page, SortColumns, fetch_page
-from tickwire.core.database import db
+from tickwire.core.database import atomic, db
 from tickwire.core.errors import NotFoundError
 from tickwire.gateways.trading_platform import StrategyListing
-from tickwire.strategies.models import Follow, FollowStatus, Strategy
+from tickwire.strategies.models import CopyState, Follow, FollowStatus, Strategy
 from tickwire.strategies.performance import compute_performance
 
 
@@ -38,6 +38,7 @@ def build_row(listing: StrategyListing) -> dict[str, Any]:
     }
 
 
+@atomic()
 def store_listings(listings: Sequence[StrategyListing]) -> None:
     """Replace the catalogue. A strategy that `listings` omits takes no new followers."""
     rows_by_id = {listing.id: build_row(listing) for listing in listings}
@@ -51,7 +52,6 @@ def store_listings(listings: Sequence[StrategyListing]) -> None:
     db.session.execute(
         sa.update(Strategy).where(Strategy.external_id.not_in(rows_by_id)).values(is_listed=False)
     )
-    db.session.commit()
 
 
 IS_ACTIVE_FOLLOW = (Follow.strategy_id == Strategy.id) & (Follow.status == FollowStatus.ACTIVE)
@@ -69,29 +69,41 @@ SORT_VALUES: dict[SortOrder, sa.SQLColumnExpression[Any]] = {
 }
 
 
-def build_is_followed(user_id: uuid.UUID) -> sa.ColumnElement[bool]:
-    return sa.exists().where(IS_ACTIVE_FOLLOW, Follow.user_id == user_id)
+def build_has_follow(user_id: uuid.UUID, condition: sa.ColumnElement[bool]) -> sa.Exists:
+    return sa.exists().where(
+        Follow.strategy_id == Strategy.id, Follow.user_id == user_id, condition
+    )
 
 
 def select_strategies(user_id: uuid.UUID) -> sa.Select[Strategy]:
+    is_followed = build_has_follow(user_id, Follow.status == FollowStatus.ACTIVE)
+    is_stopping = build_has_follow(user_id, Follow.copy_state == CopyState.STOPPING)
     return sa.select(Strategy).options(
         with_expression(Strategy.followers, FOLLOWER_COUNT),
-        with_expression(Strategy.is_followed, build_is_followed(user_id)),
+        with_expression(Strategy.is_followed, is_followed),
+        with_expression(Strategy.is_stopping, is_stopping),
     )
 
 
 def list_strategies(
     user_id: uuid.UUID, *, sort: SortOrder, limit: int, cursor: str | None
 ) -> Page[Strategy]:
-    """The user's own follows come first, even those of a strategy that is no longer listed."""
-    is_followed = build_is_followed(user_id)
+    """List first the strategies that reserve money of the user, even if they are unlisted."""
+    has_reservation = build_has_follow(user_id, Follow.copy_state != CopyState.STOPPED)
     sort_value: sa.Cast[float] = sa.cast(SORT_VALUES[sort], sa.Double())
     statement = (
         select_strategies(user_id)
-        .where(Strategy.is_listed | is_followed)
-        .options(with_expression(Strategy.sort_value, sort_value))
+        .where(Strategy.is_listed | has_reservation)
+        .options(
+            with_expression(Strategy.has_reservation, has_reservation),
+            with_expression(Strategy.sort_value, sort_value),
+        )
     )
-    sort_columns = [is_followed.label("is_followed"), sort_value.label("sort_value"), Strategy.id]
+    sort_columns = [
+        has_reservation.label("has_reservation"),
+        sort_value.label("sort_value"),
+        Strategy.id,
+    ]
     return fetch_page(
         statement, cast(SortColumns, sort_columns), limit=limit, cursor=cursor, descending=True
     )

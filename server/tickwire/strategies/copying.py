@@ -7,7 +7,7 @@ from flask_babel import LazyString, lazy_gettext
 from tickwire.accounts.balances import release_amount
 from tickwire.accounts.messages import format_money, notify_client
 from tickwire.accounts.records import lock_record
-from tickwire.core.database import db, get_utc_now
+from tickwire.core.database import atomic, get_utc_now
 from tickwire.core.errors import GatewayRefusedError
 from tickwire.core.tasks import enqueue_after_commit
 from tickwire.gateways.container import get_gateways
@@ -21,7 +21,7 @@ STOP_REASONS_BY_CODE = {reason.value: reason for reason in StopReason}
 
 
 def set_copy_state(follow: Follow, copy_state: CopyState) -> None:
-    """The caller holds the user's lock and commits."""
+    """Set the state, and schedule its next call or release the amount. Requires `lock_user`."""
     now = get_utc_now()
     is_active = copy_state in (CopyState.STARTING, CopyState.COPYING)
     follow.copy_state = copy_state
@@ -64,7 +64,10 @@ def describe_refusal(follow: Follow) -> LazyString:
     )
 
 
+@atomic()
 def stop_refused_follow(follow: Follow, refusal: str) -> None:
+    if lock_record(follow).status != FollowStatus.ACTIVE:
+        return
     follow.reason = STOP_REASONS_BY_CODE.get(refusal, StopReason.PLATFORM_REFUSED)
     set_copy_state(follow, CopyState.STOPPED)
     title = lazy_gettext("Following stopped")
@@ -73,26 +76,25 @@ def stop_refused_follow(follow: Follow, refusal: str) -> None:
 
 
 def start_copying(follow: Follow) -> None:
-    """Repeated while the follow is active, to learn when the service has ended the copy."""
+    """Start the copy. A repeat for a running copy detects that the service has ended it."""
     request = CopyRequest(
         account_id=follow.account_id, strategy_id=follow.strategy.external_id, amount=follow.amount
     )
     try:
         get_gateways().trading_platform.start_copy(follow.id, request)
     except GatewayRefusedError as error:
-        if lock_record(follow).status == FollowStatus.ACTIVE:
-            stop_refused_follow(follow, error.reason)
-    else:
+        stop_refused_follow(follow, error.reason)
+        return
+    with atomic():
         if lock_record(follow).status == FollowStatus.ACTIVE:
             set_copy_state(follow, CopyState.COPYING)
-    db.session.commit()
 
 
 def stop_copying(follow: Follow) -> None:
     get_gateways().trading_platform.stop_copy(follow.id)
-    if lock_record(follow).copy_state == CopyState.STOPPING:
-        set_copy_state(follow, CopyState.STOPPED)
-    db.session.commit()
+    with atomic():
+        if lock_record(follow).copy_state == CopyState.STOPPING:
+            set_copy_state(follow, CopyState.STOPPED)
 
 
 def synchronize_follow(follow: Follow) -> None:

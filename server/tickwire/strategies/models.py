@@ -18,7 +18,7 @@ class FollowStatus(StrEnum):
 
 
 class CopyState(StrEnum):
-    """How far the bridge has carried out the follow. Money is reserved until `stopped`."""
+    """The state of the copy on the bridge. The amount is reserved until `stopped`."""
 
     STARTING = "starting"
     COPYING = "copying"
@@ -38,7 +38,7 @@ class CurvePoint(TypedDict):
 
 
 class Strategy(Model):
-    """A copy of the investment service's listing. One that it withdraws stays, unlisted."""
+    """A copy of the investment service's listing. A withdrawn one has `is_listed` false."""
 
     __tablename__ = "strategies"
     __table_args__ = (sa.CheckConstraint("risk BETWEEN 1 AND 10", name="risk_range"),)
@@ -56,9 +56,11 @@ class Strategy(Model):
     sparkline: Mapped[list[float]] = mapped_column(ARRAY(sa.Double()))
     is_listed: Mapped[bool]
 
-    # Computed by the query, for the user who asks.
+    # Computed by the query, for the requesting user.
     followers: Mapped[int] = query_expression()
     is_followed: Mapped[bool] = query_expression()
+    is_stopping: Mapped[bool] = query_expression()
+    has_reservation: Mapped[bool] = query_expression()
     sort_value: Mapped[float] = query_expression()
 
 

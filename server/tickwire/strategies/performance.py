@@ -25,7 +25,7 @@ def sample_evenly(values: list[float], count: int) -> list[float]:
 
 
 def compute_performance(daily_returns: Sequence[DailyReturn]) -> Performance:
-    """Days may come in any order. Of a repeated date, the last entry counts."""
+    """Compound `daily_returns` in date order. Of a repeated date, the last entry counts."""
     returns_by_date = {day.date: day.return_pct for day in daily_returns}
     equity = peak_equity = 1.0
     max_drawdown = 0.0

@@ -22,7 +22,7 @@ blueprint = PrivateBlueprint("strategies", __name__)
 @blueprint.arguments(StrategyQuerySchema, location="query", as_kwargs=True)
 @blueprint.response(200, create_page_schema(StrategySchema))
 def list_strategies(**query: Any) -> Page[Strategy]:
-    """List strategies, those that the user follows first."""
+    """List strategies, first those that the user follows or is still unfollowing."""
     return catalogue.list_strategies(get_current_user().id, **query)
 
 

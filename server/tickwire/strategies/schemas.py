@@ -25,6 +25,9 @@ class StrategySchema(ApiSchema):
     min_invest = MoneyField(required=True, metadata={"description": "In the account's currency."})
     sparkline = fields.List(fields.Float(), required=True)
     is_followed = fields.Boolean(required=True)
+    is_stopping = fields.Boolean(
+        required=True, metadata={"description": "An ended follow's amount is still reserved."}
+    )
     is_listed = fields.Boolean(required=True)
 
 

@@ -14,7 +14,7 @@ from tickwire.auth.models import SubmittedResource
 from tickwire.auth.service import lock_user
 from tickwire.auth.submissions import create_once
 from tickwire.core.api.pagination import Page, fetch_page
-from tickwire.core.database import db
+from tickwire.core.database import atomic, db
 from tickwire.core.errors import RefusalError
 from tickwire.strategies.catalogue import get_strategy
 from tickwire.strategies.copying import set_copy_state
@@ -64,12 +64,12 @@ def start_follow(user_id: uuid.UUID, idempotency_key: str, request: FollowReques
     return get_own_record(Follow, user_id, follow_id)
 
 
+@atomic()
 def stop_follow(user_id: uuid.UUID, follow_id: uuid.UUID) -> Follow:
     lock_user(user_id)
     follow = get_own_record(Follow, user_id, follow_id)
     if follow.status == FollowStatus.ACTIVE:
         set_copy_state(follow, CopyState.STOPPING)
-    db.session.commit()
     return follow
 
 

@@ -10,6 +10,7 @@ from werkzeug.exceptions import NotFound
 from tickwire.core.errors import GatewayRefusedError
 from tickwire.gateways.json_client import Payload
 from tickwire.gateways.trading_platform import (
+    ACCOUNT_CLOSED,
     INSUFFICIENT_FUNDS,
     AccountReading,
     AccountRequest,
@@ -40,10 +41,10 @@ class Account(Payload):
             version=self.version,
         )
 
-    def check_funds(self, amount: Decimal) -> str | None:
+    def find_refusal(self, amount: Decimal) -> str | None:
         """Return the reason to refuse taking `amount`, which is negative for a credit."""
         if self.is_closed:
-            return "account_closed"
+            return ACCOUNT_CLOSED
         available = min(self.balance, self.balance - self.used_margin)
         return INSUFFICIENT_FUNDS if amount > 0 and amount > available else None
 
@@ -77,14 +78,14 @@ class Bridge:
             )
             records.save_record(account_id, account)
         if account.is_closed:
-            raise GatewayRefusedError("account_closed")
+            raise GatewayRefusedError(ACCOUNT_CLOSED)
         return account.get_reading()
 
     def read_account(self, account_id: UUID) -> AccountReading:
         with open_records(self._path) as records:
             account = load_account(records, account_id)
         if account.is_closed:
-            raise GatewayRefusedError("account_closed")
+            raise GatewayRefusedError(ACCOUNT_CLOSED)
         return account.get_reading()
 
     def close_account(self, account_id: UUID) -> None:
@@ -102,7 +103,7 @@ class Bridge:
             account = load_account(records, account_id)
             operation = records.find_record(Operation, operation_id)
             if operation is None:
-                operation = Operation(refusal=account.check_funds(-amount))
+                operation = Operation(refusal=account.find_refusal(-amount))
                 records.save_record(operation_id, operation)
                 if not operation.refusal:
                     account.balance += amount
@@ -115,8 +116,9 @@ class Bridge:
     def start_copy(self, copy_id: UUID, request: CopyRequest) -> None:
         with open_records(self._path) as records:
             copy = records.find_record(Copy, copy_id)
-            if copy is None:
-                refusal = load_account(records, request.account_id).check_funds(request.amount)
+            account = load_account(records, request.account_id)
+            if copy is None or account.is_closed:
+                refusal = account.find_refusal(request.amount)
                 copy = Copy(
                     refusal=refusal if request.strategy_id in STRATEGY_IDS else "strategy_closed"
                 )
@@ -145,6 +147,10 @@ class Bridge:
         with self.edit_account(account_id) as account:
             account.balance += amount
         return account.get_reading()
+
+    def force_closure(self, account_id: UUID) -> None:
+        with self.edit_account(account_id) as account:
+            account.is_closed = True
 
     def set_free_margin(self, account_id: UUID, free_margin: Decimal) -> AccountReading:
         with self.edit_account(account_id) as account:

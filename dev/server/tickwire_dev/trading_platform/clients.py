@@ -5,9 +5,9 @@ from decimal import Decimal
 
 import sqlalchemy as sa
 
-from tickwire.accounts.models import AccountType, Currency, Platform, TradingAccount
+from tickwire.accounts.models import ZERO, AccountType, Currency, Platform, TradingAccount
 from tickwire.accounts.synchronization import activate_account, build_account_request
-from tickwire.core.database import db
+from tickwire.core.database import atomic, db
 from tickwire_dev.environment import DevEnvironment
 from tickwire_dev.trading_platform.bridge import Bridge
 from tickwire_dev.verification.clients import create_verified_user
@@ -35,11 +35,13 @@ def create_funded_account(
         platform=Platform.MT5,
         currency=Currency.USD,
         leverage=30,
+        starting_balance=ZERO,
     )
-    db.session.add(account)
-    db.session.flush()
     bridge = Bridge(environment)
     bridge.create_account(account.id, build_account_request(account))
-    activate_account(account, bridge.post_trading_result(account.id, balance))
-    db.session.commit()
+    reading = bridge.post_trading_result(account.id, balance)
+    with atomic():
+        db.session.add(account)
+        db.session.flush()
+        activate_account(account, reading)
     return account

@@ -1,0 +1,104 @@
+from decimal import Decimal
+
+import pytest
+import sqlalchemy as sa
+
+from tests.funds.support import get_notifications, make_rows_due, post_with_key, run_sweeps
+from tests.populated_client import DEMO_TERMS
+from tests.support import capture_room_events
+from tickwire.accounts import tasks
+from tickwire.accounts.balances import store_reading
+from tickwire.accounts.incidents import select_account_incidents
+from tickwire.accounts.models import TradingAccount
+from tickwire.accounts.records import get_own_record
+from tickwire.auth.models import User
+from tickwire.core.database import db
+from tickwire_dev.trading_platform.bridge import Bridge
+
+
+@pytest.fixture
+def closed_trader(trader):
+    trader.bridge.force_closure(trader.account_id)
+    run_sweeps()
+    return trader
+
+
+def test_listing_starts_a_refresh(trader):
+    trader.bridge.post_trading_result(trader.account_id, Decimal("-12.34"))
+
+    trader.get("/accounts")
+    tasks.synchronize_accounts()
+
+    assert trader.get_account()["balance"] == "87.66"
+
+
+def test_changed_balance_is_published(trader):
+    trader.bridge.post_trading_result(trader.account_id, Decimal(1))
+
+    with capture_room_events() as events:
+        run_sweeps()
+
+    assert [event.payload for event in events] == [{"resource": "accounts"}]
+
+
+@pytest.mark.parametrize("model", [User, TradingAccount])
+def test_listing_does_not_wait_for_a_locked_row(trader, model):
+    with db.engine.connect() as connection:
+        connection.execute(sa.select(model.id).with_for_update(key_share=True))
+
+        response = trader.get("/accounts")
+
+    assert response.status_code == 200
+
+
+def test_new_account_is_swept_before_an_older_refresh(trader, monkeypatch):
+    make_rows_due()
+    post_with_key(trader, "/accounts", DEMO_TERMS | {"type": "live", "startingBalance": None})
+    statuses = []
+    monkeypatch.setattr(tasks, "synchronize_account", lambda row: statuses.append(row.status))
+
+    tasks.synchronize_accounts()
+
+    assert statuses == ["pending", "active"]
+
+
+def test_older_reading_does_not_overwrite_a_newer_one(trader):
+    older_reading = trader.bridge.post_trading_result(trader.account_id, Decimal(1))
+    newer_reading = trader.bridge.post_trading_result(trader.account_id, Decimal(1))
+    account = get_own_record(TradingAccount, trader.user.id, trader.account_id)
+
+    store_reading(account, newer_reading)
+    store_reading(account, older_reading)
+
+    assert account.balance == 102
+
+
+def test_stand_in_state_persists_across_instances(trader, environment):
+    assert Bridge(environment).read_account(trader.account_id).balance == 100
+
+
+def test_account_closed_on_the_platform_is_closed(closed_trader):
+    account = closed_trader.get_account()
+
+    assert (account["status"], account["balance"]) == ("closed", "0.00")
+
+
+def test_platform_closure_is_mailed_once_with_the_support_contacts(closed_trader):
+    run_sweeps()
+
+    (mail,) = get_notifications("mail")
+    assert "support@broker.example" in mail.body
+
+
+def test_platform_closure_gives_staff_the_last_balance(closed_trader):
+    (incident,) = db.session.scalars(select_account_incidents())
+
+    assert (incident.kind, incident.detail) == ("closed_on_platform", "Last balance: 100.00 USD")
+
+
+def test_password_reset_detects_a_platform_closure(trader):
+    trader.bridge.force_closure(trader.account_id)
+
+    trader.post(f"/accounts/{trader.account_id}/password")
+
+    assert trader.get_account()["status"] == "closed"
