@@ -29,6 +29,7 @@ PUBLIC_ROUTES = {
     "GET /sparklines",
     "GET /spreads",
     "GET /status",
+    "GET /support-contacts",
 }
 
 
@@ -78,6 +79,8 @@ def build_probes(owner):
         "POST /accounts": Probe(201, {"json": DEMO_TERMS}),
         "GET /accounts/{account_id}": Probe(404),
         "DELETE /accounts/{account_id}": Probe(404),
+        "GET /accounts/{account_id}/closure-preview": Probe(404),
+        "POST /accounts/{account_id}/closure": Probe(404, {"json": {}}),
         "POST /accounts/{account_id}/password": Probe(404),
         "GET /transactions": Probe(200, {"query_string": {"accountId": account["accountId"]}}),
         "POST /transactions": Probe(404, {"json": account | {"kind": "deposit", "method": "bank"}}),

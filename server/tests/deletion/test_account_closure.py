@@ -36,7 +36,8 @@ def start_closure(trader, body=None):
 
 def pay_out(withdrawal_id):
     approve_and_settle(withdrawal_id)
-    assert apply_decision(review.record_bank_payout, withdrawal_id, "REF-1") is None
+    apply_decision(review.claim_bank_transfer, withdrawal_id)
+    assert apply_decision(review.record_bank_transfer, withdrawal_id, "REF-1") is None
     finish_closures()
     run_sweeps()
 
