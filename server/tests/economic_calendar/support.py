@@ -1,4 +1,5 @@
 from datetime import UTC, datetime
+from pathlib import Path
 
 import orjson
 import sqlalchemy as sa
@@ -7,6 +8,7 @@ from tickwire.core.database import db
 from tickwire.economic_calendar.importing import import_calendar
 from tickwire.economic_calendar.models import EconomicEvent
 
+INPUT_DIRECTORY = Path(__file__).parent / "inputs"
 NOW = datetime(2030, 3, 4, 9, tzinfo=UTC)
 """A Monday."""
 

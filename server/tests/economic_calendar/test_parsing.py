@@ -8,7 +8,6 @@ from tests.economic_calendar.support import build_item
 from tickwire.core.errors import ImportFileError
 from tickwire.economic_calendar.records import parse_calendar
 from tickwire.economic_calendar.times import DateOrder
-from tickwire.economic_calendar.titles import build_series_key
 from tickwire.gateways.source_client import MAX_BYTES
 
 HEADER = "date,country,title,impact,forecast\n"
@@ -44,6 +43,14 @@ def test_other_layouts_give_the_same_record(content):
         ("All", "IMF Meetings", ("WW", None)),
         ("South Korea", "Exports", ("KR", "KRW")),
         ("uk", "GDP", ("GB", "GBP")),
+        ("EUR", "HCOB Italy Services PMI", ("IT", "EUR")),
+        ("Ivory Coast", "GDP", ("CI", "XOF")),
+        ("Cote d'Ivoire", "GDP", ("CI", "XOF")),
+        ("Trinidad and Tobago", "GDP", ("TT", "TTD")),
+        ("Saint Lucia", "GDP", ("LC", "XCD")),
+        ("U.S.", "GDP", ("US", "USD")),
+        ("DEU", "GDP", ("DE", "EUR")),
+        ("CNH", "GDP", ("CN", "CNY")),
     ],
 )
 def test_derives_country_and_currency(country, title, expected):
@@ -70,16 +77,23 @@ def test_derives_category(values, expected):
 
 
 @pytest.mark.parametrize(
-    ("first", "second"),
-    [("German CPI m/m", "CPI MoM (Jan)"), ("Non-Farm Payrolls", "nonfarm  payrolls")],
+    ("title", "impact", "expected"),
+    [
+        ("Labor Day", "NONE", "holiday"),
+        ("Japan - Emperor's Birthday", None, "holiday"),
+        ("OPEC Meeting", "NONE", "energy"),
+        ("Investor Day", "Low", "other"),
+    ],
 )
-def test_spellings_of_a_title_share_a_series(first, second):
-    assert build_series_key("DE", first) == build_series_key("DE", second)
+def test_holiday_name_without_an_impact_is_a_holiday(title, impact, expected):
+    assert parse_item(title=title, impact=impact).category == expected
 
 
-@pytest.mark.parametrize("title", ["Core CPI m/m", "CPI y/y", "Flash CPI m/m"])
-def test_variants_of_an_indicator_are_separate_series(title):
-    assert build_series_key("US", title) != build_series_key("US", "CPI m/m")
+@pytest.mark.parametrize(
+    "impact", ["bull3", "High Volatility Expected", "High Impact Expected", 3.0]
+)
+def test_reads_impact(impact):
+    assert parse_item(impact=impact).impact == 3
 
 
 @pytest.mark.parametrize(
@@ -87,6 +101,7 @@ def test_variants_of_an_indicator_are_separate_series(title):
     [
         {"date": "03-21-2030", "time": "9:30am"},
         {"date": "21/03/2030 09:30"},
+        {"date": 1900330200},
         {"date": "21 Mar 2030", "time": "09:30"},
         {"date": "2030.03.21 16:30 GMT+3"},
     ],

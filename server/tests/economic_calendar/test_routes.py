@@ -31,6 +31,11 @@ def list_titles(guest, query=""):
         ("category=energy,inflation", [1, 3]),
         ("q=PAYROLL non", [2]),
         ("q=inventóries", [1]),
+        ("q=nonfarm", [2]),
+        ("q=NFP", [2]),
+        ("q=cpi YoY", [3]),
+        ("q=%25", []),
+        ("q=%20", [0, 1, 2, 3]),
         ("q='cpi:*|!\\", [3]),
         ("from=2030-03-05T13:30:00Z&to=2030-03-06T13:30:00Z", [1]),
     ],
@@ -43,6 +48,14 @@ def test_friday_in_tokyo_finds_an_event_on_thursday_night_in_utc(guest, events):
     query = "from=2030-03-08T00:00:00%2B09:00&to=2030-03-09T00:00:00%2B09:00"
 
     assert list_titles(guest, query) == ["CPI y/y"]
+
+
+def test_search_for_month_on_month_finds_only_that_term(guest):
+    import_items(
+        *[build_item(title=title) for title in ["CPI m/m", "GDP (MoM)", "Manufacturing PMI"]]
+    )
+
+    assert sorted(list_titles(guest, "q=m/m")) == ["CPI m/m", "GDP (MoM)"]
 
 
 def test_cursor_continues_the_list(guest, events):

@@ -83,3 +83,17 @@ def test_no_value_is_misread(releases):
             assert parse_value(text) is None
         else:
             assert parse_value(text).amount == Decimal(text.translate(str.maketrans(exponents)))
+
+
+def test_every_high_volatility_figure_has_a_category(releases):
+    figures = [record for record in releases if record.impact == 3 and record.actual]
+
+    assert {record.title for record in figures if record.category == "other"} == set()
+
+
+def test_stored_series_are_not_split(run_import, sample_directory, releases):
+    run_import(sample_directory / "calendar/releases_2022.csv")
+
+    stored_keys = {event.series_key for event in list_stored_events()}
+
+    assert stored_keys == {record.series_key for record in releases}

@@ -47,6 +47,8 @@ def test_leaves_other_values_as_text(text):
         ("Federal Funds Rate", "<0.25%", "<0.25%", Surprise("in_line", None)),
         ("Federal Funds Rate", "<0.25%", "0.25%", Surprise("below", None)),
         ("Federal Funds Rate", "<0.50%", "0.25%", None),
+        ("Continuing Claims", "1,020K", "980K", Surprise("above", "worse")),
+        ("Job Openings", "7,437M", "7,5M", None),
         ("Payrolls", "256", "160K", None),
         ("Payrolls", "256K", None, None),
         ("Bank Rate Votes", "1-0-8", "0-0-9", None),

@@ -43,7 +43,7 @@ def test_past_event_is_its_own_newest_reaction(guest):
 def test_history_is_the_last_twelve_releases_up_to_the_event(guest):
     events = [add_release(RELEASE_TIME - index * WEEK) for index in range(15)]
 
-    assert list_event_ids(get_reactions(guest, events[1])) == [each.id for each in events[1:13]]
+    assert list_event_ids(get_reactions(guest, events[1])) == [event.id for event in events[1:13]]
 
 
 def test_upcoming_event_lists_only_past_releases(guest):
@@ -126,7 +126,7 @@ def test_releases_at_the_same_minute_are_named(guest):
 
     history = get_reactions(guest, event)
 
-    assert [each["title"] for each in history["simultaneousEvents"]] == ["Unemployment Rate"]
+    assert [other["title"] for other in history["simultaneousEvents"]] == ["Unemployment Rate"]
     assert history["items"][0]["simultaneousEvents"] == history["simultaneousEvents"]
 
 

@@ -38,7 +38,7 @@ def parse_time_zone(name: str) -> ZoneInfo:
 def import_file(
     file: BinaryIO, time_zone: ZoneInfo | None, date_order: str | None, source: str
 ) -> None:
-    """Import the events of a JSON or CSV file."""
+    """Import the events of a JSON, XML or CSV file."""
     order = DateOrder(date_order) if date_order else None
     try:
         result = import_calendar(file.read(MAX_BYTES + 1), source, time_zone, order)

@@ -1,4 +1,3 @@
-import enum
 from datetime import datetime
 from typing import Any
 
@@ -9,28 +8,12 @@ from sqlalchemy.orm import Mapped, mapped_column, validates
 from tickwire.core.database import Model, UuidPrimaryKey
 from tickwire.core.text_search import tokenize_document
 from tickwire.economic_calendar.surprise import Surprise, compute_surprise
+from tickwire.economic_calendar.titles import EventCategory as EventCategory
 
 LOW_IMPACT, MEDIUM_IMPACT, HIGH_IMPACT = 1, 2, 3
 MAX_TITLE_LENGTH = 200
 MAX_VALUE_LENGTH = 40
 FILE_SOURCE = "file"
-
-
-class EventCategory(enum.StrEnum):
-    CENTRAL_BANK = "central_bank"
-    EMPLOYMENT = "employment"
-    INFLATION = "inflation"
-    GROWTH = "growth"
-    BUSINESS = "business"
-    CONSUMER = "consumer"
-    HOUSING = "housing"
-    TRADE = "trade"
-    CREDIT = "credit"
-    GOVERNMENT = "government"
-    ENERGY = "energy"
-    SPEECH = "speech"
-    HOLIDAY = "holiday"
-    OTHER = "other"
 
 
 class EconomicEvent(Model):
@@ -65,7 +48,7 @@ class EconomicEvent(Model):
     previous: Mapped[str | None]
     cancelled: Mapped[bool] = mapped_column(default=False)
     series_key: Mapped[str] = mapped_column(default="")
-    """Equal for all releases of one indicator in one country."""
+    """Equal for all releases of one indicator in one country; see `series`."""
     search_vector: Mapped[str] = mapped_column(TSVECTOR, deferred=True)
 
     source: Mapped[str] = mapped_column(default=FILE_SOURCE)
@@ -74,6 +57,8 @@ class EconomicEvent(Model):
         index=True, default=lambda context: context.get_current_parameters()["time"]
     )
     """The time that the source gives, which imports match on even if an editor changed `time`."""
+    is_unlisted: Mapped[bool] = mapped_column(default=False)
+    """Whether the source stopped listing the event before its time."""
     source_values: Mapped[dict[str, Any]] = mapped_column(JSONB, default=dict)
     """For each field that an editor corrected, the value that the source gives."""
 

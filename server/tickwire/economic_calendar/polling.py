@@ -1,19 +1,26 @@
-"""Polls the configured calendar feeds, more often while a figure is due."""
+"""Polls the configured calendar sources, more often while a figure is due."""
 
 from datetime import timedelta
 
 import sqlalchemy as sa
 
 from tickwire.core.context import get_settings
-from tickwire.core.database import db, get_utc_now
-from tickwire.economic_calendar.importing import import_calendar
+from tickwire.core.database import atomic, db, get_utc_now
+from tickwire.economic_calendar.importing import import_records
 from tickwire.economic_calendar.models import EconomicEvent
+from tickwire.economic_calendar.records import parse_readable_rows
 from tickwire.economic_calendar.settings import CalendarSettings, CalendarSource
-from tickwire.sources.models import SourceKind
-from tickwire.sources.service import is_source_due, poll_source
+from tickwire.sources.models import SourceKind, SourceStatus
+from tickwire.sources.service import (
+    build_key_condition,
+    is_source_due,
+    poll_source,
+    record_row_errors,
+)
 
 FAST_POLLING_LEAD = timedelta(seconds=30)
 FAST_POLLING_DURATION = timedelta(minutes=10)
+MAX_ACTUAL_AGE = timedelta(days=30)
 
 
 def is_release_due() -> bool:
@@ -29,8 +36,18 @@ def is_release_due() -> bool:
     return bool(db.session.scalar(sa.select(due_events)))
 
 
+def has_recent_actual(source: CalendarSource) -> bool:
+    """Whether a reply of `source` held an actual within MAX_ACTUAL_AGE."""
+    statuses = sa.exists().where(
+        build_key_condition(SourceKind.CALENDAR, source.name),
+        SourceStatus.last_actual_at > get_utc_now() - MAX_ACTUAL_AGE,
+    )
+    return bool(db.session.scalar(sa.select(statuses)))
+
+
+@atomic()
 def get_poll_interval(source: CalendarSource) -> timedelta:
-    seconds = 0 if is_release_due() else source.interval_seconds
+    seconds = 0 if has_recent_actual(source) and is_release_due() else source.interval_seconds
     return timedelta(seconds=max(seconds, source.min_interval_seconds))
 
 
@@ -42,6 +59,17 @@ def list_due_sources() -> list[CalendarSource]:
     ]
 
 
+@atomic()
+def import_reply(source: CalendarSource, content: bytes) -> None:
+    """Import the readable rows, and record the others in the source's status."""
+    records, row_errors = parse_readable_rows(content, source.time_zone, source.date_order)
+    import_records(records, source.name, row_errors)
+    record_row_errors(SourceKind.CALENDAR, source.name, [error.message for error in row_errors])
+    if any(record.actual for record in records):
+        status = db.session.get_one(SourceStatus, (SourceKind.CALENDAR, source.name))
+        status.last_actual_at = get_utc_now()
+
+
 def poll_calendar_source(source: CalendarSource) -> None:
     poll_source(
         SourceKind.CALENDAR,
@@ -49,7 +77,5 @@ def poll_calendar_source(source: CalendarSource) -> None:
         str(source.url),
         min_interval=get_poll_interval(source),
         headers=source.headers,
-        import_content=lambda content: import_calendar(
-            content, source.name, source.time_zone, source.date_order
-        ),
+        import_content=lambda content: import_reply(source, content),
     )

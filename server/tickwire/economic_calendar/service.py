@@ -1,5 +1,6 @@
 """Reads the calendar."""
 
+import re
 import uuid
 from collections.abc import Sequence
 from dataclasses import dataclass
@@ -15,6 +16,11 @@ from tickwire.core.text_search import tokenize_query
 from tickwire.economic_calendar.models import EconomicEvent, EventCategory
 
 SORT_COLUMNS = [EconomicEvent.time, EconomicEvent.id]
+# Each pattern holds the spellings of one term, in the syntax that Python and PostgreSQL share.
+SYNONYM_PATTERNS = [
+    rf"(?<![a-z0-9/])(?:{spellings})(?![a-z0-9/])"
+    for spellings in ["nfp|non[- ]?farm", "m/m|mom", "q/q|qoq", "y/y|yoy"]
+]
 
 
 @dataclass(frozen=True)
@@ -30,6 +36,19 @@ class EventFilter:
     keyword: str = ""
 
 
+def list_keyword_conditions(keyword: str) -> list[sa.ColumnElement[bool]]:
+    """Require each synonym and word prefix of `keyword`. Punctuation alone matches no event."""
+    conditions: list[sa.ColumnElement[bool]] = []
+    for pattern in SYNONYM_PATTERNS:
+        keyword, match_count = re.subn(pattern, " ", keyword, flags=re.IGNORECASE)
+        if match_count:
+            conditions.append(EconomicEvent.title.regexp_match(pattern, flags="i"))
+    if tokens := tokenize_query(keyword):
+        query = sa.cast(" & ".join(f"'{token}':*" for token in tokens), TSQUERY)
+        conditions.append(EconomicEvent.search_vector.bool_op("@@")(query))
+    return conditions or [sa.false()]
+
+
 def select_events(event_filter: EventFilter) -> sa.Select[EconomicEvent]:
     """Select the matching events that are not cancelled."""
     statement = sa.select(EconomicEvent).where(~EconomicEvent.cancelled)
@@ -39,15 +58,17 @@ def select_events(event_filter: EventFilter) -> sa.Select[EconomicEvent]:
         statement = statement.where(EconomicEvent.time < event_filter.end_time)
     for column, values in [
         (EconomicEvent.country, [country.upper() for country in event_filter.countries]),
-        (EconomicEvent.currency, [currency.upper() for currency in event_filter.currencies]),
+        (
+            EconomicEvent.currency,
+            [currency.upper() for currency in event_filter.currencies],
+        ),
         (EconomicEvent.impact, event_filter.impacts),
         (EconomicEvent.category, event_filter.categories),
     ]:
         if values:
             statement = statement.where(column.in_(values))
-    if tokens := tokenize_query(event_filter.keyword):
-        query = sa.cast(" & ".join(f"'{token}':*" for token in tokens), TSQUERY)
-        statement = statement.where(EconomicEvent.search_vector.bool_op("@@")(query))
+    if event_filter.keyword.strip():
+        statement = statement.where(*list_keyword_conditions(event_filter.keyword))
     return statement
 
 
@@ -63,7 +84,7 @@ def get_event(event_id: uuid.UUID) -> EconomicEvent:
 
 
 def list_countries() -> list[str]:
-    """Step through the country index; DISTINCT would read all of it."""
+    """Return the countries that have events, by a skip scan; DISTINCT would read all rows."""
     first_country = sa.func.min(EconomicEvent.country)
     countries = sa.select(first_country.label("code")).cte(recursive=True)
     next_country = sa.select(first_country).where(EconomicEvent.country > countries.c.code)

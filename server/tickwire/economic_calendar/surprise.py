@@ -5,6 +5,8 @@ import re
 from dataclasses import dataclass
 from decimal import Decimal
 
+from tickwire.economic_calendar.titles import is_higher_better
+
 MULTIPLIERS = {"K": 10**3, "M": 10**6, "B": 10**9, "T": 10**12}
 BOUNDS = {"<": -1, "": 0, ">": 1}
 
@@ -18,20 +20,8 @@ VALUE_PATTERN = re.compile(
     re.VERBOSE,
 )
 
-# The first pattern that matches a title decides. Prices, wages, interest rates and inventories
-# have no direction: whether a higher figure is welcome depends on the economy's state.
-DIRECTION_PATTERNS = [
-    (None, r"price|inflation|\bcpi\b|\bppi\b|cost|deflator|inventor|import"),
-    (False, r"unemploy|jobless|claim|job cuts|delinquenc|bankruptc|net borrowing|deficit"),
-    (
-        True,
-        r"employment|payroll|job (openings|advert)|\bgdp\b|\bpmi\b|production|\borders\b|sales"
-        r"|confidence|sentiment|climate|optimism|(trade|budget) balance|balance of trade"
-        r"|current account|exports|housing starts|permits|approvals|consents|productivity"
-        r"|(consumer|household|personal|construction) spending|personal income|profits"
-        r"|manufacturing index|services index|leading ind|capacity utili|investment",
-    ),
-]
+GROUPED_WITH_MULTIPLIER = re.compile(r"\b([1-9][0-9]{0,2}),([0-9]{3}[KMBT])\b")
+DECIMAL_COMMA = re.compile(r"\b0,[0-9]|,[0-9]{1,2}(?![0-9])")
 
 
 class Comparison(enum.StrEnum):
@@ -74,7 +64,7 @@ def parse_value(text: str | None) -> ReleaseValue | None:
 
 
 def have_same_unit(first: ReleaseValue, second: ReleaseValue) -> bool:
-    """True for "256K" and "0.2M"; false for "256K" and "170", which may lack its suffix."""
+    """Return True for "256K" and "0.2M", and False for "256K" and "170", which may lack one."""
     return (
         first.suffix == second.suffix
         or {first.suffix, second.suffix} <= MULTIPLIERS.keys()
@@ -93,15 +83,12 @@ def compare_values(actual: ReleaseValue, forecast: ReleaseValue) -> Comparison |
     return Comparison.ABOVE if (difference or bound_difference) > 0 else Comparison.BELOW
 
 
-def is_higher_better(title: str) -> bool | None:
-    for direction, pattern in DIRECTION_PATTERNS:
-        if re.search(pattern, title, re.IGNORECASE):
-            return direction
-    return None
-
-
 def compute_surprise(title: str, actual: str | None, forecast: str | None) -> Surprise | None:
-    actual_value, forecast_value = parse_value(actual), parse_value(forecast)
+    texts = [actual or "", forecast or ""]
+    # The comma of "1,868K" groups thousands, unless the other figure has a decimal comma.
+    if not any(DECIMAL_COMMA.search(text) for text in texts):
+        texts = [GROUPED_WITH_MULTIPLIER.sub(r"\1\2", text) for text in texts]
+    actual_value, forecast_value = map(parse_value, texts)
     if actual_value is None or forecast_value is None:
         return None
     comparison = compare_values(actual_value, forecast_value)

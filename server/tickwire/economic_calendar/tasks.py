@@ -13,7 +13,7 @@ def poll_calendar_source(name: str) -> None:
 
 
 def enqueue_calendar_polls() -> None:
-    """Each source gets its own task, so that a slow one delays no other."""
+    """Enqueue one task for each due source, so that a slow one delays no other."""
     for source in polling.list_due_sources():
         enqueue_task("poll_calendar_source", source.name, expires=POLL_EXPIRY_SECONDS)
 

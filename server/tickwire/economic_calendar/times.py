@@ -16,6 +16,7 @@ OFFSET_PREFIX = re.compile(r"(GMT|UTC)(?=[+-])")
 # A part that the text omits differs between the results for these two defaults.
 DEFAULTS = (datetime(2000, 1, 1, 0), datetime(2004, 3, 3, 3))
 MONTH_COUNT = 12
+UNIX_TIME = re.compile(r"([0-9]{10})([0-9]{3})?")
 
 
 class DateOrder(enum.StrEnum):
@@ -80,6 +81,8 @@ def parse_event_time(
     date_text: str, time_text: str, date_order: DateOrder | None, time_zone: tzinfo | None
 ) -> date | datetime:
     """Return an aware datetime, or a date for an event without a time of day."""
+    if match := UNIX_TIME.fullmatch(date_text):
+        return parse_date_or_time(datetime.fromtimestamp(int(match[1]), UTC).isoformat(), None)
     has_time_column = time_text != date_text and not NO_TIME_OF_DAY.fullmatch(time_text)
     text = f"{date_text} {time_text}" if has_time_column else date_text
     parsed = parse_date_or_time(text, date_order)
@@ -94,5 +97,5 @@ def parse_event_time(
 
 
 def get_all_day_time(day: date) -> datetime:
-    """Noon UTC falls on `day` in nearly every time zone."""
+    """Return noon UTC, which falls on `day` in nearly every time zone."""
     return datetime.combine(day, time(12), UTC)

@@ -1,49 +1,107 @@
-"""Derives an event's category and series from its title."""
+"""Derives an event's category, and the direction of a welcome surprise, from its title.
 
+In both tables the first pattern that matches decides, so the specific ones come first.
+"""
+
+import enum
 import re
 
-from tickwire.core.text_search import fold_text
-from tickwire.economic_calendar.countries import EURO_AREA_ADJECTIVES
-from tickwire.economic_calendar.models import EventCategory
 
-# The first pattern that matches decides, so the specific ones come first.
-CATEGORY_PATTERNS = {
-    EventCategory.HOLIDAY: r"holiday",
-    EventCategory.SPEECH: r"speaks|speech|testif|testimony",
-    EventCategory.HOUSING: (
-        r"hous(e|ing)\b|\bhome\b|\bn?hpi\b|mortgage|building (permit|approval|consent)"
-        r"|construction (spending|output|work)"
+class EventCategory(enum.StrEnum):
+    CENTRAL_BANK = "central_bank"
+    EMPLOYMENT = "employment"
+    INFLATION = "inflation"
+    GROWTH = "growth"
+    BUSINESS = "business"
+    CONSUMER = "consumer"
+    HOUSING = "housing"
+    TRADE = "trade"
+    CREDIT = "credit"
+    GOVERNMENT = "government"
+    ENERGY = "energy"
+    SPEECH = "speech"
+    HOLIDAY = "holiday"
+    OTHER = "other"
+
+
+PRICE_INDEXES = r"inflation|deflator|\b(cpi[fh]?|hicp|[si]?ppi|rpi|wpi|rmpi|fpi|pce|cgpi)\b|price"
+CORE_PCE = r"core personal consumption"
+GDP = r"\bg[dn]p\b|gross (domestic|national) product"
+BUSINESS_SURVEYS = (
+    r"\b(pmi|ism|ifo|zew|tankan|ivey|sentix|nfib)\b|purchasing managers|empire state"
+    r"|(philly|philadelphia|richmond|dallas|kansas( city)?|chicago) fed(?!.s)"
+)
+
+CATEGORY_PATTERNS = [
+    (EventCategory.HOLIDAY, r"holiday(?! (sales|spending))"),
+    (EventCategory.SPEECH, r"speaks|speech|testif|testimony"),
+    (EventCategory.GOVERNMENT, r"(house|senate|parliament\w*|confidence) vote|white house"),
+    (
+        EventCategory.HOUSING,
+        r"\bhous(e|ing)\b|\bhomes?\b|\bn?hpi\b|mortgage|building (permit|approval|consent)"
+        r"|construction (spending|output|work)",
     ),
-    EventCategory.EMPLOYMENT: (
-        r"employ|payroll|\bjobs?\b|jobless|claimant|earnings|wage|labou?r|productivity"
+    (
+        EventCategory.EMPLOYMENT,
+        r"employ|payroll|\b(jobs?|nfp|jolts)\b|jobless|claim(s|ant)|earnings|wage|labou?r"
+        r"|productivity|participation rate|weekly hours",
     ),
-    EventCategory.INFLATION: r"inflation|\b(cpi|hicp|[si]?ppi|rpi|wpi|rmpi|fpi|pce)\b|price",
-    EventCategory.CENTRAL_BANK: (
-        r"(interest|cash|funds|bank|policy|overnight|refinancing|prime|deposit|repo) rate"
+    (EventCategory.INFLATION, rf"{PRICE_INDEXES}|{CORE_PCE}"),
+    (EventCategory.CREDIT, r"money (supply|stock)|monetary base|(sector|consumer) credit"),
+    (
+        EventCategory.CENTRAL_BANK,
+        r"(interest|cash|funds|bank|policy|overnight|refinancing|prime|deposit|repo|facility) rate"
         r"|rate (decision|statement)|monetary policy|central.bank|beige book|asset purchase"
-        r"|\b(fomc|mpc|fpc|ecb|boe|boj|boc|rba|rbnz|snb|buba|pboc)\b"
+        r"|\b(fomc|mpc|fpc|ecb|boe|boj|boc|rba|rbnz|snb|buba|pboc)\b|jackson hole|stress test"
+        r"|^fed\b",
     ),
-    EventCategory.ENERGY: r"\b(oil|gas|gasoline|opec|energy|eia)\b|api weekly",
-    EventCategory.GOVERNMENT: (
-        r"auction|budget|borrowing|treasury|election|government|\bgovt\b|summit|\b(imf|g7|g20)\b"
+    (EventCategory.ENERGY, r"\b(oil|gas|gasoline|opec|energy|eia)\b|api weekly"),
+    (
+        EventCategory.GOVERNMENT,
+        r"auction|budget|borrowing|treasury|election|government|summit|referendum|president"
+        r"|\b(govt|imf|g7|g20|ecofin|eurogroup|brexit)\b|european council|ministers"
+        r"|(autumn|spring) (forecast )?statement",
     ),
-    EventCategory.GROWTH: r"\bgdp\b|growth|leading ind|economic (forecasts|barometer)",
-    EventCategory.TRADE: (
-        r"\btrade\b|current account|export|import|reserves|foreign|\btic\b|visitor"
+    (EventCategory.GROWTH, rf"{GDP}|leading (economic )?ind|economic (forecasts|barometer|growth)"),
+    (
+        EventCategory.TRADE,
+        r"\btrade\b|current account|export|import|reserves|foreign|\btic\b|visitor",
     ),
-    EventCategory.CREDIT: (
-        r"money (supply|stock)|monetary base|loan|lending|(sector|consumer) credit"
+    (EventCategory.CREDIT, r"loan|lending"),
+    (EventCategory.CONSUMER, r"consumer|retail|household|personal|card spending|michigan"),
+    (
+        EventCategory.BUSINESS,
+        rf"{BUSINESS_SURVEYS}|manufactur|industr|business|services|orders|production|sentiment"
+        r"|confidence|expectations|optimism|inventories|capacity|investment|capital|profits|sales"
+        r"|construction",
     ),
-    EventCategory.CONSUMER: r"consumer|retail|household|personal|card spending",
-    EventCategory.BUSINESS: (
-        r"\bpmi\b|manufactur|industr|business|services|orders|production|sentiment|confidence"
-        r"|expectations|optimism|inventories|capacity|investment|capital|profits|sales|construction"
-    ),
-}
+    (EventCategory.GROWTH, r"growth"),
+]
 
-MONTH = r"jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec"
-REFERENCE_PERIOD = re.compile(rf"\((?:(?:{MONTH})[a-z]*|q[1-4])(?:[ /][0-9]{{1,4}})?\)")
-CANONICAL_SPELLINGS = {"mom": "m-m", "qoq": "q-q", "yoy": "y-y", "nonfarm": "non-farm"}
+# Prices, wages, interest rates and inventories have no direction: whether a higher figure is
+# welcome depends on the economy's state.
+DIRECTION_PATTERNS = [
+    (
+        None,
+        rf"{PRICE_INDEXES}|{CORE_PCE}|cost|wage|earnings|inventor|import|mortgage rate|sales tax",
+    ),
+    (
+        False,
+        r"un(der)?employ|jobless|jobseeker|claim|job cuts|layoffs|redundanc|delinquenc|bankruptc"
+        r"|insolvenc|net borrowing|deficit|debt",
+    ),
+    (
+        True,
+        rf"{GDP}|{BUSINESS_SURVEYS}|employment|payroll|\bnfp\b|job (openings|advert|vacanc)"
+        r"|participation rate|production|output|\borders?\b|sales|retail trade|confidence|sentiment"
+        r"|climate|optimism|(trade|budget) balance|balance of trade|surplus|current account"
+        r"|export|housing (starts|market index)|permits|approvals|consents|productivity"
+        r"|(consumer|household|personal|construction|capital|card) (spending|consumption)"
+        r"|capital expenditure|personal income|profit|manufacturing (index|survey)|services index"
+        r"|index of services|activity|leading (economic )?ind|barometer|capacity utili|investment"
+        r"|(economic|consumer|business) (expectations|conditions|outlook)|small business index",
+    ),
+]
 
 
 def derive_category(source_category: str, title: str) -> EventCategory:
@@ -51,18 +109,14 @@ def derive_category(source_category: str, title: str) -> EventCategory:
     if source_category.casefold() in set(EventCategory):
         return EventCategory(source_category.casefold())
     for text in (source_category, title):
-        for category, pattern in CATEGORY_PATTERNS.items():
+        for category, pattern in CATEGORY_PATTERNS:
             if re.search(pattern, text, re.IGNORECASE):
                 return category
     return EventCategory.OTHER
 
 
-def build_series_key(country: str, title: str) -> str:
-    """Ignore only case, accents, punctuation, a period such as "(Jan)" and a leading "German".
-
-    Every other word separates series: "ADP", "Core", "Flash" and "y/y" each name another release.
-    """
-    words = re.findall(r"\w+", REFERENCE_PERIOD.sub("", fold_text(title)))
-    if words and EURO_AREA_ADJECTIVES.get(words[0]) == country:
-        words = words[1:]
-    return f"{country}:{'-'.join(CANONICAL_SPELLINGS.get(word, word) for word in words)}"
+def is_higher_better(title: str) -> bool | None:
+    for direction, pattern in DIRECTION_PATTERNS:
+        if re.search(pattern, title, re.IGNORECASE):
+            return direction
+    return None

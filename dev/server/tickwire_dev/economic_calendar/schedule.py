@@ -69,13 +69,15 @@ def simulate_values(series: Series, release_time: datetime) -> tuple[float, floa
     return round_value(series, forecast + noise), round_value(series, forecast)
 
 
-def build_release(kind: str, series: Series, moment: datetime, previous_time: datetime) -> Release:
-    release_id = f"{kind} {series.country} {series.name} {moment:%Y%m%d%H%M}"
+def build_release(
+    kind: str, series: Series, release_time: datetime, previous_time: datetime
+) -> Release:
+    release_id = f"{kind} {series.country} {series.name} {release_time:%Y%m%d%H%M}"
     currency = ECONOMIES[series.country][0]
-    identity = (release_id, moment, series.country, currency, series.title, series.impact)
+    identity = (release_id, release_time, series.country, currency, series.title, series.impact)
     if not series.deviation:
         return Release(*identity)
-    actual, forecast = simulate_values(series, moment)
+    actual, forecast = simulate_values(series, release_time)
     previous, _ = simulate_values(series, previous_time)
     return Release(
         *identity,
@@ -90,10 +92,11 @@ def list_regular_releases(start: datetime, end: datetime) -> list[Release]:
     """Return the weekly and monthly releases with start <= time < end, earliest first."""
     days = [start.date() + timedelta(days=offset) for offset in range(-1, (end - start).days + 3)]
     releases = [
-        build_release("regular", series, moment, get_previous_release_time(series, day))
+        build_release("regular", series, release_time, get_previous_release_time(series, day))
         for day in days
         for series in SERIES
-        if is_release_date(series, day) and start <= (moment := get_release_time(series, day)) < end
+        if is_release_date(series, day)
+        and start <= (release_time := get_release_time(series, day)) < end
     ]
     return sorted(releases, key=lambda release: release.time)
 
@@ -105,12 +108,13 @@ def list_frequent_releases(start: datetime, end: datetime) -> list[Release]:
     """
     origin = EPOCH + timedelta(minutes=2)
     first_index, end_index = (
-        math.ceil((moment - origin) / FREQUENT_RELEASE_INTERVAL) for moment in (start, end)
+        math.ceil((release_time - origin) / FREQUENT_RELEASE_INTERVAL)
+        for release_time in (start, end)
     )
     rotation = FREQUENT_RELEASE_INTERVAL * len(FREQUENT_SERIES)
     releases = []
     for index in range(first_index, end_index):
         series = FREQUENT_SERIES[index % len(FREQUENT_SERIES)]
-        moment = origin + index * FREQUENT_RELEASE_INTERVAL
-        releases.append(build_release("frequent", series, moment, moment - rotation))
+        release_time = origin + index * FREQUENT_RELEASE_INTERVAL
+        releases.append(build_release("frequent", series, release_time, release_time - rotation))
     return releases

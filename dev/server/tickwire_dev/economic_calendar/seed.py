@@ -2,7 +2,7 @@ from datetime import timedelta
 
 import sqlalchemy as sa
 
-from tickwire.core.database import db, get_utc_now
+from tickwire.core.database import atomic, db, get_utc_now
 from tickwire.economic_calendar.importing import import_calendar
 from tickwire.economic_calendar.models import EconomicEvent
 from tickwire_dev.economic_calendar.feed import FREQUENT_LIFETIME, SOURCE_NAME, render_feed
@@ -12,7 +12,7 @@ SEED_HISTORY = timedelta(days=372)
 
 
 def withdraw_old_frequent_releases() -> None:
-    """The feed no longer lists those that a run on an earlier day left behind."""
+    """Cancel the frequent releases of earlier runs, which the source no longer lists."""
     db.session.execute(
         sa.update(EconomicEvent)
         .where(
@@ -24,6 +24,7 @@ def withdraw_old_frequent_releases() -> None:
     )
 
 
+@atomic()
 def seed_data(environment: DevEnvironment) -> None:
     withdraw_old_frequent_releases()
     import_calendar(render_feed(get_utc_now(), SEED_HISTORY), SOURCE_NAME)

@@ -7,7 +7,7 @@ from datetime import datetime
 from typing import NamedTuple
 
 from tickwire.economic_calendar.models import HIGH_IMPACT
-from tickwire.economic_calendar.surprise import is_higher_better
+from tickwire.economic_calendar.titles import is_higher_better
 from tickwire_dev.economic_calendar.schedule import (
     Release,
     list_frequent_releases,
