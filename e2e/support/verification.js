@@ -1,7 +1,9 @@
 /** Drives the Verification screen, which must be open. */
+const { readFileSync } = require('node:fs');
+
 const { expect } = require('@playwright/test');
 
-const PDF = Buffer.from('%PDF-1.7\n%%EOF\n');
+const PDF = readFileSync(require.resolve('../../server/tests/verification/inputs/statement.pdf'));
 
 const getSlot = (page, name) => page.getByRole('group', { name });
 

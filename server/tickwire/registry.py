@@ -33,6 +33,7 @@ from tickwire.strategies import tasks as strategies_tasks
 from tickwire.verification import document_routes as documents
 from tickwire.verification import profile_routes as profiles
 from tickwire.verification import tasks as verification_tasks
+from tickwire.verification.commands import document_commands
 
 BLUEPRINTS = [
     auth.public_blueprint,
@@ -64,6 +65,7 @@ COMMAND_GROUPS = [
     feed_commands,
     news_commands,
     calendar_commands,
+    document_commands,
     staff_commands,
 ]
 

@@ -18,6 +18,12 @@ def path(client):
     return f"/documents/{submit_specimen(client.user.id, DocumentKind.IDENTITY).id}"
 
 
+@pytest.fixture
+def approved_path(console, path):
+    console.post(f"{path}/approve", profile_revision=1)
+    return path
+
+
 def get_document(client):
     (document,) = client.get("/documents").json["items"]
     return document
@@ -109,7 +115,9 @@ def test_staff_cannot_decide_their_own_document(create_console, client, path):
     assert get_document(client)["status"] == "under_review"
 
 
-def test_concurrent_decisions_audit_only_the_winner(app, console, create_console, client, path):
+def test_concurrent_decisions_audit_only_the_committed_one(
+    app, console, create_console, client, path
+):
     colleague = create_console("colleague@example.test")
 
     run_concurrently(
@@ -121,3 +129,31 @@ def test_concurrent_decisions_audit_only_the_winner(app, console, create_console
     )
 
     assert list_staff_actions() == [f"document_{get_document(client)['status']}"]
+
+
+def test_approved_document_offers_revocation(console, approved_path):
+    assert f'action="/backoffice{approved_path}/revoke"' in console.get(approved_path).text
+
+
+def test_revocation_commits_with_its_audit_entry(console, client, approved_path):
+    console.post(f"{approved_path}/revoke", reason="Misspelled.")
+
+    document = get_document(client)
+    assert (document["status"], document["reason"]) == ("rejected", "Misspelled.")
+    assert set(list_staff_actions()) == {"document_approved", "document_revoked"}
+
+
+def test_revocation_needs_a_reason(console, client, approved_path):
+    response = console.post(f"{approved_path}/revoke", reason=" ")
+
+    assert "Tell the client what to correct." in get_text(response)
+    assert get_document(client)["status"] == "approved"
+
+
+def test_new_proof_shows_the_previously_approved_details(console, client, approved_path):
+    save_profile(client.user.id, replace(TEST_DETAILS, last_name="Klient"), replace_identity=True)
+    document = submit_specimen(client.user.id, DocumentKind.IDENTITY)
+
+    text = get_text(console.get(f"/documents/{document.id}"))
+
+    assert "Name Test Client" in text.partition("Previously approved as")[2]

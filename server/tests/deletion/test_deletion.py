@@ -10,8 +10,7 @@ from tests.support import run_concurrently
 from tests.verification.support import submit_file
 from tickwire.auth.service import lock_user
 from tickwire.core.errors import GatewayRefusedError, GatewayUnavailableError, RefusalError
-from tickwire.verification.documents import delete_due_files
-from tickwire.verification.storage import read_file
+from tickwire.verification.storage import delete_due_files, read_file
 from tickwire_dev.trading_platform.bridge import Bridge
 
 

@@ -1,12 +1,18 @@
 import io
 import uuid
+from pathlib import Path
 
+import sqlalchemy as sa
 from PIL import Image
 
+from tickwire.core.database import db
+from tickwire.core.errors import RefusalError
+from tickwire.notifications.models import Notification
 from tickwire.verification.review import approve_document, reject_document
 from tickwire.verification.steps import find_profile
 
-PDF = b"%PDF-1.7\n1 0 obj\n<< /Title (Electricity bill) >>\nendobj\n%%EOF\n"
+INPUT_DIRECTORY = Path(__file__).parent / "inputs"
+PDF = (INPUT_DIRECTORY / "statement.pdf").read_bytes()
 PROFILE = {
     "firstName": "Test",
     "lastName": "Client",
@@ -60,3 +66,15 @@ def reject_file(client, document_id, reason="The bill is too old."):
 
 def get_statuses(client):
     return {item["kind"]: item["status"] for item in client.get("/documents").json["items"]}
+
+
+def get_refusal_reason(function):
+    try:
+        function()
+    except RefusalError as refusal:
+        return refusal.reason
+    return None
+
+
+def list_notifications():
+    return db.session.scalars(sa.select(Notification)).all()

@@ -15,9 +15,9 @@ from tests.verification.support import (
     submit_file,
 )
 from tickwire.core.database import get_utc_now
-from tickwire.verification.documents import delete_due_files, read_document_file
 from tickwire.verification.review import get_submitted_document
 from tickwire.verification.steps import get_missing_steps
+from tickwire.verification.storage import delete_due_files, read_file
 from tickwire_dev.verification.clients import create_verified_user
 
 
@@ -52,6 +52,11 @@ def test_simultaneous_first_saves_all_succeed(app, client):
         "O\u2019Brien",
         "علی\u200cرضا",
         "Raj a/l Muthu",
+        "O\u00b4Brien",
+        "Anne\u2011Marie",
+        "\u05d2\u05f3\u05d5\u05e8\u05d2\u05f3",
+        "\u05d1\u05df\u05be\u05d3\u05d5\u05d3",
+        "阿里•买买提",
     ],
 )
 def test_name_in_any_script_is_kept(client, name):
@@ -69,6 +74,8 @@ def test_single_name_and_address_without_postcode_are_complete(client):
         ("country", "gb", "GB"),
         ("phone", "020 7946 0000", "+442079460000"),
         ("phone", "+44 (0)20 7946-0000", "+442079460000"),
+        ("phone", "+52 1 55 1234 5678", "+525512345678"),
+        ("phone", "\u202a+44 7400\u2011123456\u202c", "+447400123456"),
         ("phone", "00420 601 123 456", "+420601123456"),
         ("phone", "+٩٧١٥٠١٢٣٤٥٦٧", "+971501234567"),
     ],
@@ -149,6 +156,17 @@ def test_changed_address_needs_a_new_proof(client, change):
     assert get_missing_steps(client.user.id) == ["address"]
 
 
+@pytest.mark.parametrize(
+    "change",
+    [{"postcode": "ec1a 1aa"}, {"postcode": "EC1A1AA"}, {"city": "LONDON"}, {"lastName": "CLIENT"}],
+)
+def test_other_letter_case_or_postcode_spacing_keeps_the_proofs(client, change):
+    create_verified_user(client.user.email)
+
+    assert put_profile(client, **change).json.items() >= change.items()
+    assert get_missing_steps(client.user.id) == []
+
+
 def test_changed_name_needs_a_new_proof_of_address(client):
     approve_file(client, submit_file(client))
 
@@ -172,4 +190,4 @@ def test_superseded_proof_is_kept_with_the_address_that_it_proved(client):
     delete_due_files()
 
     document = get_submitted_document(document_id)
-    assert (document.approved_profile["city"], read_document_file(document)) == ("London", PDF)
+    assert (document.approved_profile["city"], read_file(document_id)) == ("London", PDF)

@@ -20,6 +20,7 @@ class AuditAction(StrEnum):
     DOCUMENT_VIEWED = "document_viewed"
     DOCUMENT_APPROVED = "document_approved"
     DOCUMENT_REJECTED = "document_rejected"
+    DOCUMENT_REVOKED = "document_revoked"
     WITHDRAWAL_APPROVED = "withdrawal_approved"
     WITHDRAWAL_REJECTED = "withdrawal_rejected"
     TRANSFER_CLAIMED = "transfer_claimed"

@@ -48,7 +48,11 @@ def erase_app_data(user_id: uuid.UUID) -> None:
     """Erase all but the profile, the approved documents and the live accounts' records."""
     delete_user_registrations(user_id)
     delete_accounts(TradingAccount.user_id == user_id, ~WAS_LIVE)
-    discard_documents(Document.user_id == user_id, Document.status != DocumentStatus.APPROVED)
+    discard_documents(
+        Document.user_id == user_id,
+        Document.status != DocumentStatus.APPROVED,
+        Document.revoked_at.is_(None),
+    )
     for model in NEVER_RETAINED_MODELS:
         db.session.execute(sa.delete(model).filter_by(user_id=user_id))
 

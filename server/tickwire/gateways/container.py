@@ -5,6 +5,11 @@ from typing import cast
 
 from flask import current_app
 
+from tickwire.gateways.document_store import (
+    DocumentStore,
+    DocumentStoreSettings,
+    create_document_store,
+)
 from tickwire.gateways.fix.quote_source import FixQuoteSource
 from tickwire.gateways.fix.settings import FixSettings
 from tickwire.gateways.identity_verifier import (
@@ -28,6 +33,7 @@ from tickwire.gateways.trading_platform import (
 
 
 class GatewaySettings(
+    DocumentStoreSettings,
     FixSettings,
     GoogleSettings,
     MailSettings,
@@ -46,6 +52,7 @@ class Gateways:
     mailer: Mailer
     payment_provider: PaymentProvider
     trading_platform: TradingPlatform
+    document_store: DocumentStore
 
 
 def create_gateways(settings: GatewaySettings) -> Gateways:
@@ -57,6 +64,7 @@ def create_gateways(settings: GatewaySettings) -> Gateways:
         mailer=SmtpMailer(settings),
         payment_provider=HttpPaymentProvider(settings),
         trading_platform=HttpTradingPlatform(settings),
+        document_store=create_document_store(settings.document_storage_url),
     )
 
 

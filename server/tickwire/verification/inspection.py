@@ -1,25 +1,30 @@
-"""Judges an uploaded file by its bytes, and rewrites an image upright and without metadata."""
+"""Checks an uploaded file by its bytes, without blocking the api's event loop."""
 
-import io
-import zlib
-from contextlib import suppress
+import subprocess
+import sys
+import threading
 from dataclasses import dataclass
 from http import HTTPStatus
 
-from PIL import Image, ImageOps
+import gevent
+from PIL import Image
 
 from tickwire.core.errors import RefusalError
+from tickwire.verification import pdf_reader
+from tickwire.verification.images import rewrite_image
+from tickwire.verification.pdf_reader import PdfResult
 
 MAX_FILE_BYTES = 10 * 1024 * 1024
-MAX_IMAGE_PIXELS = 64_000_000
-MAX_STORED_IMAGE_SIZE = (4000, 4000)
-MAX_INFLATED_PDF_BYTES = 256 * 1024 * 1024
-INFLATE_CHUNK_BYTES = 16 * 1024
-JPEG_QUALITY = 90
+MAX_DECODED_PDF_BYTES = 256 * 1024 * 1024
+MAX_PDF_HEADER_OFFSET = 1024
+PDF_TIMEOUT_SECONDS = 10
 
 JPEG_MIME, PNG_MIME, PDF_MIME = "image/jpeg", "image/png", "application/pdf"
-SIGNATURES = {JPEG_MIME: b"\xff\xd8\xff", PNG_MIME: b"\x89PNG\r\n\x1a\n", PDF_MIME: b"%PDF-"}
+ALLOWED_MIMES = [JPEG_MIME, PNG_MIME, PDF_MIME]
 IMAGE_FORMATS = {JPEG_MIME: "JPEG", PNG_MIME: "PNG"}
+
+# Decoding the largest allowed PNG takes about 600 MB.
+decoding_semaphore = threading.BoundedSemaphore(2)
 
 
 @dataclass(frozen=True)
@@ -37,9 +42,9 @@ class FileTooLargeError(RefusalError):
         )
 
 
-class DecompressionBombError(RefusalError):
-    def __init__(self, limit: str) -> None:
-        super().__init__("file_too_complex", f"file decompresses to more than {limit}.")
+class ComplexFileError(RefusalError):
+    def __init__(self, mime: str) -> None:
+        super().__init__("file_too_complex", f"file exceeds the decoding limits of {mime}.")
 
 
 class DamagedFileError(RefusalError):
@@ -52,69 +57,59 @@ def sanitize_file(content: bytes) -> DocumentFile:
     if len(content) > MAX_FILE_BYTES:
         raise FileTooLargeError
     mime = detect_mime(content)
-    if mime == PDF_MIME:
-        check_pdf(content)
-        return DocumentFile(mime, content)
-    try:
-        return DocumentFile(mime, rewrite_image(content, IMAGE_FORMATS[mime]))
-    except Image.DecompressionBombError as error:
-        raise DecompressionBombError(f"{MAX_IMAGE_PIXELS} pixels") from error
-    except Exception as error:  # Pillow's decoders raise many unrelated types on corrupt input.
-        raise DamagedFileError(mime) from error
+    with decoding_semaphore:
+        if mime == PDF_MIME:
+            check_pdf(content)
+            return DocumentFile(mime, content)
+        result = gevent.get_hub().threadpool.apply(rewrite_or_refuse_image, (content, mime))
+    if isinstance(result, RefusalError):
+        raise result
+    return DocumentFile(mime, result)
 
 
 def detect_mime(content: bytes) -> str:
-    for mime, signature in SIGNATURES.items():
-        if content.startswith(signature):
-            return mime
+    if content.startswith(b"\xff\xd8\xff"):
+        return JPEG_MIME
+    if content.startswith(b"\x89PNG\r\n\x1a\n"):
+        return PNG_MIME
+    if b"%PDF-" in content[:MAX_PDF_HEADER_OFFSET]:
+        return PDF_MIME
     raise RefusalError(
         "unsupported_file_type",
         "file must be a JPEG, PNG or PDF.",
-        details={"allowedTypes": list(SIGNATURES)},
+        details={"allowedTypes": ALLOWED_MIMES},
     )
 
 
-def rewrite_image(content: bytes, image_format: str) -> bytes:
-    with Image.open(io.BytesIO(content), formats=[image_format]) as image:
-        # Only the header has been read so far.
-        if image.width * image.height > MAX_IMAGE_PIXELS:
-            raise Image.DecompressionBombError
-        ImageOps.exif_transpose(image, in_place=True)
-        pixels = convert_to_rgb(image)
-    pixels.thumbnail(MAX_STORED_IMAGE_SIZE)
-    pixels.info.clear()
-    output = io.BytesIO()
-    pixels.save(output, image_format, quality=JPEG_QUALITY)
-    return output.getvalue()
+def rewrite_or_refuse_image(content: bytes, mime: str) -> bytes | RefusalError:
+    """Return the image or the refusal; gevent logs a traceback if its thread raises one."""
+    try:
+        return rewrite_image(content, IMAGE_FORMATS[mime])
+    except Image.DecompressionBombError:
+        return ComplexFileError(mime)
+    except Exception:  # Pillow's decoders raise many unrelated types on corrupt input.
+        return DamagedFileError(mime)
 
 
-def convert_to_rgb(image: Image.Image) -> Image.Image:
-    if image.mode == "I;16":
-        # `convert` would clip 16-bit grey levels to 255, which turns a scan white.
-        image = image.point(lambda level: level / 256)
-    return image.convert("RGBA" if image.has_transparency_data else "RGB")
+def run_pdf_reader(content: bytes) -> PdfResult:
+    command = [sys.executable, "-P", pdf_reader.__file__, str(MAX_DECODED_PDF_BYTES)]
+    try:
+        process = subprocess.run(command, input=content, timeout=PDF_TIMEOUT_SECONDS, check=False)
+    except subprocess.TimeoutExpired:
+        return PdfResult.TOO_COMPLEX
+    is_killed = process.returncode < 0
+    return PdfResult.TOO_COMPLEX if is_killed else PdfResult(process.returncode)
 
 
 def check_pdf(content: bytes) -> None:
-    """The server never renders a PDF; the size limit protects the reviewer's browser."""
-    if b"%%EOF" not in content:
+    """Refuse a PDF that the reviewer's browser could not display whole."""
+    # qpdf recovers the first pages of a truncated file, which ends before its last trailer.
+    if max(content.rfind(b"startxref"), content.rfind(b"%%EOF")) < content.rfind(b"endobj"):
         raise DamagedFileError(PDF_MIME)
-    remaining_bytes = MAX_INFLATED_PDF_BYTES
-    for section in content.split(b"endstream"):
-        stream = section.partition(b"stream")[2].lstrip()
-        # A stream may list the Flate filter several times.
-        while stream := inflate_stream(stream, remaining_bytes):
-            remaining_bytes -= len(stream)
-
-
-def inflate_stream(stream: bytes, max_bytes: int) -> bytes:
-    """Inflate `stream` up to its first error; a viewer also reads that far."""
-    decompressor, inflated = zlib.decompressobj(), io.BytesIO()
-    with suppress(zlib.error):
-        for offset in range(0, len(stream), INFLATE_CHUNK_BYTES):
-            inflated.write(decompressor.decompress(stream[offset : offset + INFLATE_CHUNK_BYTES]))
-            if inflated.tell() > max_bytes:
-                raise DecompressionBombError(f"{MAX_INFLATED_PDF_BYTES} bytes")
-            if decompressor.eof:
-                break
-    return inflated.getvalue()
+    match run_pdf_reader(content):
+        case PdfResult.DAMAGED:
+            raise DamagedFileError(PDF_MIME)
+        case PdfResult.TOO_COMPLEX:
+            raise ComplexFileError(PDF_MIME)
+        case PdfResult.PASSWORD_PROTECTED:
+            raise RefusalError("file_password_protected", "file is a PDF that needs a password.")

@@ -8,11 +8,53 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from tickwire.auth.models import User
 from tickwire.core.database import CreatedAt, Model, UuidPrimaryKey, get_utc_now
+from tickwire.core.sweeps import SweptModel
+
+
+class Profile(Model):
+    """A client's personal details. The row exists only once the profile is complete."""
+
+    __tablename__ = "profiles"
+
+    user_id: Mapped[uuid.UUID] = mapped_column(
+        sa.ForeignKey("users.id", ondelete="CASCADE"), primary_key=True
+    )
+    first_name: Mapped[str]
+    last_name: Mapped[str]
+    """Empty for a client who has a single name."""
+    dob: Mapped[date]
+    country: Mapped[str] = mapped_column(sa.String(2))
+    phone: Mapped[str]
+    """In E.164 format."""
+    address_line: Mapped[str]
+    city: Mapped[str]
+    postcode: Mapped[str]
+    """Empty where addresses have none."""
+    revision: Mapped[int] = mapped_column(default=1)
+    """Incremented by each change. A review decision names the revision that it is based on."""
+
+    @property
+    def full_name(self) -> str:
+        return f"{self.first_name} {self.last_name}".strip()
 
 
 class DocumentKind(StrEnum):
     IDENTITY = "identity"
     ADDRESS = "address"
+
+
+PROVED_FIELDS = {
+    DocumentKind.IDENTITY: {"first_name", "last_name", "dob"},
+    DocumentKind.ADDRESS: {
+        "first_name",
+        "last_name",
+        "country",
+        "address_line",
+        "city",
+        "postcode",
+    },
+}
+"""The fields of `Profile` that each kind of document proves."""
 
 
 class DocumentStatus(StrEnum):
@@ -42,7 +84,11 @@ class Document(Model):
         ),
         sa.CheckConstraint("(status = 'rejected') = (reason IS NOT NULL)", name="reason"),
         sa.CheckConstraint("(status = 'uploaded') = (submitted_at IS NULL)", name="submitted_at"),
-        sa.CheckConstraint("superseded_at IS NULL OR status = 'approved'", name="superseded_at"),
+        sa.CheckConstraint(
+            "superseded_at IS NULL OR status = 'approved' OR revoked_at IS NOT NULL",
+            name="superseded_at",
+        ),
+        sa.CheckConstraint("revoked_at IS NULL OR status = 'rejected'", name="revoked_at"),
     )
 
     id: Mapped[UuidPrimaryKey]
@@ -60,47 +106,16 @@ class Document(Model):
     updated_at: Mapped[datetime] = mapped_column(default=get_utc_now, onupdate=get_utc_now)
     submitted_at: Mapped[datetime | None]
     superseded_at: Mapped[datetime | None]
-    """Set when an approved document no longer matches the profile. It stays as a record."""
+    """Set when a document that was approved stops being current. It is kept as a record."""
+    revoked_at: Mapped[datetime | None]
+    """Set when staff turn an approval into a rejection."""
 
     user: Mapped[User] = relationship()
 
 
-class FileDeletion(Model):
-    """A stored file that no document refers to. A sweep deletes it once `due_at` has passed."""
+class FileDeletion(SweptModel):
+    """A stored file that no document refers to. A sweep deletes it."""
 
     __tablename__ = "document_file_deletions"
 
     document_id: Mapped[uuid.UUID] = mapped_column(primary_key=True)
-    due_at: Mapped[datetime] = mapped_column(default=get_utc_now, index=True)
-
-
-NAME_FIELDS = frozenset({"first_name", "last_name"})
-IDENTITY_FIELDS = NAME_FIELDS | {"dob"}
-ADDRESS_FIELDS = frozenset({"country", "address_line", "city", "postcode"})
-
-
-class Profile(Model):
-    """A client's personal details. The row exists only once the profile is complete."""
-
-    __tablename__ = "profiles"
-
-    user_id: Mapped[uuid.UUID] = mapped_column(
-        sa.ForeignKey("users.id", ondelete="CASCADE"), primary_key=True
-    )
-    first_name: Mapped[str]
-    last_name: Mapped[str]
-    """Empty for a client who has a single name."""
-    dob: Mapped[date]
-    country: Mapped[str] = mapped_column(sa.String(2))
-    phone: Mapped[str]
-    """In E.164 format."""
-    address_line: Mapped[str]
-    city: Mapped[str]
-    postcode: Mapped[str]
-    """Empty where addresses have none."""
-    revision: Mapped[int] = mapped_column(default=1)
-    """Incremented by each change. A review decision names the revision that it is based on."""
-
-    @property
-    def full_name(self) -> str:
-        return f"{self.first_name} {self.last_name}".strip()

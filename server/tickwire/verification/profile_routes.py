@@ -4,7 +4,7 @@ from typing import Any
 
 from tickwire.auth.guard import PrivateBlueprint, get_current_user
 from tickwire.verification import profiles
-from tickwire.verification.schemas import ProfileSchema, ProfileUpdateSchema
+from tickwire.verification.profile_schemas import ProfileSchema, ProfileUpdateSchema
 from tickwire.verification.steps import find_profile
 
 FIELD_NAMES = [field.name for field in dataclasses.fields(profiles.PersonalDetails)]
@@ -33,8 +33,10 @@ def get_profile() -> dict[str, Any]:
 @blueprint.put("/profile")
 @blueprint.arguments(ProfileUpdateSchema, as_kwargs=True)
 @blueprint.response(200, ProfileSchema)
-def save_profile(**values: Any) -> dict[str, Any]:
-    """Save the personal details. A changed name or address needs a new proof of address."""
+def save_profile(replace_identity: bool, **values: Any) -> dict[str, Any]:
+    """Save the personal details. A changed name, date of birth or address needs a new proof."""
     user_id = get_current_user().id
-    profiles.save_profile(user_id, profiles.PersonalDetails(**values))
+    profiles.save_profile(
+        user_id, profiles.PersonalDetails(**values), replace_identity=replace_identity
+    )
     return describe_profile(user_id)

@@ -6,11 +6,6 @@ from pydantic_settings import NoDecode
 
 
 class DocumentSettings(BaseModel):
-    document_storage_url: str = Field(
-        pattern=r"^(/|file:///|s3://).",
-        description="Where encrypted documents are stored: an absolute directory, or "
-        "`s3://bucket/prefix` when the server runs on several machines.",
-    )
     document_encryption_keys: Annotated[list[SecretStr], NoDecode] = Field(
         min_length=1,
         description="Comma-separated Fernet keys. The first encrypts new documents; all decrypt.",

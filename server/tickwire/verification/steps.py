@@ -1,4 +1,4 @@
-"""How far a client's verification has come."""
+"""Reads the state of a client's verification steps."""
 
 import uuid
 
@@ -30,6 +30,8 @@ def get_missing_steps(user_id: uuid.UUID) -> list[str]:
     The result holds until the transaction ends if the caller has called `lock_user`.
     """
     documents = get_current_documents(user_id).values()
-    approved_kinds = {each.kind for each in documents if each.status == DocumentStatus.APPROVED}
+    approved_kinds = {
+        document.kind for document in documents if document.status == DocumentStatus.APPROVED
+    }
     profile_steps = [] if find_profile(user_id) else [PROFILE_STEP]
     return profile_steps + [kind.value for kind in DocumentKind if kind not in approved_kinds]

@@ -10,7 +10,7 @@ from PIL import Image, ImageDraw
 
 from tickwire.auth.models import User
 from tickwire.auth.service import upsert_user
-from tickwire.core.database import db
+from tickwire.core.database import atomic, db
 from tickwire.notifications.models import Notification
 from tickwire.verification.documents import submit_document, upload_document
 from tickwire.verification.models import Document, DocumentKind
@@ -50,17 +50,13 @@ def submit_specimen(user_id: uuid.UUID, kind: DocumentKind) -> Document:
 
 
 def create_verified_user(email: str) -> User:
-    """Give the user a profile and fill each empty slot with an approved document."""
+    """Give the user a profile and an approved document of each kind that they lack."""
     user = upsert_user(get_test_identity(email))
     profile = find_profile(user.id) or save_profile(user.id, TEST_DETAILS)
     for kind in DocumentKind:
         if kind not in get_current_documents(user.id):
             approve_document(submit_specimen(user.id, kind).id, profile_revision=profile.revision)
     # The approvals are set-up, so their pushes and mails are not delivered.
-    db.session.execute(
-        sa.delete(Notification).where(
-            Notification.user_id == user.id, Notification.link == "/verification"
-        )
-    )
-    db.session.commit()
+    with atomic():
+        db.session.execute(sa.delete(Notification).filter_by(user_id=user.id, link="/verification"))
     return user

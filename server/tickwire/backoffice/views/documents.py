@@ -3,7 +3,7 @@ import uuid
 from typing import Any
 
 import sqlalchemy as sa
-from flask import Response, request
+from flask import Response, request, url_for
 from flask.typing import ResponseReturnValue
 from flask_admin import expose
 from wtforms import IntegerField, TextAreaField
@@ -14,9 +14,8 @@ from tickwire.backoffice.forms import ConsoleForm
 from tickwire.backoffice.models import AuditAction, Role
 from tickwire.backoffice.security import get_current_member
 from tickwire.backoffice.views.base import QueueView
-from tickwire.core.database import db
-from tickwire.verification import review
-from tickwire.verification.documents import read_document_file
+from tickwire.core.database import atomic
+from tickwire.verification import review, storage
 from tickwire.verification.models import Document, DocumentKind
 from tickwire.verification.steps import find_profile
 
@@ -41,6 +40,14 @@ class ApprovalForm(ConsoleForm):
 class RejectionForm(ApprovalForm):
     reason = TextAreaField(
         "Reason for rejecting",
+        [DataRequired("Tell the client what to correct."), Length(max=review.MAX_REASON_LENGTH)],
+        description="The client reads this as you write it.",
+    )
+
+
+class RevocationForm(ConsoleForm):
+    reason = TextAreaField(
+        "Reason for revoking",
         [DataRequired("Tell the client what to correct."), Length(max=review.MAX_REASON_LENGTH)],
         description="The client reads this as you write it.",
     )
@@ -80,21 +87,21 @@ class DocumentQueueView(QueueView):
 
     @expose("/<uuid:document_id>")
     def show_document(self, document_id: uuid.UUID) -> ResponseReturnValue:
-        return self.render_document(document_id, RejectionForm())
+        return self.render_document(document_id, ApprovalForm())
 
     @expose("/<uuid:document_id>/file")
     def send_file(self, document_id: uuid.UUID) -> ResponseReturnValue:
-        """The view is committed to the audit log before any byte is sent."""
-        document = review.get_submitted_document(document_id)
-        response = Response(read_document_file(document), mimetype=document.mime)
-        audit.add_entry(
-            get_current_member(),
-            AuditAction.DOCUMENT_VIEWED,
-            describe_document(document),
-            subject_id=document.id,
-            client=document.user,
-        )
-        db.session.commit()
+        """Send the file after committing its audit entry."""
+        with atomic():
+            document = review.get_submitted_document(document_id)
+            audit.add_entry(
+                get_current_member(),
+                AuditAction.DOCUMENT_VIEWED,
+                describe_document(document),
+                subject_id=document.id,
+                client=document.user,
+            )
+        response = Response(storage.read_file(document.id), mimetype=document.mime)
         file_name = f"{document.kind}{mimetypes.guess_extension(document.mime)}"
         response.headers.set("Content-Disposition", "inline", filename=file_name)
         return security.set_policy(response, security.FILE_POLICY)
@@ -104,7 +111,7 @@ class DocumentQueueView(QueueView):
         document = review.get_submitted_document(document_id)
         form = ApprovalForm()
         if form.validate():
-            with form.catch_refusal():
+            with form.catch_refusal(), atomic():
                 add_decision(document, AuditAction.DOCUMENT_APPROVED)
                 review.approve_document(document_id, **form.get_values())
                 return self.confirm_change(f"{describe_document(document)} approved.")
@@ -115,10 +122,22 @@ class DocumentQueueView(QueueView):
         document = review.get_submitted_document(document_id)
         form = RejectionForm()
         if form.validate():
-            with form.catch_refusal():
+            with form.catch_refusal(), atomic():
                 add_decision(document, AuditAction.DOCUMENT_REJECTED, form.reason.data)
                 review.reject_document(document_id, **form.get_values())
                 return self.confirm_change(f"{describe_document(document)} rejected.")
+        return self.render_document(document_id, form)
+
+    @expose("/<uuid:document_id>/revoke", methods=("POST",))
+    def revoke_approval(self, document_id: uuid.UUID) -> ResponseReturnValue:
+        document = review.get_submitted_document(document_id)
+        form = RevocationForm()
+        if form.validate():
+            with form.catch_refusal(), atomic():
+                add_decision(document, AuditAction.DOCUMENT_REVOKED, form.reason.data)
+                review.revoke_approval(document_id, **form.get_values())
+                url = url_for(".show_document", document_id=document_id)
+                return self.confirm_change("Approval revoked.", url)
         return self.render_document(document_id, form)
 
     def render_document(self, document_id: uuid.UUID, form: ConsoleForm) -> ResponseReturnValue:
@@ -130,5 +149,8 @@ class DocumentQueueView(QueueView):
             is_own_case=audit.is_own_case(get_current_member(), document.user),
             form=form,
             rejection_form=form if isinstance(form, RejectionForm) else RejectionForm(None),
+            revocation_form=form if isinstance(form, RevocationForm) else RevocationForm(None),
+            is_revocable=review.is_revocable(document),
+            previous_approval=review.find_previous_approval(document),
             suggested_reasons=SUGGESTED_REASONS[document.kind],
         )

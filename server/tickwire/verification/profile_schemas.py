@@ -2,47 +2,17 @@ import unicodedata
 from typing import Any
 
 import phonenumbers
-from flask_smorest.fields import Upload
 from marshmallow import EXCLUDE, ValidationError, fields, validate
 
-from tickwire.core.api.pagination import create_page_schema
-from tickwire.core.api.schemas import ApiSchema, TimeField
-from tickwire.verification.models import DocumentKind, DocumentStatus
-
-
-class DocumentSchema(ApiSchema):
-    id = fields.UUID(required=True)
-    kind = fields.Enum(DocumentKind, by_value=True, required=True)
-    status = fields.Enum(DocumentStatus, by_value=True, required=True)
-    file_uri = fields.Function(
-        lambda document: f"/api/documents/{document.id}/file",
-        required=True,
-        metadata={"type": "string"},
-    )
-    file_name = fields.String(required=True)
-    mime = fields.String(required=True)
-    size_bytes = fields.Integer(required=True)
-    reason = fields.String(required=True, allow_none=True)
-    updated_at = TimeField(required=True)
-
-
-DocumentPageSchema = create_page_schema(DocumentSchema)
-
-
-class UploadFormSchema(ApiSchema):
-    class Meta:
-        unknown = EXCLUDE
-
-    kind = fields.Enum(DocumentKind, by_value=True, required=True)
-
-
-class UploadFileSchema(ApiSchema):
-    file = Upload(required=True)
-
+from tickwire.core.api.schemas import ApiSchema
 
 # Persian and Indic names are spelled with the zero-width non-joiner and joiner.
 JOINERS = "\u200c\u200d"
-NAME_PUNCTUATION = " .,-/@'\u2018\u2019\u00b7\u30fb" + JOINERS
+APOSTROPHES = "'`\u00b4\u2018\u2019\u2032\u05f3\u05f4"
+# Chinese, Japanese and Tibetan separate the parts of a name with a dot.
+NAME_SEPARATORS = "\u00b7\u2022\u2027\u30fb\uff0e\uff65\u0f0b"
+NAME_PUNCTUATION = " .,/@" + APOSTROPHES + NAME_SEPARATORS + JOINERS
+DASH_CATEGORY = "Pd"
 COUNTRIES_WITHOUT_NUMBERING_PLAN = {"AQ", "BV", "GS", "HM", "PN", "TF", "UM"}
 COUNTRIES = sorted(phonenumbers.SUPPORTED_REGIONS | COUNTRIES_WITHOUT_NUMBERING_PLAN)
 
@@ -69,8 +39,11 @@ class CountryField(fields.String):
 
 def validate_name(name: str) -> None:
     """Accept letters and combining marks of any script, and the punctuation of names."""
-    categories = {unicodedata.category(each)[0] for each in name if each not in NAME_PUNCTUATION}
-    if name and categories not in ({"L"}, {"L", "M"}):
+    categories = {
+        unicodedata.category(character) for character in name if character not in NAME_PUNCTUATION
+    }
+    major_categories = {category[0] for category in categories - {DASH_CATEGORY}}
+    if name and major_categories not in ({"L"}, {"L", "M"}):
         raise ValidationError("Must consist of letters, without digits or symbols.")
 
 
@@ -89,6 +62,13 @@ class ProfileUpdateSchema(ApiSchema):
     address_line = LineField(required=True, validate=validate.Length(1, 200))
     city = LineField(required=True, validate=validate.Length(1, 100))
     postcode = LineField(load_default="", validate=validate.Length(max=20))
+    replace_identity = fields.Boolean(
+        load_default=False,
+        metadata={
+            "description": "Permits a change of a locked name or date of birth, after which the "
+            "client sends a new proof of identity."
+        },
+    )
 
 
 class ProfileSchema(ApiSchema):
