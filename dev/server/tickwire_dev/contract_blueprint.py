@@ -23,7 +23,7 @@ class FaultKind(StrEnum):
 
 
 class Fault(Payload):
-    """Spoils the next `count` calls whose path contains `path`. A count of 0 clears the fault."""
+    """Fails the next `count` calls whose path contains `path`. A count of 0 clears the fault."""
 
     kind: FaultKind = FaultKind.TIMEOUT_BEFORE
     count: int = Field(default=1, ge=0)
@@ -52,7 +52,7 @@ class FaultInjector:
         return render_payload(self._fault)
 
     def start_call(self) -> str | None:
-        """Returning a value makes Flask skip the view, so that the call has no effect."""
+        """Return a reply in place of the view's when the call must have no effect."""
         with self._lock:
             if not self._fault.count or self._fault.path not in request.path:
                 return None

@@ -34,7 +34,7 @@ class Records:
 
 @contextmanager
 def open_records(path: Path) -> Iterator[Records]:
-    """One exclusive transaction, which is committed unless the block raises."""
+    """Yield the records in an exclusive transaction, committed unless the block raises."""
     with closing(sqlite3.connect(path, timeout=30)) as connection, connection:
         connection.execute("PRAGMA synchronous = OFF")
         connection.execute("BEGIN IMMEDIATE")

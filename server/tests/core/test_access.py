@@ -119,7 +119,7 @@ def send_request(client, route, owner, options=None):
 
 
 def list_private_values(owner):
-    """Values that only the owner's replies contain."""
+    """Return values that only the owner's replies contain."""
     texts = [owner.user.email, "Owner's pairs", "USD/ZAR", "1 Test Street", '"isFollowed":true']
     return [*texts, *owner.ids.values(), str(owner.user.id), str(owner.event.id)]
 

@@ -35,7 +35,7 @@ REFUSED_EXAMPLE_COUNT = 2
 
 @pytest.fixture
 def operations(app):
-    """In an order that deletes last, so that the other operations find the owner's records."""
+    """Return the operations with deletions last, so that the others find the owner's records."""
     specification = app.extensions["flask-smorest"]["apis"][""]["ext_obj"].spec.to_dict()
     schema = schemathesis.openapi.from_dict(orjson.loads(encode_json(specification)))
     schema.app = app
@@ -45,7 +45,7 @@ def operations(app):
 
 @pytest.fixture
 def known_values(owner):
-    """Values of existing records by parameter name; generated ones would only give 404."""
+    """Return values of existing records by parameter name; generated ones would only give 404."""
     store_bid(1.05)
     import_items(build_item("Euro rises"))
     ids = owner.ids | {

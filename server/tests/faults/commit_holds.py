@@ -5,7 +5,7 @@ from enum import StrEnum, auto
 import psycopg
 
 
-class CommitMoment(StrEnum):
+class CommitPhase(StrEnum):
     BEFORE_COMMIT = auto()
     """The row is written. If the process dies, it is rolled back."""
     DURING_COMMIT = auto()
@@ -21,7 +21,7 @@ CREATE_FUNCTION = """
     END $$
 """
 EVENTS = ["INSERT OR UPDATE OF stage ON transactions", "UPDATE OF fired_at ON alerts"]
-TIMINGS = {CommitMoment.BEFORE_COMMIT: "IMMEDIATE", CommitMoment.DURING_COMMIT: "DEFERRED"}
+TIMINGS = {CommitPhase.BEFORE_COMMIT: "IMMEDIATE", CommitPhase.DURING_COMMIT: "DEFERRED"}
 SELECT_IS_BLOCKING = """
     SELECT EXISTS (
         SELECT FROM pg_locks WHERE NOT granted AND pg_backend_pid() = ANY (pg_blocking_pids(pid))
@@ -36,21 +36,21 @@ class CommitHolds:
         with psycopg.connect(database_url) as connection:
             connection.execute(CREATE_FUNCTION)
         for event in EVENTS:
-            for moment, timing in TIMINGS.items():
+            for phase, timing in TIMINGS.items():
                 with psycopg.connect(database_url) as connection:
                     connection.execute(
-                        f"CREATE CONSTRAINT TRIGGER {moment} AFTER {event} INITIALLY {timing} "
-                        f"FOR EACH ROW EXECUTE FUNCTION wait_for_hold('{moment}')"
+                        f"CREATE CONSTRAINT TRIGGER {phase} AFTER {event} INITIALLY {timing} "
+                        f"FOR EACH ROW EXECUTE FUNCTION wait_for_hold('{phase}')"
                     )
 
-    def add_hold(self, moment, trader, stage):
+    def add_hold(self, phase, trader, stage):
         """Hold the change of a trader's transaction to `stage`, or of their alert to "fired".
 
         Return a function that tells whether a process is being held.
         """
         connection = psycopg.connect(self._database_url, autocommit=True)
         self._connections.append(connection)
-        key = f"{moment}{trader.user.id}{stage}"
+        key = f"{phase}{trader.user.id}{stage}"
         connection.execute("SELECT pg_advisory_lock(hashtext(%s))", [key])
         return lambda: connection.execute(SELECT_IS_BLOCKING).fetchone()[0]
 

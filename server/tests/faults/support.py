@@ -22,7 +22,7 @@ def expire_source_claims():
 
 
 def kill_process(deployment, holds, process):
-    """`kill -9` a process, then let everything that it was waiting for continue."""
+    """Kill `process` with SIGKILL, then release everything that it was waiting for."""
     process.kill()
     deployment.stand_ins.clear_faults()
     holds.release_holds()

@@ -4,7 +4,7 @@ from functools import partial
 
 import pytest
 
-from tests.faults.commit_holds import CommitMoment
+from tests.faults.commit_holds import CommitPhase
 from tests.faults.support import SHARED_DEPLOYMENT, get_id, kill_process
 from tests.stack.deployment import wait_for
 from tests.stack.proxy import Fault
@@ -13,7 +13,7 @@ from tests.stack.trader import Trader, start_in_background
 pytestmark = SHARED_DEPLOYMENT
 
 DEPOSIT_STAGES = ("creating_checkout", "awaiting_payment", "crediting")
-DEPOSIT_STEPS = [(stage, moment) for stage in DEPOSIT_STAGES for moment in CommitMoment]
+DEPOSIT_STEPS = [(stage, phase) for stage in DEPOSIT_STAGES for phase in CommitPhase]
 # The proxy recognizes each of these checkout calls by the amount in its body.
 AMOUNTS_BY_FAULT = {Fault.REQUEST_LOST: 711, Fault.REPLY_LOST: 712}
 
@@ -25,8 +25,8 @@ def hold_checkout_call(deployment, trader, fault):
     return is_held
 
 
-def hold_deposit(holds, trader, stage, moment):
-    is_held = holds.add_hold(moment, trader, stage)
+def hold_deposit(holds, trader, stage, phase):
+    is_held = holds.add_hold(phase, trader, stage)
     if stage == "crediting":
         start_in_background(partial(trader.pay_checkout, get_id(trader.request_deposit())))
     else:
@@ -34,22 +34,22 @@ def hold_deposit(holds, trader, stage, moment):
     return is_held
 
 
-def hold_withdrawal(holds, trader, moment):
-    is_held = holds.add_hold(moment, trader, "awaiting_review")
+def hold_withdrawal(holds, trader, phase):
+    is_held = holds.add_hold(phase, trader, "awaiting_review")
     start_in_background(trader.request_withdrawal)
     return is_held
 
 
 @pytest.fixture(scope="module")
 def traders(deployment, holds):
-    """One trader for each step, all of whose requests one `kill -9` has interrupted."""
+    """Return one trader for each step, whose requests one SIGKILL has interrupted."""
     with deployment.app.app_context():
-        steps = [*DEPOSIT_STEPS, *AMOUNTS_BY_FAULT, *CommitMoment]
+        steps = [*DEPOSIT_STEPS, *AMOUNTS_BY_FAULT, *CommitPhase]
         traders = {step: Trader(deployment) for step in steps}
-        for moment in CommitMoment:
-            traders[moment].deposit_id = traders[moment].complete_deposit()
+        for phase in CommitPhase:
+            traders[phase].deposit_id = traders[phase].complete_deposit()
         checks = [hold_deposit(holds, traders[step], *step) for step in DEPOSIT_STEPS]
-        checks += [hold_withdrawal(holds, traders[moment], moment) for moment in CommitMoment]
+        checks += [hold_withdrawal(holds, traders[phase], phase) for phase in CommitPhase]
         checks += [hold_checkout_call(deployment, traders[each], each) for each in AMOUNTS_BY_FAULT]
         wait_for(lambda: all(is_held() for is_held in checks))
         kill_process(deployment, holds, deployment.api)
@@ -57,9 +57,9 @@ def traders(deployment, holds):
     return traders
 
 
-@pytest.mark.parametrize(("stage", "moment"), DEPOSIT_STEPS)
-def test_deposit_is_credited_once(traders, stage, moment):
-    trader = traders[stage, moment]
+@pytest.mark.parametrize(("stage", "phase"), DEPOSIT_STEPS)
+def test_deposit_is_credited_once(traders, stage, phase):
+    trader = traders[stage, phase]
 
     deposit_id = get_id(trader.request_deposit())
     # A provider whose callback was interrupted does not repeat it here, so the poll must find it.
@@ -81,9 +81,9 @@ def test_deposit_whose_checkout_call_was_interrupted_is_credited_once(traders, f
     assert trader.get_ledger() == (100 + amount, 100 + amount, ["completed"])
 
 
-@pytest.mark.parametrize("moment", CommitMoment)
-def test_withdrawal_is_paid_once(traders, moment):
-    trader = traders[moment]
+@pytest.mark.parametrize("phase", CommitPhase)
+def test_withdrawal_is_paid_once(traders, phase):
+    trader = traders[phase]
 
     withdrawal_id = get_id(trader.request_withdrawal())
     trader.approve_withdrawal(withdrawal_id)

@@ -1,17 +1,17 @@
 import pytest
 
-from tests.faults.commit_holds import CommitMoment
+from tests.faults.commit_holds import CommitPhase
 from tests.faults.support import SHARED_DEPLOYMENT, kill_process
 from tests.stack.deployment import wait_for
 
 pytestmark = SHARED_DEPLOYMENT
 
 
-@pytest.mark.parametrize("moment", CommitMoment)
-def test_standby_takes_over_and_the_interrupted_alert_fires_once(deployment, holds, trader, moment):
+@pytest.mark.parametrize("phase", CommitPhase)
+def test_standby_takes_over_and_the_interrupted_alert_fires_once(deployment, holds, trader, phase):
     standby = deployment.start_process("feed")
     trader.create_alert()
-    is_held = holds.add_hold(moment, trader, "fired")
+    is_held = holds.add_hold(phase, trader, "fired")
     deployment.stand_ins.raise_bid()
     wait_for(is_held)
     standby.wait_for_log("stands by")

@@ -1,8 +1,8 @@
-"""The worker dies at each moment of each step that it carries out."""
+"""The worker dies at each phase of each step that it carries out."""
 
 import pytest
 
-from tests.faults.commit_holds import CommitMoment
+from tests.faults.commit_holds import CommitPhase
 from tests.faults.support import SHARED_DEPLOYMENT, get_id, kill_process
 from tests.funds.support import STAFF_EMAIL
 from tests.stack.deployment import wait_for
@@ -12,16 +12,16 @@ from tickwire.funds.review import claim_bank_transfer, fail_bank_transfer
 
 pytestmark = SHARED_DEPLOYMENT
 
-GATEWAY_MOMENTS = (Fault.REQUEST_LOST, Fault.REPLY_LOST)
+GATEWAY_PHASES = (Fault.REQUEST_LOST, Fault.REPLY_LOST)
 
 
 class Interruption:
-    """Brings one trader to each step, and holds the worker there at `moment`."""
+    """Brings one trader to each step, and holds the worker there at `phase`."""
 
-    def __init__(self, deployment, holds, moment):
+    def __init__(self, deployment, holds, phase):
         self._proxies = deployment.stand_ins.proxies
         self._holds = holds
-        self._moment = moment
+        self._phase = phase
         self.traders = {
             step: Trader(deployment) for step in ("credit", "debit", "refund", "credit_back")
         }
@@ -52,12 +52,12 @@ class Interruption:
         wait_for(lambda: all(is_held() for is_held in checks))
 
     def _add_hold(self, trader, gateway, request_fragment, next_stage):
-        if self._moment in GATEWAY_MOMENTS:
-            return self._proxies[gateway].add_fault(self._moment, request_fragment)
-        return self._holds.add_hold(self._moment, trader, next_stage)
+        if self._phase in GATEWAY_PHASES:
+            return self._proxies[gateway].add_fault(self._phase, request_fragment)
+        return self._holds.add_hold(self._phase, trader, next_stage)
 
 
-@pytest.fixture(scope="module", params=[*GATEWAY_MOMENTS, *CommitMoment])
+@pytest.fixture(scope="module", params=[*GATEWAY_PHASES, *CommitPhase])
 def traders(request, deployment, holds):
     with deployment.app.app_context():
         interruption = Interruption(deployment, holds, request.param)
@@ -96,9 +96,9 @@ def test_failed_withdrawal_is_credited_back_once(traders):
 
 
 def test_interrupted_push_is_repeated_under_the_same_id(deployment, holds):
-    traders = {moment: Trader(deployment) for moment in GATEWAY_MOMENTS}
-    for moment, trader in traders.items():
-        is_held = deployment.stand_ins.proxies["push"].add_fault(moment, trader.device_token)
+    traders = {phase: Trader(deployment) for phase in GATEWAY_PHASES}
+    for phase, trader in traders.items():
+        is_held = deployment.stand_ins.proxies["push"].add_fault(phase, trader.device_token)
         trader.create_alert()
         deployment.stand_ins.raise_bid()
         wait_for(is_held)

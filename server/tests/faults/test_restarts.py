@@ -2,7 +2,7 @@ from contextlib import closing, contextmanager
 
 from redis import Redis
 
-from tests.faults.commit_holds import CommitMoment
+from tests.faults.commit_holds import CommitPhase
 from tests.faults.support import SHARED_DEPLOYMENT, expire_source_claims, get_id
 from tests.faults.workload import ONE_EFFECT_EACH, Workload
 from tests.realtime.support import SocketClient
@@ -33,7 +33,7 @@ def test_postgresql_restart_loses_no_work_in_progress(deployment, holds, trader)
     trader.create_alert()
     deposit_id = get_id(trader.request_deposit())
     is_credit_held = deployment.stand_ins.proxies["platform"].add_fault(Fault.SLOW, deposit_id)
-    is_alert_held = holds.add_hold(CommitMoment.BEFORE_COMMIT, trader, "fired")
+    is_alert_held = holds.add_hold(CommitPhase.BEFORE_COMMIT, trader, "fired")
     previous_bid = deployment.stand_ins.bid
     deployment.stand_ins.raise_bid()
     wait_for(is_alert_held)

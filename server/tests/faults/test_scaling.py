@@ -22,7 +22,7 @@ CLIENT_COUNT = 2000
 
 @pytest.fixture(scope="module")
 def second_api(deployment):
-    """Runs a second worker too, with a beat of its own."""
+    """Run a second api, and a second worker with a beat of its own."""
     worker = deployment.start_process("worker")
     with deployment.run_second_api() as api:
         worker.wait_for_log("ready")

@@ -49,7 +49,7 @@ class Workload:
         return {gateway: self._count_effects(gateway) for gateway in gateways}
 
     def _count_effects(self, gateway):
-        """A push or mail that is repeated under the same id is shown once."""
+        """Count the effects. A push or mail that is repeated under the same id counts once."""
         trader = self._traders.get(gateway)
         match gateway:
             case "quotes":

@@ -25,7 +25,7 @@ METRICS_TOKEN = "metrics-token-that-protects-nothing"
 
 
 def wait_for(get_value):
-    """`wait_until`, with a timeout that allows for starting processes on a loaded machine."""
+    """Call `wait_until` with a timeout that allows for starting processes under load."""
     return wait_until(get_value, TIMEOUT_SECONDS)
 
 
@@ -37,7 +37,7 @@ def encode_variables(settings):
 
 
 def create_listener():
-    """The test owns an api's socket, so that its address survives a restart."""
+    """Create an api's socket in the test process, so that its address survives a restart."""
     return socket.create_server(("127.0.0.1", 0), backlog=4096)
 
 
@@ -143,7 +143,7 @@ class Deployment:
         wait_for(self.is_healthy)
 
     def print_logs(self):
-        """pytest shows this output when a test fails."""
+        """Print each process's last warnings, which pytest shows when a test fails."""
         for process in self.processes:
             lines = [line for line in process.read_log().splitlines() if '"INFO"' not in line]
             print(process.log_path, *lines[-10:], sep="\n")

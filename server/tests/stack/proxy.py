@@ -1,4 +1,4 @@
-"""A TCP proxy on loopback that spoils the traffic between the server and one stand-in."""
+"""A TCP proxy on loopback that injects faults into the traffic between the server and one stand-in."""
 
 import socket
 import threading
@@ -91,7 +91,7 @@ class FaultProxy:
         start_thread(self._accept_connections)
 
     def add_fault(self, fault, fragment=""):
-        """Return a function that tells whether the fault has spoiled a connection yet."""
+        """Return a function that tells whether the fault has affected a connection yet."""
         rule = FaultRule(fault, str(fragment).encode())
         self._rules.append(rule)
         return rule.hit_event.is_set

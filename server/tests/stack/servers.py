@@ -56,7 +56,7 @@ class ServerProcess:
 
 
 def run_redis():
-    """The instance has no persistence, so a restart empties it."""
+    """Run a Redis without persistence, so that a restart empties it."""
     port = str(find_free_port())
     command = ["redis-server", "--bind", "127.0.0.1", "--port", port, "--save", ""]
     return ServerProcess(f"redis://127.0.0.1:{port}/0", command, ["redis-cli", "-p", port, "ping"])

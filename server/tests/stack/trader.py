@@ -55,7 +55,7 @@ class Trader(FundedClient):
     post = partialmethod(request, "POST")
 
     def request_deposit(self, amount=50):
-        """A repeat is a retry: it has the same idempotency key."""
+        """Request a deposit. Every call has the same idempotency key, so a repeat is a retry."""
         return self.post_transaction("deposit", amount, "deposit-key", method="card")
 
     def request_withdrawal(self):
@@ -82,7 +82,7 @@ class Trader(FundedClient):
         db.session.close()
 
     def create_alert(self):
-        """The next `raise_bid` fires it."""
+        """Create an alert that the next `raise_bid` fires."""
         price = round(self.stand_ins.bid + 0.005, 5)
         body = {"type": "price", "symbol": "EUR/USD", "condition": "above", "price": price}
         assert self.post("/alerts", json=body).status_code == 201

@@ -43,7 +43,7 @@ TASK_TIMEOUTS = Timeouts(lock_seconds=5, statement_seconds=60, idle_seconds=60)
 
 
 def get_timeouts() -> Timeouts | None:
-    """Commands, such as migrations and imports, have none."""
+    """Return the timeouts of the current request or task, or None in a CLI command."""
     if has_request_context():
         return REQUEST_TIMEOUTS
     return TASK_TIMEOUTS if current_task else None
@@ -99,7 +99,7 @@ def init_database(app: Flask, url: str) -> None:
 
 
 def create_redis(url: str) -> Redis:
-    """When thousands of clients connect at once, they queue for the pool's connections."""
+    """Create a client whose callers queue for a connection when the pool is exhausted."""
     pool = BlockingConnectionPool.from_url(
         url, max_connections=REDIS_POOL_SIZE, timeout=REDIS_POOL_TIMEOUT_SECONDS, **REDIS_TIMEOUTS
     )

@@ -60,7 +60,7 @@ def enqueue_after_commit(task_name: str) -> None:
 
 
 def register_task(celery_app: celery.Celery, task: Task) -> None:
-    """Unstarted runs of a periodic task expire, so that they do not accumulate."""
+    """Register `task`. Unstarted periodic runs expire, so that they do not accumulate."""
     name, function, interval = task.function.__name__, task.function, task.interval_seconds
     if interval:
         function = limit_concurrent_runs(function)

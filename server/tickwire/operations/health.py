@@ -50,7 +50,7 @@ def get_age_seconds(time: datetime | None) -> float | None:
 
 @cache
 def load_outdated_revisions(migrations_directory: str) -> set[str | None]:
-    """A revision that this release does not know is a later release's, and is not outdated."""
+    """Return the revisions before this release's head; an unknown one is a later release's."""
     scripts = ScriptDirectory(migrations_directory).walk_revisions()
     return {None, *(script.revision for script in scripts if not script.is_head)}
 

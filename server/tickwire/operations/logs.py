@@ -48,7 +48,7 @@ def redact_text(text: str) -> str:
 
 
 def format_message(record: logging.LogRecord) -> str:
-    """Libraries fill an error's template with the exception, the URI or a task's arguments."""
+    """Return the redacted message; a library's error omits its arguments, which quote input."""
     is_library_error = record.exc_info and not record.name.startswith("tickwire")
     message = str(record.msg) if is_library_error else record.getMessage()
     return redact_text(message)

@@ -28,7 +28,7 @@ OPEN_STAGES = [stage for stage, status in STATUS_BY_STAGE.items() if status in O
 
 
 def get_age_value(age_seconds: float | None) -> float:
-    """An unknown age is infinite, so that one threshold also covers a process that never ran."""
+    """Return infinity for an unknown age, so one threshold covers a process that never ran."""
     return math.inf if age_seconds is None else age_seconds
 
 

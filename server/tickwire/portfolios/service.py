@@ -65,7 +65,7 @@ def set_name(portfolio: Portfolio, name: str, portfolios: Sequence[Portfolio]) -
 
 
 def set_symbols(portfolio: Portfolio, symbols: Sequence[str]) -> None:
-    """A symbol that has left the catalogue may stay in `portfolio`, but cannot be added."""
+    """Set the symbols. One that has left the catalogue may stay, but cannot be added."""
     unique_symbols = list(dict.fromkeys(symbols))
     if len(unique_symbols) > MAX_SYMBOL_COUNT:
         raise RefusalError(
@@ -117,7 +117,7 @@ def update_portfolio(
 
 @atomic()
 def reorder_portfolios(user_id: uuid.UUID, ids: Sequence[uuid.UUID]) -> list[Portfolio]:
-    """Portfolios that `ids` omits, such as one just created on another device, go last."""
+    """Order the portfolios by `ids`. Omitted ones, as from another device, go last."""
     portfolios = lock_portfolios(user_id)
     listed_portfolios = [find_portfolio(portfolios, portfolio_id) for portfolio_id in ids]
     ordered_portfolios = list(dict.fromkeys([*listed_portfolios, *portfolios]))

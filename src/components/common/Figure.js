@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { LEFT_TO_RIGHT } from '../../constants/typography';
 import { Text } from './Text';
 
-/** A prominent number with its quieter unit, read as one phrase. */
+/** A prominent number with its unit in secondary text, read as one phrase. */
 export function Figure({ value, unit, variant = 'display', tone }) {
   return (
     <View

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-/** A section's title, with an `action` of `{ label, onPress }` or a quiet `detail` at its end. */
+/** A section's title, with an `action` of `{ label, onPress }` or a secondary `detail` at its end. */
 export function SectionHeader({ title, badge, detail, action, className = '' }) {
   return (
     <View className={`min-h-11 flex-row items-center gap-2 ${className}`}>

@@ -53,7 +53,7 @@ test.each([
   ]);
 });
 
-test('a search without matches says so', async () => {
+test('a search without matches shows the empty state', async () => {
   await renderApp('/markets');
 
   search('bitcoin');

@@ -159,7 +159,7 @@ test('a cold start without a network shows the cached rates under the banner', a
   expect(screen.getByTestId('bid:EUR/USD')).toHaveTextContent('1.08412');
 });
 
-test('an unknown route offers the way home', async () => {
+test('an unknown route links to the Dashboard', async () => {
   await renderApp('/nothing');
 
   expect(screen.getByRole('button', { name: 'Go to Home' })).toBeOnTheScreen();

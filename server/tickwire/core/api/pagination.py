@@ -52,7 +52,7 @@ def encode_cursor(item: object, sort_columns: SortColumns) -> str:
 
 
 def get_value_type(column: InstrumentedAttribute[Any]) -> Any:
-    """PostgreSQL raises an error for an integer parameter that is wider than its column."""
+    """Return the type of a cursor value, bounded to its column's width as PostgreSQL requires."""
     if not isinstance(column.type, sa.Integer):
         return column.type.python_type
     bound = 2**63 if isinstance(column.type, sa.BigInteger) else 2**31

@@ -25,7 +25,7 @@ class ApiSchema(Schema):
 
     @validates_schema
     def reject_nul(self, data: dict[str, Any], **kwargs: Any) -> None:
-        """PostgreSQL cannot store or compare text that contains NUL."""
+        """Refuse text that contains NUL, which PostgreSQL cannot store or compare."""
         for field_name, value in data.items():
             if contains_nul(value):
                 raise ValidationError("Must not contain the NUL character.", field_name)
