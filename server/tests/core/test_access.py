@@ -93,6 +93,7 @@ def build_probes(owner):
         "POST /follows": Probe(404, {"json": account | {"strategyId": str(owner.strategy_id)}}),
         "DELETE /follows/{follow_id}": Probe(404),
         "GET /seminars": Probe(200),
+        "GET /seminars/filter-options": Probe(200),
         "GET /seminars/{seminar_id}": Probe(200),
         "GET /registrations": Probe(200),
         "POST /registrations": Probe(201, {"json": {"seminarId": str(owner.seminar.id)}}),

@@ -1,4 +1,4 @@
-from datetime import timedelta
+from datetime import UTC, datetime, timedelta
 
 import pytest
 
@@ -14,6 +14,7 @@ from tests.seminars.support import (
 from tests.support import capture_room_events, run_concurrently
 from tickwire.core.database import get_utc_now
 from tickwire.core.errors import RefusalError
+from tickwire.core.languages import Language
 from tickwire.seminars.editing import cancel_seminar, list_all_seminars, list_registrants
 from tickwire_dev.verification.clients import create_verified_user
 
@@ -78,6 +79,45 @@ def test_moved_seminar_updates_the_same_calendar_entry(client):
     assert update["sequence"] > original["sequence"]
 
 
+@pytest.mark.parametrize(
+    ("changes", "expected_paragraphs"),
+    [
+        ({"title": "Gold"}, ["New title: Gold (previously Trading the news)"]),
+        (
+            {"starts_at": datetime(2099, 7, 1, 17, tzinfo=UTC), "language": Language.CZECH},
+            [
+                "New start: 1 July 2099, 19:00 (GMT+02:00) "
+                "(previously 1 July 2099, 18:00 (GMT+02:00))",
+                "New language: Czech (previously English)",
+            ],
+        ),
+        ({"venue": "Hall 2"}, ["New location: Hall 2, Prague (previously Hall 1, Prague)"]),
+    ],
+)
+def test_mail_names_what_changed(client, changes, expected_paragraphs):
+    starts_at = datetime(2099, 7, 1, 16, tzinfo=UTC)
+    seminar = add_seminar(starts_at=starts_at, time_zone="Europe/Prague", **IN_PRAGUE)
+    post_registration(client, seminar)
+
+    change_seminar(seminar, **changes)
+
+    assert list_notifications()[-1].body.split("\n\n")[:-1] == expected_paragraphs
+
+
+def test_each_client_reads_the_change_in_their_language(client, other_client):
+    other_client.patch("/me", json={"language": "cs"})
+    seminar = add_seminar()
+    post_registration(client, seminar)
+    post_registration(other_client, seminar)
+
+    change_seminar(seminar, language=Language.POLISH)
+
+    assert {push.body.splitlines()[0] for push in list_notifications("push")} == {
+        "New language: Polish (previously English)",
+        "Nový jazyk: polština (původně angličtina)",
+    }
+
+
 def test_change_is_not_announced_to_a_client_who_cancelled(client, other_client):
     seminar = add_seminar()
     post_registration(client, seminar)
@@ -135,7 +175,9 @@ def test_registrants_are_listed_in_order_with_their_names(client, other_client):
     post_registration(other_client, seminar)
     post_registration(client, seminar)
 
-    assert [(each.email, each.full_name) for each in list_registrants(seminar.id)] == [
+    registrants = list_registrants(seminar.id)
+
+    assert [(registrant.email, registrant.full_name) for registrant in registrants] == [
         ("other@example.test", ""),
         ("client@example.test", "Test Client"),
     ]

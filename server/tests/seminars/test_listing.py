@@ -38,14 +38,28 @@ def test_pages_run_from_the_soonest_seminar(client):
         ("language=cs", ["Workshop"]),
         ("language=cs&language=en", ["Webinar", "Workshop"]),
         ("city=prague", ["Workshop"]),
+        ("city=Brno&city=Prague", ["Workshop"]),
+        ("registered=false", ["Workshop"]),
         ("registered=true", ["Webinar"]),
     ],
 )
-def test_filters(client, query, expected_titles):
+def test_filter_selects_the_matching_seminars(client, query, expected_titles):
     post_registration(client, add_seminar(1, title="Webinar"))
     add_seminar(2, title="Workshop", language=Language.CZECH, **IN_PRAGUE)
 
     assert list_titles(client, query) == expected_titles
+
+
+def test_filter_options_are_the_distinct_values_of_listed_seminars(client):
+    add_seminar()
+    add_seminar(language=Language.CZECH, **IN_PRAGUE)
+    add_seminar(online=False, city="prague")
+    cancel_seminar(add_seminar(online=False, city="Madrid", language=Language.SPANISH).id)
+
+    assert client.get("/seminars/filter-options").json == {
+        "languages": ["cs", "en"],
+        "cities": ["Prague"],
+    }
 
 
 def test_joining_link_is_only_for_registered_clients(client, other_client):

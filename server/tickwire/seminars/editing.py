@@ -1,4 +1,4 @@
-"""The editor's side of seminars. Each change commits once, at its end."""
+"""Creates, changes and cancels seminars for the back office."""
 
 import uuid
 from dataclasses import asdict, dataclass, replace
@@ -11,7 +11,7 @@ from marshmallow import ValidationError, validate
 
 from tickwire.auth.models import User
 from tickwire.core.api.pagination import DEFAULT_PAGE_SIZE, Page, fetch_page
-from tickwire.core.database import db, get_utc_now
+from tickwire.core.database import atomic, db, get_utc_now
 from tickwire.core.errors import RefusalError
 from tickwire.core.languages import Language
 from tickwire.realtime.bus import SEMINARS_ROOM, RoomEvent, publish_after_commit
@@ -34,15 +34,11 @@ MAX_TEXT_LENGTHS = {
     "venue": 200,
     "joining_url": 1000,
 }
-# A change of any other field, such as the description or the seats, is not worth a mail.
-ANNOUNCED_FIELDS = frozenset(
-    {"title", "starts_at", "ends_at", "online", "city", "venue", "joining_url", "language"}
-)
 
 
 @dataclass(frozen=True, kw_only=True)
 class SeminarDetails:
-    """An online seminar needs `joining_url`, any other `city`. Times are timezone-aware."""
+    """The editable fields, with aware times. `online` needs `joining_url`; otherwise `city`."""
 
     title: str
     description: str = ""
@@ -65,7 +61,7 @@ class Registrant(NamedTuple):
 
 
 class InvalidSeminarError(RefusalError):
-    """`details["field"]` names the attribute of `SeminarDetails` that is wrong."""
+    """Refuses the attribute of `SeminarDetails` that `details["field"]` names."""
 
     def __init__(self, field_name: str, message: str, reason: str = "invalid_input") -> None:
         super().__init__(reason, message, details={"field": field_name})
@@ -92,16 +88,17 @@ def list_registrants(seminar_id: uuid.UUID) -> list[Registrant]:
     ]
 
 
-def create_seminar(details: SeminarDetails) -> Seminar:
+@atomic()
+def create_seminar(details: SeminarDetails, seminar_id: uuid.UUID | None = None) -> Seminar:
     details = clean_details(details)
     check_future_start(details)
-    seminar = Seminar(**asdict(details))
+    seminar = Seminar(id=seminar_id or uuid.uuid4(), **asdict(details))
     db.session.add(seminar)
     publish_list_change()
-    db.session.commit()
     return seminar
 
 
+@atomic()
 def update_seminar(seminar_id: uuid.UUID, details: SeminarDetails) -> Seminar:
     details = clean_details(details)
     seminar = get_seminar(seminar_id, lock=True)
@@ -109,23 +106,22 @@ def update_seminar(seminar_id: uuid.UUID, details: SeminarDetails) -> Seminar:
     if details.seats < seminar.taken:
         message = f"Seats cannot be fewer than the {seminar.taken} already taken."
         raise InvalidSeminarError("seats", message, "seats_below_taken")
-    changes = {
-        key: value for key, value in asdict(details).items() if getattr(seminar, key) != value
-    }
-    if "starts_at" in changes:
+    if details.starts_at != seminar.starts_at:
         check_future_start(details)
-    for name, value in changes.items():
+    values = asdict(details)
+    previous_seminar = Seminar(**{name: getattr(seminar, name) for name in values})
+    for name, value in values.items():
         setattr(seminar, name, value)
     seminar.version += 1
-    if changes.keys() & ANNOUNCED_FIELDS and seminar.ends_at > get_utc_now():
-        queue_change_notice(seminar, list_registrant_ids(seminar_id))
+    if seminar.ends_at > get_utc_now():
+        queue_change_notice(seminar, previous_seminar, list_registrant_ids(seminar_id))
     publish_list_change()
-    db.session.commit()
     return seminar
 
 
+@atomic()
 def cancel_seminar(seminar_id: uuid.UUID) -> Seminar:
-    """Registrations stay, so that their holders see the cancellation in the app."""
+    """Cancel and notify. Registrations stay, so that their holders see the cancellation."""
     seminar = get_seminar(seminar_id, lock=True)
     check_not_cancelled(seminar)
     check_not_started(seminar)
@@ -133,7 +129,6 @@ def cancel_seminar(seminar_id: uuid.UUID) -> Seminar:
     seminar.version += 1
     queue_cancellation_notice(seminar, list_registrant_ids(seminar_id))
     publish_list_change()
-    db.session.commit()
     return seminar
 
 

@@ -1,16 +1,19 @@
 """The mails and pushes that registered clients receive, and their calendar attachment."""
 
 import uuid
-from collections.abc import Sequence
-from datetime import UTC
+from collections.abc import Callable, Sequence
+from datetime import UTC, datetime
+from typing import NamedTuple
 from zoneinfo import ZoneInfo
 
 import icalendar
+from babel import Locale
 from babel.dates import format_datetime
 from flask_babel import LazyString, get_locale, lazy_gettext
 
 from tickwire.core.context import get_settings
 from tickwire.core.database import get_utc_now
+from tickwire.core.languages import Language
 from tickwire.core.settings import CoreSettings
 from tickwire.notifications.models import Channel
 from tickwire.notifications.outbox import Message, queue_messages
@@ -19,21 +22,60 @@ from tickwire.seminars.models import Seminar
 MAIL_AND_PUSH = (Channel.MAIL, Channel.PUSH)
 
 
+class AnnouncedDetail(NamedTuple):
+    label: LazyString
+    get_value: Callable[[Seminar], str | datetime]
+
+
+# A change of any other field, such as the description or the seats, is not announced.
+ANNOUNCED_DETAILS = [
+    AnnouncedDetail(lazy_gettext("New title"), lambda seminar: seminar.title),
+    AnnouncedDetail(lazy_gettext("New start"), lambda seminar: seminar.starts_at),
+    AnnouncedDetail(lazy_gettext("New end"), lambda seminar: seminar.ends_at),
+    AnnouncedDetail(lazy_gettext("New location"), lambda seminar: format_location(seminar)),
+    AnnouncedDetail(lazy_gettext("New language"), lambda seminar: seminar.language),
+]
+
+
 def queue_confirmation(seminar: Seminar, user_id: uuid.UUID) -> None:
     title = lazy_gettext("You are registered: %(title)s", title=seminar.title)
     queue_notice(seminar, [user_id], title, describe_attendance(seminar), [Channel.MAIL])
 
 
-def queue_change_notice(seminar: Seminar, user_ids: Sequence[uuid.UUID]) -> None:
+def queue_change_notice(
+    seminar: Seminar, previous_seminar: Seminar, user_ids: Sequence[uuid.UUID]
+) -> None:
+    """Name each announced detail that differs from `previous_seminar`; queue nothing if none."""
+    changed_details = [
+        detail
+        for detail in ANNOUNCED_DETAILS
+        if detail.get_value(seminar) != detail.get_value(previous_seminar)
+    ]
+    if not changed_details:
+        return
+    changes = [describe_change(detail, seminar, previous_seminar) for detail in changed_details]
+    paragraphs = [*changes, describe_attendance(seminar)]
     title = lazy_gettext("Seminar changed: %(title)s", title=seminar.title)
-    queue_notice(seminar, user_ids, title, describe_attendance(seminar), MAIL_AND_PUSH)
+    body = LazyString(lambda: "\n\n".join(map(str, paragraphs)))
+    queue_notice(seminar, user_ids, title, body, MAIL_AND_PUSH)
+
+
+def describe_change(
+    detail: AnnouncedDetail, seminar: Seminar, previous_seminar: Seminar
+) -> LazyString:
+    return lazy_gettext(
+        "%(label)s: %(new)s (previously %(old)s)",
+        label=detail.label,
+        new=LazyString(format_value, detail.get_value(seminar), seminar.time_zone),
+        old=LazyString(format_value, detail.get_value(previous_seminar), seminar.time_zone),
+    )
 
 
 def queue_cancellation_notice(seminar: Seminar, user_ids: Sequence[uuid.UUID]) -> None:
     title = lazy_gettext("Seminar cancelled: %(title)s", title=seminar.title)
     body = lazy_gettext(
         "We are sorry: the seminar on %(time)s will not take place.",
-        time=LazyString(format_start_time, seminar),
+        time=LazyString(format_value, seminar.starts_at, seminar.time_zone),
     )
     queue_notice(seminar, user_ids, title, body, MAIL_AND_PUSH)
 
@@ -46,11 +88,12 @@ def queue_notice(
     channels: Sequence[Channel],
 ) -> None:
     link, attachment = f"/seminar/{seminar.id}", build_calendar_attachment(seminar)
-    queue_messages([Message(each, title, body, link, attachment) for each in user_ids], channels)
+    messages = [Message(user_id, title, body, link, attachment) for user_id in user_ids]
+    queue_messages(messages, channels)
 
 
 def describe_attendance(seminar: Seminar) -> LazyString:
-    time = LazyString(format_start_time, seminar)
+    time = LazyString(format_value, seminar.starts_at, seminar.time_zone)
     if seminar.online:
         return lazy_gettext(
             "The seminar starts on %(time)s. Join it at %(url)s", time=time, url=seminar.joining_url
@@ -58,22 +101,25 @@ def describe_attendance(seminar: Seminar) -> LazyString:
     return lazy_gettext(
         "The seminar starts on %(time)s. The address is %(address)s.",
         time=time,
-        address=format_address(seminar),
+        address=format_location(seminar),
     )
 
 
-def format_start_time(seminar: Seminar) -> str:
-    """Evaluated lazily, so that it is in each recipient's language."""
-    time_zone = ZoneInfo(seminar.time_zone)
-    return format_datetime(seminar.starts_at, "d MMMM y, HH:mm (ZZZZ)", time_zone, get_locale())
+def format_value(value: str | datetime, time_zone: str) -> str:
+    """Format `value` in the current locale. Wrap it in `LazyString` to get each recipient's."""
+    if isinstance(value, datetime):
+        return format_datetime(value, "d MMMM y, HH:mm (ZZZZ)", ZoneInfo(time_zone), get_locale())
+    if isinstance(value, Language):
+        return str(Locale(value).get_language_name(get_locale()))
+    return value
 
 
-def format_address(seminar: Seminar) -> str:
-    return ", ".join(part for part in (seminar.venue, seminar.city) if part)
+def format_location(seminar: Seminar) -> str:
+    return seminar.joining_url or ", ".join(part for part in (seminar.venue, seminar.city) if part)
 
 
 def build_calendar_attachment(seminar: Seminar) -> str:
-    """A calendar replaces its entry when it gets the same UID with a higher SEQUENCE."""
+    """Return an iCalendar event. Its UID and higher SEQUENCE replace an earlier one."""
     event = icalendar.Event()
     event.add("uid", f"{seminar.id}@{get_settings(CoreSettings).public_url.host}")
     event.add("sequence", seminar.version)
@@ -82,7 +128,7 @@ def build_calendar_attachment(seminar: Seminar) -> str:
     event.add("dtend", seminar.ends_at.astimezone(UTC))
     event.add("summary", seminar.title)
     event.add("description", seminar.description)
-    event.add("location", seminar.joining_url or format_address(seminar))
+    event.add("location", format_location(seminar))
     event.add("status", "CANCELLED" if seminar.cancelled else "CONFIRMED")
     calendar = icalendar.Calendar()
     calendar.add("prodid", "-//Tickwire//Seminars//EN")

@@ -9,6 +9,7 @@ from tickwire.seminars.schemas import (
     RegistrationPageSchema,
     RegistrationRequestSchema,
     RegistrationSchema,
+    SeminarFilterOptionsSchema,
     SeminarPageSchema,
     SeminarQuerySchema,
     SeminarSchema,
@@ -23,6 +24,13 @@ blueprint = PrivateBlueprint("seminars", __name__)
 def list_seminars(**query: Any) -> Page[service.SeminarView]:
     """List upcoming seminars, soonest first."""
     return service.list_seminars(get_current_user().id, **query)
+
+
+@blueprint.get("/seminars/filter-options")
+@blueprint.response(200, SeminarFilterOptionsSchema)
+def get_filter_options() -> service.FilterOptions:
+    """Get the languages and cities of the listed seminars."""
+    return service.get_filter_options(get_current_user().id)
 
 
 @blueprint.get("/seminars/<uuid:seminar_id>")

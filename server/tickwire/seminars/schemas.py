@@ -29,8 +29,15 @@ class SeminarSchema(ApiSchema):
 class SeminarQuerySchema(PageQuerySchema):
     online = fields.Boolean()
     language = fields.List(fields.Enum(Language, by_value=True))
-    city = fields.String(validate=validate.Length(max=100))
+    city = fields.List(
+        fields.String(validate=validate.Length(max=100)), validate=validate.Length(max=100)
+    )
     registered = fields.Boolean()
+
+
+class SeminarFilterOptionsSchema(ApiSchema):
+    languages = fields.List(fields.Enum(Language, by_value=True), required=True)
+    cities = fields.List(fields.String(), required=True)
 
 
 class RegistrationRequestSchema(ApiSchema):

@@ -10,7 +10,7 @@ from sqlalchemy.dialects.postgresql import insert
 
 from tickwire.auth.service import lock_user
 from tickwire.core.api.pagination import Page, fetch_page
-from tickwire.core.database import db, get_utc_now
+from tickwire.core.database import atomic, db, get_utc_now
 from tickwire.core.errors import NotFoundError, RefusalError
 from tickwire.core.languages import Language
 from tickwire.realtime.bus import (
@@ -23,6 +23,7 @@ from tickwire.seminars.messages import queue_confirmation
 from tickwire.seminars.models import Registration, RegistrationStatus, Seminar
 
 IS_REGISTERED = Registration.status == RegistrationStatus.REGISTERED
+CITY_KEY = sa.func.lower(Seminar.city)
 
 
 @dataclass(frozen=True)
@@ -38,6 +39,39 @@ class SeminarView:
         return self.seminar.joining_url if may_join else None
 
 
+@dataclass(frozen=True)
+class FilterOptions:
+    languages: list[Language]
+    cities: list[str]
+
+
+def build_seat_condition(user_id: uuid.UUID) -> sa.ColumnElement[bool]:
+    """Match the seminars in which the user holds a seat."""
+    return Seminar.id.in_(
+        sa.select(Registration.seminar_id).where(Registration.user_id == user_id, IS_REGISTERED)
+    )
+
+
+def build_listing_condition(user_id: uuid.UUID) -> sa.ColumnElement[bool]:
+    """Match upcoming seminars, and the user's own running or cancelled ones until they end."""
+    now = get_utc_now()
+    is_open = ~Seminar.cancelled & (Seminar.starts_at > now)
+    return (Seminar.ends_at > now) & (is_open | build_seat_condition(user_id))
+
+
+def get_filter_options(user_id: uuid.UUID) -> FilterOptions:
+    """Return the listed seminars' languages and cities. Letter case does not distinguish cities."""
+    is_listed = build_listing_condition(user_id)
+    languages = sa.select(Seminar.language).where(is_listed).distinct()
+    cities = (
+        sa.select(sa.func.min(Seminar.city.collate("C"), type_=sa.Text))
+        .where(is_listed, ~Seminar.online)
+        .group_by(CITY_KEY)
+        .order_by(CITY_KEY)
+    )
+    return FilterOptions(sorted(db.session.scalars(languages)), list(db.session.scalars(cities)))
+
+
 def list_seminars(
     user_id: uuid.UUID,
     *,
@@ -45,24 +79,20 @@ def list_seminars(
     cursor: str | None,
     online: bool | None = None,
     language: Sequence[Language] = (),
-    city: str | None = None,
+    city: Sequence[str] = (),
     registered: bool | None = None,
 ) -> Page[SeminarView]:
-    """List upcoming seminars, and the user's own running or cancelled ones until they end."""
-    now = get_utc_now()
-    is_own = Seminar.id.in_(
-        sa.select(Registration.seminar_id).where(Registration.user_id == user_id, IS_REGISTERED)
-    )
-    is_open = ~Seminar.cancelled & (Seminar.starts_at > now)
-    statement = sa.select(Seminar).where(Seminar.ends_at > now, is_open | is_own)
+    """List the seminars that match every given filter, soonest first."""
+    statement = sa.select(Seminar).where(build_listing_condition(user_id))
     if online is not None:
         statement = statement.where(Seminar.online == online)
     if language:
         statement = statement.where(Seminar.language.in_(language))
-    if city:
-        statement = statement.where(sa.func.lower(Seminar.city) == sa.func.lower(city.strip()))
+    if city_keys := [sa.func.lower(name.strip()) for name in city if name]:
+        statement = statement.where(CITY_KEY.in_(city_keys))
     if registered is not None:
-        statement = statement.where(is_own if registered else ~is_own)
+        has_seat = build_seat_condition(user_id)
+        statement = statement.where(has_seat if registered else ~has_seat)
     page = fetch_page(statement, [Seminar.starts_at, Seminar.id], limit=limit, cursor=cursor)
     return Page(create_views(user_id, page.items), page.next_cursor)
 
@@ -101,6 +131,7 @@ def find_registration(
     return db.session.scalar(statement, execution_options={"populate_existing": True})
 
 
+@atomic()
 def register_user(user_id: uuid.UUID, seminar_id: uuid.UUID) -> Registration:
     """Take a seat. Repeating the call returns the same registration and takes no other seat."""
     lock_user(user_id)
@@ -112,7 +143,6 @@ def register_user(user_id: uuid.UUID, seminar_id: uuid.UUID) -> Registration:
         change_taken_seats(seminar, +1)
         queue_confirmation(seminar, user_id)
         publish_user_change(user_id, "seminars", "registrations")
-    db.session.commit()
     return registration
 
 
@@ -150,6 +180,7 @@ def check_seat_available(seminar: Seminar) -> None:
         )
 
 
+@atomic()
 def cancel_registration(user_id: uuid.UUID, registration_id: uuid.UUID) -> Registration:
     """Free the seat. Repeating the call frees no other seat."""
     lock_user(user_id)
@@ -162,17 +193,17 @@ def cancel_registration(user_id: uuid.UUID, registration_id: uuid.UUID) -> Regis
         registration.status = RegistrationStatus.CANCELLED
         change_taken_seats(seminar, -1)
         publish_user_change(user_id, "seminars", "registrations")
-    db.session.commit()
     return registration
 
 
+@atomic()
 def delete_user_registrations(user_id: uuid.UUID) -> None:
-    """Free all of the user's seats and delete their registrations. The caller commits."""
+    """Delete the user's registrations, and free their seats in seminars that have not started."""
     lock_user(user_id)
     statement = (
         sa.select(Seminar)
         .join(Registration)
-        .where(Registration.user_id == user_id, IS_REGISTERED)
+        .where(Registration.user_id == user_id, IS_REGISTERED, Seminar.starts_at > get_utc_now())
         .order_by(Seminar.id)
         .with_for_update(of=Seminar)
         .execution_options(populate_existing=True)

@@ -43,6 +43,7 @@ export function RegistrationActions({ seminar, status }) {
   const isOffline = useIsOffline();
   const mutation = useCreateRegistration();
   const [idToCancel, setIdToCancel] = useState(null);
+  const isRefusalOutdated = status === 'open' && mutation.error?.reason === 'seminar_full';
 
   function registerForSeminar() {
     mutation.mutate(id, { onSuccess: () => showSuccess(t('seminars.registered')) });
@@ -55,7 +56,7 @@ export function RegistrationActions({ seminar, status }) {
 
   return (
     <>
-      {!registrationId && mutation.error && (
+      {!registrationId && mutation.error && !isRefusalOutdated && (
         <FieldError message={getErrorMessage(mutation.error)} />
       )}
       {!registrationId && (

@@ -3,16 +3,20 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useSeminarFilterOptions } from '../../hooks/seminars/useSeminars';
 import { findLanguage } from '../../i18n/languages';
-import { listDistinctCities, SEMINAR_SCOPES } from '../../utils/seminars/seminars';
+import { countSelectedOptions, SEMINAR_SCOPES } from '../../utils/seminars/seminars';
 import { Button } from '../common/Button';
 import { Chip, ChipGroup } from '../common/Chip';
 import { Field } from '../common/Field';
 import { IconButton } from '../common/IconButton';
+import { QueryBoundary } from '../common/QueryBoundary';
 import { SegmentedControl } from '../common/SegmentedControl';
 import { Sheet } from '../common/Sheet';
 
-function ChipsField({ label, values, selectedValues, getLabel = String, onChange }) {
+/** Shows `options`, and any of `selectedValues` that is no longer one, so that it can be removed. */
+function ChipsField({ label, options, selectedValues, getLabel = String, onChange }) {
+  const values = [...new Set([...options, ...selectedValues])];
   if (values.length === 0) return null;
 
   function toggleValue(value) {
@@ -37,19 +41,44 @@ function ChipsField({ label, values, selectedValues, getLabel = String, onChange
   );
 }
 
-/** The scope, and a sheet of the languages and cities of `seminars`. Each change applies at once. */
-export function SeminarFilters({ seminars, filter, onChange }) {
+function OptionFields({ filter, onChange }) {
+  const { t } = useTranslation();
+  const query = useSeminarFilterOptions();
+  return (
+    <QueryBoundary compact query={query} errorTitle={t('seminars.loadError')}>
+      {(options) => (
+        <>
+          <ChipsField
+            label={t('seminars.language')}
+            options={options.languages}
+            selectedValues={filter.languages}
+            getLabel={(code) => findLanguage(code).name}
+            onChange={(languages) => onChange({ languages })}
+          />
+          <ChipsField
+            label={t('seminars.city')}
+            options={options.cities}
+            selectedValues={filter.cities}
+            onChange={(cities) => onChange({ cities })}
+          />
+        </>
+      )}
+    </QueryBoundary>
+  );
+}
+
+/** The scope, and a sheet of languages and cities. Each change applies at once. */
+export function SeminarFilters({ filter, onChange }) {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
-  const { scope, languages, cities } = filter;
-  const selectedCount = languages.length + cities.length;
+  const selectedCount = countSelectedOptions(filter);
   const updateFilter = (changes) => onChange({ ...filter, ...changes });
 
   return (
     <View className="mx-4 mb-3 flex-row items-center gap-2">
       <SegmentedControl
         options={SEMINAR_SCOPES.map((value) => ({ value, label: t(`seminars.scopes.${value}`) }))}
-        value={scope}
+        value={filter.scope}
         onChange={(value) => updateFilter({ scope: value })}
         className="flex-1"
       />
@@ -60,19 +89,7 @@ export function SeminarFilters({ seminars, filter, onChange }) {
         onPress={() => setIsOpen(true)}
       />
       <Sheet visible={isOpen} title={t('calendar.filters')} onClose={() => setIsOpen(false)}>
-        <ChipsField
-          label={t('seminars.language')}
-          values={[...new Set([...seminars.map(({ language }) => language), ...languages])]}
-          selectedValues={languages}
-          getLabel={(code) => findLanguage(code).name}
-          onChange={(values) => updateFilter({ languages: values })}
-        />
-        <ChipsField
-          label={t('seminars.city')}
-          values={listDistinctCities([...cities, ...seminars.map(({ city }) => city)])}
-          selectedValues={cities}
-          onChange={(values) => updateFilter({ cities: values })}
-        />
+        <OptionFields filter={filter} onChange={updateFilter} />
         <View className="flex-row gap-3">
           <Button
             variant="secondary"

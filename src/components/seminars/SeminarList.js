@@ -5,8 +5,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useSeminars } from '../../hooks/seminars/useSeminars';
-import { DEFAULT_SEMINAR_FILTER, filterSeminars } from '../../utils/seminars/seminars';
+import { loadNextPage } from '../../services/cache/paging';
+import { countSelectedOptions, DEFAULT_SEMINAR_FILTER } from '../../utils/seminars/seminars';
 import { EmptyState } from '../common/EmptyState';
+import { NextPageFooter } from '../common/NextPageFooter';
 import { PullToRefresh } from '../common/PullToRefresh';
 import { QueryBoundary } from '../common/QueryBoundary';
 import { Skeleton, SkeletonBlock } from '../common/Skeleton';
@@ -16,72 +18,75 @@ import { SeminarFilters } from './SeminarFilters';
 
 const skeleton = (
   <Skeleton className="gap-3 px-4">
-    <SkeletonBlock className="h-11" />
     {Array.from({ length: 4 }, (_, index) => (
       <SkeletonBlock key={index} className="h-36" />
     ))}
   </Skeleton>
 );
 
-function FilteredSeminars({ seminars, onRefresh }) {
+function EmptySeminarList({ query, filter, onClearFilter }) {
   const { t } = useTranslation();
-  const [filter, setFilter] = useState(DEFAULT_SEMINAR_FILTER);
-  const matches = filterSeminars(seminars, filter);
-  const lacksRegistrations =
-    filter.scope === 'registered' && !seminars.some(({ registrationId }) => registrationId);
-
+  const scope = countSelectedOptions(filter) === 0 ? filter.scope : null;
+  if (scope === 'all') {
+    return (
+      <EmptyState
+        icon={GraduationCap}
+        title={t('seminars.emptyTitle')}
+        message={t('seminars.emptyMessage')}
+        action={{
+          label: t('news.refresh'),
+          loading: query.isFetching,
+          onPress: () => query.refetch(),
+        }}
+      />
+    );
+  }
   return (
-    <>
-      <SeminarFilters seminars={seminars} filter={filter} onChange={setFilter} />
-      {matches.length > 0 ? (
-        <FlashList
-          key={JSON.stringify(filter)}
-          data={matches}
-          keyExtractor={({ id }) => id}
-          renderItem={({ item }) => <SeminarCard seminar={item} />}
-          maintainVisibleContentPosition={{ disabled: true }}
-          refreshControl={<PullToRefresh onRefresh={onRefresh} />}
-          ListFooterComponent={
-            <Text variant="caption" tone="textSecondary" align="center" className="px-4 pb-6">
-              {t('seminars.timeZoneHint')}
-            </Text>
-          }
-        />
-      ) : (
-        <EmptyState
-          icon={lacksRegistrations ? GraduationCap : SearchX}
-          title={lacksRegistrations ? t('seminars.noRegistrations') : t('seminars.noMatches')}
-          action={{
-            label: t('seminars.showAll'),
-            onPress: () => setFilter(DEFAULT_SEMINAR_FILTER),
-          }}
-        />
-      )}
-    </>
+    <EmptyState
+      icon={scope === 'registered' ? GraduationCap : SearchX}
+      title={scope === 'registered' ? t('seminars.noRegistrations') : t('seminars.noMatches')}
+      action={{ label: t('seminars.showAll'), onPress: onClearFilter }}
+    />
   );
 }
 
 export function SeminarList() {
   const { t } = useTranslation();
-  const query = useSeminars();
+  const [filter, setFilter] = useState(DEFAULT_SEMINAR_FILTER);
+  const query = useSeminars(filter);
+
+  function renderSeminars(seminars) {
+    if (seminars.length === 0) {
+      const clearFilter = () => setFilter(DEFAULT_SEMINAR_FILTER);
+      return <EmptySeminarList query={query} filter={filter} onClearFilter={clearFilter} />;
+    }
+    return (
+      <FlashList
+        key={JSON.stringify(filter)}
+        data={seminars}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => <SeminarCard seminar={item} />}
+        maintainVisibleContentPosition={{ disabled: true }}
+        refreshControl={<PullToRefresh onRefresh={query.refetch} />}
+        onEndReached={() => loadNextPage(query)}
+        ListFooterComponent={
+          <>
+            <NextPageFooter query={query} />
+            <Text variant="caption" tone="textSecondary" align="center" className="px-4 pb-6">
+              {t('seminars.timeZoneHint')}
+            </Text>
+          </>
+        }
+      />
+    );
+  }
+
   return (
-    <QueryBoundary query={query} errorTitle={t('seminars.loadError')} skeleton={skeleton}>
-      {(seminars) =>
-        seminars.length > 0 ? (
-          <FilteredSeminars seminars={seminars} onRefresh={query.refetch} />
-        ) : (
-          <EmptyState
-            icon={GraduationCap}
-            title={t('seminars.emptyTitle')}
-            message={t('seminars.emptyMessage')}
-            action={{
-              label: t('news.refresh'),
-              loading: query.isFetching,
-              onPress: () => query.refetch(),
-            }}
-          />
-        )
-      }
-    </QueryBoundary>
+    <>
+      <SeminarFilters filter={filter} onChange={setFilter} />
+      <QueryBoundary query={query} errorTitle={t('seminars.loadError')} skeleton={skeleton}>
+        {renderSeminars}
+      </QueryBoundary>
+    </>
   );
 }

@@ -1,13 +1,16 @@
 import { isSameDay } from 'date-fns/isSameDay';
+import { isThisYear } from 'date-fns/isThisYear';
 
 import { formatDate } from '../../i18n/dates';
 import { i18n } from '../../i18n/index';
 
+const formatDateTime = (time) => formatDate(time, isThisYear(time) ? 'weekdayTime' : 'fullTime');
+
 /** The start and the end in the phone's time zone; the end has its date only if that differs. */
 export function formatSchedule({ startsAt, endsAt }) {
   return i18n.t('seminars.schedule', {
-    start: formatDate(startsAt, 'weekdayTime'),
-    end: formatDate(endsAt, isSameDay(startsAt, endsAt) ? 'time' : 'weekdayTime'),
+    start: formatDateTime(startsAt),
+    end: isSameDay(startsAt, endsAt) ? formatDate(endsAt, 'time') : formatDateTime(endsAt),
   });
 }
 

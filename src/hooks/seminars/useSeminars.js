@@ -4,13 +4,15 @@ import {
   cancelRegistration,
   createRegistration,
   fetchSeminar,
+  fetchSeminarFilterOptions,
   fetchSeminars,
 } from '../../services/api/seminars';
 import { getUserKey, queryClient, refetchUserResources } from '../../services/cache/queryClient';
-import { applySeatUpdate } from '../../utils/seminars/seminars';
+import { flattenPages } from '../../utils/common/pages';
+import { applySeatUpdate, buildSeminarParams } from '../../utils/seminars/seminars';
 import { useAction } from '../common/useAction';
 import { useRefetchOnFocus, useRooms, useSocketEvent } from '../common/useSocket';
-import { useUserQuery } from '../session/useSession';
+import { usePagedUserQuery, useUserQuery } from '../session/useSession';
 
 const LIST_KEY = ['seminars', 'list'];
 const SEAT_UPDATES_KEY = ['seminarSeats'];
@@ -35,14 +37,29 @@ function useSeatUpdates() {
   return useQuery({ queryKey: SEAT_UPDATES_KEY, queryFn: skipToken, initialData: {} }).data;
 }
 
-/** The query of the upcoming seminars, soonest first, with live seat counts. */
-export function useSeminars() {
+function findListedSeminar(id) {
+  return queryClient
+    .getQueriesData({ queryKey: getUserKey(...LIST_KEY) })
+    .flatMap(([, data]) => (data ? flattenPages(data) : []))
+    .find((seminar) => seminar.id === id);
+}
+
+/** The paged query of the seminars that match `filter`, soonest first, with live seat counts. */
+export function useSeminars(filter) {
   const updates = useSeatUpdates();
-  return useUserQuery({
-    queryKey: LIST_KEY,
-    queryFn: async () => (await fetchSeminars()).items,
-    select: (seminars) => seminars.map((seminar) => applySeatUpdate(seminar, updates[seminar.id])),
+  return usePagedUserQuery({
+    queryKey: [...LIST_KEY, filter],
+    fetchPage: (cursor) => fetchSeminars({ ...buildSeminarParams(filter), cursor }),
+    select: (data) =>
+      flattenPages(data).map((seminar) => applySeatUpdate(seminar, updates[seminar.id])),
     staleTime: 0,
+  });
+}
+
+export function useSeminarFilterOptions() {
+  return useUserQuery({
+    queryKey: ['seminars', 'filterOptions'],
+    queryFn: fetchSeminarFilterOptions,
   });
 }
 
@@ -52,8 +69,7 @@ export function useSeminar(id) {
   return useUserQuery({
     queryKey: ['seminars', 'detail', id],
     queryFn: () => fetchSeminar(id),
-    initialData: () =>
-      queryClient.getQueryData(getUserKey(...LIST_KEY))?.find((seminar) => seminar.id === id),
+    initialData: () => findListedSeminar(id),
     select: (seminar) => applySeatUpdate(seminar, updates[seminar.id]),
     staleTime: 0,
   });

@@ -1,10 +1,11 @@
 /** @typedef {import('./types').components['schemas']} Schemas */
 import { api } from './client';
 
-const MAX_SEMINAR_COUNT = 1000;
-
 /** @returns {Promise<Schemas['SeminarPage']>} */
-export const fetchSeminars = () => api.get('/seminars', { params: { limit: MAX_SEMINAR_COUNT } });
+export const fetchSeminars = (params) => api.get('/seminars', { params });
+
+/** @returns {Promise<Schemas['SeminarFilterOptions']>} */
+export const fetchSeminarFilterOptions = () => api.get('/seminars/filter-options');
 
 /** @returns {Promise<Schemas['Seminar']>} */
 export const fetchSeminar = (id) => api.get(`/seminars/${encodeURIComponent(id)}`);

@@ -1,3 +1,5 @@
+import { isDeepStrictEqual } from 'node:util';
+
 import { screen } from 'expo-router/testing-library';
 
 import { socketServer } from '../../support/fakeSocket';
@@ -42,9 +44,20 @@ const LAST_SEAT_EVENT = { id: 'w1', seats: 20, taken: 20, version: 6 };
 const getButton = (name) => screen.getByRole('button', { name });
 const mockSeminar = (fields) => server.onGet('/seminars/w1').reply(200, { ...WEBINAR, ...fields });
 
-function openList() {
-  server.onGet('/seminars').reply(200, createPage([WEBINAR, WORKSHOP]));
+function openList(firstPage = createPage([WEBINAR, WORKSHOP])) {
+  server.onGet('/seminars').reply(200, firstPage);
+  server
+    .onGet('/seminars/filter-options')
+    .reply(200, { languages: ['en', 'pl'], cities: ['Warszawa'] });
   return renderApp('/seminars', { signedIn: true });
+}
+
+/** Replies with `seminars` to a list request that has `expectedParams`, and with none otherwise. */
+function mockList(expectedParams, seminars) {
+  server.onGet('/seminars').reply(({ params }) => {
+    const isMatch = isDeepStrictEqual({ ...params, ...expectedParams }, params);
+    return [200, createPage(isMatch ? seminars : [])];
+  });
 }
 
 function openSeminar(fields) {
@@ -65,22 +78,68 @@ test('a row shows the location, the language and the free seats', async () => {
   );
 });
 
-test('the scope filters the list', async () => {
-  await openList();
+test.each([
+  ['2027', /Tue 12 Jan, /],
+  ['2028', /12 Jan 2028, /],
+])('a row of %s shows the year only if it is not the current one', async (year, expectedText) => {
+  const times = { startsAt: `${year}-01-12T12:00:00Z`, endsAt: `${year}-01-12T13:00:00Z` };
 
-  await press('Online', 'tab');
+  await openList(createPage([{ ...WEBINAR, ...times }]));
 
-  expect(screen.getByRole('link')).toHaveTextContent(/Trading the jobs report/);
+  expect(screen.getByRole('link')).toHaveTextContent(expectedText);
 });
 
-test.each(['Polski', 'Warszawa'])('the %s chip filters the list', async (name) => {
+test.each([
+  ['Online', { online: true }],
+  ['In person', { online: false }],
+  ['Mine', { registered: true }],
+])('the %s scope requests %j', async (name, expectedParams) => {
+  await openList();
+  mockList(expectedParams, [WORKSHOP]);
+
+  await press(name, 'tab');
+
+  expect(screen.getByRole('link')).toHaveTextContent(/Banki centralne/);
+});
+
+test.each([
+  ['Polski', { language: ['pl'] }],
+  ['Warszawa', { city: ['Warszawa'] }],
+])('the %s chip requests %j', async (name, expectedParams) => {
   await openList();
   await press('Filters');
+  mockList(expectedParams, [WORKSHOP]);
 
   await press(name, 'checkbox');
   await press('Show seminars');
 
   expect(screen.getByRole('link')).toHaveTextContent(/Banki centralne/);
+});
+
+test('the next page is appended to the list', async () => {
+  server
+    .onGet('/seminars')
+    .reply(({ params }) => [
+      200,
+      params.cursor === 'second' ? createPage([WORKSHOP]) : createPage([WEBINAR], 'second'),
+    ]);
+
+  await renderApp('/seminars', { signedIn: true });
+  await advanceTime();
+
+  expect(screen.getAllByRole('link')).toHaveLength(2);
+});
+
+test.each([
+  ['All', 'No upcoming seminars'],
+  ['Online', 'No seminar matches your filters'],
+  ['Mine', 'You haven’t registered for a seminar'],
+])('the empty %s scope shows its empty state', async (name, expectedTitle) => {
+  await openList(createPage([]));
+
+  await press(name, 'tab');
+
+  expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
 });
 
 test('the list shows Full when the last seat is taken', async () => {
@@ -138,6 +197,17 @@ test('losing the last seat to another client is explained', async () => {
 
   expect(screen.getByText('Someone took the last seat just before you.')).toBeOnTheScreen();
   expect(getButton('Register')).toBeDisabled();
+});
+
+test('the last-seat message is removed when a seat is freed', async () => {
+  server.onPost('/registrations').reply(409, { reason: 'seminar_full' });
+  await openSeminar();
+  mockSeminar(LAST_SEAT_EVENT);
+  await press('Register');
+
+  await receiveEvent('seats', { ...LAST_SEAT_EVENT, taken: 19, version: 7 });
+
+  expect(screen.queryByText(/Someone took the last seat/)).toBeNull();
 });
 
 test('a confirmed cancellation offers Register again', async () => {

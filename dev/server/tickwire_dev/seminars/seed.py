@@ -7,7 +7,7 @@ from zoneinfo import ZoneInfo
 import sqlalchemy as sa
 
 from tickwire.auth.service import upsert_user
-from tickwire.core.database import db, get_utc_now
+from tickwire.core.database import atomic, db, get_utc_now
 from tickwire.core.languages import Language
 from tickwire.notifications.models import Notification
 from tickwire.seminars.editing import SeminarDetails, create_seminar
@@ -54,6 +54,7 @@ SAMPLES: list[tuple[int, int, dict[str, Any]]] = [
 ]  # fmt: skip
 
 
+@atomic()
 def seed_data(environment: DevEnvironment) -> None:
     if db.session.scalar(sa.select(sa.exists().where(Seminar.starts_at > get_utc_now()))):
         return
@@ -68,4 +69,3 @@ def seed_data(environment: DevEnvironment) -> None:
         db.session.execute(
             sa.delete(Notification).where(Notification.link == f"/seminar/{seminar.id}")
         )
-        db.session.commit()
