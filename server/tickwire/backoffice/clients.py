@@ -11,32 +11,9 @@ from tickwire.core.api.pagination import DEFAULT_PAGE_SIZE, Page, fetch_page
 from tickwire.core.database import db
 from tickwire.core.errors import NotFoundError
 from tickwire.funds.models import Transaction
+from tickwire.seminars.models import Registration, Seminar
+from tickwire.strategies.models import CopyState, Follow
 from tickwire.verification.models import Document, DocumentStatus, Profile
-
-MAX_SEARCH_WORDS = 8
-
-
-def build_word_condition(word: str) -> sa.ColumnElement[bool]:
-    text_columns = [User.email, Profile.first_name, Profile.last_name, Profile.phone]
-    return sa.or_(
-        *(column.icontains(word, autoescape=True) for column in text_columns),
-        sa.cast(User.id, sa.Text) == word.lower(),
-        User.id.in_(
-            sa.select(TradingAccount.user_id).where(
-                TradingAccount.login.contains(word, autoescape=True)
-            )
-        ),
-    )
-
-
-def search_clients(query: str, cursor: str | None) -> Page[User]:
-    """Each word must match the email, name, phone, an account's login or the id. Newest first."""
-    conditions = [build_word_condition(word) for word in query.split()[:MAX_SEARCH_WORDS]]
-    statement = sa.select(User).outerjoin(Profile).where(*conditions)
-    sort_columns = [User.created_at, User.id]
-    return fetch_page(
-        statement, sort_columns, limit=DEFAULT_PAGE_SIZE, cursor=cursor, descending=True
-    )
 
 
 def get_client(user_id: uuid.UUID) -> User:
@@ -61,13 +38,35 @@ def list_submitted_documents(user_id: uuid.UUID) -> Sequence[Document]:
 
 
 def list_accounts(user_id: uuid.UUID) -> Sequence[TradingAccount]:
-    """Live accounts come first."""
+    """List the client's accounts, live ones first."""
     statement = (
         sa.select(TradingAccount)
         .where(TradingAccount.user_id == user_id)
         .order_by(TradingAccount.type.desc(), TradingAccount.created_at.desc())
     )
     return db.session.scalars(statement.limit(DEFAULT_PAGE_SIZE)).all()
+
+
+def list_follows(user_id: uuid.UUID) -> Sequence[Follow]:
+    """List the client's follows, those that still reserve money first."""
+    statement = (
+        sa.select(Follow)
+        .where(Follow.user_id == user_id)
+        .order_by(Follow.copy_state == CopyState.STOPPED, Follow.created_at.desc())
+    )
+    return db.session.scalars(statement.limit(DEFAULT_PAGE_SIZE)).all()
+
+
+def list_registrations(user_id: uuid.UUID) -> list[tuple[Registration, Seminar]]:
+    """List the client's registrations with their seminars, latest start first."""
+    statement = (
+        sa.select(Registration, Seminar)
+        .join(Seminar)
+        .where(Registration.user_id == user_id)
+        .order_by(Seminar.starts_at.desc())
+        .limit(DEFAULT_PAGE_SIZE)
+    )
+    return [(registration, seminar) for registration, seminar in db.session.execute(statement)]
 
 
 def get_transaction(transaction_id: uuid.UUID) -> Transaction:

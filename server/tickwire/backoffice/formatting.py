@@ -15,8 +15,9 @@ ENGLISH = Locale("en")
 
 STATUSES_BY_TONE = {
     "positive": "active approved completed confirmed credited healthy open paid published recorded"
-    " verified",
-    "accent": "corrected created full live pending processing review running scheduled",
+    " copying registered verified",
+    "accent": "corrected created full live pending processing review running scheduled"
+    " starting stopping",
     "negative": "chargeback failed failing rejected retracted revoked",
 }
 TONES_BY_STATUS = {

@@ -4,7 +4,7 @@ from flask import request
 from flask.typing import ResponseReturnValue
 from flask_admin import expose
 
-from tickwire.backoffice import clients
+from tickwire.backoffice import client_search, clients
 from tickwire.backoffice.models import Role
 from tickwire.backoffice.views.base import ConsoleView
 from tickwire.verification.steps import find_profile, get_missing_steps
@@ -19,7 +19,7 @@ class ClientView(ConsoleView):
 
     @expose("/")
     def search_clients(self) -> ResponseReturnValue:
-        page = clients.search_clients(request.args.get("q", ""), request.args.get("cursor"))
+        page = client_search.search_clients(request.args.get("q", ""), request.args.get("cursor"))
         return self.render_client_list("clients", page, [user.id for user in page.items])
 
     @expose("/<uuid:user_id>")
@@ -31,6 +31,8 @@ class ClientView(ConsoleView):
             missing_steps=get_missing_steps(user_id),
             documents=clients.list_submitted_documents(user_id),
             accounts=clients.list_accounts(user_id),
+            follows=clients.list_follows(user_id),
+            registrations=clients.list_registrations(user_id),
             transactions=clients.list_transactions(user_id, request.args.get("cursor")),
         )
 

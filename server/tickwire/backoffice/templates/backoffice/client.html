@@ -24,6 +24,18 @@
     {% else %}
       {{ ui.empty_state('bank', 'No trading accounts', 'The client opens them in the app.') }}
     {% endif %}
+    {% if follows %}
+      {% call ui.table(['Followed strategy', 'Account', 'Status', 'Amount'], numeric=['Amount']) %}
+        {% for follow in follows %}
+        <tr>
+          <td><strong><bdi>{{ follow.strategy.manager_alias }}</bdi></strong><small>{{ follow.created_at | time }}</small></td>
+          <td>{{ follow.account.login }}</td>
+          <td>{{ ui.pill(follow.copy_state) }}{% if follow.reason %}<small>{{ follow.reason | label }}</small>{% endif %}</td>
+          <td class="numeric"><strong>{{ follow.amount | money(follow.account.currency) }}</strong><small>{{ 'released' if follow.copy_state == 'stopped' else 'reserved' }}</small></td>
+        </tr>
+        {% endfor %}
+      {% endcall %}
+    {% endif %}
     {% if transactions.items %}
       {% call ui.table(['Transaction', 'Account', 'Status', 'Amount'], numeric=['Amount']) %}
         {% for transaction in transactions.items %}
@@ -59,6 +71,16 @@
             <small>{{ document.submitted_at | time }}</small>
           </td>
           <td class="numeric">{{ ui.pill('superseded' if document.superseded_at else document.status) }}</td>
+        </tr>
+        {% endfor %}
+      {% endcall %}
+    {% endif %}
+    {% if registrations %}
+      {% call ui.table(['Seminar', 'Status'], numeric=['Status']) %}
+        {% for registration, seminar in registrations %}
+        <tr>
+          <td><bdi>{{ seminar.title }}</bdi><small>{{ seminar.starts_at | time(seminar.time_zone) }}</small></td>
+          <td class="numeric">{{ ui.pill('seminar_cancelled' if seminar.cancelled else registration.status) }}</td>
         </tr>
         {% endfor %}
       {% endcall %}
