@@ -23,3 +23,18 @@ test('an article published in the back office reaches an open app', async ({ pag
   await expect(page.getByText('Chief economist').filter({ visible: true })).toBeVisible();
   await expect(page.getByRole('button', { name: /^EUR\/USD, / })).toBeVisible();
 });
+
+test("a feed's story that an editor retracts leaves an open app", async ({ page, context }) => {
+  const editorPage = await context.newPage();
+  await signInAsStaff(editorPage, SERVER_URL);
+  await editorPage.goto(`${SERVER_URL}/backoffice/articles/feeds`);
+  await editorPage.getByRole('row').getByRole('link').last().click();
+  const headline = await editorPage.getByRole('article').getByRole('heading').innerText();
+  await openApp(page, `/article/${editorPage.url().split('/').at(-1)}`);
+  await expect(page.getByRole('heading', { name: headline })).toBeVisible();
+
+  editorPage.once('dialog', (dialog) => dialog.accept());
+  await editorPage.getByRole('button', { name: 'Retract' }).click();
+
+  await expect(page.getByRole('heading', { name: headline })).toBeHidden();
+});

@@ -9,11 +9,10 @@ const JOINING_URL = 'https://webinars.example.test/join';
 
 const getButton = (page, name) => page.getByRole('button', { name, exact: true });
 
-/** Creates an online seminar with one seat in the back office, and returns it as the API lists it. */
-async function createSeminar(context, session) {
+/** Saves an online seminar with one seat on the back office's `page`, and returns its title. */
+async function submitSeminarForm(page) {
   const title = `Seminar ${randomUUID().slice(0, 8)}`;
   const day = new Date(Date.now() + DAY_MS).toISOString().slice(0, 10);
-  const page = await context.newPage();
   await signInAsStaff(page, SERVER_URL);
   await page.goto(`${SERVER_URL}/backoffice/seminars/new`);
   await page.getByLabel('Title').fill(title);
@@ -24,9 +23,20 @@ async function createSeminar(context, session) {
   await page.getByLabel('Seats').fill('1');
   await getButton(page, 'Save seminar').click();
   await page.getByText('The seminar is open for registration.').waitFor();
-  await page.close();
+  return title;
+}
+
+async function listSeminars(session, title) {
   const { items } = await callApi(session, 'GET', '/seminars?limit=1000');
-  return items.find((seminar) => seminar.title === title);
+  return items.filter((seminar) => seminar.title === title);
+}
+
+/** Creates a seminar in the back office, and returns it as the API lists it. */
+async function createSeminar(context, session) {
+  const page = await context.newPage();
+  const [seminar] = await listSeminars(session, await submitSeminarForm(page));
+  await page.close();
+  return seminar;
 }
 
 async function registerOtherClient(seminar) {
@@ -79,4 +89,14 @@ test('registering takes a seat and shows the link; cancelling frees it', async (
   await getButton(page, 'Give up my seat').click();
   await expect(page.getByText('1 seat left')).toBeVisible();
   await expect(page.getByText(JOINING_URL)).toBeHidden();
+});
+
+test('Back and Save in the back office creates no second seminar', async ({ page }) => {
+  const title = await submitSeminarForm(page);
+
+  await page.goBack();
+  await getButton(page, 'Save seminar').click();
+
+  await expect(page.getByText('This is already saved. Nothing was changed.')).toBeVisible();
+  expect(await listSeminars(await createSession(), title)).toHaveLength(1);
 });

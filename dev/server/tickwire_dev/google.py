@@ -74,4 +74,4 @@ def issue_id_token() -> dict[str, str]:
     email = str(request.get_json().get("email", "")).strip().lower()
     if not email.endswith(TEST_DOMAIN):
         abort(422, f"email must end with {TEST_DOMAIN}.")
-    return {"idToken": create_id_token(email)}
+    return {"idToken": create_id_token(email, hd=TEST_DOMAIN.removeprefix("@"))}

@@ -5,6 +5,7 @@ import re
 
 import sqlalchemy as sa
 
+from tests.backoffice.html_forms import HtmlForm
 from tickwire.backoffice.models import AuditEntry
 from tickwire.core.database import db
 from tickwire_dev.google import create_id_token
@@ -33,6 +34,9 @@ class ConsoleClient:
     def post(self, path, **fields):
         return self.request("POST", path, data={"csrf_token": self.csrf_token, **fields})
 
+    def open_form(self, path):
+        return HtmlForm(self, self.get(path))
+
     def sign_in(self, email, path="/session/", **claim_overrides):
         self.get("/session/")
         response = self.post(path, id_token=create_id_token(email, **claim_overrides))
@@ -55,3 +59,7 @@ def list_staff_entries():
 
 def list_staff_actions():
     return [entry.action for entry in list_staff_entries()]
+
+
+def list_staff_notes():
+    return [entry.note for entry in list_staff_entries()]

@@ -2,7 +2,8 @@ import re
 
 import pytest
 
-from tests.backoffice.support import get_text, list_staff_actions
+from tests.backoffice.support import get_text, list_staff_actions, list_staff_notes
+from tests.news.feeds import build_item, import_items, list_articles, list_headlines
 from tests.support import capture_room_events
 
 FIELDS = {
@@ -21,8 +22,11 @@ def path(console):
     return console.post("/articles/new", **FIELDS).location.removeprefix("/backoffice")
 
 
-def list_headlines(guest):
-    return [item["headline"] for item in guest.get("/news").json["items"]]
+@pytest.fixture
+def story_path(guest):
+    """The console's path of a feed's story."""
+    import_items(build_item("Euro rises", guid="1"))
+    return f"/articles/{list_articles(guest)[0]['id']}"
 
 
 def test_preview_shows_markup_as_text_and_saves_nothing(console):
@@ -41,7 +45,19 @@ def test_published_article_reaches_open_apps(console, path):
         console.post(f"{path}/publish")
 
     assert [event.room for event in events] == ["news"]
-    assert list_staff_actions() == ["article_saved", "article_published"]
+
+
+def test_entries_state_each_change_of_status(console, path):
+    console.post(f"{path}/schedule", publish_at="2099-01-20T07:30")
+    console.post(f"{path}/retract")
+    console.post(f"{path}/delete")
+
+    assert list_staff_notes() == [
+        "New draft",
+        "Draft → Scheduled for 20 Jan 2099, 07:30 UTC",
+        "Scheduled for 20 Jan 2099, 07:30 UTC → Draft",
+        "Draft → Deleted",
+    ]
 
 
 def test_edit_of_a_published_article_reaches_readers(console, guest, path):
@@ -95,3 +111,31 @@ def test_refused_form_keeps_the_body(console):
 
     assert "Choose at most 6 instruments." in get_text(response)
     assert "Second level.</textarea>" in response.text
+
+
+@pytest.mark.parametrize(("query", "is_listed"), [("RISES euro", True), ("%", False)])
+def test_feed_stories_are_searched_by_headline(console, story_path, query, is_listed):
+    assert (story_path in console.get("/articles/feeds", q=query).text) is is_listed
+
+
+def test_retracted_story_stays_retracted_after_later_polls(console, guest, story_path):
+    assert "Retract" in get_text(console.get(story_path))
+    console.post(f"{story_path}/retract")
+
+    import_items(build_item("Euro rises", guid="1"))
+    import_items(build_item("Euro rises further", guid="1"))
+
+    assert (list_headlines(guest), list_staff_actions()) == ([], ["article_retracted"])
+
+
+def test_restored_story_keeps_its_time(console, guest, story_path):
+    expected_articles = list_articles(guest)
+    console.post(f"{story_path}/retract")
+
+    console.post(f"{story_path}/publish")
+
+    assert list_articles(guest) == expected_articles
+
+
+def test_story_has_no_editor(console, story_path):
+    assert console.get(f"{story_path}/edit").status_code == 404

@@ -1,6 +1,8 @@
 import pytest
 import sqlalchemy as sa
+from flask import flash
 
+from tests.backoffice.support import get_text
 from tickwire.backoffice import audit
 from tickwire.backoffice.audit_guard import MissingAuditEntryError, allow_unaudited_commits
 from tickwire.backoffice.models import AuditAction, StaffMember
@@ -79,3 +81,14 @@ def test_an_exempt_block_commits_without_an_entry(run_as_view):
     run_as_view(allow_unaudited_commits()(atomic()(add_member)))
 
     assert is_member_stored()
+
+
+def test_failed_commit_discards_its_confirmation(console, run_as_view):
+    @atomic()
+    def change():
+        add_member()
+        flash("The member is saved.", "positive")
+
+    run_as_view(change)
+
+    assert "The member is saved." not in get_text(console.get("/audit/"))

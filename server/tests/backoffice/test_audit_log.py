@@ -5,10 +5,11 @@ import pytest
 import sqlalchemy as sa
 
 from tests.backoffice.support import get_text, list_staff_entries
+from tests.seminars.support import add_seminar
 from tickwire.auth.models import User
 from tickwire.backoffice import audit
-from tickwire.backoffice.models import AuditAction, AuditEntry
-from tickwire.backoffice.staff import list_members
+from tickwire.backoffice.models import AuditAction, AuditEntry, Role
+from tickwire.backoffice.staff import list_members, revoke_roles
 from tickwire.core.database import db
 
 
@@ -70,3 +71,27 @@ def test_next_page_keeps_the_filter(console, add_rejection):
 
     assert "note-0." in get_text(second_page)
     assert second_page.text.count('class="pill ') == 1
+
+
+def test_overview_shows_the_members_decisions(console, add_rejection):
+    add_rejection("Blurred")
+
+    assert "Blurred client@example.test" in get_text(console.get("/"))
+
+
+def test_overview_hides_decisions_once_the_roles_that_see_clients_are_revoked(
+    console, add_rejection
+):
+    add_rejection("Blurred")
+
+    revoke_roles("staff@example.test", [Role.REVIEWER, Role.FINANCE, Role.AUDITOR])
+
+    assert "No activity yet" in get_text(console.get("/"))
+
+
+def test_overview_shows_an_editor_their_changes(create_console):
+    console = create_console("editor@example.test", [Role.EDITOR])
+
+    console.post(f"/seminars/{add_seminar().id}/cancel")
+
+    assert "Seminar cancelled Trading the news" in get_text(console.get("/"))

@@ -1,21 +1,12 @@
-import html
-import re
 from datetime import UTC, datetime
+from unittest.mock import Mock
 
 import pytest
 
-from tests.backoffice.support import get_text, list_staff_actions, list_staff_entries
+from tests.backoffice.support import get_text, list_staff_notes
+from tickwire.backoffice import audit
 from tickwire.core.database import db
 from tickwire.economic_calendar.models import EconomicEvent
-
-FIELDS = {
-    "title": "Retail sales",
-    "time": "2026-03-06T13:30",
-    "country": "US",
-    "category": "other",
-    "impact": "3",
-    "forecast": "0.3%",
-}
 
 
 @pytest.fixture
@@ -29,18 +20,20 @@ def event(app):
 
 @pytest.fixture
 def submit_form(console, event):
-    """Opens the event's form, and returns a function that submits it with some fields changed."""
-    page = console.get(f"/events/{event.id}").text
-    hidden_fields = re.findall(r'name="(initial_\w+)" value="([^"]*)"', page)
-    fields = FIELDS | {name: html.unescape(value) for name, value in hidden_fields}
-    return lambda **changes: console.post(f"/events/{event.id}", **fields | changes)
+    """Open the event's form, and return a function that submits it with some fields changed."""
+    return console.open_form(f"/events/{event.id}").submit
 
 
-def test_actual_reaches_the_app_and_is_audited(guest, event, submit_form):
+def test_actual_reaches_the_app(guest, event, submit_form):
     submit_form(actual="0.7%")
 
     assert guest.get(f"/events/{event.id}").json["actual"] == "0.7%"
-    assert [entry.note for entry in list_staff_entries()] == ["Actual: 0.7%"]
+
+
+def test_entry_states_the_old_and_new_values(submit_form):
+    submit_form(actual="0.7%", impact="2")
+
+    assert list_staff_notes() == ["Actual: empty → 0.7%\nVolatility: High → Medium"]
 
 
 def test_field_that_was_imported_meanwhile_is_not_overwritten(event, submit_form):
@@ -53,9 +46,12 @@ def test_field_that_was_imported_meanwhile_is_not_overwritten(event, submit_form
     assert (event.actual, list(event.source_values)) == ("0.7%", ["impact"])
 
 
-def test_unchanged_form_is_no_correction(submit_form):
-    assert submit_form().status_code == 303
-    assert list_staff_actions() == []
+def test_correction_is_rolled_back_if_its_entry_fails(guest, event, submit_form, monkeypatch):
+    monkeypatch.setattr(audit, "add_entry", Mock(side_effect=RuntimeError))
+
+    assert submit_form(actual="0.7%").status_code == 500
+
+    assert guest.get(f"/events/{event.id}").json["actual"] is None
 
 
 def test_cancelled_event_stays_in_the_list(console, submit_form):
@@ -76,3 +72,11 @@ def test_restore_discards_the_corrections(console, guest, event, submit_form):
     console.post(f"/events/{event.id}/restore")
 
     assert guest.get(f"/events/{event.id}").json["forecast"] == "0.3%"
+
+
+def test_entry_of_a_restore_states_the_restored_values(console, event, submit_form):
+    submit_form(forecast="0.4%")
+
+    console.post(f"/events/{event.id}/restore")
+
+    assert list_staff_notes()[-1] == "Forecast: 0.4% → 0.3%"

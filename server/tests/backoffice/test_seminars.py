@@ -57,6 +57,18 @@ def test_refused_form_names_the_cause_and_keeps_the_text(console, changes, expec
     assert list_staff_actions() == []
 
 
+def test_form_of_an_online_seminar_has_the_box_ticked(console):
+    assert console.open_form(f"/seminars/{add_seminar().id}").get_value("online") == "y"
+
+
+def test_new_time_zone_keeps_the_typed_times(console, client):
+    seminar = add_seminar(starts_at=datetime(2099, 1, 20, 17, tzinfo=UTC))
+
+    console.open_form(f"/seminars/{seminar.id}").submit(time_zone="Asia/Tokyo")
+
+    assert fetch_seminar(client, seminar)["startsAt"] == "2099-01-20T08:00:00Z"
+
+
 def test_edit_reaches_the_app(console, client, seminar):
     console.post(f"/seminars/{seminar.id}", **FIELDS)
 

@@ -51,6 +51,17 @@ def test_token_for_another_audience_is_refused(browser):
     assert "Google did not confirm" in get_text(browser.sign_in(EMAIL, aud="another-client"))
 
 
+@pytest.mark.parametrize(
+    ("claims", "expected_status"),
+    [({"hd": "example.test"}, 303), ({"hd": "other.example.test"}, 422), ({}, 422)],
+)
+def test_configured_domain_must_be_the_hd_claim(app, browser, monkeypatch, claims, expected_status):
+    monkeypatch.setattr(app.extensions["settings"], "staff_google_domain", "Example.test")
+    grant_roles(EMAIL, [Role.AUDITOR])
+
+    assert browser.sign_in(EMAIL, **claims).status_code == expected_status
+
+
 def test_reassigned_address_does_not_inherit_roles(console, browser):
     assert "has no access" in get_text(browser.sign_in(EMAIL, sub="another-account"))
 
@@ -104,7 +115,7 @@ def test_revoking_all_roles_ends_the_session(console):
 
 
 @pytest.mark.parametrize(("scheme", "is_secure"), [("https", True), ("http", False)])
-def test_cookie_attributes(app, environment, scheme, is_secure):
+def test_cookie_is_secure_only_on_https(app, environment, scheme, is_secure):
     settings = Settings(**build_settings(environment) | {"public_url": f"{scheme}://127.0.0.1"})
     browser = ConsoleClient(create_app(settings, app.extensions["gateways"]))
     app.extensions["celery"].set_default()

@@ -1,6 +1,7 @@
 """The audit log. An entry joins the caller's transaction, so it commits with the decision."""
 
 import uuid
+from collections.abc import Collection
 from http import HTTPStatus
 
 import sqlalchemy as sa
@@ -22,7 +23,7 @@ def add_entry(
     client: User | None = None,
     note: str | None = None,
 ) -> None:
-    """`member` is None for the CLI. Personal data belongs in `note`, never in `summary`."""
+    """Add an entry by `member`, or by the CLI if None. Only `note` may hold personal data."""
     db.session.add(
         AuditEntry(
             staff_email=member.email if member else None,
@@ -60,15 +61,15 @@ def add_decision(
 
 def list_entries(
     *,
-    action: str | None = None,
+    actions: Collection[AuditAction] | None = None,
     staff_email: str | None = None,
     client_id: uuid.UUID | None = None,
     cursor: str | None = None,
 ) -> Page[AuditEntry]:
     """Return the entries that match every given filter, newest first."""
     statement = sa.select(AuditEntry)
-    if action:
-        statement = statement.where(AuditEntry.action == action)
+    if actions:
+        statement = statement.where(AuditEntry.action.in_(actions))
     if staff_email:
         statement = statement.where(AuditEntry.staff_email == staff_email.lower())
     if client_id:

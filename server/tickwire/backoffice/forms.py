@@ -60,27 +60,27 @@ class ConsoleForm(FlaskForm):
 
 
 class ZonedDateTimeField(DateTimeLocalField):
-    """A date and time that staff read and type in `time_zone`. `data` is in UTC."""
+    """A date and time that staff read and type in `get_time_zone()`. `data` is in UTC."""
 
     data: datetime | None
-    time_zone: tzinfo = UTC
 
     def __init__(self, *args: Any, **kwargs: Any) -> None:
         super().__init__(*args, format=[MINUTE_FORMAT], **kwargs)
+        self.get_time_zone: Callable[[], tzinfo] = lambda: UTC
 
     def _value(self) -> str:
         if self.raw_data:
             return str(self.raw_data[0])
-        return self.data.astimezone(self.time_zone).strftime(MINUTE_FORMAT) if self.data else ""
+        return f"{self.data.astimezone(self.get_time_zone()):{MINUTE_FORMAT}}" if self.data else ""
 
     def pre_validate(self, form: FlaskForm) -> None:
         if self.data is None:
             return
-        local_time = self.data.replace(tzinfo=self.time_zone)
+        local_time = self.data.replace(tzinfo=self.get_time_zone())
         if not MIN_TIME <= local_time < MAX_TIME:
             raise ValidationError(f"Enter a year from {MIN_TIME.year} to {MAX_TIME.year - 1}.")
         self.data = local_time.astimezone(UTC)
-        if self.data.astimezone(self.time_zone).time() != local_time.time():
+        if self.data.astimezone(self.get_time_zone()).time() != local_time.time():
             raise ValidationError("The clocks skip this time. Choose another.")
 
 

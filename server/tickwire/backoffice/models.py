@@ -46,7 +46,7 @@ class AuditAction(StrEnum):
 
 
 class StaffMember(Model):
-    """Separate from `User`, so that deleting a client's data never changes staff access."""
+    """A Google account with roles. It is no `User`, so deleting app data does not affect it."""
 
     __tablename__ = "staff_members"
 
@@ -88,7 +88,7 @@ class StaffSession(Model):
 
 
 class AuditEntry(Model):
-    """A trigger refuses UPDATE and DELETE; deleting the client clears `client_id` and `note`."""
+    """An append-only record of a staff action. Deleting the client clears `client_id`, `note`."""
 
     __tablename__ = "audit_entries"
 
@@ -103,7 +103,7 @@ class AuditEntry(Model):
         sa.ForeignKey("users.id", ondelete="SET NULL"), index=True
     )
     note: Mapped[str | None]
-    """Text that staff typed, which may identify the client."""
+    """What changed, or text that staff typed. It may identify the client."""
     created_at: Mapped[CreatedAt]
 
     client: Mapped[User | None] = relationship(lazy="joined")

@@ -4,7 +4,7 @@ import logging
 from http import HTTPStatus
 from typing import NamedTuple
 
-from flask import Blueprint, render_template
+from flask import Blueprint, get_flashed_messages, render_template
 from flask_wtf.csrf import CSRFError
 from redis import RedisError
 from sqlalchemy.exc import OperationalError
@@ -39,6 +39,7 @@ TEXTS_BY_REASON = {
         "If you sent the money, tell your colleagues at once."
     ),
     "account_not_active": RefusalText("The trading account is closed. Return the money instead."),
+    "wrong_domain": RefusalText("Sign in with your Google Workspace account of {domain}."),
     "invalid_id_token": RefusalText("Google did not confirm the sign-in. Try again."),
     "email_not_verified": RefusalText("Verify this account's email address with Google first."),
 }
@@ -70,6 +71,8 @@ def describe_refusal(error: RefusalError) -> tuple[str, str | None]:
 
 
 def render_error_page(status: int, page: tuple[str, str] | None = None) -> tuple[str, int]:
+    # Discards the confirmation of a change whose commit then failed.
+    get_flashed_messages()
     heading, advice = page or ERROR_PAGES.get(HTTPStatus(status), INVALID_REQUEST_PAGE)
     return render_template("backoffice/error.html", heading=heading, advice=advice), status
 

@@ -51,7 +51,7 @@ def get_session_id() -> uuid.UUID | None:
 
 
 def load_member() -> None:
-    """Read the session and the roles on every request, so that a revocation applies at once."""
+    """Load the member and their roles on every request, so that a revocation applies at once."""
     session_id = get_session_id()
     g.staff_member = staff.resume_session(session_id) if session_id else None
 

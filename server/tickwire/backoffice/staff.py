@@ -14,8 +14,9 @@ from tickwire.backoffice import audit
 from tickwire.backoffice.models import AuditAction, Role, RoleGrant, StaffMember, StaffSession
 from tickwire.backoffice.settings import BackOfficeSettings
 from tickwire.core.context import get_settings
-from tickwire.core.database import db, get_utc_now
+from tickwire.core.database import atomic, db, get_utc_now
 from tickwire.core.errors import NotFoundError, RefusalError
+from tickwire.gateways.identity_verifier import Identity
 
 EMAIL_PATTERN = re.compile(r"[^@\s]+@[^@\s]+\.[^@\s]+")
 SESSION_MAX_AGE = timedelta(hours=12)
@@ -39,6 +40,7 @@ def list_members() -> Sequence[StaffMember]:
     return db.session.scalars(statement, execution_options={"populate_existing": True}).all()
 
 
+@atomic()
 def grant_roles(email: str, roles: Collection[Role]) -> list[Role]:
     """Add `roles`, creating the member if needed, and return all of the member's roles."""
     email = normalize_email(email)
@@ -53,10 +55,10 @@ def grant_roles(email: str, roles: Collection[Role]) -> list[Role]:
     for role in sorted(set(roles) - current_roles):
         db.session.add(RoleGrant(staff_member_id=member.id, role=role))
         audit.add_entry(None, AuditAction.ROLE_GRANTED, f"{role}: {email}")
-    db.session.commit()
     return sorted(current_roles.union(roles))
 
 
+@atomic()
 def revoke_roles(email: str, roles: Collection[Role]) -> list[Role]:
     """Remove `roles` and return the remaining ones. A member with none left is deleted."""
     email = normalize_email(email)
@@ -70,12 +72,29 @@ def revoke_roles(email: str, roles: Collection[Role]) -> list[Role]:
             audit.add_entry(None, AuditAction.ROLE_REVOKED, f"{grant.role}: {email}")
     if not remaining_roles:
         db.session.execute(sa.delete(StaffMember).where(StaffMember.id == member.id))
-    db.session.commit()
     return remaining_roles
 
 
 def sign_in(id_token: str) -> StaffSession:
     identity = verify_identity(id_token)
+    check_domain(identity)
+    return create_session(identity)
+
+
+def check_domain(identity: Identity) -> None:
+    """Refuse an account outside the configured Workspace. Its address alone proves nothing."""
+    domain = get_settings(BackOfficeSettings).staff_google_domain
+    if domain and identity.hosted_domain != domain.lower():
+        raise RefusalError(
+            "wrong_domain",
+            f"The ID token's hd claim is not {domain}.",
+            status=HTTPStatus.FORBIDDEN,
+            details={"domain": domain},
+        )
+
+
+@atomic()
+def create_session(identity: Identity) -> StaffSession:
     member = lock_member(identity.email)
     if member is None or member.google_sub not in (None, identity.subject):
         raise RefusalError(
@@ -91,10 +110,10 @@ def sign_in(id_token: str) -> StaffSession:
     )
     session = StaffSession(staff_member=member, last_seen_at=now)
     db.session.add(session)
-    db.session.commit()
     return session
 
 
+@atomic()
 def resume_session(session_id: uuid.UUID) -> StaffMember | None:
     """Return the member of a session that has not timed out, and record the activity."""
     session = db.session.get(StaffSession, session_id)
@@ -109,10 +128,9 @@ def resume_session(session_id: uuid.UUID) -> StaffMember | None:
         db.session.execute(
             sa.update(StaffSession).where(StaffSession.id == session_id).values(last_seen_at=now)
         )
-        db.session.commit()
     return session.staff_member
 
 
+@atomic()
 def revoke_session(session_id: uuid.UUID) -> None:
     db.session.execute(sa.delete(StaffSession).where(StaffSession.id == session_id))
-    db.session.commit()

@@ -78,10 +78,10 @@ def validate_changes(event: EconomicEvent, changes: dict[str, Any]) -> EventValu
     try:
         return EventValues(**current_values | changes)
     except ValidationError as error:
-        problem = error.errors()[0]
-        name = problem["loc"][0]
+        first_error = error.errors()[0]
+        name = first_error["loc"][0]
         raise RefusalError(
-            "invalid_input", f"{name}: {problem['msg']}.", details={"field": name}
+            "invalid_input", f"{name}: {first_error['msg']}.", details={"field": name}
         ) from error
 
 

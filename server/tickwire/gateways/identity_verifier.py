@@ -28,6 +28,8 @@ class GoogleSettings(BaseModel):
 class Identity:
     subject: str
     email: str
+    hosted_domain: str | None = None
+    """The `hd` claim: the account's Google Workspace domain. None for a personal account."""
 
 
 class IdentityVerifier(Protocol):
@@ -61,4 +63,4 @@ class GoogleIdentityVerifier:
             raise GatewayRefusedError("invalid_id_token")
         if claims.get("email_verified") is not True:
             raise GatewayRefusedError("email_not_verified")
-        return Identity(subject=claims["sub"], email=claims["email"].lower())
+        return Identity(claims["sub"], claims["email"].lower(), claims.get("hd"))

@@ -33,7 +33,7 @@ UNPUBLISHED_STATUSES = (ArticleStatus.DRAFT, ArticleStatus.SCHEDULED, ArticleSta
 
 @dataclass(frozen=True)
 class ArticleContent:
-    """Plain text with one paragraph on each line of `body`, whose start is the default `summary`."""
+    """Plain text. Each line of `body` is a paragraph; an empty `summary` is taken from `body`."""
 
     kind: ArticleKind
     category: Category

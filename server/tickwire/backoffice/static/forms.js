@@ -33,6 +33,13 @@ function insertSuggestion({ currentTarget }) {
   field.focus();
 }
 
+/** Puts a new record's id in the address, so that Back returns to that record after the save. */
+function rememberNewRecordId() {
+  const input = document.querySelector('[data-new-record-id]');
+  if (input) window.history.replaceState(null, '', `?id=${input.value}`);
+}
+
+rememberNewRecordId();
 const forms = document.querySelectorAll('form[method=post]');
 for (const form of forms) {
   form.addEventListener('input', handleInput);

@@ -9,7 +9,8 @@ function submitIdToken({ credential }) {
 
 const googleIdentity = window.google?.accounts.id;
 if (googleIdentity) {
-  googleIdentity.initialize({ client_id: container.dataset.clientId, callback: submitIdToken });
+  const { clientId, hostedDomain } = container.dataset;
+  googleIdentity.initialize({ client_id: clientId, hd: hostedDomain, callback: submitIdToken });
   googleIdentity.renderButton(container, { size: 'large', shape: 'pill', width: 280 });
 } else {
   document.getElementById('google-unavailable').hidden = false;

@@ -10,24 +10,24 @@ from flask_admin import expose
 from wtforms import SelectField, SelectMultipleField, StringField, TextAreaField
 from wtforms.validators import DataRequired, InputRequired, Length
 
-from tickwire.backoffice import audit
-from tickwire.backoffice.formatting import format_label
+from tickwire.backoffice.edit_forms import EditForm
+from tickwire.backoffice.formatting import format_label, format_time
 from tickwire.backoffice.forms import ConsoleForm, ZonedDateTimeField, build_choices
-from tickwire.backoffice.models import AuditAction, Role
-from tickwire.backoffice.security import get_current_member
-from tickwire.backoffice.views.base import ConsoleView
+from tickwire.backoffice.models import AuditAction
+from tickwire.backoffice.views.editor import EditorView
 from tickwire.core.api.pagination import DEFAULT_PAGE_SIZE, fetch_page
-from tickwire.core.database import db
+from tickwire.core.database import atomic, db
 from tickwire.core.errors import NotFoundError
 from tickwire.market.instruments import list_instruments
 from tickwire.news import models, publishing
 from tickwire.news.models import Article, ArticleKind, ArticleStatus, Category
 from tickwire.news.text import build_summary
 
+FEED_STATUSES = [ArticleStatus.PUBLISHED, ArticleStatus.RETRACTED]
 KIND_LABELS = {ArticleKind.ANALYSIS: "Daily analysis", ArticleKind.COMPANY: "Company update"}
 
 
-class ArticleForm(ConsoleForm):
+class ArticleForm(EditForm):
     headline = StringField("Headline", [DataRequired(), Length(max=models.MAX_HEADLINE_LENGTH)])
     kind = SelectField(
         "Type", choices=build_choices(KIND_LABELS, KIND_LABELS.__getitem__), coerce=ArticleKind
@@ -54,44 +54,56 @@ class ArticleForm(ConsoleForm):
         choices=lambda: [instrument.symbol for instrument in list_instruments()],
     )
 
-    def __init__(self, article: Article | None) -> None:
-        super().__init__(obj=article)
-        # A derived summary stays empty in the form, so that it follows edits of the body.
-        if article and not self.is_submitted() and article.summary == build_summary(article.body):
+    def prepare_fields(self, record: Article | None, *, has_input: bool) -> None:
+        """Leave a derived summary empty, so that it follows edits of the body."""
+        if record and not has_input and record.summary == build_summary(record.body):
             self.summary.data = None
-
-    def build_content(self) -> publishing.ArticleContent:
-        values = self.get_values()
-        values["summary"] = values["summary"] or ""
-        return publishing.ArticleContent(**values)
 
 
 class ScheduleForm(ConsoleForm):
     publish_at = ZonedDateTimeField("Publish at (UTC)", [InputRequired()])
 
 
-def get_own_article(article_id: uuid.UUID) -> Article:
-    article = db.session.get(Article, article_id)
-    if article is None or not article.editorial:
+def build_content(values: dict[str, Any]) -> publishing.ArticleContent:
+    values = {**values, "summary": values["summary"] or ""}
+    return publishing.ArticleContent(**values)
+
+
+def get_article(article_id: uuid.UUID, *conditions: Any) -> Article:
+    article = db.session.scalar(sa.select(Article).where(Article.id == article_id, *conditions))
+    if article is None:
         raise NotFoundError("Article", article_id)
     return article
 
 
-def save_article(article: Article | None, content: publishing.ArticleContent) -> Article:
-    subject_id = article.id if article else None
-    action = AuditAction.ARTICLE_SAVED
-    audit.add_entry(get_current_member(), action, content.headline, subject_id=subject_id)
-    if article:
-        return publishing.update_article(article.id, content)
-    return publishing.create_article(content)
+def describe_publication(article: Article) -> str:
+    if article.status == ArticleStatus.SCHEDULED and article.published_at:
+        return f"Scheduled for {format_time(article.published_at)}"
+    return format_label(article.status)
 
 
-class ArticleView(ConsoleView):
+class ArticleView(EditorView):
     slug = "articles"
     title = "Articles"
     icon = "article"
     description = "Daily analysis and company updates. A published one reaches open apps at once."
-    roles = (Role.EDITOR,)
+    model = Article
+    change_action = AuditAction.ARTICLE_SAVED
+    change_message = "The article is saved."
+
+    def create_record(self, record_id: uuid.UUID, values: dict[str, Any]) -> ResponseReturnValue:
+        article = publishing.create_article(build_content(values), record_id)
+        self.add_entry(article, self.change_action, "New draft")
+        return self.confirm_change(self.change_message, self.get_record_url(article))
+
+    def update_record(self, record: Article, values: dict[str, Any], edits: dict[str, Any]) -> None:
+        publishing.update_article(record.id, build_content(values | edits))
+
+    def describe_record(self, record: Article) -> str:
+        return record.headline if record.editorial else f"{record.source}: {record.headline}"
+
+    def get_record_url(self, record: Article) -> str:
+        return url_for(".show_article", article_id=record.id)
 
     def render(self, template: str, **context: Any) -> str:
         return super().render(template, kind_labels=KIND_LABELS, **context)
@@ -110,24 +122,40 @@ class ArticleView(ConsoleView):
         )
         return self.render_page("articles", page=page, status=status, statuses=list(ArticleStatus))
 
+    @expose("/feeds")
+    def list_feed_stories(self) -> ResponseReturnValue:
+        status = request.args.get("status", ArticleStatus.PUBLISHED, type=ArticleStatus)
+        words = request.args.get("q", "").split()
+        statement = sa.select(Article).where(
+            ~Article.editorial,
+            Article.status == status,
+            *(Article.headline.icontains(word, autoescape=True) for word in words),
+        )
+        page = fetch_page(
+            statement,
+            [Article.published_at, Article.id],
+            limit=DEFAULT_PAGE_SIZE,
+            cursor=request.args.get("cursor"),
+            descending=True,
+        )
+        return self.render_page("feed_stories", page=page, status=status, statuses=FEED_STATUSES)
+
     @expose("/new", methods=("GET", "POST"))
     @expose("/<uuid:article_id>/edit", methods=("GET", "POST"))
     def edit_article(self, article_id: uuid.UUID | None = None) -> ResponseReturnValue:
-        article = preview = get_own_article(article_id) if article_id else None
+        article = preview = get_article(article_id, Article.editorial) if article_id else None
         form = ArticleForm(article)
-        if form.validate_on_submit():
+        if "preview" not in request.form:
+            if response := self.handle_form(form):
+                return response
+        elif form.validate():
             with form.catch_refusal():
-                if "preview" in request.form:
-                    preview = publishing.preview_article(form.build_content())
-                else:
-                    article = save_article(article, form.build_content())
-                    url = url_for(".show_article", article_id=article.id)
-                    return self.confirm_change("The article is saved.", url)
+                preview = publishing.preview_article(build_content(form.get_values()))
         return self.render_page("article_editor", form=form, article=article, preview=preview)
 
     @expose("/<uuid:article_id>")
     def show_article(self, article_id: uuid.UUID) -> ResponseReturnValue:
-        return self.render_page("article", article=get_own_article(article_id), form=ScheduleForm())
+        return self.render_page("article", article=get_article(article_id), form=ScheduleForm())
 
     @expose("/<uuid:article_id>/publish", methods=("POST",))
     def publish_article(self, article_id: uuid.UUID) -> ResponseReturnValue:
@@ -138,7 +166,7 @@ class ArticleView(ConsoleView):
     def schedule_article(self, article_id: uuid.UUID) -> ResponseReturnValue:
         form = ScheduleForm()
         if not form.validate():
-            return self.render_page("article", article=get_own_article(article_id), form=form)
+            return self.render_page("article", article=get_article(article_id), form=form)
         schedule = partial(publishing.schedule_article, **form.get_values())
         action, message = AuditAction.ARTICLE_SCHEDULED, "The article is scheduled."
         return self.change_status(article_id, schedule, action, message)
@@ -156,14 +184,17 @@ class ArticleView(ConsoleView):
     def change_status(
         self,
         article_id: uuid.UUID,
-        apply_change: Callable[[uuid.UUID], object],
+        apply_change: Callable[[uuid.UUID], Article | None],
         action: AuditAction,
         message: str,
     ) -> ResponseReturnValue:
-        article = get_own_article(article_id)
         form = ScheduleForm()
-        with form.catch_refusal():
-            audit.add_entry(get_current_member(), action, article.headline, subject_id=article_id)
-            apply_change(article_id)
-            return self.confirm_change(message)
-        return self.render_page("article", article=get_own_article(article_id), form=form)
+        with form.catch_refusal(), atomic():
+            article = publishing.lock_article(article_id, list(ArticleStatus))
+            old_state = describe_publication(article)
+            is_deleted = apply_change(article_id) is None
+            new_state = "Deleted" if is_deleted else describe_publication(article)
+            self.add_entry(article, action, f"{old_state} → {new_state}")
+            url = None if article.editorial else url_for(".list_feed_stories")
+            return self.confirm_change(message, url)
+        return self.render_page("article", article=get_article(article_id), form=form)

@@ -19,7 +19,7 @@ class AuditLogView(ConsoleView):
     @expose("/")
     def list_entries(self) -> ResponseReturnValue:
         page = audit.list_entries(
-            action=request.args.get("action", type=AuditAction),
+            actions=request.args.getlist("action", type=AuditAction),
             staff_email=request.args.get("staff", "").strip(),
             client_id=request.args.get("client", type=uuid.UUID),
             cursor=request.args.get("cursor"),

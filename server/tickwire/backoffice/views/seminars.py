@@ -1,4 +1,5 @@
 import uuid
+from typing import Any
 from zoneinfo import ZoneInfo, available_timezones
 
 from flask import request, url_for
@@ -7,13 +8,12 @@ from flask_admin import expose
 from wtforms import BooleanField, IntegerField, SelectField, StringField, TextAreaField
 from wtforms.validators import DataRequired, InputRequired, Length
 
-from tickwire.backoffice import audit
+from tickwire.backoffice.edit_forms import EditForm
 from tickwire.backoffice.formatting import format_language
-from tickwire.backoffice.forms import ConsoleForm, ZonedDateTimeField, build_choices
-from tickwire.backoffice.models import AuditAction, Role
-from tickwire.backoffice.security import get_current_member
-from tickwire.backoffice.views.base import ConsoleView
-from tickwire.core.database import get_utc_now
+from tickwire.backoffice.forms import ZonedDateTimeField, build_choices
+from tickwire.backoffice.models import AuditAction
+from tickwire.backoffice.views.editor import EditorView
+from tickwire.core.database import atomic, get_utc_now
 from tickwire.core.languages import Language
 from tickwire.seminars import editing
 from tickwire.seminars.models import Seminar
@@ -23,7 +23,7 @@ TIME_ZONES = sorted(available_timezones())
 LENGTHS = {name: Length(max=length) for name, length in editing.MAX_TEXT_LENGTHS.items()}
 
 
-class SeminarForm(ConsoleForm):
+class SeminarForm(EditForm):
     title = StringField("Title", [DataRequired(), LENGTHS["title"]])
     description = TextAreaField("Description", [LENGTHS["description"]])
     starts_at = ZonedDateTimeField("Starts", [InputRequired()])
@@ -42,15 +42,16 @@ class SeminarForm(ConsoleForm):
     )
     seats = IntegerField("Seats", [InputRequired()])
 
-    def __init__(self, seminar: Seminar | None = None, *, is_submitted: bool = True) -> None:
-        super().__init__(request.form if is_submitted else None, obj=seminar)
-        if self.time_zone.data in TIME_ZONES:
-            self.starts_at.time_zone = self.ends_at.time_zone = ZoneInfo(self.time_zone.data)
+    def prepare_fields(self, record: Any, *, has_input: bool) -> None:
+        self.starts_at.get_time_zone = self.ends_at.get_time_zone = self.get_time_zone
 
-    def build_details(self) -> editing.SeminarDetails:
-        values = self.get_values()
-        values["description"] = values["description"] or ""
-        return editing.SeminarDetails(**values)
+    def get_time_zone(self) -> ZoneInfo:
+        return ZoneInfo(self.time_zone.data if self.time_zone.data in TIME_ZONES else "UTC")
+
+
+def build_details(values: dict[str, Any]) -> editing.SeminarDetails:
+    values = {**values, "description": values["description"] or ""}
+    return editing.SeminarDetails(**values)
 
 
 def get_status(seminar: Seminar) -> str:
@@ -61,12 +62,28 @@ def get_status(seminar: Seminar) -> str:
     return "full" if seminar.taken == seminar.seats else "open"
 
 
-class SeminarView(ConsoleView):
+class SeminarView(EditorView):
     slug = "seminars"
     title = "Seminars"
     icon = "seminar"
     description = "Seminars and workshops that clients register for in the app, latest first."
-    roles = (Role.EDITOR,)
+    model = Seminar
+    change_action = AuditAction.SEMINAR_CHANGED
+    change_message = "The seminar is saved."
+
+    def create_record(self, record_id: uuid.UUID, values: dict[str, Any]) -> ResponseReturnValue:
+        seminar = editing.create_seminar(build_details(values), record_id)
+        self.add_entry(seminar, AuditAction.SEMINAR_CREATED)
+        return self.confirm_change("The seminar is open for registration.")
+
+    def update_record(self, record: Seminar, values: dict[str, Any], edits: dict[str, Any]) -> None:
+        editing.update_seminar(record.id, build_details(values | edits))
+
+    def describe_record(self, record: Seminar) -> str:
+        return record.title
+
+    def get_record_url(self, record: Seminar) -> str:
+        return url_for(".edit_seminar", seminar_id=record.id)
 
     @expose("/")
     def list_seminars(self) -> ResponseReturnValue:
@@ -76,35 +93,18 @@ class SeminarView(ConsoleView):
     @expose("/new", methods=("GET", "POST"))
     def create_seminar(self) -> ResponseReturnValue:
         form = SeminarForm()
-        if form.validate_on_submit():
-            with form.catch_refusal():
-                details = form.build_details()
-                audit.add_entry(get_current_member(), AuditAction.SEMINAR_CREATED, details.title)
-                editing.create_seminar(details)
-                return self.confirm_change("The seminar is open for registration.")
-        return self.render_page("seminar", form=form, seminar=None)
+        return self.handle_form(form) or self.render_page("seminar", form=form, seminar=None)
 
     @expose("/<uuid:seminar_id>", methods=("GET", "POST"))
     def edit_seminar(self, seminar_id: uuid.UUID) -> ResponseReturnValue:
         form = SeminarForm(get_seminar(seminar_id))
-        if form.validate_on_submit():
-            with form.catch_refusal():
-                details = form.build_details()
-                action = AuditAction.SEMINAR_CHANGED
-                audit.add_entry(get_current_member(), action, details.title, subject_id=seminar_id)
-                editing.update_seminar(seminar_id, details)
-                url = url_for(".edit_seminar", seminar_id=seminar_id)
-                return self.confirm_change("The seminar is saved.", url)
-        return self.render_seminar(seminar_id, form)
+        return self.handle_form(form) or self.render_seminar(seminar_id, form)
 
     @expose("/<uuid:seminar_id>/cancel", methods=("POST",))
     def cancel_seminar(self, seminar_id: uuid.UUID) -> ResponseReturnValue:
-        seminar = get_seminar(seminar_id)
-        form = SeminarForm(seminar, is_submitted=False)
-        with form.catch_refusal():
-            action = AuditAction.SEMINAR_CANCELLED
-            audit.add_entry(get_current_member(), action, seminar.title, subject_id=seminar_id)
-            editing.cancel_seminar(seminar_id)
+        form = SeminarForm(get_seminar(seminar_id), is_submitted=False)
+        with form.catch_refusal(), atomic():
+            self.add_entry(editing.cancel_seminar(seminar_id), AuditAction.SEMINAR_CANCELLED)
             return self.confirm_change("The seminar is cancelled. Registered clients are notified.")
         return self.render_seminar(seminar_id, form)
 

@@ -54,12 +54,13 @@ class SessionView(ConsoleView):
             form=form,
             client_id=get_settings(GoogleSettings).google_client_id,
             script_url=get_settings(BackOfficeSettings).google_sign_in_script_url,
+            hosted_domain=get_settings(BackOfficeSettings).staff_google_domain,
         )
         return security.set_policy(make_response(page), security.build_sign_in_policy())
 
     @expose("/renew")
     def renew_session(self) -> ResponseReturnValue:
-        """Any request renews the session; a page sends this one while its user types."""
+        """Renew the session, as every request does. A page calls this while its user types."""
         return "", HTTPStatus.NO_CONTENT
 
     @expose("/sign-out", methods=("POST",))

@@ -1,7 +1,7 @@
 {% extends "backoffice/layout.html" %}
 {% block title %}Article{% endblock %}
-{% block subtitle %}The text as readers see it.{% endblock %}
-{% block actions %}<a class="button" href="{{ url_for('.edit_article', article_id=article.id) }}">Edit</a>{% endblock %}
+{% block subtitle %}{{ 'The text as readers see it.' if article.editorial else 'A story from a feed. It cannot be edited, and once retracted it stays so when the feed delivers it again.' }}{% endblock %}
+{% block actions %}{% if article.editorial %}<a class="button" href="{{ url_for('.edit_article', article_id=article.id) }}">Edit</a>{% endif %}{% endblock %}
 
 {% macro action_form(endpoint) %}
 <form class="stack" method="post" action="{{ url_for(endpoint, article_id=article.id) }}">{{ ui.csrf_field() }}{{ caller() }}</form>
@@ -16,7 +16,9 @@
       <div><h2>Publication</h2>{% if article.published_at %}<small>{{ article.published_at | time }}</small>{% endif %}</div>
       {{ ui.pill(article.status) }}
     </div>
-    {% if article.status != 'published' %}
+    {% if article.status == 'retracted' and not article.editorial %}
+      {% call action_form('.publish_article') %}<button class="button primary">Restore</button>{% endcall %}
+    {% elif article.status != 'published' %}
       {% call action_form('.publish_article') %}<button class="button primary">Publish now</button>{% endcall %}
       {% call action_form('.schedule_article') %}
         {{ ui.field(form.publish_at) }}

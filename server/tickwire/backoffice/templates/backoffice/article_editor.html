@@ -8,7 +8,7 @@
 <div class="columns">
   {#- Percent-encoding would triple the size of a long text in a non-Latin script. #}
   <form class="card stack" method="post" enctype="multipart/form-data" {{ 'data-unsaved' if form.is_submitted() }}>
-    {{ ui.csrf_field() }}
+    {{ ui.edit_form_state(form) }}
     {{ ui.field(form.headline, dir='auto') }}
     <div class="field-row">
       {{ ui.field(form.kind) }}{{ ui.field(form.category) }}{{ ui.field(form.author_role, placeholder='Senior analyst') }}

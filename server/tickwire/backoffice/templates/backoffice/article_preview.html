@@ -1,11 +1,11 @@
 <article class="card stack" aria-label="Preview">
   <div class="actions">
-    <span class="pill accent">{{ kind_labels[preview.kind] }}</span>
+    <span class="pill accent">{{ kind_labels.get(preview.kind, 'News') }}</span>
     <span class="secondary">{{ preview.category | label }}</span>
   </div>
   <div>
     <h2 class="headline" dir="auto">{{ preview.headline }}</h2>
-    <small><bdi>{{ preview.author_role }}</bdi> · {{ preview.source }}</small>
+    <small>{% if preview.author_role %}<bdi>{{ preview.author_role }}</bdi> · {% endif %}{{ preview.source }}</small>
   </div>
   {% for paragraph in preview.paragraphs %}<p class="article-body" dir="auto">{{ paragraph }}</p>{% endfor %}
   {% if preview.symbols %}

@@ -1,5 +1,8 @@
 {% extends "backoffice/layout.html" %}
-{% block actions %}<a class="button primary" href="{{ url_for('.edit_article') }}">{{ ui.icon('plus') }}New article</a>{% endblock %}
+{% block actions %}
+<a class="button" href="{{ url_for('.list_feed_stories') }}">{{ ui.icon('feed') }}Stories from feeds</a>
+<a class="button primary" href="{{ url_for('.edit_article') }}">{{ ui.icon('plus') }}New article</a>
+{% endblock %}
 {% block content %}
 <nav class="actions" aria-label="Status">
   {% for option in [none] + statuses %}

@@ -74,6 +74,12 @@
 
 {% macro csrf_field() %}<input type="hidden" name="csrf_token" value="{{ csrf_token() }}">{% endmacro %}
 
+{% macro edit_form_state(form) %}
+{{ csrf_field() }}
+{% if form.is_new %}<input type="hidden" name="id" value="{{ form.record_id }}" data-new-record-id>{% endif %}
+{% for name, hash in form.initial_hashes.items() %}<input type="hidden" name="initial_{{ name }}" value="{{ hash }}">{% endfor %}
+{% endmacro %}
+
 {% macro form_errors(form) %}
 {% for text in form.form_errors %}{{ notice(text, 'negative') }}{% endfor %}
 {% endmacro %}
@@ -103,7 +109,7 @@
     <td class="secondary nowrap">{{ entry.created_at | time }}</td>
     {% if show_staff %}<td>{{ entry.staff_email or 'Command line' }}</td>{% endif %}
     <td>{{ pill(entry.action) }}</td>
-    <td title="{{ entry.subject_id or '' }}"><bdi>{{ entry.summary }}</bdi>{% if entry.note %}<small><bdi>{{ entry.note }}</bdi></small>{% endif %}</td>
+    <td title="{{ entry.subject_id or '' }}"><bdi>{{ entry.summary }}</bdi>{% if entry.note %}{% for line in entry.note.splitlines() %}<small><bdi>{{ line }}</bdi></small>{% endfor %}{% endif %}</td>
     <td>{{ entry.client.email if entry.client else '–' }}</td>
   </tr>
   {% endfor %}

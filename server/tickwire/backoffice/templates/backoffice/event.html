@@ -5,8 +5,7 @@
 {{ ui.form_errors(form) }}
 <div class="columns">
   <form class="card stack" method="post" {{ 'data-unsaved' if form.errors }}>
-    {{ ui.csrf_field() }}
-    {% for field in form %}<input type="hidden" name="initial_{{ field.name }}" value="{{ form.get_initial_value(field) }}">{% endfor %}
+    {{ ui.edit_form_state(form) }}
     <div class="field-row">{{ ui.field(form.actual) }}{{ ui.field(form.forecast) }}{{ ui.field(form.previous) }}</div>
     {{ ui.field(form.title) }}
     <div class="field-row">{{ ui.field(form.time) }}{{ ui.field(form.country) }}</div>

@@ -9,7 +9,7 @@
 <div class="columns">
   <form class="card stack" method="post" {{ 'data-unsaved' if form.errors }}
     action="{{ url_for('.edit_seminar', seminar_id=seminar.id) if seminar else url_for('.create_seminar') }}">
-    {{ ui.csrf_field() }}
+    {{ ui.edit_form_state(form) }}
     {{ ui.field(form.title, dir='auto') }}
     {{ ui.field(form.description, rows=4, dir='auto') }}
     <div class="field-row">{{ ui.field(form.starts_at) }}{{ ui.field(form.ends_at) }}</div>

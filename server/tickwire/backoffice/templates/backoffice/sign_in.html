@@ -10,7 +10,7 @@
     <span class="icon-tile">{{ ui.icon(admin_view.icon) }}</span>
     <h1>Staff sign-in</h1>
     <p class="secondary">Use your work Google account. Decisions and document views are recorded.</p>
-    <div id="google-button" data-client-id="{{ client_id }}"></div>
+    <div id="google-button" data-client-id="{{ client_id }}" {% if hosted_domain %}data-hosted-domain="{{ hosted_domain }}"{% endif %}></div>
     <div id="google-unavailable" hidden>
       {{ ui.notice("Google's sign-in did not load. Check your connection and reload this page.", 'negative') }}
     </div>
