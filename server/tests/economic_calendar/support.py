@@ -18,7 +18,7 @@ def build_item(day=6, **values):
     return {"date": f"2030-03-{day:02}T13:30:00Z"} | defaults | values
 
 
-def import_items(*items, source="feed"):
+def import_items(*items, source="weekly"):
     return import_calendar(orjson.dumps(items), source)
 
 

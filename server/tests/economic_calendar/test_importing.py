@@ -87,7 +87,7 @@ def test_released_event_is_not_moved_to_the_next_release():
     assert list_days() == [4, 5]
 
 
-def test_rolling_feed_does_not_move_the_previous_day_of_a_daily_event(clock):
+def test_rolling_source_does_not_move_the_previous_day_of_a_daily_event(clock):
     import_event(day=4, title="Summit")
     clock.shift(timedelta(days=1))
 

@@ -32,7 +32,7 @@ WEEK_BOUNDS = [build_item(4, title="Monday PMI"), build_item(8, title="Friday GD
 
 def poll_response(create_response, **settings):
     with serve_replies(create_response) as url:
-        source = CalendarSource(name="feed", url=url, min_interval_seconds=7, **settings)
+        source = CalendarSource(name="weekly", url=url, min_interval_seconds=7, **settings)
         poll_calendar_source(source)
     return source
 

@@ -4,7 +4,7 @@ import pytest
 
 from tests.economic_calendar.support import NOW, list_stored_events
 from tickwire.economic_calendar.importing import import_calendar
-from tickwire_dev.economic_calendar.feed import render_feed
+from tickwire_dev.economic_calendar.replies import render_reply
 from tickwire_dev.economic_calendar.schedule import list_frequent_releases, list_regular_releases
 
 SATURDAY = NOW + timedelta(days=5)
@@ -30,7 +30,7 @@ def test_frequent_releases_do_not_accumulate(clock):
     for minutes in range(0, 120, 20):
         now = SATURDAY + timedelta(minutes=minutes)
         clock.move_to(now)
-        import_calendar(render_feed(now, timedelta(0)))
+        import_calendar(render_reply(now, timedelta(0)))
 
     events = [event for event in list_stored_events() if event.time.date() == SATURDAY.date()]
     assert sum(not event.cancelled for event in events) == 7

@@ -12,7 +12,9 @@ def test_real_releases_give_the_reference_figures(app, guest, sample_directory):
     app.test_cli_runner().invoke(args=["candles", "import", str(history_path), *options])
     app.test_cli_runner().invoke(args=["calendar", "import", str(CALENDAR_PATH)])
 
-    [payrolls], [decision] = (get_reactions(guest, each)["items"] for each in list_stored_events())
+    [payrolls], [decision] = (
+        get_reactions(guest, event)["items"] for event in list_stored_events()
+    )
 
     assert payrolls["movePips"] == {"5": 12.4, "15": 28.1, "60": 27.9}
     assert payrolls["rangePips"] == {"5": 36.6, "15": 38.4, "60": 54.0}

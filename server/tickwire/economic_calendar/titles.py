@@ -53,12 +53,12 @@ CATEGORY_PATTERNS = [
         r"(interest|cash|funds|bank|policy|overnight|refinancing|prime|deposit|repo|facility) rate"
         r"|rate (decision|statement)|monetary policy|central.bank|beige book|asset purchase"
         r"|\b(fomc|mpc|fpc|ecb|boe|boj|boc|rba|rbnz|snb|buba|pboc)\b|jackson hole|stress test"
-        r"|^fed\b",
+        r"|^fed\b|financial stability",
     ),
     (EventCategory.ENERGY, r"\b(oil|gas|gasoline|opec|energy|eia)\b|api weekly"),
     (
         EventCategory.GOVERNMENT,
-        r"auction|budget|borrowing|treasury|election|government|summit|referendum|president"
+        r"auction|budget|fiscal|borrowing|treasury|election|government|summit|referendum|president"
         r"|\b(govt|imf|g7|g20|ecofin|eurogroup|brexit)\b|european council|ministers"
         r"|(autumn|spring) (forecast )?statement",
     ),
@@ -83,7 +83,8 @@ CATEGORY_PATTERNS = [
 DIRECTION_PATTERNS = [
     (
         None,
-        rf"{PRICE_INDEXES}|{CORE_PCE}|cost|wage|earnings|inventor|import|mortgage rate|sales tax",
+        rf"{PRICE_INDEXES}|{CORE_PCE}|cost|wage|earnings|inventor|import|mortgage rate"
+        r"|sales tax|vote",
     ),
     (
         False,

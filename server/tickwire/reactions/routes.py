@@ -32,7 +32,7 @@ def build_spread_page() -> bytes:
 def get_reactions(event_id: uuid.UUID, symbol: str) -> ReactionHistory:
     """List what the last 12 releases of the event's series did to the bid, newest first.
 
-    The event itself is included once it is past. A release without M1 candles is left out.
+    The event itself is included once it is past. A release without M1 candles is omitted.
     """
     return get_reaction_history(event_id, symbol)
 

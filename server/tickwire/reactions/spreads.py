@@ -47,7 +47,7 @@ class UsualSpread:
 
 
 def list_usual_spreads(instruments: Sequence[Instrument]) -> list[UsualSpread]:
-    """An instrument with fewer than MIN_MINUTE_COUNT stored minutes is omitted."""
+    """Return the median spread of each instrument with MIN_MINUTE_COUNT stored minutes or more."""
     instruments_by_symbol = {instrument.symbol: instrument for instrument in instruments}
     parameters = {
         "symbols": list(instruments_by_symbol),

@@ -55,7 +55,7 @@ function FilterChips({ filter, field, values, getLabel, renderLeading }) {
   );
 }
 
-/** A date beyond the range's other end takes that end along. */
+/** The first and last day. Choosing one beyond the other sets both. */
 function DateRangeFields({ days: { firstDay, lastDay } }) {
   const { t } = useTranslation();
   const limits = { minimumDate: MIN_DATE, maximumDate: MAX_DATE };
@@ -100,7 +100,7 @@ function CountryChips({ filter }) {
   );
 }
 
-/** Each change applies at once, so closing the sheet loses nothing. */
+/** Edits the calendar's filter. Each change is applied immediately. */
 export function FilterSheet({ visible, filter, days, onClose }) {
   const { t } = useTranslation();
   return (

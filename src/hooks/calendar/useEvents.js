@@ -28,7 +28,8 @@ function useEventUpdates() {
 
 /**
  * The live, paged query of the events that match `params`, the parameters of GET /events; `data`
- * is the array of events. Offline, a list that was never fetched is built from the other lists.
+ * is the array of events. Offline, a list that was never fetched is built from the other lists,
+ * unless it has a keyword.
  */
 export function useEvents(params) {
   useEventUpdates();
@@ -38,7 +39,7 @@ export function useEvents(params) {
     queryKey: getEventListKey(params),
     fetchPage: (cursor) => fetchEvents({ limit: PAGE_SIZE, ...params, cursor }),
   });
-  if (query.data || !isOffline) return query;
+  if (query.data || !isOffline || params.q) return query;
 
   const cachedEvents = listCachedEvents()
     .filter((event) => matchesEventParams(event, params))

@@ -27,7 +27,7 @@ export function listCachedEvents() {
   return dedupeEvents(states.flatMap((state) => flattenEventPages(state.data)));
 }
 
-/** A request in flight may have been answered before the change, so it is cancelled first. */
+/** Refetches, after cancelling any request in flight, which may predate the change. */
 export async function refetchEvents(queryKey = EVENTS_KEY) {
   await queryClient.cancelQueries({ queryKey });
   await queryClient.invalidateQueries({ queryKey });
@@ -41,14 +41,20 @@ function replaceListedEvent(data, event) {
   return { ...data, pages };
 }
 
-/** Replaces the listed events, and refetches only if one joins, leaves or moves within the list. */
+/** Whether the change of `event` may add it to the list for `params`, remove it, or move it. */
+function mayRearrangeList(event, listedEvent, params) {
+  if (!matchesEventParams(event, params)) return Boolean(listedEvent);
+  return (
+    listedEvent?.time !== event.time || (Boolean(params.q) && listedEvent.title !== event.title)
+  );
+}
+
+/** Replaces the listed events, and refetches only if one may join, leave or move within the list. */
 function updateList({ queryKey, state }, events) {
-  const listedTimes = new Map(flattenEventPages(state.data).map(({ id, time }) => [id, time]));
-  const listedEvents = events.filter(({ id }) => listedTimes.has(id));
+  const listedById = new Map(flattenEventPages(state.data).map((event) => [event.id, event]));
+  const listedEvents = events.filter(({ id }) => listedById.has(id));
   const isRearranged = events.some((event) =>
-    matchesEventParams(event, queryKey.at(-1))
-      ? listedTimes.get(event.id) !== event.time
-      : listedTimes.has(event.id),
+    mayRearrangeList(event, listedById.get(event.id), queryKey.at(-1)),
   );
   if (listedEvents.length > 0) {
     queryClient.setQueryData(queryKey, listedEvents.reduce(replaceListedEvent, state.data));

@@ -9,7 +9,7 @@ const LEADING_ROW_COUNT = 5;
 export const getDay = (time) => lightFormat(time, 'yyyy-MM-dd');
 export const shiftDay = (day, dayCount) => getDay(addDays(parseISO(day), dayCount));
 
-/** An all-day event has the same date in every time zone. */
+/** Returns the event's day on the phone; for an all-day event, the same in every time zone. */
 export function getEventDay(event) {
   return event.allDay ? event.time.slice(0, 10) : getDay(Date.parse(event.time));
 }

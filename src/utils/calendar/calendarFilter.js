@@ -2,7 +2,6 @@ import { addHours } from 'date-fns/addHours';
 import { parseISO } from 'date-fns/parseISO';
 import { startOfWeek } from 'date-fns/startOfWeek';
 
-import { matchesQuery } from '../common/search';
 import { getDay, shiftDay } from './calendarDays';
 
 export const QUICK_RANGES = ['today', 'tomorrow', 'thisWeek', 'nextWeek', 'lastWeek'];
@@ -68,7 +67,7 @@ export function buildEventParams(filter, { firstDay, lastDay }) {
   };
 }
 
-/** Whether the list for `params` holds `event`. The server's keyword match is slightly stricter. */
+/** Whether `event` passes every filter of `params` except the keyword, which the server applies. */
 export function matchesEventParams(event, params) {
   const time = Date.parse(event.time);
   return (
@@ -77,7 +76,6 @@ export function matchesEventParams(event, params) {
     (!params.to || time < Date.parse(params.to)) &&
     ['country', 'currency', 'impact', 'category'].every(
       (name) => !params[name]?.length || params[name].includes(event[name]),
-    ) &&
-    matchesQuery(event.title, params.q ?? '')
+    )
   );
 }

@@ -50,7 +50,7 @@ beforeEach(() => {
   server.onGet('/events/payrolls').reply(200, PAYROLLS);
 });
 
-test('a row reads as one phrase', async () => {
+test('a row has one accessibility label', async () => {
   await renderApp('/calendar');
 
   expect(
@@ -60,7 +60,7 @@ test('a row reads as one phrase', async () => {
   ).toBeOnTheScreen();
 });
 
-test('a holiday is shown as one, without a time', async () => {
+test('a holiday has the Holiday tag and no time', async () => {
   await renderApp('/calendar');
 
   expect(screen.getByLabelText(/^All day, Japan/)).toHaveTextContent('All dayBank HolidayHoliday');
@@ -87,6 +87,32 @@ test.each([
   await sendChanges(items, truncated);
 
   expect(screen.queryByText('Payrolls')).toBeNull();
+});
+
+test('a keyword list gains an event that the server matches by a synonym', async () => {
+  updateCalendarFilter({ keyword: 'NFP' });
+  serveEvents();
+  await renderApp('/calendar');
+  const event = createEvent({ title: 'Non-Farm Payrolls' });
+  serveEvents(event);
+
+  await sendChanges([event]);
+
+  expect(screen.getByText('Non-Farm Payrolls')).toBeOnTheScreen();
+});
+
+test('offline, a new keyword does not list the unfiltered cached events', async () => {
+  await renderApp('/calendar');
+  server.onGet('/events').networkError();
+  await stopServer();
+  await advanceTime(10_000);
+
+  await press('button', 'Filters');
+  fireEvent.changeText(screen.getByLabelText('Keyword'), 'cpi');
+  await advanceTime(500);
+  await press('button', 'Show events');
+
+  expect(screen.queryByTestId('eventRow')).toBeNull();
 });
 
 test('a slow reply does not remove a newer actual', async () => {
@@ -123,7 +149,7 @@ test('the sheet sends its choices to the server and counts them', async () => {
   expect(screen.getByText('4 filters on')).toBeOnTheScreen();
 });
 
-test('a filter without matches offers to clear it', async () => {
+test('the empty state of a filter clears it', async () => {
   updateCalendarFilter({ countries: ['CH'] });
   serveEvents();
   await renderApp('/calendar');
@@ -174,7 +200,7 @@ test('the Event screen shows the actual and its surprise when it arrives', async
   expect(screen.getByText('Better than forecast')).toBeOnTheScreen();
 });
 
-test('the Event screen says that an event is cancelled', async () => {
+test('the Event screen shows the notice of a cancelled event', async () => {
   server.onGet('/events/payrolls').reply(200, { ...PAYROLLS, cancelled: true });
 
   await renderApp('/event/payrolls');

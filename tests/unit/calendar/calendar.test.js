@@ -43,7 +43,7 @@ test('an all-day event comes first in its day', () => {
   expect(buildCalendarRows(events, WEEK, NOW)[1].key).toBe('holiday');
 });
 
-test('an event after the last day is left out', () => {
+test('an event after the last day is excluded', () => {
   expect(createRows('10T01')).toEqual([]);
 });
 

@@ -5,7 +5,7 @@ import sqlalchemy as sa
 from tickwire.core.database import atomic, db, get_utc_now
 from tickwire.economic_calendar.importing import import_calendar
 from tickwire.economic_calendar.models import EconomicEvent
-from tickwire_dev.economic_calendar.feed import FREQUENT_LIFETIME, SOURCE_NAME, render_feed
+from tickwire_dev.economic_calendar.replies import FREQUENT_LIFETIME, SOURCE_NAME, render_reply
 from tickwire_dev.environment import DevEnvironment
 
 SEED_HISTORY = timedelta(days=372)
@@ -27,4 +27,4 @@ def withdraw_old_frequent_releases() -> None:
 @atomic()
 def seed_data(environment: DevEnvironment) -> None:
     withdraw_old_frequent_releases()
-    import_calendar(render_feed(get_utc_now(), SEED_HISTORY), SOURCE_NAME)
+    import_calendar(render_reply(get_utc_now(), SEED_HISTORY), SOURCE_NAME)

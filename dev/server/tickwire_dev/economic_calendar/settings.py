@@ -1,6 +1,6 @@
 from typing import Any
 
-from tickwire_dev.economic_calendar.feed import SOURCE_NAME
+from tickwire_dev.economic_calendar.replies import SOURCE_NAME
 from tickwire_dev.environment import DevEnvironment
 
 

@@ -1,4 +1,4 @@
-"""A calendar feed whose actuals arrive on time."""
+"""A calendar source whose actuals arrive on time."""
 
 import uuid
 from collections import deque
@@ -9,11 +9,11 @@ from flask import Blueprint, Response, request
 from pydantic import BaseModel, Field, ValidationError
 
 from tickwire.core.database import get_utc_now
-from tickwire_dev.economic_calendar.feed import render_feed, render_release
+from tickwire_dev.economic_calendar.replies import render_release, render_reply
 from tickwire_dev.economic_calendar.schedule import Release
 from tickwire_dev.environment import DevEnvironment
 
-FEED_HISTORY = timedelta(days=7)
+REPLY_HISTORY = timedelta(days=7)
 MAX_EXTRA_RELEASES = 100
 
 
@@ -33,8 +33,8 @@ def create_blueprint(environment: DevEnvironment) -> Blueprint:
     extra_releases: deque[Release] = deque(maxlen=MAX_EXTRA_RELEASES)
 
     @blueprint.get("/events.json")
-    def get_feed() -> Any:
-        content = render_feed(get_utc_now(), FEED_HISTORY, list(extra_releases))
+    def get_events() -> Any:
+        content = render_reply(get_utc_now(), REPLY_HISTORY, list(extra_releases))
         response = Response(content, mimetype="application/json")
         response.add_etag()
         return response.make_conditional(request)

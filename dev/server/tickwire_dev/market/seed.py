@@ -12,7 +12,7 @@ from tickwire.market.candles import (
 )
 from tickwire.market.instruments import list_instruments
 from tickwire.market.trading_clock import FRAME_DURATIONS
-from tickwire_dev.economic_calendar.feed import FREQUENT_LIFETIME
+from tickwire_dev.economic_calendar.replies import FREQUENT_LIFETIME
 from tickwire_dev.economic_calendar.schedule import list_frequent_releases, list_regular_releases
 from tickwire_dev.economic_calendar.seed import SEED_HISTORY
 from tickwire_dev.environment import DevEnvironment

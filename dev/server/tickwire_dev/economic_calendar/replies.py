@@ -1,4 +1,4 @@
-"""Renders simulated releases as a calendar feed."""
+"""Renders simulated releases as the reply of a calendar source."""
 
 from collections.abc import Iterable
 from datetime import datetime, timedelta
@@ -33,7 +33,9 @@ def render_release(release: Release, now: datetime) -> dict[str, Any]:
     }
 
 
-def render_feed(now: datetime, history: timedelta, extra_releases: Iterable[Release] = ()) -> bytes:
+def render_reply(
+    now: datetime, history: timedelta, extra_releases: Iterable[Release] = ()
+) -> bytes:
     regular_releases = list_regular_releases(now - history, now + REGULAR_LEAD)
     items = [render_release(release, now) for release in [*regular_releases, *extra_releases]]
     items += [
