@@ -21,9 +21,10 @@ def run_command(app):
 
 @pytest.fixture
 def import_history(run_command):
-    def run_import(path, frame, time_zone=None, symbol="EUR/USD"):
+    def run_import(path, frame, time_zone=None, symbol="EUR/USD", replace=False):
         options = ["--symbol", symbol, "--frame", frame]
         options += ["--time-zone", time_zone] if time_zone else []
+        options += ["--replace"] if replace else []
         return run_command("candles", "import", path, *options)
 
     return run_import
@@ -31,9 +32,9 @@ def import_history(run_command):
 
 @pytest.fixture
 def import_text(import_history, tmp_path):
-    def run_import(text, *options, encoding="utf-8"):
+    def run_import(text, *options, encoding="utf-8", **named_options):
         path = tmp_path / "history.csv"
         path.write_text(text, encoding=encoding)
-        return import_history(path, *options)
+        return import_history(path, *options, **named_options)
 
     return run_import

@@ -1,4 +1,8 @@
+from pathlib import Path
+
 from tickwire.market.candles import list_latest_candles
+
+INPUT_DIRECTORY = Path(__file__).parent / "inputs"
 
 
 def list_candles(frame, symbol="EUR/USD"):

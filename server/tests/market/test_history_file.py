@@ -5,11 +5,11 @@ import pytest
 from hypothesis import given
 from hypothesis import strategies as st
 
-from tests.market.support import list_candles
+from tests.market.support import INPUT_DIRECTORY, list_candles, list_prices
 from tickwire.core.errors import ImportFileError
-from tickwire.market.commands import parse_file_time_zone
 from tickwire.market.history_file import read_history
-from tickwire.market.trading_clock import Frame
+from tickwire.market.history_times import parse_file_time_zone
+from tickwire.market.trading_clock import Frame, convert_to_server_time
 
 PRICES = "1.2,1.4,1.1,1.3"
 DUKASCOPY_HEADER = "Gmt time,Open,High,Low,Close,Volume\n"
@@ -44,6 +44,10 @@ def read_text(tmp_path):
         (f"3/13/2025 12:00 PM,{PRICES}\n", "UTC"),
         (f"13/03/2025,12:00,{PRICES}\n", "UTC"),
         (f"13-Mar-2025 12:00,{PRICES}\n", "UTC"),
+        (f"time,open,high,low,close,Volume,Plot,Plot\n1741867200,{PRICES},NaN,,\n", None),
+        (f"timestamp,open,high,low,close\n1741867200000,{PRICES}\n", None),
+        (f"time,open,high,low,close\n2025-03-13T08:00:00-04:00,{PRICES}\n", None),
+        ("20250313 070000;1.2;1.4;1.1;1.3;0\n", "histdata"),
         ("close,low,high,open,timestamp\n1.3,1.1,1.4,1.2,2025-03-13T12:00:00Z\n", None),
     ],
 )
@@ -51,6 +55,68 @@ def test_export_formats_give_the_same_candle(read_text, text, time_zone):
     (row,) = read_text(text, Frame.M1, time_zone)
 
     assert row[1:6] == (datetime(2025, 3, 13, 12, tzinfo=UTC), 1.2, 1.4, 1.1, 1.3)
+
+
+@pytest.mark.parametrize(
+    ("local_time", "expected_time"),
+    [
+        ("20180320 130000", "2018-03-20 17:00"),
+        ("20181031 130000", "2018-10-31 17:00"),
+        ("20190320 130000", "2019-03-20 18:00"),
+        ("20240110 130000", "2024-01-10 18:00"),
+        ("20240710 130000", "2024-07-10 17:00"),
+        ("20241030 130000", "2024-10-30 18:00"),
+    ],
+)
+def test_histdata_clock_changes_on_european_dates_from_2019(read_text, local_time, expected_time):
+    (row,) = read_text(f"{local_time},{PRICES},0\n", Frame.M1, "histdata")
+
+    assert f"{row.t:%Y-%m-%d %H:%M}" == expected_time
+
+
+def test_tradingview_unix_times_give_trading_days(import_history):
+    import_history(INPUT_DIRECTORY / "candles_tradingview_unix_time.csv", "D1")
+
+    days = [convert_to_server_time(candle.t) for candle in list_candles(Frame.D1)]
+    assert days == [datetime(2023, 5, 15), datetime(2023, 5, 16)]
+
+
+@pytest.mark.parametrize(
+    ("open_time", "frame", "expected_start"),
+    [
+        ("2023-05-14T17:00:00-04:00", Frame.W1, datetime(2023, 5, 14)),
+        ("2023-05-14T18:00:00-04:00", Frame.D1, datetime(2023, 5, 15)),
+    ],
+    ids=["week", "metal_day"],
+)
+def test_candle_may_be_timed_by_its_session_open(read_text, open_time, frame, expected_start):
+    (row,) = read_text(f"time,open,high,low,close\n{open_time},{PRICES}\n", frame, None)
+
+    assert convert_to_server_time(row.t) == expected_start
+
+
+def test_investing_price_column_is_the_close(import_history):
+    import_history(INPUT_DIRECTORY / "candles_investing_price_column.csv", "D1")
+
+    assert list_prices(Frame.D1) == [(1.0874, 1.0904, 1.0855, 1.0862)]
+
+
+def test_investing_open_slightly_below_the_low_widens_the_range(read_text):
+    text = (
+        'Date,Price,Open,High,Low,Vol.\n"May 16, 2023","2,010.5","1,999.5","2,020.0","2,000.0",-\n'
+    )
+
+    (row,) = read_text(text, Frame.D1, None)
+
+    assert row[2:6] == (1999.5, 2020, 1999.5, 2010.5)
+
+
+@pytest.mark.parametrize(
+    "header", ["Datum,Zuletzt,Eröffn.,Hoch,Tief", "Date,Bid,Ask,High,Low", "Tag;A;B;C;D"]
+)
+def test_unrecognized_header_is_refused(read_text, header):
+    with pytest.raises(ImportFileError, match=r"line 2: header .* does not name the columns"):
+        read_text(f"EUR/USD\n{header}\n13.03.2025,{PRICES}\n", Frame.D1, None)
 
 
 def test_utf16_daily_export_is_dated_by_trading_day(import_text):
@@ -65,7 +131,7 @@ def test_damaged_first_row_is_not_skipped_as_a_title(read_text, first_row):
         read_text(first_row + VALID_ROW, Frame.H1, "server")
 
 
-def test_later_row_settles_the_date_order(import_text):
+def test_later_row_determines_the_date_order(import_text):
     import_text(f"03/04/2025,{PRICES}\n03/13/2025,{PRICES}\n", "D1")
 
     assert list_candles(Frame.D1)[0].t == datetime(2025, 3, 3, 22, tzinfo=UTC)
@@ -78,6 +144,10 @@ def test_later_row_settles_the_date_order(import_text):
         ("2025.03.13,15:00,1.2,1.1,1.4,1.3", "between low and high"),
         ("2025.03.13,15:00,0,0,0,0", "positive prices"),
         ("2025.03.13,15:00,1.2,inf,1.1,1.3", "positive prices"),
+        ("2025.03.13,15:00,1e308,1e308,1e308,1e308", "positive prices from"),
+        ("2025.03.13,15:00,1e-300,1e-300,1e-300,1e-300", "positive prices from"),
+        ("2025.03.13,15:00,1.2,14000,1.1,1.3", "within a factor of 100"),
+        ("2025.03.13,15:00,1.401,1.4,1.1,1.3", "between low and high"),
         ("2025.03.13,15:00,nan,1.4,1.1,1.3", "positive prices"),
         ("2025.03.13,15:00,1.2", "3 cells, but 6 are needed"),
         (f"2025.02.30,15:00,{PRICES}", "does not exist"),
@@ -130,14 +200,12 @@ def test_unusable_file_or_option_is_refused_with_advice(import_text, text, optio
 
 
 @given(
-    position=st.integers(0, len(VALID_ROW)),
+    index=st.integers(0, len(VALID_ROW)),
     removed_count=st.integers(0, 5),
     insertion=st.text('0129.,:;/-+ "\n\x00eZ', max_size=6) | st.text(max_size=3),
 )
-def test_damaged_row_is_refused_or_gives_valid_candles(
-    read_text, position, removed_count, insertion
-):
-    text = VALID_ROW[:position] + insertion + VALID_ROW[position + removed_count :]
+def test_damaged_row_is_refused_or_gives_valid_candles(read_text, index, removed_count, insertion):
+    text = VALID_ROW[:index] + insertion + VALID_ROW[index + removed_count :]
 
     with suppress(ImportFileError):
         rows = read_text(text, Frame.M1, "server")

@@ -58,8 +58,9 @@ def test_dukascopy_weekend_filler_is_not_imported(import_history, history_direct
     assert [is_trading_week(candle.t) for candle in list_candles(Frame.H1)] == [True] * 480
 
 
-def test_histdata_is_read_as_new_york_time_with_summer_time(import_history, history_directory):
-    import_history(history_directory / "histdata_EURUSD_M1_201703.csv", "M1", "America/New_York")
+@pytest.mark.parametrize("time_zone", ["histdata", "America/New_York"])
+def test_histdata_of_2017_is_new_york_time(import_history, history_directory, time_zone):
+    import_history(history_directory / "histdata_EURUSD_M1_201703.csv", "M1", time_zone)
 
     closes_by_end = {candle.t + timedelta(minutes=1): candle.c for candle in list_candles(Frame.M1)}
     assert closes_by_end[datetime(2017, 3, 10, 13, 30, tzinfo=UTC)] == 1.06042

@@ -14,6 +14,8 @@ from tickwire.market.trading_clock import (
 )
 
 SUNDAY_TO_FRIDAY = timedelta(days=6)
+# Two brokers' candles of one instrument and period are closer than this.
+MAX_PRICE_RATIO = 1.02
 
 Series = Mapping[datetime, CandleRow]
 """The candles of one symbol and frame, by start time."""
@@ -43,6 +45,10 @@ def merge_unfinished_candle(stored: CandleRow, exported: CandleRow) -> CandleRow
     return widen_candle(stored, exported, takes_close=covers_stored_range)
 
 
+def is_distant(first: CandleRow, second: CandleRow) -> bool:
+    return first.l > second.h * MAX_PRICE_RATIO or second.l > first.h * MAX_PRICE_RATIO
+
+
 def is_covered_to_its_end(candle: CandleRow, imported: Series, imported_frame: Frame) -> bool:
     """Return whether `imported` has the last part of `candle`. A week ends with its Friday."""
     length = SUNDAY_TO_FRIDAY if candle.frame is Frame.W1 else FRAME_DURATIONS[candle.frame]
@@ -51,12 +57,13 @@ def is_covered_to_its_end(candle: CandleRow, imported: Series, imported_frame: F
 
 
 def rebuild_frames(
-    stored: Mapping[Frame, Series], imported: Series, imported_frame: Frame
+    stored: Mapping[Frame, Series], imported: Series, imported_frame: Frame, *, replace: bool
 ) -> Iterator[CandleRow]:
     """Yield each candle that `imported` adds or changes, in its own frame and the larger ones.
 
     A stored candle that equals the aggregate of its stored parts is rebuilt from the new parts.
-    Any other covers more time than its parts, so it is only widened.
+    Any other covers more time than its parts, so it is only widened, unless `replace` is set and
+    its prices are distant from the new ones.
     """
     changes = {
         t: candle for t, candle in imported.items() if candle != stored[imported_frame].get(t)
@@ -67,10 +74,15 @@ def rebuild_frames(
             return
         previous_aggregates = aggregate_series(stored[part_frame], frame)
         aggregates = aggregate_series({**stored[part_frame], **changes}, frame)
+        replaceable_starts = {get_candle_start(t, frame) for t in changes} if replace else set()
         changes = {}
         for t, candle in aggregates.items():
             stored_candle = stored[frame].get(t)
-            if stored_candle and stored_candle != previous_aggregates.get(t):
+            if (
+                stored_candle
+                and stored_candle != previous_aggregates.get(t)
+                and not (t in replaceable_starts and is_distant(stored_candle, candle))
+            ):
                 takes_close = is_covered_to_its_end(candle, imported, imported_frame)
                 candle = widen_candle(stored_candle, candle, takes_close=takes_close)
             if candle != stored_candle:

@@ -1,4 +1,4 @@
-"""Imports a history file in one transaction and bounded memory.
+"""Imports a history file in bounded memory, inside one `atomic` block.
 
 The whole file is first validated into a temporary table, which also sorts it.
 It is then merged with the stored candles a few trading weeks at a time.
@@ -15,12 +15,20 @@ from tickwire.core.database import db
 from tickwire.core.errors import ImportFileError
 from tickwire.market.aggregation import list_frames_from, merge_unfinished_candle, rebuild_frames
 from tickwire.market.candles import CandleRow, copy_rows, insert_candles
+from tickwire.market.history_checks import (
+    check_stored_prices,
+    check_week_boundaries,
+    check_weekend_candles,
+)
 from tickwire.market.history_file import HistoryRow
+from tickwire.market.history_times import DATED_FRAMES
 from tickwire.market.models import Candle, Instrument
 from tickwire.market.trading_clock import FRAME_DURATIONS, Frame, get_candle_start, is_trading_week
 
 MAX_ROWS_PER_BATCH = 7 * 24 * 60
 MIN_ROWS_TO_CHECK_FRAME = 50
+# The frames whose candles depend on where the file's days start.
+DAY_ALIGNED_FRAMES = (Frame.H4, Frame.D1)
 
 CREATE_STAGING_TABLE = sa.text("""
     CREATE TEMPORARY TABLE staged_candles (
@@ -48,14 +56,18 @@ DELETE_CANDLES = sa.text("""
 class ImportCounts:
     row_count: int
     filler_count: int = 0
+    weekend_count: int = 0
     added: Counter[Frame] = field(default_factory=Counter)
     changed: Counter[Frame] = field(default_factory=Counter)
 
 
 class CandleImport:
-    def __init__(self, symbol: str, frame: Frame, rows: Iterable[HistoryRow]) -> None:
+    def __init__(
+        self, instrument: Instrument, frame: Frame, rows: Iterable[HistoryRow], *, replace: bool
+    ) -> None:
         """Stage and check `rows`; no candle is written yet."""
-        self._symbol = symbol
+        self._symbol = instrument.symbol
+        self._replace = replace
         self._frame = frame
         db.session.execute(CREATE_STAGING_TABLE)
         copy_rows("staged_candles", STAGING_TYPES, rows)
@@ -63,17 +75,22 @@ class CandleImport:
         self._summary = db.session.execute(SUMMARIZE_STAGED_ROWS).one()
         self.counts = ImportCounts(self._summary.row_count)
         self._check_summary()
+        if frame not in DATED_FRAMES:
+            check_week_boundaries(instrument, frame)
+        if frame in DAY_ALIGNED_FRAMES:
+            check_weekend_candles(frame)
 
     def store_candles(self, report_progress: Callable[[int], object]) -> None:
-        """Commit the import, passing the row count of each batch to `report_progress`."""
+        """Write the candles, passing the row count of each batch to `report_progress`."""
         # Imports of one symbol run one after the other.
         db.session.get(Instrument, self._symbol, with_for_update={"key_share": True})
+        if not self._replace:
+            check_stored_prices(self._symbol, self._frame)
         for start, end in self._iterate_batch_ranges():
             rows = db.session.execute(SELECT_STAGED_ROWS, {"start": start, "end": end}).all()
             imported = self._build_series(map(HistoryRow._make, rows))
             self._merge_batch(imported, self._load_stored_candles(start, end))
             report_progress(len(rows))
-        db.session.commit()
 
     def _check_summary(self) -> None:
         if not self._summary.row_count:
@@ -98,7 +115,7 @@ class CandleImport:
             first_time = db.session.scalar(SELECT_NEXT_STAGED_TIME, {"start": end})
 
     def _is_filler(self, row: HistoryRow) -> bool:
-        """Dukascopy fills periods without ticks. HistData's volume is 0 in real rows too."""
+        """Return whether `row` fills a period without ticks. HistData's volume is always 0."""
         is_flat_without_volume = row.volume == 0 and row.h == row.l
         return is_flat_without_volume and (self._summary.has_volume or not is_trading_week(row.t))
 
@@ -107,6 +124,9 @@ class CandleImport:
         for row in rows:
             if self._is_filler(row):
                 self.counts.filler_count += 1
+                continue
+            if self._frame in DAY_ALIGNED_FRAMES and not is_trading_week(row.t):
+                self.counts.weekend_count += 1
                 continue
             candle = CandleRow(self._symbol, self._frame, row.t, row.o, row.h, row.l, row.c)
             if series.setdefault(row.t, candle) != candle:
@@ -134,11 +154,11 @@ class CandleImport:
         self, imported: dict[datetime, CandleRow], stored: dict[Frame, dict[datetime, CandleRow]]
     ) -> None:
         last_time = self._summary.last_time
-        if last_time in imported and last_time in stored[self._frame]:
+        if not self._replace and last_time in imported and last_time in stored[self._frame]:
             imported[last_time] = merge_unfinished_candle(
                 stored[self._frame][last_time], imported[last_time]
             )
-        candles = list(rebuild_frames(stored, imported, self._frame))
+        candles = list(rebuild_frames(stored, imported, self._frame, replace=self._replace))
         for frame, stored_series in stored.items():
             times = [candle.t for candle in candles if candle.frame is frame]
             changed_times = [t for t in times if t in stored_series]

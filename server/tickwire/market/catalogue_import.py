@@ -10,7 +10,7 @@ import sqlalchemy as sa
 from sqlalchemy.dialects.postgresql import insert
 
 from tickwire.core.api.pagination import MAX_PAGE_SIZE
-from tickwire.core.database import db
+from tickwire.core.database import atomic, db
 from tickwire.core.errors import ImportFileError
 from tickwire.core.tabular import normalize_header, read_records
 from tickwire.market.cell_parsers import normalize_number
@@ -105,8 +105,9 @@ def parse_catalogue(lines: Iterable[str]) -> list[dict[str, Any]]:
     return catalogue
 
 
+@atomic()
 def import_catalogue(lines: Iterable[str]) -> CatalogueCounts:
-    """An instrument that the file omits becomes inactive."""
+    """Store the instruments of `lines`, and deactivate all others."""
     catalogue = parse_catalogue(lines)
     previous_symbols = set(list_symbols())
     db.session.execute(sa.update(Instrument).values(active=False))
@@ -116,7 +117,6 @@ def import_catalogue(lines: Iterable[str]) -> CatalogueCounts:
             index_elements=[Instrument.symbol], set_=dict(statement.excluded.items())
         )
     )
-    db.session.commit()
     symbols = {instrument["symbol"] for instrument in catalogue}
     return CatalogueCounts(
         len(symbols), len(symbols - previous_symbols), len(previous_symbols - symbols)

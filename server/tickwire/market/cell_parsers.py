@@ -1,7 +1,7 @@
 """Parses the numbers, dates and times in the cells of imported files. Errors are ValueError."""
 
 import re
-from datetime import datetime, timedelta, tzinfo
+from datetime import UTC, datetime, timedelta, tzinfo
 from functools import lru_cache
 
 from dateutil import parser as dateutil_parser
@@ -26,6 +26,8 @@ TIME_PATTERN = re.compile(
     """,
     re.VERBOSE | re.IGNORECASE,
 )
+# Seconds or milliseconds. Eight digits that start with 19 or 20 are a date.
+UNIX_TIME_PATTERN = re.compile(r"(?!(?:19|20)\d{6}$)(?P<seconds>\d{8,10})|(?P<milliseconds>\d{13})")
 MONTH_COUNT = 12
 
 
@@ -93,7 +95,10 @@ def parse_time_of_day(text: str) -> tuple[timedelta, tzinfo | None]:
 
 
 def parse_timestamp(text: str, is_day_first: bool | None) -> tuple[datetime, tzinfo | None]:
-    """Return the naive time of a date with an optional time, and the zone if it states one."""
+    """Return the naive time of a date, date and time, or Unix time, and any stated zone."""
+    if match := UNIX_TIME_PATTERN.fullmatch(text):
+        seconds = int(match["seconds"] or 0) + int(match["milliseconds"] or 0) / 1000
+        return datetime.fromtimestamp(seconds, UTC).replace(tzinfo=None), UTC
     match = DATE_PATTERN.match(text)
     if not match:
         raise ValueError(f"{text!r} does not start with a date such as 2026.03.09")

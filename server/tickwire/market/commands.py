@@ -2,16 +2,17 @@ import sys
 from collections.abc import Iterator
 from contextlib import contextmanager
 from pathlib import Path
-from zoneinfo import ZoneInfo, ZoneInfoNotFoundError
 
 import click
 from flask.cli import AppGroup
 
+from tickwire.core.database import atomic
 from tickwire.core.errors import ImportFileError, RefusalError
 from tickwire.core.tabular import read_lines
 from tickwire.market.candle_import import CandleImport
 from tickwire.market.catalogue_import import import_catalogue
-from tickwire.market.history_file import FileTimeZone, read_history
+from tickwire.market.history_file import read_history
+from tickwire.market.history_times import FileTimeZone, parse_file_time_zone
 from tickwire.market.instruments import get_instrument, normalize_symbol
 from tickwire.market.trading_clock import Frame
 
@@ -32,15 +33,6 @@ def report_import_errors(file: Path) -> Iterator[None]:
         raise click.ClickException(f"{file}: {error}") from error
     except RefusalError as error:
         raise click.ClickException(error.message) from error
-
-
-def parse_file_time_zone(text: str) -> FileTimeZone:
-    try:
-        return "server" if text.lower() == "server" else ZoneInfo(text)
-    except (ZoneInfoNotFoundError, ValueError, OSError):
-        raise ValueError(
-            f"{text!r} is not `server` or an IANA name such as Europe/London"
-        ) from None
 
 
 @instrument_commands.command("import")
@@ -66,12 +58,22 @@ def import_instruments(file: Path) -> None:
     "--time-zone",
     type=parse_file_time_zone,
     metavar="ZONE",
-    help="An IANA name or `server`. Required for an intraday file that states no zone.",
+    help="`server`, `histdata` or an IANA name. Required for an intraday file that states no zone.",
 )
-def import_candles(file: Path, symbol: str, frame: Frame, time_zone: FileTimeZone | None) -> None:
-    """Import a MetaTrader, Dukascopy or HistData export, and fill the larger frames."""
-    with report_import_errors(file):
-        get_instrument(symbol)
+@click.option(
+    "--replace",
+    is_flag=True,
+    help="Overwrite stored candles even if their prices are far from the file's.",
+)
+def import_candles(
+    file: Path, symbol: str, frame: Frame, time_zone: FileTimeZone | None, replace: bool
+) -> None:
+    """Import FILE and fill the larger frames.
+
+    FILE is an export of MetaTrader, Dukascopy, HistData, TradingView or Investing.com.
+    """
+    with report_import_errors(file), atomic():
+        instrument = get_instrument(symbol)
         with click.progressbar(
             read_history(file, frame, time_zone),
             length=sum(1 for _ in read_lines(file)),
@@ -79,10 +81,12 @@ def import_candles(file: Path, symbol: str, frame: Frame, time_zone: FileTimeZon
             file=sys.stderr,
             update_min_steps=ROWS_PER_PROGRESS_UPDATE,
         ) as rows:
-            candle_import = CandleImport(symbol, frame, rows)
+            candle_import = CandleImport(instrument, frame, rows, replace=replace)
         counts = candle_import.counts
         with click.progressbar(length=counts.row_count, label="Storing", file=sys.stderr) as bar:
             candle_import.store_candles(bar.update)
     click.echo(f"{symbol}: {counts.row_count} rows read, {counts.filler_count} skipped as filler.")
+    if counts.weekend_count:
+        click.echo(f"{counts.weekend_count} weekend rows skipped.")
     for stored_frame, added_count in counts.added.items():
         click.echo(f"{stored_frame}: {added_count} added, {counts.changed[stored_frame]} changed.")

@@ -1,32 +1,24 @@
-"""Reads the candle exports of MetaTrader 4, MetaTrader 5, Dukascopy and HistData."""
+"""Reads the candle exports of MetaTrader, Dukascopy, HistData, TradingView and Investing.com."""
 
 import math
 import re
 from collections.abc import Iterator
-from datetime import UTC, datetime, time, tzinfo
-from functools import lru_cache
-from itertools import chain
+from datetime import UTC, datetime, tzinfo
+from itertools import chain, islice
 from pathlib import Path
-from typing import Literal, NamedTuple
+from typing import NamedTuple
 
 from tickwire.core.database import get_utc_now
 from tickwire.core.errors import ImportFileError
-from tickwire.core.tabular import Row, find_columns, read_lines, read_rows
+from tickwire.core.tabular import SEPARATORS, Row, find_columns, read_lines, read_rows, split_lines
 from tickwire.market.cell_parsers import (
     AMBIGUOUS_DATE_PATTERN,
     detect_day_first,
     parse_number,
     parse_timestamp,
 )
-from tickwire.market.trading_clock import (
-    HOUR,
-    Frame,
-    convert_from_server_time,
-    get_candle_start,
-    round_down,
-)
-
-FileTimeZone = tzinfo | Literal["server"]
+from tickwire.market.history_times import FileTimeZone, convert_to_candle_start
+from tickwire.market.trading_clock import Frame
 
 PRICE_FIELDS = ["open", "high", "low", "close"]
 COLUMN_NAMES = {
@@ -35,13 +27,18 @@ COLUMN_NAMES = {
     "utc_time": ["gmttime", "utctime", "timegmt", "timeutc", "utc"],
     "volume": ["tickvol", "tickvolume", "volume", "vol"],
     **{field: [field, field[0]] for field in PRICE_FIELDS},
+    "price": ["price"],
 }
 TIMESTAMP_FIELDS = ["date", "time", "utc_time"]
 TIME_CELL_PATTERN = re.compile(r"\d\d?:\d\d")
-DATED_FRAMES = (Frame.D1, Frame.W1)
 MIN_NUMERIC_CELLS = 3
-MIN_YEAR = 1970
-MAX_YEAR = 2199
+MIN_HEADER_CELLS = 5
+MIN_PRICE = 1e-8
+MAX_PRICE = 1e9
+# Exceeded when a spreadsheet has dropped the decimal mark of one cell.
+MAX_HIGH_LOW_RATIO = 100
+# Investing.com's open or close can be slightly outside its low and high.
+INVESTING_RANGE_TOLERANCE = 1.01
 
 
 class HistoryRow(NamedTuple):
@@ -61,10 +58,11 @@ class Layout(NamedTuple):
     price_indexes: list[int]
     volume_index: int | None
     stated_zone: tzinfo | None = None
+    range_tolerance: float = 1
 
 
 def is_data_row(cells: list[str]) -> bool:
-    """Tolerates a damaged row, which must be reported rather than skipped as a title."""
+    """Return whether `cells` are mostly numbers, so that a damaged row is not taken for a title."""
     return sum(cell[:1].isdigit() for cell in cells) >= MIN_NUMERIC_CELLS
 
 
@@ -76,6 +74,10 @@ def find_layout(cells: list[str]) -> Layout | None:
         return Layout(list(range(start)), list(range(start, end)), end)
     columns = find_columns(cells, COLUMN_NAMES)
     timestamp_indexes = [columns[field] for field in TIMESTAMP_FIELDS if field in columns][:2]
+    is_investing_export = "price" in columns and "close" not in columns
+    if is_investing_export:
+        columns["close"] = columns["price"]
+        columns.pop("volume", None)  # Abbreviated, as in 70.1K, and mostly empty.
     if not timestamp_indexes or not columns.keys() >= set(PRICE_FIELDS):
         return None
     return Layout(
@@ -83,7 +85,20 @@ def find_layout(cells: list[str]) -> Layout | None:
         [columns[field] for field in PRICE_FIELDS],
         columns.get("volume"),
         UTC if "utc_time" in columns else None,
+        INVESTING_RANGE_TOLERANCE if is_investing_export else 1,
     )
+
+
+def check_no_header(path: Path, first_line_number: int) -> None:
+    """Refuse a header above the first row: the default column order may not be the file's."""
+    for index, line in enumerate(islice(read_lines(path), first_line_number - 1)):
+        rows = chain.from_iterable(split_lines([line], separator) for separator in SEPARATORS)
+        if any(sum(map(bool, row.cells)) >= MIN_HEADER_CELLS for row in rows):
+            raise ImportFileError(
+                f"header {line.strip()[:100]!r} does not name the columns date or time, open, "
+                "high, low and close; rename them",
+                index + 1,
+            )
 
 
 def read_table(path: Path) -> tuple[Layout, Iterator[Row]]:
@@ -96,6 +111,7 @@ def read_table(path: Path) -> tuple[Layout, Iterator[Row]]:
     layout = find_layout(first_row.cells)
     assert layout is not None
     if is_data_row(first_row.cells):
+        check_no_header(path, first_row.line_number)
         return layout, chain([first_row], rows)
     return layout, (row for row in rows if row.cells != first_row.cells)
 
@@ -114,60 +130,28 @@ def detect_date_order(path: Path) -> bool | None:
 
 def parse_prices(cells: list[str], layout: Layout) -> tuple[float, float, float, float]:
     open_price, high, low, close = [parse_number(cells[index]) for index in layout.price_indexes]
-    if not (0 < low <= open_price <= high < math.inf and low <= close <= high):
+    min_price, max_price = low / layout.range_tolerance, high * layout.range_tolerance
+    if not (
+        0 < low <= high and min_price <= open_price <= max_price and min_price <= close <= max_price
+    ):
         raise ValueError(
             f"open {open_price}, high {high}, low {low} and close {close} are not "
             "positive prices with open and close between low and high"
         )
-    return open_price, high, low, close
+    if low < MIN_PRICE or high > MAX_PRICE or high > low * MAX_HIGH_LOW_RATIO:
+        raise ValueError(
+            f"low {low} and high {high} are not positive prices from {MIN_PRICE:g} to "
+            f"{MAX_PRICE:g} within a factor of {MAX_HIGH_LOW_RATIO}"
+        )
+    return open_price, max(high, open_price, close), min(low, open_price, close), close
 
 
 def parse_volume(cells: list[str], layout: Layout) -> float | None:
     index = layout.volume_index
     if index is None or index >= len(cells) or not cells[index]:
         return None
-    return parse_number(cells[index])
-
-
-def convert_trading_date(date: datetime, frame: Frame) -> datetime:
-    if frame is Frame.W1 and date.isoweekday() not in (7, 1):
-        raise ValueError(f"{date:%Y-%m-%d} is not a Sunday or a Monday; check --frame")
-    return get_candle_start(convert_from_server_time(date), frame)
-
-
-@lru_cache(maxsize=1)
-def convert_hour_to_utc(local_hour: datetime, zone: FileTimeZone) -> datetime:
-    """Cached, because zone conversion is the slowest step of a row and 60 M1 rows share it."""
-    if zone == "server":
-        return convert_from_server_time(local_hour)
-    return local_hour.replace(tzinfo=zone).astimezone(UTC)
-
-
-def convert_to_candle_start(
-    local_time: datetime, zone: FileTimeZone | None, frame: Frame
-) -> datetime:
-    if not MIN_YEAR <= local_time.year <= MAX_YEAR:
-        raise ValueError(f"year {local_time.year} is not between {MIN_YEAR} and {MAX_YEAR}")
-    if frame in DATED_FRAMES and local_time.time() == time.min:
-        return convert_trading_date(local_time, frame)
-    if zone is None:
-        raise ValueError(
-            "the file states no time zone; pass --time-zone with an IANA name "
-            "(America/New_York for HistData) or `server` (most MetaTrader exports)"
-        )
-    local_hour = round_down(local_time, HOUR)
-    instant = convert_hour_to_utc(local_hour, zone) + (local_time - local_hour)
-    if get_candle_start(instant, frame) != instant:
-        raise ValueError(describe_misalignment(local_time, frame))
-    return instant
-
-
-def describe_misalignment(local_time: datetime, frame: Frame) -> str:
-    cause = f"{local_time} is not the start of a candle of frame {frame} on the trading clock"
-    advice = "check --frame and --time-zone"
-    if frame is Frame.H4:
-        advice += ", or import H1 or a smaller frame, from which H4 is built"
-    return f"{cause}, whose day starts at 17:00 in New York; {advice}"
+    volume = parse_number(cells[index])
+    return None if math.isnan(volume) else volume
 
 
 def read_history(path: Path, frame: Frame, zone: FileTimeZone | None) -> Iterator[HistoryRow]:
