@@ -10,7 +10,14 @@ from tickwire.backoffice.models import Role
 
 EXPECTED_SLUGS = {
     Role.REVIEWER: {"documents", "withdrawals", "clients"},
-    Role.FINANCE: {"withdrawals", "transfers", "deposits", "payments", "clients"},
+    Role.FINANCE: {
+        "withdrawals",
+        "transfers",
+        "deposits",
+        "payments",
+        "account-incidents",
+        "clients",
+    },
     Role.EDITOR: {"articles", "events", "seminars", "feeds"},
     Role.AUDITOR: {"audit", "clients"},
 }

@@ -131,7 +131,7 @@ def test_queue_names_the_claimant(colleague, claimed_id):
 
 def test_one_of_two_concurrent_claims_succeeds(app, console, colleague, transfer_id):
     path = f"/transfers/{transfer_id}/claim"
-    claims = [partial(each.post, path, step="confirm") for each in (console, colleague)]
+    claims = [partial(member.post, path, step="confirm") for member in (console, colleague)]
 
     responses = run_concurrently(app, claims)
 
@@ -221,7 +221,7 @@ def test_payment_in_another_currency_offers_no_credit(console, trader):
 def test_chargeback_blocks_approval_until_it_is_closed(console, trader, withdrawal_id):
     trader.report_payment(trader.complete_card_deposit(50), "charged_back")
     approval_path = f"/withdrawals/{withdrawal_id}/approve"
-    assert "Close this client's chargeback" in get_text(confirm_decision(console, approval_path))
+    assert "Close it under Needs attention" in get_text(confirm_decision(console, approval_path))
 
     confirm_decision(console, f"/payments/{get_incidents()[0].id}/close", note="Repaid.")
 

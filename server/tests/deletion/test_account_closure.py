@@ -16,7 +16,7 @@ from tests.populated_client import DEMO_TERMS
 from tests.support import run_concurrently
 from tickwire.core.errors import GatewayRefusedError
 from tickwire.deletion.account_closure import finish_closures
-from tickwire.funds import review
+from tickwire.funds import bank_transfers
 from tickwire_dev.trading_platform.bridge import Bridge
 
 
@@ -36,8 +36,8 @@ def start_closure(trader, body=None):
 
 def pay_out(withdrawal_id):
     approve_and_settle(withdrawal_id)
-    apply_decision(review.claim_bank_transfer, withdrawal_id)
-    assert apply_decision(review.record_bank_transfer, withdrawal_id, "REF-1") is None
+    apply_decision(bank_transfers.claim_bank_transfer, withdrawal_id)
+    assert apply_decision(bank_transfers.record_bank_transfer, withdrawal_id, "REF-1") is None
     finish_closures()
     run_sweeps()
 

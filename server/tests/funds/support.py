@@ -15,9 +15,10 @@ from tickwire.auth.models import User
 from tickwire.auth.service import create_session
 from tickwire.core.database import db, get_utc_now
 from tickwire.core.errors import RefusalError
-from tickwire.funds import queues, review
+from tickwire.funds import bank_transfers, queues, review
+from tickwire.funds.account_reconciliation import AccountReconciliation
 from tickwire.funds.models import Transaction
-from tickwire.funds.tasks import settle_transactions
+from tickwire.funds.tasks import reconcile_accounts, reconcile_payments, settle_transactions
 from tickwire.gateways.payment_provider import PaymentStatus
 from tickwire.notifications.models import Notification
 from tickwire.strategies.models import Follow
@@ -52,7 +53,7 @@ def clear_faults(environment):
 
 def make_rows_due():
     """Skip every retry delay and refresh interval."""
-    for model in (TradingAccount, Transaction, Follow):
+    for model in (TradingAccount, Transaction, Follow, AccountReconciliation):
         statement = sa.update(model).where(model.next_attempt_at.is_not(None))
         db.session.execute(statement.values(next_attempt_at=get_utc_now()))
     db.session.commit()
@@ -63,6 +64,12 @@ def run_sweeps():
     settle_transactions()
     synchronize_follows()
     synchronize_accounts()
+
+
+def run_reconciliation():
+    make_rows_due()
+    reconcile_payments()
+    reconcile_accounts()
 
 
 def apply_decision(decision, record_id, *arguments):
@@ -78,6 +85,11 @@ def apply_decision(decision, record_id, *arguments):
 def approve_and_settle(withdrawal_id):
     apply_decision(review.approve_withdrawal, withdrawal_id)
     run_sweeps()
+
+
+def send_bank_transfer(withdrawal_id, reference="BANK-1"):
+    apply_decision(bank_transfers.claim_bank_transfer, withdrawal_id)
+    apply_decision(bank_transfers.record_bank_transfer, withdrawal_id, reference)
 
 
 def run_sweep_after(**duration):
@@ -154,6 +166,14 @@ class FundedClient(ApiClient):
             deposit_id, status=PaymentStatus(status), **changes
         )
         return self.deliver_callback(checkout.payment)
+
+    def change_payment_silently(self, deposit_id, status, **changes):
+        """Change the payment at the provider; its callback is lost."""
+        self.provider.override_payment(deposit_id, status=PaymentStatus(status), **changes)
+
+    def set_closed_on_platform(self, is_closed):
+        with self.bridge.edit_account(self.account_id) as account:
+            account.is_closed = is_closed
 
     def complete_card_deposit(self, amount):
         deposit_id = self.start_deposit(amount)

@@ -105,7 +105,7 @@ def create_copy_request(account_id):
     return CopyRequest(account_id=account_id, strategy_id="tokyo-range", amount=Decimal(50))
 
 
-def test_trading_platform_keeps_its_contract(responses, platform, account_id):
+def test_trading_platform_conforms_to_its_contract(responses, platform, account_id):
     copy_id = uuid.uuid4()
     platform.read_account(account_id)
     platform.post_operation(account_id, uuid.uuid4(), create_operation("-10.50"))
@@ -120,7 +120,7 @@ def test_trading_platform_keeps_its_contract(responses, platform, account_id):
     assert_contract_holds("trading-platform.yaml", responses)
 
 
-def test_payment_provider_keeps_its_contract(app, environment, responses):
+def test_payment_provider_conforms_to_its_contract(app, environment, responses):
     provider, payment_id = get_gateways().payment_provider, uuid.uuid4()
     request = PaymentRequest(
         amount=Decimal("50.00"),

@@ -1,4 +1,4 @@
-"""Whatever happens, in whatever order, the books of all three systems agree in the end."""
+"""After any sequence of operations and faults, Tickwire, platform, provider and bank agree."""
 
 import uuid
 from contextlib import suppress
@@ -21,6 +21,7 @@ from hypothesis.stateful import (
 from tests.funds.support import (
     PLATFORM,
     PROVIDER,
+    STAFF_EMAIL,
     apply_decision,
     clear_faults,
     fetch_all,
@@ -31,20 +32,30 @@ from tests.funds.support import (
 )
 from tickwire.accounts.models import Reservation
 from tickwire.core.database import db
-from tickwire.funds import queues, review
+from tickwire.core.errors import RefusalError
+from tickwire.funds import bank_transfers, queues, review
+from tickwire.funds.display_status import get_display_status
+from tickwire.funds.incidents import select_reversed_ids
 from tickwire.funds.models import OPEN_STATUSES, Stage, Transaction
-from tickwire.funds.tasks import settle_transactions
+from tickwire.funds.tasks import reconcile_payments, settle_transactions
 from tickwire.gateways.payment_provider import PaymentStatus, RefundStatus
 from tickwire_dev.contract_blueprint import FaultKind
 
 STARTING_BALANCE = 100
 MAX_SETTLEMENT_ROUND_COUNT = 10
+PAID, CHARGED_BACK = PaymentStatus.PAID, PaymentStatus.CHARGED_BACK
+TRANSFER_DECISIONS_BY_OUTCOME = {
+    "paid": [bank_transfers.record_bank_transfer],
+    "failed": [bank_transfers.fail_bank_transfer],
+    "returned": [bank_transfers.record_bank_transfer, bank_transfers.return_bank_transfer],
+}
 
 amounts = st.decimals(min_value=10, max_value=90, places=2)
 indexes = st.integers(min_value=0, max_value=9)
 commit_counts = st.none() | st.integers(min_value=1, max_value=8)
 # Hypothesis favours the first value of each list, so the most dangerous one comes first.
 refund_statuses = st.sampled_from([RefundStatus.PAID, RefundStatus.FAILED, RefundStatus.PENDING])
+lost_flags = st.sampled_from([True, False])
 fault_kinds = st.sampled_from(
     [FaultKind.TIMEOUT_AFTER, FaultKind.TIMEOUT_BEFORE, FaultKind.GARBAGE]
 )
@@ -69,12 +80,12 @@ def sweep_until_killed(commit_count):
     """Run the sweep, and kill it in place of the commit that follows `commit_count` commits."""
     commit, commit_indexes = db.session.commit, count()
 
-    def commit_or_die():
+    def commit_or_raise():
         if next(commit_indexes) == commit_count:
             raise WorkerKilledError
         commit()
 
-    with patch.object(db.session, "commit", commit_or_die), suppress(WorkerKilledError):
+    with patch.object(db.session, "commit", commit_or_raise), suppress(WorkerKilledError):
         settle_transactions()
     db.session.remove()
 
@@ -95,7 +106,7 @@ class MoneyMachine(RuleBasedStateMachine):
         return fetch_all(statement.where(*conditions).order_by(Transaction.created_at))
 
     def get_checkout_ids(self):
-        return [each.id for each in self.get_transactions(Transaction.checkout_url.is_not(None))]
+        return [row.id for row in self.get_transactions(Transaction.checkout_url.is_not(None))]
 
     def send_request(self, kind, amount, **fields):
         key = str(uuid.uuid4())
@@ -110,30 +121,57 @@ class MoneyMachine(RuleBasedStateMachine):
         deposit_id = self.trader.complete_card_deposit(amount)
         self.trader.provider.override_payment(deposit_id, refund_status)
         run_sweeps()
-        self.withdraw(amount + 10, is_approved=True)
+        self.request_withdrawal(amount + 10, is_approved=True)
         run_sweeps()
 
     @rule(
         amount=amounts,
         outcome=st.sampled_from(["paid", "paid", "declined", "cancelled"]),
         refund_status=refund_statuses,
-        is_callback_lost=st.booleans(),
+        is_callback_lost=lost_flags,
     )
     def deposit_by_card(self, amount, outcome, refund_status, is_callback_lost):
         response = self.send_request("deposit", amount, method="card")
         if response.status_code == 201:
-            checkout = self.trader.provider.override_payment(
-                uuid.UUID(response.json["id"]), refund_status, status=PaymentStatus(outcome)
-            )
-            self.callbacks.append(checkout.payment)
-            if not is_callback_lost:
-                self.trader.deliver_callback(checkout.payment)
+            deposit_id, status = uuid.UUID(response.json["id"]), PaymentStatus(outcome)
+            self.change_payment(deposit_id, status, is_callback_lost, refund_status=refund_status)
 
-    @rule(index=indexes, amount=amounts)
-    def charge_late_or_with_another_amount(self, index, amount):
-        deposit_id = pick_item(self.get_checkout_ids(), index)
-        if self.trader.provider.read_checkout(deposit_id).payment.status != PaymentStatus.PAID:
-            self.trader.report_payment(deposit_id, "paid", amount=amount)
+    def get_payment_status(self, deposit_id):
+        return self.trader.provider.read_checkout(deposit_id).payment.status
+
+    def change_payment(self, deposit_id, status, is_callback_lost, **changes):
+        checkout = self.trader.provider.override_payment(deposit_id, status=status, **changes)
+        self.callbacks.append(checkout.payment)
+        if not is_callback_lost:
+            self.trader.deliver_callback(checkout.payment)
+
+    @rule(index=indexes, amount=amounts, is_callback_lost=lost_flags)
+    def charge_late_or_with_another_amount(self, index, amount, is_callback_lost):
+        deposit_id = pick_item(self.get_checkout_ids()[::-1], index)
+        if self.get_payment_status(deposit_id) not in (PAID, CHARGED_BACK):
+            self.change_payment(deposit_id, PAID, is_callback_lost, amount=amount)
+
+    @rule(index=indexes, is_callback_lost=lost_flags)
+    def charge_back(self, index, is_callback_lost):
+        deposit_id = pick_item(self.get_checkout_ids()[::-1], index)
+        if self.get_payment_status(deposit_id) == PAID:
+            self.change_payment(deposit_id, CHARGED_BACK, is_callback_lost)
+
+    def apply_payout_decision(self, decision, withdrawal_id):
+        """Decide as the back office does. Return whether the decision was accepted."""
+        try:
+            review.verify_funding(withdrawal_id)
+            decision(withdrawal_id, STAFF_EMAIL)
+        except RefusalError:
+            return False
+        for deposit in self.get_transactions(kind="deposit", method="card", status="completed"):
+            checkout = self.trader.provider.read_checkout(deposit.id)
+            if (
+                checkout.payment.status == CHARGED_BACK
+                and checkout.refunded_amount < deposit.amount
+            ):
+                assert get_display_status(deposit) == "charged_back"
+        return True
 
     @precondition(lambda self: self.callbacks)
     @rule(index=indexes)
@@ -149,11 +187,11 @@ class MoneyMachine(RuleBasedStateMachine):
             apply_decision(review.confirm_bank_deposit, deposit_id, arrived_amount)
 
     @rule(amount=amounts, is_approved=st.booleans())
-    def withdraw(self, amount, is_approved):
+    def request_withdrawal(self, amount, is_approved):
         bank_account = {"accountNumber": "12345678", "bic": "BKKBTHBK"}
         response = self.send_request("withdrawal", amount, bankAccount=bank_account)
         if response.status_code == 201 and is_approved:
-            apply_decision(review.approve_withdrawal, uuid.UUID(response.json["id"]))
+            self.apply_payout_decision(review.approve_withdrawal, uuid.UUID(response.json["id"]))
 
     @precondition(lambda self: self.requests)
     @rule(index=indexes)
@@ -162,24 +200,28 @@ class MoneyMachine(RuleBasedStateMachine):
         assert len(self.get_transactions()) <= len(self.requests) + 1
 
     @rule(index=indexes)
-    def cancel(self, index):
+    def cancel_transaction(self, index):
         self.trader.cancel_transaction(pick_item(self.get_transactions()[::-1], index).id)
 
-    @rule(is_paid=st.booleans())
-    def make_bank_transfers(self, is_paid):
-        decision = review.record_bank_transfer if is_paid else review.fail_bank_transfer
+    @rule(outcome=st.sampled_from(["returned", "paid", "failed"]))
+    def make_bank_transfers(self, outcome):
         for withdrawal in fetch_all(queues.select_bank_transfers()):
-            self.bank_balance -= withdrawal.bank_payout.amount if is_paid else 0
-            apply_decision(review.claim_bank_transfer, withdrawal.id)
-            apply_decision(decision, withdrawal.id, "Statement line")
+            if not self.apply_payout_decision(bank_transfers.claim_bank_transfer, withdrawal.id):
+                continue
+            for decision in TRANSFER_DECISIONS_BY_OUTCOME[outcome]:
+                apply_decision(decision, withdrawal.id, "Statement line")
+                if decision == bank_transfers.record_bank_transfer:
+                    self.bank_balance -= withdrawal.bank_payout.amount
+            if withdrawal.bank_payout.status == "returned":
+                self.bank_balance += withdrawal.bank_payout.amount
 
     @rule(amount=st.decimals(min_value=-150, max_value=50, places=2))
-    def trade(self, amount):
+    def post_trading_result(self, amount):
         self.trader.bridge.post_trading_result(self.trader.account_id, amount)
         self.trading_result += amount
 
     @rule(fault=faults, commit_count=commit_counts)
-    def sweep(self, fault, commit_count):
+    def run_sweep(self, fault, commit_count):
         inject_fault(self.environment, **fault)
         make_rows_due()
         sweep_until_killed(commit_count)
@@ -195,8 +237,6 @@ class MoneyMachine(RuleBasedStateMachine):
 
     def settle_everything(self):
         """Every system recovers, the client abandons open checkouts, and staff empty the queues."""
-        for withdrawal in fetch_all(queues.select_withdrawals()):
-            apply_decision(review.approve_withdrawal, withdrawal.id)
         clear_faults(self.environment)
         for _ in range(MAX_SETTLEMENT_ROUND_COUNT):
             for deposit_id in self.get_checkout_ids():
@@ -204,10 +244,17 @@ class MoneyMachine(RuleBasedStateMachine):
                 if self.trader.provider.read_checkout(deposit_id).refund_status == "pending":
                     self.trader.provider.override_payment(deposit_id, RefundStatus.PAID)
             for incident in get_incidents():
-                apply_decision(review.credit_incident, incident.id)
-            self.make_bank_transfers(is_paid=True)
+                if apply_decision(review.credit_incident, incident.id):
+                    apply_decision(review.close_incident, incident.id, "Recovered.")
+            for withdrawal in fetch_all(queues.select_withdrawals()):
+                self.apply_payout_decision(review.approve_withdrawal, withdrawal.id)
+            self.make_bank_transfers("paid")
             run_sweeps()
-            if not self.get_transactions(Transaction.status.in_(OPEN_STATUSES)):
+            make_rows_due()
+            reconcile_payments()
+            if not (
+                get_incidents() or self.get_transactions(Transaction.status.in_(OPEN_STATUSES))
+            ):
                 return
         raise AssertionError(f"Transactions are open after {MAX_SETTLEMENT_ROUND_COUNT} rounds")
 
@@ -215,16 +262,21 @@ class MoneyMachine(RuleBasedStateMachine):
         self.settle_everything()
         deposits = self.get_transactions(kind="deposit", status="completed")
         withdrawals = self.get_transactions(kind="withdrawal", status="completed")
-        payouts = [each for row in withdrawals for each in row.payouts if each.status == "paid"]
-        checkouts = [self.trader.provider.read_checkout(each) for each in self.get_checkout_ids()]
-        charges = [each.payment for each in checkouts if each.payment.status == PaymentStatus.PAID]
+        payouts = [item for row in withdrawals for item in row.payouts if item.status == "paid"]
+        checkouts = list(map(self.trader.provider.read_checkout, self.get_checkout_ids()))
+        payments = [checkout.payment for checkout in checkouts]
+        charges = [payment for payment in payments if payment.status == PAID]
+        reversed_ids = {payment.id for payment in payments if payment.status == CHARGED_BACK}
+        kept_deposits = [deposit for deposit in deposits if deposit.id not in reversed_ids]
+        refunded_amount = sum(checkout.refunded_amount for checkout in checkouts)
 
         balance = self.trader.get_platform_balance()
         net_funding = sum_amounts(deposits) - sum_amounts(withdrawals)
         assert balance == STARTING_BALANCE + net_funding + self.trading_result
         assert Decimal(self.trader.get_account()["balance"]) == balance
-        assert sum_amounts(charges) == sum_amounts(deposits, "card")
-        assert sum(each.refunded_amount for each in checkouts) == sum_amounts(payouts, "card")
+        assert sum_amounts(charges) == sum_amounts(kept_deposits, "card")
+        assert reversed_ids <= set(db.session.scalars(select_reversed_ids()))
+        assert refunded_amount == sum_amounts(payouts, "card")
         assert self.bank_balance == sum_amounts(deposits, "bank") - sum_amounts(payouts, "bank")
         assert sum_amounts(payouts) == sum_amounts(withdrawals)
 
@@ -235,7 +287,8 @@ def sum_amounts(rows, method=None):
 
 def test_no_money_is_lost_or_created(create_trader, environment):
     def create_machine():
-        db.session.execute(sa.text("UPDATE trading_accounts SET next_attempt_at = NULL"))
+        for table in ("trading_accounts", "transactions"):
+            db.session.execute(sa.text(f"UPDATE {table} SET next_attempt_at = NULL"))
         email = f"{uuid.uuid4()}@example.test"
         return MoneyMachine(create_trader(STARTING_BALANCE, email), environment)
 

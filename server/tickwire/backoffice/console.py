@@ -6,6 +6,7 @@ from flask_wtf.csrf import generate_csrf
 from tickwire.backoffice.formatting import FILTERS
 from tickwire.backoffice.security import BASE_PATH, configure_cookie
 from tickwire.backoffice.views import funds
+from tickwire.backoffice.views.account_incidents import AccountIncidentView
 from tickwire.backoffice.views.articles import ArticleView
 from tickwire.backoffice.views.audit_log import AuditLogView
 from tickwire.backoffice.views.base import Console, ConsoleView
@@ -24,6 +25,7 @@ VIEWS_BY_CATEGORY: dict[str, list[type[ConsoleView]]] = {
         funds.TransferQueueView,
         funds.DepositQueueView,
         funds.IncidentQueueView,
+        AccountIncidentView,
     ],
     "Publishing": [ArticleView, EventView, SeminarView, FeedStatusView],
     "Records": [ClientView, AuditLogView],

@@ -18,7 +18,7 @@ STATUSES_BY_TONE = {
     " copying registered verified",
     "accent": "corrected created full live pending processing review running scheduled"
     " starting stopping",
-    "negative": "chargeback failed failing rejected retracted revoked",
+    "negative": "chargeback differs failed failing refused rejected retracted revoked",
 }
 TONES_BY_STATUS = {
     status: tone for tone, statuses in STATUSES_BY_TONE.items() for status in statuses.split()

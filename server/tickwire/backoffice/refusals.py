@@ -33,7 +33,9 @@ TEXTS_BY_REASON = {
     ),
     "invalid_state": RefusalText("Its status changed in the meantime. Nothing was changed."),
     "time_in_past": RefusalText("Choose a time in the future.", "publish_at"),
-    "withdrawals_blocked": RefusalText("Close this client's chargeback before you pay out."),
+    "withdrawals_blocked": RefusalText(
+        "This client has a reversed card payment. Close it under Needs attention first."
+    ),
     "not_claimed": RefusalText(
         "You do not hold the claim on this transfer, so nothing was recorded. "
         "If you sent the money, tell your colleagues at once."

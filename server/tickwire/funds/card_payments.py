@@ -8,7 +8,7 @@ from pydantic import ValidationError
 
 from tickwire.accounts.records import lock_record
 from tickwire.core.context import get_settings
-from tickwire.core.database import db, get_utc_now
+from tickwire.core.database import atomic, db, get_utc_now
 from tickwire.core.errors import GatewayRefusedError, NotFoundError, RefusalError
 from tickwire.core.settings import CoreSettings
 from tickwire.funds.incidents import open_incident
@@ -21,7 +21,7 @@ from tickwire.gateways.payment_provider import Payment, PaymentRequest, PaymentS
 CALLBACK_PATH = "/payments/callback"
 RETURN_PATH = "/payments/return"
 
-ENDINGS_BY_STATUS = {
+TERMINAL_STAGES_BY_STATUS = {
     PaymentStatus.DECLINED: (Stage.FAILED, Reason.CARD_DECLINED),
     PaymentStatus.EXPIRED: (Stage.FAILED, Reason.EXPIRED),
     PaymentStatus.CHARGED_BACK: (Stage.FAILED, Reason.CHARGEBACK),
@@ -54,8 +54,9 @@ def record_chargeback(deposit: Transaction, payment: Payment) -> None:
         notify_chargeback(deposit)
 
 
+@atomic()
 def apply_payment(deposit: Transaction, payment: Payment) -> None:
-    """Commit a verified report. Reports may repeat, and may come in any order."""
+    """Apply a verified report. Reports may repeat, and may come in any order."""
     lock_record(deposit)
     deposit.provider_ref = payment.reference
     if deposit.stage == Stage.CREATING_CHECKOUT:
@@ -67,10 +68,9 @@ def apply_payment(deposit: Transaction, payment: Payment) -> None:
         record_chargeback(deposit, payment)
     if deposit.stage == Stage.AWAITING_PAYMENT:
         status = PaymentStatus.EXPIRED if is_abandoned(deposit, payment) else payment.status
-        if status in ENDINGS_BY_STATUS:
-            stage, reason = ENDINGS_BY_STATUS[status]
+        if status in TERMINAL_STAGES_BY_STATUS:
+            stage, reason = TERMINAL_STAGES_BY_STATUS[status]
             apply_transition(deposit, stage, reason=reason)
-    db.session.commit()
 
 
 def is_abandoned(deposit: Transaction, payment: Payment) -> bool:
@@ -86,13 +86,12 @@ def create_checkout(deposit: Transaction) -> None:
         return_url=build_public_url(RETURN_PATH),
         callback_url=build_public_url(CALLBACK_PATH),
     )
-    db.session.commit()
     try:
         payment = get_gateways().payment_provider.create_payment(deposit.id, request)
     except GatewayRefusedError:
-        if lock_record(deposit).stage == Stage.CREATING_CHECKOUT:
-            apply_transition(deposit, Stage.FAILED, reason=Reason.PROVIDER_REFUSED)
-        db.session.commit()
+        with atomic():
+            if lock_record(deposit).stage == Stage.CREATING_CHECKOUT:
+                apply_transition(deposit, Stage.FAILED, reason=Reason.PROVIDER_REFUSED)
     else:
         apply_payment(deposit, payment)
 
@@ -116,13 +115,13 @@ def parse_callback(body: bytes) -> Payment:
 
 
 def handle_callback(body: bytes, headers: Mapping[str, str]) -> None:
-    """Of an unverified body only the id is used, to show staff the deposit that it names."""
+    """Apply a signed report. A bad signature opens an incident on the deposit that it names."""
     payment = parse_callback(body)
     deposit = find_card_deposit(payment.id)
     if not get_gateways().payment_provider.verify_callback(body, headers):
         if deposit:
-            open_incident(deposit, IncidentKind.BAD_SIGNATURE)
-            db.session.commit()
+            with atomic():
+                open_incident(deposit, IncidentKind.BAD_SIGNATURE)
         raise RefusalError(
             "invalid_signature",
             "webhook-signature is missing, wrong or older than five minutes.",

@@ -9,7 +9,8 @@ from sqlalchemy.orm import aliased
 
 from tickwire.core.database import db
 from tickwire.core.errors import RefusalError
-from tickwire.funds.models import IncidentKind, PaymentIncident, Transaction
+from tickwire.funds.models import REVERSAL_KINDS, IncidentKind, PaymentIncident, Transaction
+from tickwire.realtime.bus import publish_user_change
 
 
 def open_incident(
@@ -18,24 +19,27 @@ def open_incident(
     amount: Decimal | None = None,
     currency: str | None = None,
 ) -> bool:
-    """Return False if this incident is already known, as after a repeated callback."""
+    """Add an incident and return True, or return False if it is already known."""
     statement = (
         insert(PaymentIncident)
         .values(transaction_id=transaction.id, kind=kind, amount=amount, currency=currency)
         .on_conflict_do_nothing()
         .returning(PaymentIncident.id)
     )
-    return db.session.scalar(statement) is not None
+    is_new = db.session.scalar(statement) is not None
+    if is_new:
+        publish_user_change(transaction.user_id, "transactions")
+    return is_new
 
 
-def select_charged_back_ids() -> sa.Select[uuid.UUID]:
-    return sa.select(PaymentIncident.transaction_id).filter_by(kind=IncidentKind.CHARGEBACK)
+def select_reversed_ids() -> sa.Select[uuid.UUID]:
+    return sa.select(PaymentIncident.transaction_id).where(PaymentIncident.kind.in_(REVERSAL_KINDS))
 
 
 def select_blocked_user_ids() -> sa.Select[uuid.UUID]:
-    """The clients who have a chargeback that staff have not cleared."""
+    """Select the clients who have a reversed payment that staff have not cleared."""
     deposit = aliased(Transaction)
-    open_ids = select_charged_back_ids().where(PaymentIncident.resolved_at.is_(None))
+    open_ids = select_reversed_ids().where(PaymentIncident.resolved_at.is_(None))
     return sa.select(deposit.user_id).where(deposit.id.in_(open_ids))
 
 
@@ -46,5 +50,5 @@ def is_withdrawal_blocked(user_id: uuid.UUID) -> bool:
 def check_withdrawal_allowed(user_id: uuid.UUID) -> None:
     if is_withdrawal_blocked(user_id):
         raise RefusalError(
-            "withdrawals_blocked", "Withdrawals are blocked until staff clear a chargeback."
+            "withdrawals_blocked", "Withdrawals are blocked until staff clear a reversed payment."
         )

@@ -91,7 +91,7 @@ def describe_withdrawal(withdrawal: Transaction, amount: LazyString) -> Text | N
     return None
 
 
-def notify_about(transaction: Transaction, text: Text) -> None:
+def queue_transaction_notification(transaction: Transaction, text: Text) -> None:
     notify_client(transaction.user_id, *text, f"/transaction/{transaction.id}")
 
 
@@ -99,7 +99,7 @@ def notify_transition(transaction: Transaction) -> None:
     is_deposit = transaction.kind == TransactionKind.DEPOSIT
     describe_stage = describe_deposit if is_deposit else describe_withdrawal
     if text := describe_stage(transaction, format_money(transaction.amount, transaction.currency)):
-        notify_about(transaction, text)
+        queue_transaction_notification(transaction, text)
 
 
 def notify_chargeback(deposit: Transaction) -> None:
@@ -107,14 +107,14 @@ def notify_chargeback(deposit: Transaction) -> None:
         "Your bank reversed a card payment of %(amount)s. Withdrawals are paused while we check.",
         amount=format_money(deposit.amount, deposit.currency),
     )
-    notify_about(deposit, (lazy_gettext("Withdrawals paused"), body))
+    queue_transaction_notification(deposit, (lazy_gettext("Withdrawals paused"), body))
 
 
 def notify_chargeback_cleared(deposit: Transaction) -> None:
     body = lazy_gettext("We have finished checking your reversed card payment.")
-    notify_about(deposit, (lazy_gettext("Payment check finished"), body))
+    queue_transaction_notification(deposit, (lazy_gettext("Payment check finished"), body))
 
 
 def notify_late_payment_returned(deposit: Transaction) -> None:
     body = lazy_gettext("Your payment arrived after the deposit had ended, so we sent it back.")
-    notify_about(deposit, (lazy_gettext("Payment returned"), body))
+    queue_transaction_notification(deposit, (lazy_gettext("Payment returned"), body))

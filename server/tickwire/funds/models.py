@@ -70,6 +70,7 @@ class PayoutStatus(StrEnum):
     PENDING = "pending"
     PAID = "paid"
     FAILED = "failed"
+    RETURNED = "returned"
     CANCELLED = "cancelled"
 
 
@@ -78,7 +79,13 @@ class IncidentKind(StrEnum):
     BAD_SIGNATURE = "bad_signature"
     LATE_PAYMENT = "late_payment"
     CHARGEBACK = "chargeback"
+    PAYMENT_DIFFERS = "payment_differs"
     CREDIT_REFUSED = "credit_refused"
+
+
+# The broker may not hold the payment's money, so an open one blocks the client's withdrawals.
+REVERSAL_KINDS = (IncidentKind.CHARGEBACK, IncidentKind.PAYMENT_DIFFERS)
+UNPAID_STAGES = (Stage.CREATING_CHECKOUT, Stage.AWAITING_PAYMENT, Stage.AWAITING_TRANSFER)
 
 
 class Transition(Model):
@@ -133,8 +140,11 @@ class Payout(Model):
 
 
 class Transaction(ClientRecord):
-    """`amount` is what moves. It differs from `requested_amount` when another amount arrived,
-    or when part of a withdrawal was credited back."""
+    """A deposit or a withdrawal.
+
+    `amount` differs from `requested_amount` when another amount arrived, or when part of a
+    withdrawal was credited back.
+    """
 
     __tablename__ = "transactions"
     __table_args__ = (
@@ -172,10 +182,11 @@ class Transaction(ClientRecord):
         passive_deletes="all",
     )
     history: Mapped[list[Transition]] = relationship(order_by=Transition.id, viewonly=True)
+    incidents: Mapped[list["PaymentIncident"]] = relationship(lazy="selectin", viewonly=True)
 
     @property
     def is_cancellable(self) -> bool:
-        return self.stage in (Stage.AWAITING_REVIEW, Stage.AWAITING_TRANSFER)
+        return self.stage in (Stage.AWAITING_REVIEW, *UNPAID_STAGES)
 
     @property
     def is_overdue(self) -> bool:
@@ -187,8 +198,7 @@ class Transaction(ClientRecord):
 
 
 class PaymentIncident(Model):
-    """A payment that needs a decision by staff. `amount` and `currency` are what is at stake;
-    an unverified callback has neither."""
+    """A payment that needs a staff decision. A bad signature has no `amount` or `currency`."""
 
     __tablename__ = "payment_incidents"
     __table_args__ = (
@@ -217,4 +227,4 @@ class PaymentIncident(Model):
 
     @property
     def is_creditable(self) -> bool:
-        return self.kind != IncidentKind.CHARGEBACK and self.currency == self.transaction.currency
+        return self.kind not in REVERSAL_KINDS and self.currency == self.transaction.currency

@@ -12,7 +12,7 @@ from tickwire.accounts.models import TradingAccount
 from tickwire.core.database import db
 from tickwire.core.errors import RefusalError
 from tickwire.funds.bank_accounts import BankAccount
-from tickwire.funds.incidents import check_withdrawal_allowed, select_charged_back_ids
+from tickwire.funds.incidents import check_withdrawal_allowed, select_reversed_ids
 from tickwire.funds.models import (
     Method,
     Payout,
@@ -24,10 +24,16 @@ from tickwire.funds.models import (
 from tickwire.verification.models import DocumentKind
 from tickwire.verification.steps import find_profile, get_missing_steps
 
+IS_COMPLETED_CARD_DEPOSIT = sa.and_(
+    Transaction.kind == TransactionKind.DEPOSIT,
+    Transaction.method == Method.CARD,
+    Transaction.stage == Stage.COMPLETED,
+)
+
 
 @dataclass(frozen=True)
 class PayoutPlan:
-    """The payouts are not stored, and the one to the bank has no bank account yet."""
+    """Unsaved payouts. The one to the bank has no bank account yet."""
 
     account: TradingAccount
     payouts: list[Payout]
@@ -37,26 +43,26 @@ class PayoutPlan:
         return self.payouts[-1].method == Method.BANK
 
 
+def select_payout_total(condition: sa.ColumnElement[bool]) -> sa.ScalarSelect[Decimal]:
+    """Select the sum of the enclosing query's deposit's refunds that match `condition`."""
+    total = sa.select(sa.func.coalesce(sa.func.sum(Payout.amount), 0))
+    return total.where(Payout.deposit_id == Transaction.id, condition).scalar_subquery()
+
+
 def plan_card_payouts(account_id: uuid.UUID, amount: Decimal) -> list[Payout]:
-    """Oldest payment first. One that was charged back, or refused a refund, takes no more."""
-    payouts_of_deposit = Payout.deposit_id == Transaction.id
-    refunded_amount = (
-        sa.select(sa.func.coalesce(sa.func.sum(Payout.amount), 0))
-        .where(payouts_of_deposit, Payout.status != PayoutStatus.CANCELLED)
-        .scalar_subquery()
+    """Split `amount` over card payments, oldest first, skipping reversed or unrefundable ones."""
+    refundable_amount = Transaction.amount - select_payout_total(
+        Payout.status != PayoutStatus.CANCELLED
     )
-    refundable_amount = Transaction.amount - refunded_amount
     statement = (
         sa.select(
             Transaction.id, Transaction.card_brand, Transaction.last_digits, refundable_amount
         )
         .where(
             Transaction.account_id == account_id,
-            Transaction.kind == TransactionKind.DEPOSIT,
-            Transaction.method == Method.CARD,
-            Transaction.stage == Stage.COMPLETED,
-            Transaction.id.not_in(select_charged_back_ids()),
-            ~sa.exists().where(payouts_of_deposit, Payout.status == PayoutStatus.FAILED),
+            IS_COMPLETED_CARD_DEPOSIT,
+            Transaction.id.not_in(select_reversed_ids()),
+            select_payout_total(Payout.status == PayoutStatus.FAILED) == 0,
             refundable_amount > 0,
         )
         .order_by(Transaction.created_at, Transaction.id)

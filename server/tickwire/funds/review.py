@@ -1,7 +1,4 @@
-"""Decisions by staff. Each commits once, at its end; after a `RefusalError`, roll back.
-
-The caller checks the staff member's role, and that the case is not their own.
-"""
+"""Staff decisions. The caller checks the member's role, and that the case is not their own."""
 
 import uuid
 from decimal import Decimal
@@ -10,23 +7,30 @@ from http import HTTPStatus
 import sqlalchemy as sa
 
 from tickwire.accounts.balances import get_active_live_account
+from tickwire.accounts.models import AccountStatus
 from tickwire.accounts.records import lock_record
-from tickwire.core.database import db, get_utc_now
-from tickwire.core.errors import NotFoundError, RefusalError
+from tickwire.core.database import atomic, db, get_utc_now
+from tickwire.core.errors import (
+    GatewayRefusedError,
+    GatewayUnavailableError,
+    NotFoundError,
+    RefusalError,
+)
 from tickwire.funds import messages
-from tickwire.funds.incidents import check_withdrawal_allowed, select_charged_back_ids
+from tickwire.funds.holds import check_payout_allowed
+from tickwire.funds.incidents import select_reversed_ids
 from tickwire.funds.models import (
     IncidentKind,
     PaymentIncident,
-    Payout,
-    PayoutStatus,
     Reason,
     Stage,
     Transaction,
     TransactionKind,
 )
-from tickwire.funds.settlement import record_payout
+from tickwire.funds.payment_reconciliation import reread_funding_payments
+from tickwire.funds.payout_plan import get_verified_name
 from tickwire.funds.transitions import apply_transition, create_conflict_error, require_stage
+from tickwire.realtime.bus import publish_user_change
 
 MAX_NOTE_LENGTH = 500
 MAX_CONFIRMED_AMOUNT = Decimal(1_000_000)
@@ -39,22 +43,50 @@ def clean_text(name: str, text: str) -> str:
     return text
 
 
-def lock_transaction(transaction_id: uuid.UUID) -> Transaction:
-    transaction = db.session.get(Transaction, transaction_id)
+@atomic()
+def get_transaction(transaction_id: uuid.UUID) -> Transaction:
+    transaction = db.session.get(Transaction, transaction_id, populate_existing=True)
     if transaction is None:
         raise NotFoundError("Transaction", transaction_id)
-    return lock_record(transaction)
+    return transaction
 
 
-def approve_withdrawal(transaction_id: uuid.UUID, staff_email: str) -> Transaction:
+def lock_transaction(transaction_id: uuid.UUID) -> Transaction:
+    return lock_record(get_transaction(transaction_id))
+
+
+def verify_funding(transaction_id: uuid.UUID) -> None:
+    """Read the withdrawal's card payments again. Call it before an approval or a claim.
+
+    It calls the provider and commits what it finds, so it runs outside the decision's `atomic`.
+    """
+    try:
+        reread_funding_payments(get_transaction(transaction_id))
+    except (GatewayRefusedError, GatewayUnavailableError) as error:
+        raise RefusalError(
+            "funding_unverified",
+            "The payment provider did not confirm the client's card payments. Try again later.",
+            status=HTTPStatus.SERVICE_UNAVAILABLE,
+        ) from error
+
+
+def prepare_payouts(withdrawal: Transaction) -> None:
+    """Refuse while payouts are held; otherwise address the bank payout to the verified name."""
+    check_payout_allowed(withdrawal.user_id)
+    if withdrawal.bank_payout:
+        withdrawal.bank_payout.account_holder = get_verified_name(withdrawal.user_id)
+
+
+@atomic()
+def approve_withdrawal(transaction_id: uuid.UUID, staff_email: str) -> None:
     withdrawal = lock_transaction(transaction_id)
-    check_withdrawal_allowed(withdrawal.user_id)
+    require_stage(withdrawal, Stage.AWAITING_REVIEW)
+    prepare_payouts(withdrawal)
     apply_transition(withdrawal, Stage.DEBITING, staff_email=staff_email)
-    db.session.commit()
-    return withdrawal
 
 
-def reject_transaction(transaction_id: uuid.UUID, staff_email: str, note: str) -> Transaction:
+@atomic()
+def reject_transaction(transaction_id: uuid.UUID, staff_email: str, note: str) -> None:
     """Reject a withdrawal under review or an unconfirmed bank deposit. The client reads `note`."""
     note = clean_text("note", note)
     transaction = lock_transaction(transaction_id)
@@ -62,79 +94,6 @@ def reject_transaction(transaction_id: uuid.UUID, staff_email: str, note: str) -
     apply_transition(
         transaction, Stage.FAILED, reason=Reason.REJECTED, note=note, staff_email=staff_email
     )
-    db.session.commit()
-    return transaction
-
-
-def get_due_bank_payout(withdrawal: Transaction) -> Payout:
-    require_stage(withdrawal, Stage.PAYING_OUT)
-    payout = withdrawal.bank_payout
-    if payout is None or payout.status != PayoutStatus.PENDING:
-        raise create_conflict_error(withdrawal)
-    return payout
-
-
-def claim_bank_transfer(transaction_id: uuid.UUID, staff_email: str) -> Transaction:
-    """Money leaves the bank before it is recorded here, so only one person may send a payout."""
-    withdrawal = lock_transaction(transaction_id)
-    payout = get_due_bank_payout(withdrawal)
-    check_withdrawal_allowed(withdrawal.user_id)
-    if payout.claimed_by:
-        raise RefusalError(
-            "already_claimed",
-            f"This transfer is already claimed by {payout.claimed_by}.",
-            status=HTTPStatus.CONFLICT,
-        )
-    payout.claimed_by = staff_email
-    db.session.commit()
-    return withdrawal
-
-
-def release_bank_transfer(transaction_id: uuid.UUID, staff_email: str, note: str) -> Transaction:
-    """Anyone may release a claim, as its holder may be absent. The caller audits `note`."""
-    clean_text("note", note)
-    withdrawal = lock_transaction(transaction_id)
-    payout = get_due_bank_payout(withdrawal)
-    if payout.claimed_by is None:
-        raise create_conflict_error(withdrawal)
-    payout.claimed_by = None
-    db.session.commit()
-    return withdrawal
-
-
-def get_claimed_bank_payout(withdrawal: Transaction, staff_email: str) -> Payout:
-    payout = get_due_bank_payout(withdrawal)
-    if payout.claimed_by != staff_email:
-        raise RefusalError(
-            "not_claimed",
-            f"This transfer is not claimed by {staff_email}.",
-            status=HTTPStatus.CONFLICT,
-        )
-    return payout
-
-
-def record_bank_transfer(
-    transaction_id: uuid.UUID, staff_email: str, reference: str
-) -> Transaction:
-    """Record that the withdrawal's bank payout was sent, under the bank's `reference`."""
-    reference = clean_text("reference", reference)
-    withdrawal = lock_transaction(transaction_id)
-    payout = get_claimed_bank_payout(withdrawal, staff_email)
-    payout.reference = reference
-    record_payout(withdrawal, payout, PayoutStatus.PAID, staff_email)
-    db.session.commit()
-    return withdrawal
-
-
-def fail_bank_transfer(transaction_id: uuid.UUID, staff_email: str, note: str) -> Transaction:
-    """Record that the bank definitely did not pay, which credits the payout back."""
-    note = clean_text("note", note)
-    withdrawal = lock_transaction(transaction_id)
-    payout = get_claimed_bank_payout(withdrawal, staff_email)
-    withdrawal.note = note
-    record_payout(withdrawal, payout, PayoutStatus.FAILED, staff_email)
-    db.session.commit()
-    return withdrawal
 
 
 def start_crediting(deposit: Transaction, amount: Decimal, staff_email: str) -> None:
@@ -143,9 +102,8 @@ def start_crediting(deposit: Transaction, amount: Decimal, staff_email: str) -> 
     apply_transition(deposit, Stage.CREDITING, staff_email=staff_email)
 
 
-def confirm_bank_deposit(
-    transaction_id: uuid.UUID, staff_email: str, amount: Decimal
-) -> Transaction:
+@atomic()
+def confirm_bank_deposit(transaction_id: uuid.UUID, staff_email: str, amount: Decimal) -> None:
     """Credit the `amount` that arrived, also after the deposit expired or was cancelled."""
     if not (amount.is_finite() and 0 < amount <= MAX_CONFIRMED_AMOUNT) or amount % Decimal("0.01"):
         raise RefusalError(
@@ -157,8 +115,6 @@ def confirm_bank_deposit(
         raise create_conflict_error(deposit)
     deposit.received_at = get_utc_now()
     start_crediting(deposit, amount, staff_email)
-    db.session.commit()
-    return deposit
 
 
 def resolve_incident(incident_id: uuid.UUID, staff_email: str) -> PaymentIncident:
@@ -173,18 +129,20 @@ def resolve_incident(incident_id: uuid.UUID, staff_email: str) -> PaymentInciden
         )
     incident.resolved_at = get_utc_now()
     incident.staff_email = staff_email
+    publish_user_change(incident.transaction.user_id, "transactions")
     return incident
 
 
-def credit_incident(incident_id: uuid.UUID, staff_email: str) -> PaymentIncident:
+@atomic()
+def credit_incident(incident_id: uuid.UUID, staff_email: str) -> None:
     """Credit `incident.amount` to the client's account, if `incident.is_creditable`."""
     incident = resolve_incident(incident_id, staff_email)
     transaction = incident.transaction
-    is_charged_back = sa.literal(transaction.id).in_(select_charged_back_ids())
+    is_reversed = sa.literal(transaction.id).in_(select_reversed_ids())
     if (
         incident.amount is None
         or not incident.is_creditable
-        or db.session.scalar(sa.select(is_charged_back))
+        or db.session.scalar(sa.select(is_reversed))
     ):
         raise RefusalError(
             "not_creditable",
@@ -196,21 +154,31 @@ def credit_incident(incident_id: uuid.UUID, staff_email: str) -> PaymentIncident
         apply_transition(
             transaction, Stage.CREDITING_BACK, reason=Reason.PAYOUT_FAILED, staff_email=staff_email
         )
-    db.session.commit()
-    return incident
 
 
-def close_incident(incident_id: uuid.UUID, staff_email: str, note: str) -> PaymentIncident:
+def is_closable(incident: PaymentIncident) -> bool:
+    """Return False for money owed from a withdrawal while its account can still be credited."""
+    transaction = incident.transaction
+    is_deposit = transaction.kind == TransactionKind.DEPOSIT
+    return is_deposit or transaction.account.status == AccountStatus.CLOSED
+
+
+@atomic()
+def close_incident(incident_id: uuid.UUID, staff_email: str, note: str) -> None:
     """Close an incident without a credit. `note` is for staff only.
 
-    This clears a chargeback, dismisses a bad signature, or records that staff have returned the
-    payment to its sender. Money owed from a withdrawal can only be credited.
+    This clears a reversed payment, dismisses a bad signature, or records that staff have sent
+    the money to the client.
     """
     note = clean_text("note", note)
     incident = resolve_incident(incident_id, staff_email)
     incident.note = note
     transaction = incident.transaction
+    if not is_closable(incident):
+        raise create_conflict_error(transaction)
     match incident.kind:
+        case IncidentKind.CREDIT_REFUSED if transaction.kind == TransactionKind.WITHDRAWAL:
+            apply_transition(transaction, Stage.COMPLETED, staff_email=staff_email)
         case IncidentKind.MISMATCH | IncidentKind.CREDIT_REFUSED:
             apply_transition(
                 transaction, Stage.FAILED, reason=Reason.RETURNED_TO_SENDER, staff_email=staff_email
@@ -219,5 +187,3 @@ def close_incident(incident_id: uuid.UUID, staff_email: str, note: str) -> Payme
             messages.notify_late_payment_returned(transaction)
         case IncidentKind.CHARGEBACK:
             messages.notify_chargeback_cleared(transaction)
-    db.session.commit()
-    return incident

@@ -4,7 +4,6 @@ from typing import Any
 
 from flask import Response, request
 
-from tickwire.accounts.records import get_own_record
 from tickwire.auth.guard import PrivateBlueprint, get_current_user
 from tickwire.auth.rate_limits import limiter
 from tickwire.core.api.blueprint import Blueprint
@@ -56,13 +55,13 @@ def preview_withdrawal(account_id: uuid.UUID, amount: Decimal) -> dict[str, Any]
 @private_blueprint.response(200, TransactionDetailSchema)
 def get_transaction(transaction_id: uuid.UUID) -> Transaction:
     """Get a transaction with its history and, while it is unpaid, how to pay it."""
-    return get_own_record(Transaction, get_current_user().id, transaction_id)
+    return service.get_transaction(get_current_user().id, transaction_id)
 
 
 @private_blueprint.post("/transactions/<uuid:transaction_id>/cancel")
 @private_blueprint.response(200, TransactionDetailSchema)
 def cancel_transaction(transaction_id: uuid.UUID) -> Transaction:
-    """Cancel a withdrawal or a bank deposit that is still `created`."""
+    """Cancel a withdrawal that is still `created`, or a deposit that is unpaid."""
     return service.cancel_transaction(get_current_user().id, transaction_id)
 
 
@@ -77,5 +76,5 @@ def receive_callback() -> None:
 @public_blueprint.get(card_payments.RETURN_PATH)
 @public_blueprint.response(200, {"type": "string"}, content_type="text/plain")
 def show_return_page() -> Response:
-    """The page on which every checkout ends. The app closes the checkout here."""
+    """Show the page on which every checkout ends, and at which the app closes it."""
     return Response("You can now return to the app.", mimetype="text/plain")

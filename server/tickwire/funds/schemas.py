@@ -3,12 +3,14 @@ from typing import Any
 
 from marshmallow import ValidationError, fields, post_load, validates_schema
 
-from tickwire.accounts.models import Currency
+from tickwire.accounts.models import Currency, Platform
 from tickwire.core.api.pagination import PageQuerySchema
 from tickwire.core.api.schemas import ApiSchema, MoneyField, TimeField
 from tickwire.core.context import get_settings
 from tickwire.funds import bank_accounts
 from tickwire.funds.card_payments import RETURN_PATH, build_public_url
+from tickwire.funds.display_status import DisplayStatus, get_display_status
+from tickwire.funds.holds import PayoutHold, find_payout_hold
 from tickwire.funds.models import (
     Method,
     PayoutStatus,
@@ -122,9 +124,16 @@ class TransitionSchema(ApiSchema):
     created_at = TimeField(required=True)
 
 
+class TransactionAccountSchema(ApiSchema):
+    platform = fields.Enum(Platform, by_value=True, required=True)
+    login = fields.String(required=True)
+
+
 class TransactionSchema(TransitionSchema):
     id = fields.UUID(required=True)
     account_id = fields.UUID(required=True)
+    account = fields.Nested(TransactionAccountSchema, required=True)
+    display_status = fields.Enum(DisplayStatus, by_value=True, required=True)
     kind = fields.Enum(TransactionKind, by_value=True, required=True)
     method = fields.Enum(Method, by_value=True, required=True)
     requested_amount = MoneyField(required=True)
@@ -136,18 +145,33 @@ class TransactionSchema(TransitionSchema):
     is_cancellable = fields.Boolean(required=True)
     payouts = fields.List(fields.Nested(PayoutSchema), required=True)
 
+    def get_attribute(self, obj: Any, attr: str, default: Any) -> Any:
+        if attr == "display_status":
+            return get_display_status(obj)
+        return super().get_attribute(obj, attr, default)
+
 
 class TransactionDetailSchema(TransactionSchema):
-    """`checkoutUrl`, `returnUrl` and `bankDetails` are set only while the client can pay."""
+    """Adds the history and, while the client can pay, `checkoutUrl` or `bankDetails`."""
 
     checkout_url = fields.String(required=True, allow_none=True)
     return_url = fields.String(required=True, allow_none=True)
     bank_details = fields.Nested(BankDetailsSchema, required=True, allow_none=True)
+    payout_hold = fields.Enum(
+        PayoutHold,
+        by_value=True,
+        required=True,
+        allow_none=True,
+        metadata={"description": "Why a pending payout waits."},
+    )
     history = fields.List(fields.Nested(TransitionSchema), required=True)
 
     def get_attribute(self, obj: Any, attr: str, default: Any) -> Any:
         if attr in ("checkout_url", "return_url", "bank_details"):
             return get_payment_instructions(obj).get(attr)
+        if attr == "payout_hold":
+            is_pending = any(payout.status == PayoutStatus.PENDING for payout in obj.payouts)
+            return find_payout_hold(obj.user_id) if is_pending else None
         return super().get_attribute(obj, attr, default)
 
 

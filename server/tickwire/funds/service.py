@@ -2,6 +2,7 @@
 
 import secrets
 import uuid
+from contextlib import suppress
 from dataclasses import dataclass
 from datetime import timedelta
 from decimal import Decimal
@@ -11,16 +12,16 @@ import sqlalchemy as sa
 
 from tickwire.accounts.balances import get_active_live_account, reserve_amount
 from tickwire.accounts.limits import DEPOSIT_LIMITS, WITHDRAWAL_LIMITS, AmountLimits
-from tickwire.accounts.records import get_own_record
+from tickwire.accounts.records import get_own_record, lock_record
 from tickwire.auth.models import SubmittedResource
 from tickwire.auth.service import lock_user
 from tickwire.auth.submissions import create_once
 from tickwire.core.api.pagination import Page, fetch_page
 from tickwire.core.database import atomic, db, get_utc_now
-from tickwire.core.errors import RefusalError
+from tickwire.core.errors import GatewayRefusedError, RefusalError
 from tickwire.funds import payout_plan
 from tickwire.funds.bank_accounts import BankAccount
-from tickwire.funds.card_payments import create_checkout
+from tickwire.funds.card_payments import create_checkout, poll_payment
 from tickwire.funds.models import OPEN_STATUSES, Method, Stage, Transaction, TransactionKind
 from tickwire.funds.transitions import apply_transition, create_conflict_error
 
@@ -121,10 +122,15 @@ def withdraw_remainder(
     return add_transaction(user_id, request, REMAINDER_LIMITS)
 
 
+@atomic()
+def get_transaction(user_id: uuid.UUID, transaction_id: uuid.UUID) -> Transaction:
+    return get_own_record(Transaction, user_id, transaction_id)
+
+
 def create_transaction(
     user_id: uuid.UUID, idempotency_key: str, request: TransactionRequest
 ) -> Transaction:
-    """A checkout is created within the request; a retry or the sweep resumes a timeout."""
+    """Create a transaction once, with its checkout. A retry or the sweep resumes a timeout."""
     transaction_id = create_once(
         user_id,
         SubmittedResource.TRANSACTIONS,
@@ -132,7 +138,7 @@ def create_transaction(
         request,
         lambda: add_transaction(user_id, request).id,
     )
-    transaction = get_own_record(Transaction, user_id, transaction_id)
+    transaction = get_transaction(user_id, transaction_id)
     if transaction.stage == Stage.CREATING_CHECKOUT:
         create_checkout(transaction)
     return transaction
@@ -160,11 +166,14 @@ def list_transactions(
 
 
 def cancel_transaction(user_id: uuid.UUID, transaction_id: uuid.UUID) -> Transaction:
-    lock_user(user_id)
-    transaction = get_own_record(Transaction, user_id, transaction_id)
-    if transaction.is_cancellable:
-        apply_transition(transaction, Stage.CANCELLED)
-    elif transaction.stage != Stage.CANCELLED:
-        raise create_conflict_error(transaction)
-    db.session.commit()
+    """Cancel a withdrawal in review or an unpaid deposit. An open checkout is read first."""
+    transaction = get_transaction(user_id, transaction_id)
+    if transaction.stage == Stage.AWAITING_PAYMENT:
+        with suppress(GatewayRefusedError):
+            poll_payment(transaction)
+    with atomic():
+        if lock_record(transaction).is_cancellable:
+            apply_transition(transaction, Stage.CANCELLED)
+        elif transaction.stage != Stage.CANCELLED:
+            raise create_conflict_error(transaction)
     return transaction

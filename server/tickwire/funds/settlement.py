@@ -8,10 +8,11 @@ from tickwire.accounts.balances import store_reading
 from tickwire.accounts.models import ZERO
 from tickwire.accounts.records import lock_record
 from tickwire.accounts.synchronization import request_synchronization
-from tickwire.core.database import db
+from tickwire.core.database import atomic
 from tickwire.core.errors import GatewayRefusedError
 from tickwire.funds.card_payments import create_checkout, poll_payment
-from tickwire.funds.incidents import is_withdrawal_blocked, open_incident
+from tickwire.funds.holds import find_payout_hold
+from tickwire.funds.incidents import open_incident
 from tickwire.funds.models import (
     IncidentKind,
     Method,
@@ -21,6 +22,7 @@ from tickwire.funds.models import (
     Stage,
     Transaction,
 )
+from tickwire.funds.payment_reconciliation import reread_funding_payments
 from tickwire.funds.transitions import apply_transition
 from tickwire.gateways.container import get_gateways
 from tickwire.gateways.payment_provider import RefundRequest
@@ -60,20 +62,21 @@ def post_operation(
     try:
         reading = platform.post_operation(transaction.account_id, operation_id, operation)
     except GatewayRefusedError as error:
-        if lock_record(transaction).operation_id == operation_id:
-            handle_refused_operation(transaction, amount, error.reason)
+        with atomic():
+            if lock_record(transaction).operation_id == operation_id:
+                handle_refused_operation(transaction, amount, error.reason)
     else:
-        if lock_record(transaction).operation_id == operation_id:
-            store_reading(transaction.account, reading)
-            on_posted(transaction)
-    db.session.commit()
+        with atomic():
+            if lock_record(transaction).operation_id == operation_id:
+                store_reading(transaction.account, reading)
+                on_posted(transaction)
 
 
 def handle_refused_operation(transaction: Transaction, amount: Decimal, refusal: str) -> None:
-    """A refused debit moved nothing. A refused credit is money that the broker still owes."""
+    """Fail a refused debit; hold a refused credit, which the broker still owes, for staff."""
     if transaction.stage == Stage.DEBITING:
-        is_short = refusal == INSUFFICIENT_FUNDS
-        reason = Reason.INSUFFICIENT_FUNDS if is_short else Reason.PLATFORM_REFUSED
+        has_insufficient_funds = refusal == INSUFFICIENT_FUNDS
+        reason = Reason.INSUFFICIENT_FUNDS if has_insufficient_funds else Reason.PLATFORM_REFUSED
         apply_transition(transaction, Stage.FAILED, reason=reason)
         request_synchronization(transaction.account)
     else:
@@ -92,7 +95,9 @@ def debit_withdrawal(withdrawal: Transaction) -> None:
 
 
 def credit_back(withdrawal: Transaction) -> None:
-    post_operation(withdrawal, sum_payouts(withdrawal, PayoutStatus.FAILED), end_failed_withdrawal)
+    """Credit the unpaid part of `amount`, which excludes what was credited back earlier."""
+    unpaid_amount = withdrawal.amount - sum_payouts(withdrawal, PayoutStatus.PAID)
+    post_operation(withdrawal, unpaid_amount, end_failed_withdrawal)
 
 
 def end_failed_withdrawal(withdrawal: Transaction) -> None:
@@ -110,13 +115,13 @@ def end_failed_withdrawal(withdrawal: Transaction) -> None:
 def record_payout(
     withdrawal: Transaction, payout: Payout, status: PayoutStatus, staff_email: str | None = None
 ) -> None:
-    """Store a payout's outcome, and move the withdrawal on once no payout is pending."""
+    """Store a payout's outcome, and advance the withdrawal once no payout is pending."""
     payout.status = status
     payout.staff_email = staff_email
     publish_user_change(withdrawal.user_id, "transactions")
     if sum_payouts(withdrawal, PayoutStatus.PENDING):
         return
-    if sum_payouts(withdrawal, PayoutStatus.FAILED):
+    if sum_payouts(withdrawal, PayoutStatus.PAID) < withdrawal.amount:
         apply_transition(
             withdrawal,
             Stage.CREDITING_BACK,
@@ -135,11 +140,14 @@ def refund_card(withdrawal: Transaction, payout: Payout) -> None:
         status, reference = PayoutStatus(refund.status), refund.reference
     except GatewayRefusedError:
         status, reference = PayoutStatus.FAILED, None
-    lock_record(withdrawal)
-    if payout.status == PayoutStatus.PENDING and status != PayoutStatus.PENDING:
-        payout.reference = reference
-        record_payout(withdrawal, payout, status)
-    db.session.commit()
+    if status == PayoutStatus.FAILED:
+        # If a chargeback is the cause, it must block withdrawals before the credit-back.
+        reread_funding_payments(withdrawal)
+    with atomic():
+        lock_record(withdrawal)
+        if payout.status == PayoutStatus.PENDING and status != PayoutStatus.PENDING:
+            payout.reference = reference
+            record_payout(withdrawal, payout, status)
 
 
 def get_pending_refunds(withdrawal: Transaction) -> list[Payout]:
@@ -150,23 +158,31 @@ def get_pending_refunds(withdrawal: Transaction) -> list[Payout]:
     ]
 
 
-def pay_out(withdrawal: Transaction) -> None:
-    """Refund the cards. The transfer to the bank, if there is one, is left to staff."""
-    is_blocked = is_withdrawal_blocked(withdrawal.user_id)
-    db.session.commit()
-    if is_blocked:
-        return
+@atomic()
+def is_held(withdrawal: Transaction) -> bool:
+    return find_payout_hold(withdrawal.user_id) is not None
+
+
+def refund_cards(withdrawal: Transaction) -> None:
+    """Send the card refunds, unless payouts are held. Staff send the bank transfer."""
+    if get_pending_refunds(withdrawal):
+        if is_held(withdrawal):
+            return
+        reread_funding_payments(withdrawal)
     for payout in get_pending_refunds(withdrawal):
+        if is_held(withdrawal):
+            return
         refund_card(withdrawal, payout)
-    if lock_record(withdrawal).stage == Stage.PAYING_OUT and not get_pending_refunds(withdrawal):
-        withdrawal.schedule_attempt(None)
-    db.session.commit()
+    with atomic():
+        lock_record(withdrawal)
+        if withdrawal.stage == Stage.PAYING_OUT and not get_pending_refunds(withdrawal):
+            withdrawal.schedule_attempt(None)
 
 
+@atomic()
 def expire_bank_deposit(deposit: Transaction) -> None:
     if lock_record(deposit).stage == Stage.AWAITING_TRANSFER and deposit.is_overdue:
         apply_transition(deposit, Stage.FAILED, reason=Reason.EXPIRED)
-    db.session.commit()
 
 
 HANDLERS_BY_STAGE = {
@@ -175,7 +191,7 @@ HANDLERS_BY_STAGE = {
     Stage.AWAITING_TRANSFER: expire_bank_deposit,
     Stage.CREDITING: credit_deposit,
     Stage.DEBITING: debit_withdrawal,
-    Stage.PAYING_OUT: pay_out,
+    Stage.PAYING_OUT: refund_cards,
     Stage.CREDITING_BACK: credit_back,
 }
 

@@ -1,6 +1,7 @@
 """Every legal change of a transaction, and the only code that makes one."""
 
 import uuid
+from datetime import timedelta
 from http import HTTPStatus
 
 from tickwire.accounts.balances import release_amount
@@ -26,7 +27,7 @@ SWEEP_TASK = "settle_transactions"
 TRANSITIONS: dict[TransactionKind, dict[Stage | None, set[Stage]]] = {
     TransactionKind.DEPOSIT: {
         None: {Stage.CREATING_CHECKOUT, Stage.AWAITING_TRANSFER},
-        Stage.CREATING_CHECKOUT: {Stage.AWAITING_PAYMENT, Stage.FAILED},
+        Stage.CREATING_CHECKOUT: {Stage.AWAITING_PAYMENT, Stage.FAILED, Stage.CANCELLED},
         Stage.AWAITING_PAYMENT: {Stage.CREDITING, Stage.ON_HOLD, Stage.FAILED, Stage.CANCELLED},
         Stage.AWAITING_TRANSFER: {Stage.CREDITING, Stage.FAILED, Stage.CANCELLED},
         Stage.CREDITING: {Stage.COMPLETED, Stage.ON_HOLD},
@@ -41,7 +42,9 @@ TRANSITIONS: dict[TransactionKind, dict[Stage | None, set[Stage]]] = {
         Stage.DEBITING: {Stage.PAYING_OUT, Stage.FAILED},
         Stage.PAYING_OUT: {Stage.COMPLETED, Stage.CREDITING_BACK},
         Stage.CREDITING_BACK: {Stage.COMPLETED, Stage.FAILED, Stage.ON_HOLD},
-        Stage.ON_HOLD: {Stage.CREDITING_BACK},
+        Stage.ON_HOLD: {Stage.CREDITING_BACK, Stage.COMPLETED},
+        # The bank returns a transfer that was recorded as sent.
+        Stage.COMPLETED: {Stage.CREDITING_BACK},
     },
 }
 
@@ -63,6 +66,8 @@ STATUS_BY_STAGE = {
 IMMEDIATE_STAGES = {Stage.CREDITING, Stage.DEBITING, Stage.PAYING_OUT, Stage.CREDITING_BACK}
 POLLED_STAGES = {Stage.CREATING_CHECKOUT, Stage.AWAITING_PAYMENT}
 RESERVED_STAGES = {Stage.AWAITING_REVIEW, Stage.DEBITING}
+RECONCILED_STAGES = {Stage.ON_HOLD, Stage.COMPLETED, Stage.FAILED, Stage.CANCELLED}
+MIN_RECONCILIATION_INTERVAL = timedelta(minutes=15)
 
 
 def create_conflict_error(transaction: Transaction) -> RefusalError:
@@ -87,12 +92,14 @@ def schedule_stage(transaction: Transaction) -> None:
         transaction.schedule_attempt(get_utc_now() + RETRY_DELAYS[0])
     elif transaction.stage == Stage.AWAITING_TRANSFER:
         transaction.schedule_attempt(transaction.expires_at)
+    elif transaction.provider_ref:
+        transaction.schedule_attempt(get_utc_now() + MIN_RECONCILIATION_INTERVAL)
     else:
         transaction.schedule_attempt(None)
 
 
 def end_reservation(withdrawal: Transaction) -> None:
-    """The amount is now either debited on the platform or free again."""
+    """Release the reserved amount, and cancel the payouts unless it was debited."""
     release_amount(withdrawal.account, withdrawal.id)
     if withdrawal.stage != Stage.PAYING_OUT:
         for payout in withdrawal.payouts:
@@ -107,7 +114,7 @@ def apply_transition(
     note: str | None = None,
     staff_email: str | None = None,
 ) -> None:
-    """The caller holds the user's lock and commits. The client can read `note`."""
+    """Move `transaction` to `stage` under its user's lock. The client can read `note`."""
     previous_stage = transaction.stage
     if stage not in TRANSITIONS[transaction.kind].get(previous_stage, ()):
         raise create_conflict_error(transaction)

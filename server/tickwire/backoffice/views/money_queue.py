@@ -11,42 +11,43 @@ from flask.typing import ResponseReturnValue
 from flask_admin import expose
 
 from tickwire.backoffice import audit
+from tickwire.backoffice.audit_guard import allow_unaudited_commits
 from tickwire.backoffice.formatting import format_label, format_money
-from tickwire.backoffice.forms import ConsoleForm
-from tickwire.backoffice.models import AuditAction
+from tickwire.backoffice.models import Role
 from tickwire.backoffice.security import get_current_member
 from tickwire.backoffice.views.base import QueueView
+from tickwire.backoffice.views.money_decisions import Decision
 from tickwire.core.api.pagination import DEFAULT_PAGE_SIZE, fetch_page
-from tickwire.core.database import db
+from tickwire.core.database import atomic, db
 from tickwire.core.errors import NotFoundError
-from tickwire.funds.incidents import is_withdrawal_blocked
+from tickwire.funds.holds import find_payout_hold
 from tickwire.funds.models import Transaction
+from tickwire.funds.queues import find_possible_duplicates
+from tickwire.funds.review import verify_funding
 from tickwire.verification.steps import find_profile
 
 
 @dataclass(frozen=True, kw_only=True)
-class Decision:
+class Search:
+    """Finds cases that have left the queue."""
+
     label: str
-    consequence: str
-    """Shown at the confirmation step."""
-    action: AuditAction
-    apply: Callable[..., object]
-    """The funds service, called with the case's id, the staff email and the form's values."""
-    is_offered: Callable[[Any], bool]
-    """Whether a case's page shows this decision. The service decides whether it is legal."""
-    form_class: type[ConsoleForm] = ConsoleForm
-    is_primary: bool = False
-    returns_to_case: bool = False
-    """Whether the case's page follows the decision, instead of the queue."""
+    empty_title: str
+    select_matches: Callable[[str], sa.Select[Any]]
 
 
 class MoneyQueueView(QueueView):
+    roles: ClassVar[tuple[Role, ...]] = (Role.FINANCE,)
     model: ClassVar[Any] = Transaction
     scope: ClassVar[sa.ColumnElement[bool]] = sa.true()
     """The rows that this view's roles may open, whether or not they are still in the queue."""
+    queue: ClassVar[sa.Select[Any]]
     decisions: ClassVar[dict[str, Decision]]
-    list_template: ClassVar[str] = "transactions"
+    search: ClassVar[Search | None] = None
     empty_text: ClassVar[str]
+
+    def select_cases(self) -> sa.Select[Any]:
+        return self.queue
 
     def get_transaction(self, case: Any) -> Transaction:
         transaction: Transaction = case
@@ -56,9 +57,6 @@ class MoneyQueueView(QueueView):
         """Return the amount at stake; `values` are those of the decision's form."""
         return format_money((values or {}).get("amount", case.amount), case.currency)
 
-    def select_listed_cases(self) -> sa.Select[Any]:
-        return self.select_cases()
-
     def get_case(self, case_id: uuid.UUID) -> Any:
         case = db.session.scalar(sa.select(self.model).where(self.model.id == case_id, self.scope))
         if case is None:
@@ -67,14 +65,17 @@ class MoneyQueueView(QueueView):
 
     @expose("/")
     def list_cases(self) -> ResponseReturnValue:
+        text = request.args.get("q", "").strip()
+        statement = self.search.select_matches(text) if self.search and text else self.queue
         page = fetch_page(
-            self.select_listed_cases().order_by(None),
+            statement.order_by(None),
             [self.model.created_at, self.model.id],
             limit=DEFAULT_PAGE_SIZE,
             cursor=request.args.get("cursor"),
         )
         user_ids = [self.get_transaction(case).user_id for case in page.items]
-        return self.render_client_list(self.list_template, page, user_ids)
+        duplicate_ids = find_possible_duplicates([case.id for case in page.items])
+        return self.render_client_list("transactions", page, user_ids, duplicate_ids=duplicate_ids)
 
     @expose("/<uuid:case_id>")
     def show_case(self, case_id: uuid.UUID) -> ResponseReturnValue:
@@ -82,7 +83,7 @@ class MoneyQueueView(QueueView):
 
     @expose("/<uuid:case_id>/<decision_name>", methods=("POST",))
     def decide_case(self, case_id: uuid.UUID, decision_name: str) -> ResponseReturnValue:
-        """The first post shows the confirmation, whose buttons post `step` confirm or edit."""
+        """Show the confirmation, then apply or edit the decision as its `step` button says."""
         if decision_name not in self.decisions:
             raise NotFoundError("Decision", decision_name)
         decision = self.decisions[decision_name]
@@ -103,15 +104,19 @@ class MoneyQueueView(QueueView):
         transaction = self.get_transaction(case)
         amount = self.describe_amount(case, values)
         summary = f"{format_label(transaction.method)} {transaction.kind}, {amount}"
-        audit.add_decision(
-            member,
-            decision.action,
-            summary,
-            subject_id=transaction.id,
-            client=transaction.user,
-            note=values.get("note") or values.get("reference"),
-        )
-        decision.apply(case_id, member.email, **values)
+        if decision.verifies_funding:
+            with allow_unaudited_commits():
+                verify_funding(case_id)
+        with atomic():
+            audit.add_decision(
+                member,
+                decision.action,
+                summary,
+                subject_id=transaction.id,
+                client=transaction.user,
+                note=values.get("note") or values.get("reference"),
+            )
+            decision.apply(case_id, member.email, **values)
         return summary
 
     def render_case(
@@ -124,8 +129,13 @@ class MoneyQueueView(QueueView):
             case=case,
             transaction=transaction,
             profile=find_profile(transaction.user_id),
-            decisions={key: each for key, each in self.decisions.items() if each.is_offered(case)},
+            decisions={
+                name: decision
+                for name, decision in self.decisions.items()
+                if decision.is_offered(case)
+            },
             is_own_case=audit.is_own_case(get_current_member(), transaction.user),
-            has_chargeback=is_withdrawal_blocked(transaction.user_id),
+            payout_hold=find_payout_hold(transaction.user_id),
+            is_possible_duplicate=bool(find_possible_duplicates([case.id])),
             **context,
         )

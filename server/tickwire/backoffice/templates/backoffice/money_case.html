@@ -9,9 +9,12 @@
   {{ ui.notice('Resolved by %s on %s. %s' % (case.staff_email, case.resolved_at | time, case.note or '')) }}
 {% elif is_incident %}
   {{ ui.notice(admin_view.advice_by_kind[case.kind]) }}
-{% elif has_chargeback %}
-  {{ ui.notice('This client has an open chargeback. Pay nothing out until it is closed.', 'negative') }}
+{% elif payout_hold == 'reversed_payment' %}
+  {{ ui.notice('This client has a reversed card payment under Needs attention. Pay nothing out until it is closed.', 'negative') }}
+{% elif payout_hold == 'identity' and transaction.payouts %}
+  {{ ui.notice('This client’s identity is not approved. Payouts wait until it is.', 'negative') }}
 {% endif %}
+{% include 'backoffice/duplicate_warning.html' %}
 {% endblock %}
 
 {% block decisions %}

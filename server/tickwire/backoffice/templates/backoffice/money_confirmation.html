@@ -19,6 +19,7 @@
   {% if 'amount' in form and form.amount.data != transaction.requested_amount %}
     {{ ui.notice('This differs from the amount that the client announced.', 'negative') }}
   {% endif %}
+  {% include 'backoffice/duplicate_warning.html' %}
   {{ ui.notice(decision.consequence) }}
   <div class="actions">
     <button class="button" name="step" value="edit">Back</button>
