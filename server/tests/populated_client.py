@@ -8,10 +8,13 @@ import sqlalchemy as sa
 from tests.alerts.support import create_event, post_price_alert
 from tests.funds.support import FundedClient, get_incidents, post_with_key, run_sweeps
 from tests.seminars.support import add_seminar, post_registration
+from tickwire.accounts.incidents import AccountIncidentKind, open_account_incident
+from tickwire.accounts.models import TradingAccount
 from tickwire.alerts.models import SentReminder
 from tickwire.backoffice.audit import add_entry
 from tickwire.backoffice.models import AuditAction
 from tickwire.core.database import db, get_utc_now
+from tickwire.funds.account_reconciliation import schedule_new_accounts
 from tickwire.strategies.models import Strategy
 from tickwire.strategies.tasks import import_strategies
 
@@ -100,4 +103,7 @@ class PopulatedClient(FundedClient):
             )
         )
         add_entry(None, AuditAction.DOCUMENT_APPROVED, "Proof", client=self.user, note="A name")
+        account = db.session.get(TradingAccount, self.account_id)
+        open_account_incident(account, AccountIncidentKind.CALL_REFUSED, "maintenance")
+        schedule_new_accounts()
         db.session.commit()

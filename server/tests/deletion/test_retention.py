@@ -22,6 +22,8 @@ RETAINED_TABLE_NAMES = {
     "transaction_transitions",
     "payouts",
     "payment_incidents",
+    "account_incidents",
+    "account_reconciliations",
     "follows",
     "audit_entries",
 }

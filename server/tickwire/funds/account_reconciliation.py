@@ -10,7 +10,7 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 from tickwire.accounts.incidents import AccountIncidentKind, open_account_incident
 from tickwire.accounts.models import WAS_LIVE, AccountStatus, TradingAccount
 from tickwire.accounts.records import lock_record
-from tickwire.accounts.synchronization import request_synchronization
+from tickwire.accounts.synchronization import apply_platform_closure
 from tickwire.core.database import atomic, db, get_utc_now
 from tickwire.core.errors import GatewayRefusedError
 from tickwire.core.sweeps import SweptModel
@@ -58,15 +58,14 @@ def compare_reading(account: TradingAccount, reading: AccountReading) -> Differe
 
 
 def find_difference(account: TradingAccount) -> Difference | None:
+    """Read the account. A closure by the platform is applied, and opens its own incident."""
     try:
         reading = get_gateways().trading_platform.read_account(account.id)
     except GatewayRefusedError as error:
         if error.reason != ACCOUNT_CLOSED:
             return AccountIncidentKind.CALL_REFUSED, error.reason
-        if account.status == AccountStatus.CLOSED:
-            return None
-        detail = f"Its last known balance is {account.balance} {account.currency}."
-        return AccountIncidentKind.CLOSED_ON_PLATFORM, detail
+        apply_platform_closure(account)
+        return None
     return compare_reading(account, reading)
 
 
@@ -82,8 +81,6 @@ def reconcile_account(reconciliation: AccountReconciliation) -> None:
             return
         if difference:
             open_account_incident(account, *difference)
-            if difference[0] == AccountIncidentKind.CLOSED_ON_PLATFORM:
-                request_synchronization(account)
         is_final = status == AccountStatus.CLOSED and difference is None
         due_at = None if is_final else get_utc_now() + RECONCILIATION_INTERVAL
         reconciliation.schedule_attempt(due_at)
