@@ -50,7 +50,9 @@ def traders(deployment, holds):
             traders[phase].deposit_id = traders[phase].complete_deposit()
         checks = [hold_deposit(holds, traders[step], *step) for step in DEPOSIT_STEPS]
         checks += [hold_withdrawal(holds, traders[phase], phase) for phase in CommitPhase]
-        checks += [hold_checkout_call(deployment, traders[each], each) for each in AMOUNTS_BY_FAULT]
+        checks += [
+            hold_checkout_call(deployment, traders[fault], fault) for fault in AMOUNTS_BY_FAULT
+        ]
         wait_for(lambda: all(is_held() for is_held in checks))
         kill_process(deployment, holds, deployment.api)
         deployment.api.start()

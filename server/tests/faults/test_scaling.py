@@ -40,9 +40,11 @@ def test_deposits_sent_to_both_instances_are_credited_once(deployment, second_ap
     traders = [Trader(deployment) for _ in range(TRADER_COUNT)]
     senders = traders + [move_to_api(trader, second_api) for trader in traders]
 
-    responses = run_concurrently(deployment.app, [each.request_deposit for each in senders])
+    responses = run_concurrently(deployment.app, [sender.request_deposit for sender in senders])
     deposits = list(zip(senders, map(get_id, responses), strict=True))
-    run_concurrently(deployment.app, [partial(Trader.pay_checkout, *each) for each in deposits])
+    run_concurrently(
+        deployment.app, [partial(Trader.pay_checkout, *deposit) for deposit in deposits]
+    )
 
     for trader, deposit_id in deposits[:TRADER_COUNT]:
         trader.wait_for_stage(deposit_id, "completed")

@@ -1,4 +1,4 @@
-"""A TCP proxy on loopback that injects faults into the traffic between the server and one stand-in."""
+"""A TCP proxy on loopback that injects faults between the server and one stand-in."""
 
 import socket
 import threading
