@@ -69,3 +69,23 @@ test('a new user is verified after one rejection', async ({ page, context }) => 
   await decideDocument(session, { kind: 'address' });
   await expect(page.getByText('You’re verified')).toBeVisible();
 });
+
+test('a verified client corrects their name and is verified again', async ({ page }) => {
+  const session = await createSession();
+  await sendJson(`${SERVER_URL}/dev/verified-users`, { body: { email: session.user.email } });
+  await openApp(page, '/profile', { session });
+
+  await page.getByRole('button', { name: 'Correct' }).click();
+  await page.getByLabel('Last name').fill('Klient');
+  await page.getByRole('button', { name: 'Save' }).click();
+  await page.getByRole('button', { name: 'Save changes' }).click();
+  for (const kind of ['identity', 'address']) {
+    const slot = getSlot(page, `Proof of ${kind}`);
+    await attachFile(page, slot, PDF);
+    await sendForReview(slot);
+    await decideDocument(session, { kind });
+  }
+
+  await expect(page.getByText('You’re verified')).toBeVisible();
+  expect(await callApi(session, 'GET', '/profile')).toMatchObject({ lastName: 'Klient' });
+});

@@ -3,18 +3,19 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { getCountryName, listCountryCodes } from '../../i18n/names';
+import { COUNTRY_ALIASES } from '../../utils/verification/countryAliases';
 import { Flag } from '../common/Flag';
 import { OptionSheet } from '../common/OptionSheet';
 import { SelectField } from '../common/SelectField';
 
-/** Sorted by name in `language`; found also by the English name and by the code. */
+/** Returns the countries sorted in `language`, searchable also by English name, code and alias. */
 function listCountryOptions(language) {
   const collator = new Intl.Collator(language);
   return listCountryCodes()
     .map((code) => ({
       value: code,
       label: getCountryName(code),
-      searchText: `${getCountryName(code)} ${getCountryName(code, 'en')} ${code}`,
+      searchText: `${getCountryName(code)} ${getCountryName(code, 'en')} ${code} ${COUNTRY_ALIASES[code] ?? ''}`,
       leading: <Flag country={code} size={24} />,
     }))
     .sort((first, second) => collator.compare(first.label, second.label));

@@ -70,7 +70,7 @@ function DocumentStatus({ kind, document }) {
   );
 }
 
-/** One slot; `document` is undefined while it is empty. */
+/** Shows the document of `kind`; `document` is undefined until one is uploaded. */
 export function DocumentCard({ kind, document, isProfileComplete }) {
   const { t } = useTranslation();
   const upload = useDocumentUpload(kind);

@@ -81,14 +81,19 @@ function BirthDateField({ control, disabled }) {
   );
 }
 
-export function ProfileFields({ form, isIdentityLocked }) {
+export function ProfileFields({ form, isIdentityLocked, onUnlockIdentity }) {
   const { t } = useTranslation();
   const isEditable = !isIdentityLocked;
   return (
     <>
       <SectionHeader title={t('profile.identitySection')} className="-mb-2" />
       {isIdentityLocked && (
-        <Notice tint="neutral" icon={Lock} message={t('refusals.identity_locked')} />
+        <Notice
+          tint="neutral"
+          icon={Lock}
+          message={t('profile.identityLocked')}
+          action={{ label: t('profile.correct'), onPress: onUnlockIdentity }}
+        />
       )}
       <ProfileTextField
         form={form}

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
@@ -8,12 +9,12 @@ import { useSaveProfile } from '../../hooks/verification/useVerification';
 import { getErrorMessage } from '../../i18n/errors';
 import { showSuccess } from '../../services/shell/feedback';
 import { goBack } from '../../services/shell/navigation';
-import { isNewProofOfAddressNeeded } from '../../utils/verification/verification';
+import { listOutdatedKinds } from '../../utils/verification/verification';
 import { Button } from '../common/Button';
-import { ConfirmDialog } from '../common/ConfirmDialog';
 import { FieldError } from '../common/Field';
 import { ScrollBody } from '../common/ScrollBody';
 import { DiscardChangesDialog } from './DiscardChangesDialog';
+import { NewProofDialog } from './NewProofDialog';
 import { ProfileFields } from './ProfileFields';
 
 const FIELDS_BY_REASON = { underage: 'dob', invalid_dob: 'dob', invalid_phone: 'phone' };
@@ -37,17 +38,23 @@ export function ProfileForm({ profile, documents }) {
     resetOptions: { keepDirtyValues: true, keepDirty: true },
   });
   const { isDirty, errors } = form.formState;
-  const { mutate, isPending, isSuccess } = useSaveProfile();
-  const [unconfirmedDetails, setUnconfirmedDetails] = useState(null);
+  const { mutate, isPending, isSuccess, variables } = useSaveProfile();
+  const [isIdentityUnlocked, setIsIdentityUnlocked] = useState(false);
+  const [unconfirmedChange, setUnconfirmedChange] = useState(null);
 
-  // In an effect, so that DiscardChangesDialog has seen the success and lets the screen go.
+  // In an effect, so that DiscardChangesDialog has rendered the success and permits navigation.
   useEffect(() => {
-    if (isSuccess) goBack();
-  }, [isSuccess]);
+    if (!isSuccess) return;
+    if (variables.replaceIdentity) router.dismissTo('/verification');
+    else goBack();
+  }, [isSuccess, variables]);
 
-  function saveDetails(details) {
-    setUnconfirmedDetails(null);
-    mutate(details, {
+  function saveChange({ details, outdatedKinds }) {
+    setUnconfirmedChange(null);
+    const body = outdatedKinds.includes('identity')
+      ? { ...details, replaceIdentity: true }
+      : details;
+    mutate(body, {
       onSuccess: () => showSuccess(t('profile.saved')),
       onError(error) {
         for (const [name, message] of listFieldErrors(error, t)) {
@@ -59,8 +66,9 @@ export function ProfileForm({ profile, documents }) {
 
   function submitDetails(details) {
     Keyboard.dismiss();
-    if (isNewProofOfAddressNeeded(profile, details, documents)) setUnconfirmedDetails(details);
-    else saveDetails(details);
+    const change = { details, outdatedKinds: listOutdatedKinds(profile, details, documents) };
+    if (change.outdatedKinds.length > 0) setUnconfirmedChange(change);
+    else saveChange(change);
   }
 
   const footer = (
@@ -78,16 +86,19 @@ export function ProfileForm({ profile, documents }) {
   return (
     <>
       <ScrollBody footer={footer}>
-        <ProfileFields form={form} isIdentityLocked={identityLocked} />
+        <ProfileFields
+          form={form}
+          isIdentityLocked={identityLocked && !isIdentityUnlocked}
+          onUnlockIdentity={() => setIsIdentityUnlocked(true)}
+        />
       </ScrollBody>
-      <ConfirmDialog
-        visible={unconfirmedDetails !== null}
-        title={t('profile.newProof.title')}
-        message={t('profile.newProof.message')}
-        confirmLabel={t('profile.newProof.confirm')}
-        onConfirm={() => saveDetails(unconfirmedDetails)}
-        onCancel={() => setUnconfirmedDetails(null)}
-      />
+      {unconfirmedChange && (
+        <NewProofDialog
+          kinds={unconfirmedChange.outdatedKinds}
+          onConfirm={() => saveChange(unconfirmedChange)}
+          onCancel={() => setUnconfirmedChange(null)}
+        />
+      )}
       <DiscardChangesDialog hasChanges={isDirty && !isSuccess} />
     </>
   );

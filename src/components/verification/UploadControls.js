@@ -14,7 +14,7 @@ import { Notice } from '../common/Notice';
 import { Text } from '../common/Text';
 import { DocumentCamera } from './DocumentCamera';
 
-/** Take photo and Attach file, with what went wrong last. `isSecondary` leaves both unaccented. */
+/** Shows Take photo, Attach file and the last error. `isSecondary` removes the accent. */
 export function UploadControls({ kind, upload, isSecondary }) {
   const { t } = useTranslation();
   const isOffline = useIsOffline();

@@ -1,12 +1,22 @@
 import { useState } from 'react';
 
 import { services } from '../../services/providedServices';
+import { isCompressiblePhoto } from '../../utils/verification/verification';
 import { useAction } from '../common/useAction';
+
+/** A photo that the phone cannot decode is returned unchanged, for the server to check. */
+async function pickReducedFile() {
+  const file = await services.documentCapture.pickFile();
+  if (!file || !isCompressiblePhoto(file)) return file;
+  const photo = await services.documentCapture.compressPhoto(file).catch(() => null);
+  if (photo) services.documentCapture.deleteFile(file);
+  return photo ?? file;
+}
 
 /** Gets a file from the picker or the camera and passes it to `onFile`. */
 export function useDocumentCapture(onFile) {
   const [cameraState, setCameraState] = useState('closed');
-  const picking = useAction(() => services.documentCapture.pickFile(), {
+  const picking = useAction(pickReducedFile, {
     onSuccess: (file) => file && acceptFile(file),
   });
 

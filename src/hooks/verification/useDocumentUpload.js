@@ -10,7 +10,7 @@ import { useAction } from '../common/useAction';
 
 const isRetryable = (error) => Boolean(error) && !isCancel(error) && !error.isRefusal;
 
-/** One slot's upload. The phone's copy of a file is kept only while the upload can be retried. */
+/** Uploads a document of `kind`. The phone's copy of a file is kept only while the upload can be retried. */
 export function useDocumentUpload(kind) {
   const [progress, setProgress] = useState(0);
 
@@ -34,13 +34,13 @@ export function useDocumentUpload(kind) {
     mutate({ file, controller: new AbortController() });
   }
 
-  function start(file) {
+  function startUpload(file) {
     if (isRetryable(error)) services.documentCapture.deleteFile(variables.file);
     sendFile(file);
   }
 
   return {
-    start,
+    start: startUpload,
     cancel: () => variables.controller.abort(),
     retry: isRetryable(error) ? () => sendFile(variables.file) : null,
     error: isCancel(error) ? null : error,

@@ -9,8 +9,10 @@ import { openSettings } from 'expo-linking';
 const MAX_PHOTO_SIDE = 3000;
 const PHOTO_QUALITY = 0.8;
 
+/** Resolves to false also when the request fails, so that the user is offered the file picker. */
 async function requestCameraPermission() {
-  return (await Camera.requestCameraPermissionsAsync()).granted;
+  const response = await Camera.requestCameraPermissionsAsync().catch(() => null);
+  return response?.granted ?? false;
 }
 
 /** Resolves to null when the user cancels. */
@@ -21,16 +23,24 @@ async function pickFile() {
   return assets?.[0] ?? null;
 }
 
-async function compressPhoto({ uri, width, height }) {
+/** Resolves to a new JPEG file of at most MAX_PHOTO_SIDE pixels a side. */
+async function compressPhoto({ uri, name = 'photo' }) {
   const context = ImageManipulator.manipulate(uri);
-  if (Math.max(width, height) > MAX_PHOTO_SIDE) {
-    context.resize(width > height ? { width: MAX_PHOTO_SIDE } : { height: MAX_PHOTO_SIDE });
+  let image;
+  try {
+    image = await context.renderAsync();
+    const { width, height } = image;
+    if (Math.max(width, height) > MAX_PHOTO_SIDE) {
+      image.release();
+      context.resize(width > height ? { width: MAX_PHOTO_SIDE } : { height: MAX_PHOTO_SIDE });
+      image = await context.renderAsync();
+    }
+    const result = await image.saveAsync({ format: SaveFormat.JPEG, compress: PHOTO_QUALITY });
+    return { uri: result.uri, name: `${name.replace(/\.\w+$/, '')}.jpg`, mimeType: 'image/jpeg' };
+  } finally {
+    image?.release();
+    context.release();
   }
-  const image = await context.renderAsync();
-  const result = await image.saveAsync({ format: SaveFormat.JPEG, compress: PHOTO_QUALITY });
-  image.release();
-  context.release();
-  return { uri: result.uri, name: 'photo.jpg', mimeType: 'image/jpeg' };
 }
 
 async function createFilePart({ uri, name, mimeType }) {
@@ -38,8 +48,11 @@ async function createFilePart({ uri, name, mimeType }) {
 }
 
 function deleteFile({ uri }) {
-  const file = new File(uri);
-  if (file.exists) file.delete();
+  try {
+    new File(uri).delete();
+  } catch {
+    // The file is missing or locked. It is in the cache, which the system also clears.
+  }
 }
 
 export const documentCapture = {

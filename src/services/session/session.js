@@ -74,15 +74,19 @@ export async function clearDeletedSession() {
   await services.googleSignIn.signOut();
 }
 
+async function readUnrevokedTokens() {
+  return (await readSecureValue(UNREVOKED_TOKENS_KEY).catch(() => null)) ?? [];
+}
+
 /** Revokes the sessions that were signed out, and keeps for a retry those that got no answer. */
 export async function revokeSignedOutSessions() {
-  for (const token of (await readSecureValue(UNREVOKED_TOKENS_KEY)) ?? []) {
+  for (const token of await readUnrevokedTokens()) {
     try {
       await deleteSession(token);
     } catch (error) {
       if (error.reason !== 'unauthenticated') return;
     }
-    const tokens = await readSecureValue(UNREVOKED_TOKENS_KEY);
+    const tokens = await readUnrevokedTokens();
     await writeSecureValue(
       UNREVOKED_TOKENS_KEY,
       tokens.filter((other) => other !== token),
@@ -92,9 +96,15 @@ export async function revokeSignedOutSessions() {
 
 /** Works offline: the server's session is revoked at the next connection. */
 export async function signOut() {
-  const tokens = (await readSecureValue(UNREVOKED_TOKENS_KEY)) ?? [];
-  await writeSecureValue(UNREVOKED_TOKENS_KEY, [...tokens, useSessionStore.getState().token]);
-  await clearSession();
-  revokeSignedOutSessions();
+  const { token } = useSessionStore.getState();
+  try {
+    await writeSecureValue(UNREVOKED_TOKENS_KEY, [...(await readUnrevokedTokens()), token]);
+  } catch {
+    // Secure storage is failing, so the revocation has one attempt.
+    deleteSession(token).catch(() => null);
+  }
+  await clearSession().finally(() => {
+    revokeSignedOutSessions();
+  });
   await services.googleSignIn.signOut();
 }

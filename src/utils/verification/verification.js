@@ -2,14 +2,15 @@ export const DOCUMENT_KINDS = ['identity', 'address'];
 export const BYTES_PER_MEGABYTE = 1024 * 1024;
 export const MAX_FILE_BYTES = 10 * BYTES_PER_MEGABYTE;
 
-const FIELDS_ON_PROOF_OF_ADDRESS = [
-  'firstName',
-  'lastName',
-  'country',
-  'addressLine',
-  'city',
-  'postcode',
-];
+const PROVED_FIELDS = {
+  identity: ['firstName', 'lastName', 'dob'],
+  address: ['firstName', 'lastName', 'country', 'addressLine', 'city', 'postcode'],
+};
+
+/** A PNG is converted only when it is too large, because JPEG turns transparency black. */
+export function isCompressiblePhoto({ mimeType, size }) {
+  return mimeType === 'image/jpeg' || (mimeType === 'image/png' && size > MAX_FILE_BYTES);
+}
 
 export function findDocument(documents, kind) {
   return documents.find((document) => document.kind === kind);
@@ -38,10 +39,18 @@ export function getOverallStatus(steps) {
   return steps.every(isDocumentLocked) ? 'under_review' : 'missing';
 }
 
-/** True when saving `details` over `profile` makes the server ask for a new proof of address. */
-export function isNewProofOfAddressNeeded(profile, details, documents) {
-  return (
-    isDocumentLocked(findDocument(documents, 'address')) &&
-    FIELDS_ON_PROOF_OF_ADDRESS.some((name) => details[name].trim() !== profile[name])
+/** Ignores what the server ignores: letter case, repeated spaces and a postcode's separators. */
+function normalizeField(name, value) {
+  const text = value.normalize().trim().replace(/\s+/g, ' ').toLowerCase();
+  return name === 'postcode' ? text.replace(/[ -]/g, '') : text;
+}
+
+/** Returns the kinds of the documents that saving `details` over `profile` withdraws. */
+export function listOutdatedKinds(profile, details, documents) {
+  const isChanged = (name) =>
+    normalizeField(name, details[name]) !== normalizeField(name, profile[name]);
+  return DOCUMENT_KINDS.filter(
+    (kind) =>
+      isDocumentLocked(findDocument(documents, kind)) && PROVED_FIELDS[kind].some(isChanged),
   );
 }

@@ -1,8 +1,15 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { screen } from 'expo-router/testing-library';
 import { Button } from 'react-native';
 
 import { createPage } from '../../support/fixtures';
-import { advanceTime, renderApp, sendSocketEvent, server } from '../../support/renderApp';
+import {
+  advanceTime,
+  press,
+  renderApp,
+  sendSocketEvent,
+  server,
+  type,
+} from '../../support/renderApp';
 import {
   createDocument,
   DETAILS,
@@ -16,14 +23,12 @@ async function renderProfile({ profile = PROFILE, documents = [], ...options } =
   return renderApp('/profile', { signedIn: true, ...options });
 }
 
-async function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime();
-}
-
-async function typeText(label, text) {
-  fireEvent.changeText(screen.getByLabelText(label), text);
-  await advanceTime();
+async function correctApprovedName() {
+  const documents = [createDocument('identity', 'approved'), createDocument('address', 'approved')];
+  await renderProfile({ profile: { ...PROFILE, identityLocked: true }, documents });
+  await press('Correct');
+  await type('Last name', 'Klient');
+  await press('Save');
 }
 
 const listSavedDetails = () => server.history.put.map(({ data }) => JSON.parse(data));
@@ -31,7 +36,7 @@ const listSavedDetails = () => server.history.put.map(({ data }) => JSON.parse(d
 test('an empty form names each missing field and sends nothing', async () => {
   await renderProfile({ profile: EMPTY_PROFILE });
 
-  await pressButton('Save');
+  await press('Save');
 
   expect(screen.getByText('Choose your date of birth.')).toBeOnTheScreen();
   expect(screen.getByText('Enter your phone number.')).toBeOnTheScreen();
@@ -42,8 +47,8 @@ test('saving sends the details and leaves the screen', async () => {
   server.onPut('/profile').reply(200, PROFILE);
   await renderProfile();
 
-  await typeText('City', 'Leeds');
-  await pressButton('Save');
+  await type('City', 'Leeds');
+  await press('Save');
 
   expect(listSavedDetails()).toEqual([{ ...DETAILS, city: 'Leeds' }]);
   expect(screen).not.toHavePathname('/profile');
@@ -57,22 +62,27 @@ test('a birth date picked in the Buddhist year 2533 is sent as 1990', async () =
   );
   await renderProfile({ services: { DatePicker } });
 
-  await pressButton(/^Date of birth/);
-  await pressButton(/2533/);
-  await pressButton('Save');
+  await press(/^Date of birth/);
+  await press(/2533/);
+  await press('Save');
 
   expect(listSavedDetails()[0].dob).toBe('1990-05-20');
 });
 
-test('the country list can be searched', async () => {
-  await renderProfile();
+test.each([
+  ['thai', 'Thailand', 'TH'],
+  ['UK', 'United Kingdom', 'GB'],
+  ['USA', 'United States', 'US'],
+  ['UAE', 'United Arab Emirates', 'AE'],
+])('the country search for "%s" finds %s', async (query, name, expectedCode) => {
+  await renderProfile({ profile: { ...PROFILE, country: 'FR' } });
 
-  await pressButton(/^Country of residence/);
-  await typeText('Search countries', 'thai');
-  fireEvent.press(screen.getByRole('radio', { name: 'Thailand' }));
-  await pressButton('Save');
+  await press(/^Country of residence/);
+  await type('Search countries', query);
+  await press(name, 'radio');
+  await press('Save');
 
-  expect(listSavedDetails()[0].country).toBe('TH');
+  expect(listSavedDetails()[0].country).toBe(expectedCode);
 });
 
 test.each([
@@ -83,8 +93,8 @@ test.each([
   server.onPut('/profile').reply(422, refusal);
   await renderProfile();
 
-  await typeText('Phone number', '123');
-  await pressButton('Save');
+  await type('Phone number', '123');
+  await press('Save');
 
   expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
   expect(screen.getByLabelText('Phone number')).toHaveDisplayValue('123');
@@ -101,17 +111,43 @@ test('name and date of birth are disabled while the identity is locked', async (
 test('changing a proven address is saved only after a confirmation', async () => {
   await renderProfile({ documents: [createDocument('address', 'approved')] });
 
-  await typeText('City', 'Leeds');
-  await pressButton('Save');
+  await type('City', 'Leeds');
+  await press('Save');
   expect(listSavedDetails()).toEqual([]);
-  await pressButton('Save changes');
+  await press('Save changes');
 
   expect(listSavedDetails()).toHaveLength(1);
 });
 
+test('a postcode in another letter case is saved without a confirmation', async () => {
+  await renderProfile({ documents: [createDocument('address', 'approved')] });
+
+  await type('Postcode', 'ec1a1aa');
+  await press('Save');
+
+  expect(listSavedDetails()).toHaveLength(1);
+});
+
+test('correcting an approved name asks for a confirmation that names the new proofs', async () => {
+  await correctApprovedName();
+
+  expect(screen.getByText('You’ll need new proofs of identity and address')).toBeOnTheScreen();
+  expect(listSavedDetails()).toEqual([]);
+});
+
+test('a confirmed correction replaces the identity and opens Verification', async () => {
+  server.onPut('/profile').reply(200, PROFILE);
+  await correctApprovedName();
+
+  await press('Save changes');
+
+  expect(listSavedDetails()).toEqual([{ ...DETAILS, lastName: 'Klient', replaceIdentity: true }]);
+  expect(screen).toHavePathname('/verification');
+});
+
 test('a refetch keeps the typed text', async () => {
   await renderProfile();
-  await typeText('City', 'Leeds');
+  await type('City', 'Leeds');
 
   server.onGet('/profile').reply(200, { ...PROFILE, postcode: 'N1 1AA' });
   await sendSocketEvent('changed', { resource: 'profile' });
@@ -122,13 +158,13 @@ test('a refetch keeps the typed text', async () => {
   expect(screen.getByRole('button', { name: 'Save' })).toBeEnabled();
 });
 
-test('leaving with unsaved changes asks first', async () => {
+test('leaving with unsaved changes asks for a confirmation', async () => {
   await renderProfile();
-  await typeText('City', 'Leeds');
+  await type('City', 'Leeds');
 
-  await pressButton('Back');
+  await press('Back');
   expect(screen).toHavePathname('/profile');
-  await pressButton('Discard');
+  await press('Discard');
 
   expect(screen).not.toHavePathname('/profile');
 });

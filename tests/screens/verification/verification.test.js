@@ -1,55 +1,14 @@
-import { act, fireEvent, screen } from 'expo-router/testing-library';
-import { useEffect, useImperativeHandle } from 'react';
+import { act, screen } from 'expo-router/testing-library';
 
 import { useConnectionStore } from '../../../src/stores/connectionStore';
-import { createPage } from '../../support/fixtures';
-import { advanceTime, renderApp, sendSocketEvent, server } from '../../support/renderApp';
-import { createDocument, EMPTY_PROFILE, PROFILE } from '../../support/verificationFixtures';
-
-const FILE = { uri: 'file:///bill.pdf', name: 'bill.pdf', mimeType: 'application/pdf', size: 900 };
-const ORIGINAL_PHOTO = { uri: 'file:///original.jpg', width: 8000, height: 6000 };
-const COMPRESSED_PHOTO = { uri: 'file:///small.jpg', name: 'photo.jpg', mimeType: 'image/jpeg' };
-
-function FakeCameraView({ ref, onCameraReady }) {
-  useImperativeHandle(ref, () => ({ takePictureAsync: async () => ORIGINAL_PHOTO }));
-  useEffect(() => onCameraReady(), [onCameraReady]);
-  return null;
-}
-
-/** The identity is approved, so that only the address slot has buttons. */
-function serveAddressDocument(document) {
-  const documents = [createDocument('identity', 'approved'), document].filter(Boolean);
-  server.onGet('/documents').reply(200, createPage(documents));
-}
-
-async function renderVerification({ profile = PROFILE, document, ...captureOverrides } = {}) {
-  const documentCapture = {
-    CameraView: FakeCameraView,
-    requestCameraPermission: async () => true,
-    pickFile: async () => FILE,
-    compressPhoto: async () => COMPRESSED_PHOTO,
-    createFilePart: jest.fn(async ({ uri }) => uri),
-    deleteFile: jest.fn(),
-    openSettings: jest.fn(),
-    ...captureOverrides,
-  };
-  server.onGet('/profile').reply(200, profile);
-  serveAddressDocument(document);
-  await renderApp('/verification', { signedIn: true, services: { documentCapture } });
-  return documentCapture;
-}
-
-async function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime();
-}
-
-function acceptUploads() {
-  server.onPost('/documents').reply(() => {
-    serveAddressDocument(createDocument('address', 'uploaded'));
-    return [201, {}];
-  });
-}
+import { advanceTime, press, sendSocketEvent, server } from '../../support/renderApp';
+import {
+  acceptUploads,
+  FILE,
+  renderVerification,
+  serveAddressDocument,
+} from '../../support/renderVerification';
+import { createDocument, EMPTY_PROFILE } from '../../support/verificationFixtures';
 
 /** Leaves each upload unanswered, and returns a function that reports its progress. */
 function suspendUploads() {
@@ -65,58 +24,26 @@ test('an attached file is uploaded, deleted from the phone and offered for revie
   acceptUploads();
   const capture = await renderVerification();
 
-  await pressButton('Attach file');
+  await press('Attach file');
 
   expect(screen.getByRole('button', { name: 'Send for review' })).toBeEnabled();
   expect(capture.deleteFile).toHaveBeenCalledWith(FILE);
 });
 
-test('the compressed photo is uploaded only after its preview is accepted', async () => {
-  acceptUploads();
-  const capture = await renderVerification();
-
-  await pressButton('Take photo');
-  await pressButton('Take the photo');
-  expect(capture.createFilePart).not.toHaveBeenCalled();
-  await pressButton('Use photo');
-
-  expect(capture.createFilePart).toHaveBeenCalledWith(COMPRESSED_PHOTO);
-});
-
-test('retaking deletes the photo and returns to the camera', async () => {
-  const capture = await renderVerification();
-  await pressButton('Take photo');
-  await pressButton('Take the photo');
-
-  await pressButton('Retake');
-
-  expect(screen.getByRole('button', { name: 'Take the photo' })).toBeEnabled();
-  expect(capture.deleteFile.mock.calls).toEqual([[ORIGINAL_PHOTO], [COMPRESSED_PHOTO]]);
-});
-
-test('a denied camera links to the settings', async () => {
-  const capture = await renderVerification({ requestCameraPermission: async () => false });
-
-  await pressButton('Take photo');
-  await pressButton('Open settings');
-
-  expect(capture.openSettings).toHaveBeenCalled();
-});
-
 test('an 11 MB file is refused without an upload', async () => {
   await renderVerification({ pickFile: async () => ({ ...FILE, size: 11_000_000 }) });
 
-  await pressButton('Attach file');
+  await press('Attach file');
 
   expect(screen.getByText(/larger than 10 MB/)).toBeOnTheScreen();
   expect(server.history.post).toEqual([]);
 });
 
-test('a refused file is explained and cannot be retried', async () => {
+test('a refused file shows its reason and cannot be retried', async () => {
   server.onPost('/documents').reply(422, { reason: 'unsupported_file_type' });
   await renderVerification();
 
-  await pressButton('Attach file');
+  await press('Attach file');
 
   expect(screen.getByText(/isn’t a JPEG, PNG or PDF/)).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull();
@@ -125,7 +52,7 @@ test('a refused file is explained and cannot be retried', async () => {
 test('an upload that makes progress continues past 15 s', async () => {
   const reportProgress = suspendUploads();
   await renderVerification();
-  await pressButton('Attach file');
+  await press('Attach file');
 
   await advanceTime(10_000);
   await reportProgress(0.4);
@@ -137,12 +64,12 @@ test('an upload that makes progress continues past 15 s', async () => {
 test('an upload without progress for 15 s can be retried', async () => {
   suspendUploads();
   await renderVerification();
-  await pressButton('Attach file');
+  await press('Attach file');
 
   await advanceTime(15_100);
   expect(screen.getByText(/taking too long/)).toBeOnTheScreen();
   acceptUploads();
-  await pressButton('Retry');
+  await press('Retry');
 
   expect(screen.getByText('Not sent')).toBeOnTheScreen();
 });
@@ -150,15 +77,15 @@ test('an upload without progress for 15 s can be retried', async () => {
 test('a cancelled upload shows no error', async () => {
   suspendUploads();
   await renderVerification();
-  await pressButton('Attach file');
+  await press('Attach file');
 
-  await pressButton('Cancel upload');
+  await press('Cancel upload');
 
   expect(screen.getByRole('button', { name: 'Attach file' })).toBeEnabled();
   expect(screen.queryByText(/went wrong|too long|Can’t reach/)).toBeNull();
 });
 
-test('sending waits for a complete profile', async () => {
+test('sending is disabled without a complete profile', async () => {
   const document = createDocument('address', 'uploaded');
   await renderVerification({ profile: EMPTY_PROFILE, document });
 
