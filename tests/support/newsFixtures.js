@@ -9,6 +9,7 @@ export function createSummary(id, ageMinutes, overrides = {}) {
     category: 'forex',
     kind: 'news',
     symbols: [],
+    currencies: [],
     publishedAt: new Date(NOW - ageMinutes * 60_000).toISOString(),
     source: 'Wire',
     authorRole: null,

@@ -1,6 +1,9 @@
 import pytest
+import sqlalchemy as sa
 
-from tests.news.feeds import build_feed, build_item, list_articles
+from tests.news.feeds import build_feed, build_item, import_items, list_articles
+from tickwire.core.database import atomic, db
+from tickwire.news.models import Article
 
 SAMPLE_ITEM_COUNTS = {
     "boc.xml": 10,
@@ -55,3 +58,33 @@ def test_truncated_file_names_file_and_line_and_stores_nothing(app, guest, feed_
 
 def test_blank_source_is_refused(app, feed_path):
     assert "Invalid value for --source" in run_import(app, feed_path, source=" ").output
+
+
+def test_unknown_time_zone_is_refused(app, feed_path):
+    output = run_import(app, feed_path, "--time-zone", "Mars/Base").output
+
+    assert "Invalid value for --time-zone" in output
+
+
+def test_time_zone_option_applies_to_a_date_without_a_zone(app, guest, feed_path):
+    feed_path.write_bytes(build_feed(build_item("First", pubDate="2026-03-02 18:00")))
+
+    run_import(app, feed_path, "--time-zone", "Asia/Tokyo")
+
+    assert list_articles(guest)[0]["publishedAt"] == "2026-03-02T09:00:00Z"
+
+
+def test_unreadable_date_prints_a_warning(app, feed_path):
+    feed_path.write_bytes(build_feed(build_item("First", pubDate="yesterday")))
+
+    assert "the date 'yesterday' of 'First' is unreadable" in run_import(app, feed_path).stderr
+
+
+def test_retag_restores_the_tags(app, guest):
+    import_items(build_item("Sterling climbs"))
+    with atomic():
+        db.session.execute(sa.update(Article).values(symbols=[], currencies=[]))
+
+    app.test_cli_runner().invoke(args=["news", "retag"])
+
+    assert list_articles(guest)[0]["symbols"] == ["GBP/USD"]

@@ -3,10 +3,13 @@ from datetime import datetime
 
 import pytest
 
-from tests.news.feeds import build_item, import_items, list_articles, list_headlines
+from tests.news.feeds import build_feed, build_item, import_items, list_articles, list_headlines
 from tests.support import capture_room_events, run_concurrently
 from tickwire.core.database import get_utc_now
+from tickwire.news.events import MAX_EVENTS_PER_COMMIT
+from tickwire.news.importer import import_feed
 from tickwire.news.publishing import retract_article
+from tickwire.news.settings import NewsSource
 
 LATER_DATE = "Mon, 02 Mar 2026 09:30:00 GMT"
 ORIGINAL = {"title": "Euro rises", "guid": "1", "link": "https://wire.example/1"}
@@ -24,6 +27,7 @@ def test_item_is_stored_with_its_tags(guest):
         "category": "forex",
         "kind": "analysis",
         "symbols": ["EUR/USD"],
+        "currencies": ["EUR"],
         "publishedAt": "2026-03-02T09:00:00Z",
         "source": "Wire",
         "authorRole": None,
@@ -74,7 +78,7 @@ def test_item_that_shares_one_attribute_is_new(app, changes):
     assert import_items(build_item(**ORIGINAL | changes)).created == 1
 
 
-def test_items_that_all_link_to_one_page_stay_apart(guest):
+def test_items_that_all_link_to_one_page_remain_distinct(guest):
     items = [build_item(title, link="https://wire.example/") for title in "ABC"]
     import_items(*items[:2])
     import_items(*items[1:])
@@ -83,7 +87,7 @@ def test_items_that_all_link_to_one_page_stay_apart(guest):
 
 
 def test_item_listed_twice_is_stored_once(app):
-    assert import_items(build_item(**ORIGINAL), build_item(**ORIGINAL)) == (1, 0, 0)
+    assert import_items(build_item(**ORIGINAL), build_item(**ORIGINAL)) == (1, 0, 0, [])
 
 
 def test_concurrent_imports_create_no_duplicates(app, guest):
@@ -122,6 +126,38 @@ def test_only_new_and_changed_items_reach_the_news_room(app):
         ("news", "news", "Corrected"),
         ("news", "news", "New"),
     ]
+
+
+def capture_import_event_names(item_count):
+    with capture_room_events() as events:
+        import_items(*(build_item(f"Story {index}") for index in range(item_count)))
+    return [event.name for event in events]
+
+
+def test_import_of_60_items_sends_each(app):
+    assert capture_import_event_names(60) == ["news"] * 60
+
+
+def test_import_over_the_event_limit_ends_with_a_truncation_event(app):
+    event_names = capture_import_event_names(MAX_EVENTS_PER_COMMIT + 1)
+
+    assert event_names == ["news"] * MAX_EVENTS_PER_COMMIT + ["newsTruncated"]
+
+
+@pytest.mark.parametrize(
+    ("stated_language", "configured_language", "expected_symbols"),
+    [("fr-FR", None, []), ("en-US", None, ["USD/TRY"]), ("en-US", "fr", []), ("de", None, [])],
+)
+def test_language_is_the_configured_then_the_stated_then_the_detected_one(
+    guest, stated_language, configured_language, expected_symbols
+):
+    content = build_feed(
+        f"<language>{stated_language}</language>", build_item("Le ministre lira les prix record")
+    )
+
+    import_feed(content, NewsSource(source="Wire", language=configured_language))
+
+    assert list_articles(guest)[0]["symbols"] == expected_symbols
 
 
 def test_import_does_not_restore_a_retracted_item(guest):

@@ -38,6 +38,12 @@ def test_preview_has_paragraphs_and_saves_nothing(app):
     assert preview not in db.session
 
 
+def test_article_is_in_the_feed_of_each_pair_with_its_currency(guest, article_id):
+    publishing.publish_article(article_id)
+
+    assert list_headlines(guest, feedSymbol="GBP/JPY") == ["Sterling outlook"]
+
+
 def test_draft_is_not_public(guest, article_id):
     assert list_articles(guest) == []
     assert guest.get(f"/news/{article_id}").status_code == 404

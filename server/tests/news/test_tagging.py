@@ -1,31 +1,81 @@
+"""The headlines in data/ are written for these tests and model-labelled."""
+
+import csv
+from pathlib import Path
+
 import pytest
 
-from tickwire.news.tagging import find_category, find_symbols
+from tickwire.core.languages import Language
+from tickwire.news.cldr import CURRENCIES, METALS, OTHER
+from tickwire.news.models import Category
+from tickwire.news.tagging import tag_article
+from tickwire.news.vocabulary import load_vocabulary
+
+
+def read_rows(file_name):
+    with (Path(__file__).parent / "data" / file_name).open(encoding="utf-8") as file:
+        rows = csv.DictReader(file, delimiter="\t", restval="")
+        return [pytest.param(row, id=row["headline"]) for row in rows]
+
+
+@pytest.fixture
+def get_tags(default_catalogue):
+    catalogue = [instrument["symbol"] for instrument in default_catalogue]
+    return lambda *texts, **options: tag_article(*texts, catalogue=catalogue, **options)
+
+
+@pytest.mark.parametrize("row", read_rows("headlines.tsv"))
+def test_headline_gets_its_symbols_and_category(get_tags, row):
+    tags = get_tags(row["headline"], language=Language(row["language"]))
+
+    assert (tags.symbols, tags.category or "") == (row["symbols"].split(), row["category"])
+
+
+@pytest.mark.parametrize("row", read_rows("news_headline_tags.tsv"))
+def test_headline_without_a_language_gets_its_symbols(get_tags, row):
+    assert get_tags(row["headline"]).symbols == row["expected"].split()
 
 
 @pytest.mark.parametrize(
-    ("text", "expected_symbols"),
+    ("headline", "expected_symbols"),
     [
         ("EUR/USD tests support", ["EUR/USD"]),
         ("eurusd and GBP-JPY", ["EUR/USD", "GBP/JPY"]),
         ("今日EUR/USD上涨", ["EUR/USD"]),
-        ("EUR/JPY slips", ["EUR/JPY"]),
         ("Gold rises as the yen falls", ["XAU/USD", "USD/JPY"]),
         ("ECB’s minutes", ["EUR/USD"]),
         ("Australian dollar gains on the US dollar", ["AUD/USD"]),
+        ("Pound gains against the dollar as euro slips", ["GBP/USD", "EUR/USD"]),
         ("Fed holds rates", ["EUR/USD", "USD/JPY"]),
         ("Goldman is fed up with Europe, and will try again", []),
-        ("HUF/ILS is not in the catalogue", []),
+        ("CHF/PLN is not in the catalogue", ["USD/CHF", "USD/PLN"]),
     ],
 )
-def test_mentions_become_symbols(default_catalogue, text, expected_symbols):
-    catalogue = [instrument["symbol"] for instrument in default_catalogue]
-
-    assert find_symbols(text, catalogue) == expected_symbols
+def test_mentions_become_symbols(get_tags, headline, expected_symbols):
+    assert get_tags(headline).symbols == expected_symbols
 
 
 @pytest.mark.parametrize(
-    ("headline", "tags", "expected_category"),
+    ("headline", "expected_currencies"),
+    [
+        ("Sterling climbs against the euro", ["GBP", "EUR"]),
+        ("Gold rises as the dollar slips", ["XAU"]),
+        ("Fed cut lifts gold", ["USD", "XAU"]),
+        ("USD/JPY outlook", ["JPY"]),
+    ],
+)
+def test_dollar_is_a_currency_only_as_the_subject(get_tags, headline, expected_currencies):
+    assert get_tags(headline).currencies == expected_currencies
+
+
+def test_body_contributes_only_written_pairs(get_tags):
+    tags = get_tags("Outlook", "Yen in focus", "The pound was quiet. AUD/NZD rose.")
+
+    assert tags.symbols == ["USD/JPY", "AUD/NZD"]
+
+
+@pytest.mark.parametrize(
+    ("headline", "source_tags", "expected_category"),
     [
         ("Gold slips as the Fed holds", [], "metals"),
         ("XAU/USD outlook", [], "metals"),
@@ -36,5 +86,12 @@ def test_mentions_become_symbols(default_catalogue, text, expected_symbols):
         ("Summer concert", ["Press"], None),
     ],
 )
-def test_first_keyword_decides_the_category(headline, tags, expected_category):
-    assert find_category(headline, tags) == expected_category
+def test_first_term_decides_the_category(get_tags, headline, source_tags, expected_category):
+    assert get_tags(headline, source_tags=source_tags).category == expected_category
+
+
+@pytest.mark.parametrize("language", Language)
+def test_vocabulary_names_only_known_currencies_and_categories(language):
+    values = {group.value for group in load_vocabulary(language).term_groups}
+
+    assert values <= {"", OTHER, *CURRENCIES, *METALS, *Category}

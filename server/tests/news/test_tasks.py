@@ -11,7 +11,7 @@ from tests.support import run_concurrently
 from tickwire.core.context import get_settings
 from tickwire.gateways.source_client import MAX_BYTES
 from tickwire.news import tasks
-from tickwire.news.settings import NewsFeed, NewsSettings
+from tickwire.news.settings import NewsSettings, PolledNewsSource
 from tickwire.settings import Settings
 from tickwire.sources.models import SourceKind
 from tickwire.sources.service import claim_source, list_source_statuses
@@ -20,17 +20,19 @@ FEED = build_feed(build_item("New"), build_item("Newer"))
 
 
 @pytest.fixture
-def configure_feeds(app, monkeypatch):
+def configure_sources(app, monkeypatch):
     def configure(**urls_by_source):
-        feeds = [NewsFeed(source=source, url=url) for source, url in urls_by_source.items()]
-        monkeypatch.setattr(get_settings(Settings), "news_feeds", feeds)
+        sources = [
+            PolledNewsSource(source=source, url=url) for source, url in urls_by_source.items()
+        ]
+        monkeypatch.setattr(get_settings(Settings), "news_feeds", sources)
 
     return configure
 
 
-def test_simulated_feeds_give_every_kind(guest):
-    for feed in get_settings(Settings).news_feeds:
-        tasks.poll_feed(feed.source)
+def test_simulated_sources_give_every_kind(guest):
+    for news_source in get_settings(Settings).news_feeds:
+        tasks.poll_news_source(news_source.source)
 
     kinds = {article["kind"] for article in list_articles(guest, limit=200)}
     assert kinds == {"news", "analysis", "company"}
@@ -45,18 +47,29 @@ def test_simulated_feeds_give_every_kind(guest):
     ],
     ids=["truncated", "html", "oversized"],
 )
-def test_broken_reply_changes_nothing(guest, configure_feeds, content, expected_cause):
+def test_broken_reply_changes_nothing(guest, configure_sources, content, expected_cause):
     import_items(build_item("Stored"))
 
     with serve_replies(lambda request: Response(content)) as url:
-        configure_feeds(Wire=url)
-        tasks.poll_feed("Wire")
+        configure_sources(Wire=url)
+        tasks.poll_news_source("Wire")
 
     assert expected_cause in list_source_statuses()[0].last_error
     assert list_headlines(guest) == ["Stored"]
 
 
-def test_stalled_feed_does_not_delay_another(app, guest, configure_feeds):
+def test_unreadable_date_is_shown_in_the_source_status(app, configure_sources):
+    content = build_feed(build_item("New", pubDate="yesterday"))
+
+    with serve_replies(lambda request: Response(content)) as url:
+        configure_sources(Wire=url)
+        tasks.poll_news_source("Wire")
+
+    (warning,) = list_source_statuses()[0].row_errors
+    assert "the date 'yesterday' of 'New' is unreadable" in warning
+
+
+def test_stalled_source_does_not_delay_another(app, guest, configure_sources):
     stall_started, stall_ended = threading.Event(), threading.Event()
 
     def stall_reply(request):
@@ -66,28 +79,30 @@ def test_stalled_feed_does_not_delay_another(app, guest, configure_feeds):
 
     def poll_during_the_stall():
         stall_started.wait()
-        tasks.poll_feed("Healthy")
+        tasks.poll_news_source("Healthy")
         stall_ended.set()
 
     with serve_replies(stall_reply) as stalled_url, serve_replies(lambda _: Response(FEED)) as url:
-        configure_feeds(Stalled=stalled_url, Healthy=url)
-        run_concurrently(app, [lambda: tasks.poll_feed("Stalled"), poll_during_the_stall])
+        configure_sources(Stalled=stalled_url, Healthy=url)
+        run_concurrently(app, [lambda: tasks.poll_news_source("Stalled"), poll_during_the_stall])
 
     assert len(list_articles(guest)) == 2
     assert "HTTP status 504" in list_source_statuses()[1].last_error
 
 
-def test_each_due_feed_gets_its_own_task(monkeypatch, app):
-    first_source, *other_sources = [feed.source for feed in get_settings(Settings).news_feeds]
+def test_each_due_source_gets_its_own_task(monkeypatch, app):
+    first_source, *other_sources = [
+        news_source.source for news_source in get_settings(Settings).news_feeds
+    ]
     claim_source(SourceKind.NEWS, first_source, timedelta(0))
     sources = []
     monkeypatch.setattr(tasks, "enqueue_task", lambda _, source, expires: sources.append(source))
 
-    tasks.enqueue_due_feeds()
+    tasks.enqueue_due_news_sources()
 
     assert sources == other_sources
 
 
 def test_repeated_source_name_is_refused():
-    with pytest.raises(ValidationError, match="source name of its own"):
+    with pytest.raises(ValidationError, match="must be unique"):
         NewsSettings(news_feeds=[{"source": "Wire", "url": "https://wire.example"}] * 2)

@@ -2,6 +2,7 @@ from datetime import timedelta
 
 import pytest
 
+from tests.news.feeds import build_item, import_items
 from tests.reactions.support import MINUTE, RELEASE_TIME, add_event
 from tickwire.core.database import db
 from tickwire.news.models import Article
@@ -77,3 +78,12 @@ def test_offshore_yuan_has_the_events_of_china(guest):
 
 def test_period_of_too_many_candles_is_refused(guest):
     assert request_markers(guest, "M1").json["reason"] == "invalid_input"
+
+
+@pytest.mark.parametrize(("symbol", "expected_counts"), [("GBP/JPY", [1]), ("EUR/USD", [])])
+def test_story_about_a_currency_marks_each_pair_with_it(guest, symbol, expected_counts):
+    import_items(build_item("Sterling climbs", pubDate=RELEASE_TIME.isoformat()))
+
+    markers = request_markers(guest, symbol=symbol).json["items"]
+
+    assert [marker["headlineCount"] for marker in markers] == expected_counts

@@ -52,6 +52,7 @@ def owner(upgraded_app):
         ("/alerts", "type", {"price", "event"}),
         ("/portfolios", "name", {"Owner's pairs"}),
         ("/registrations", "status", {"registered"}),
+        ("/news?feedSymbol=GBP/JPY", "category", {"forex"}),
         ("/news?q=gold", "headline", {"Gold steadies"}),
         ("/events?from=2030-03-01T00:00:00Z&to=2030-03-09T00:00:00Z", "actual", {"8.1%"}),
     ],

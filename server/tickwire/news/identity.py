@@ -1,7 +1,7 @@
 """Recognizes a feed item that is already stored.
 
-No single attribute is reliable: sources omit, regenerate and reuse guids, point all items at one
-link, correct headlines and repeat them. Two items are the same when any two of these agree.
+Two items are the same when any two of guid, link, headline and time agree. One attribute is not
+enough: sources omit, regenerate and reuse guids, share links, and correct and repeat headlines.
 """
 
 import hashlib

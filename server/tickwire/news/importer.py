@@ -7,8 +7,8 @@ from typing import NamedTuple
 import sqlalchemy as sa
 from sqlalchemy.dialects.postgresql import array
 
-from tickwire.core.database import db, get_utc_now
-from tickwire.market.instruments import list_instruments
+from tickwire.core.database import atomic, db, get_utc_now
+from tickwire.market.instruments import list_symbols
 from tickwire.news.events import announce_articles
 from tickwire.news.identity import (
     build_identity_keys,
@@ -20,13 +20,15 @@ from tickwire.news.models import Article, ArticleKind, ArticleStatus, Category
 from tickwire.news.parsing import FeedItem, parse_feed
 from tickwire.news.search import build_search_vector
 from tickwire.news.settings import NewsSource
-from tickwire.news.tagging import find_category, find_symbols
+from tickwire.news.tagging import tag_article
 
 
-class ImportCounts(NamedTuple):
+class ImportResult(NamedTuple):
     created: int
     updated: int
     unchanged: int
+    # One for each item whose date is unreadable.
+    warnings: list[str]
 
 
 def lock_source(source: str) -> None:
@@ -49,14 +51,8 @@ def lock_candidates(keys_by_item: Sequence[list[int]]) -> Sequence[Article]:
     return articles.unique().all()
 
 
-def choose_category(item: FeedItem, source: NewsSource) -> Category:
-    if source.kind == ArticleKind.COMPANY:
-        return Category.BROKER
-    return find_category(item.headline, item.tags) or source.category
-
-
 def choose_time(article: Article, item: FeedItem) -> datetime:
-    """An undated or future item gets the time at which it was first seen."""
+    """Return the item's time, or the time of its first import if it is undated or in the future."""
     now = get_utc_now()
     if item.published_at and item.published_at <= now:
         return item.published_at
@@ -64,18 +60,29 @@ def choose_time(article: Article, item: FeedItem) -> datetime:
 
 
 def apply_item(
-    article: Article, item: FeedItem, source: NewsSource, catalogue: Sequence[str]
+    article: Article, item: FeedItem, news_source: NewsSource, catalogue: Sequence[str]
 ) -> bool:
     """Copy `item` to `article`, and return whether anything that readers see has changed."""
+    article.language = news_source.language or item.language
+    tags = tag_article(
+        item.headline,
+        item.summary,
+        item.body,
+        catalogue=catalogue,
+        language=article.language,
+        source_tags=item.tags,
+    )
+    is_company_news = news_source.kind == ArticleKind.COMPANY
     values = {
         "headline": item.headline,
         "summary": item.summary,
         "body": item.body,
         "url": item.url,
         "published_at": choose_time(article, item),
-        "kind": source.kind,
-        "category": choose_category(item, source),
-        "symbols": find_symbols(f"{item.headline}\n{item.summary}\n{item.body}", catalogue),
+        "kind": news_source.kind,
+        "category": Category.BROKER if is_company_news else tags.category or news_source.category,
+        "symbols": tags.symbols,
+        "currencies": tags.currencies,
     }
     if all(getattr(article, name) == value for name, value in values.items()):
         return False
@@ -85,28 +92,38 @@ def apply_item(
     return True
 
 
-def import_feed(content: bytes, source: NewsSource) -> ImportCounts:
-    """Import all items of `content` in one transaction. A retracted article stays retracted."""
-    items = remove_repeated_items(parse_feed(content))
-    keys_by_item = build_identity_keys(source.source, items)
-    catalogue = [instrument.symbol for instrument in list_instruments()]
-    lock_source(source.source)
+def list_date_warnings(items: Sequence[FeedItem]) -> list[str]:
+    return [
+        f"the date {item.unreadable_date!r:.60} of {item.headline!r:.60} is unreadable; "
+        "the time of its first import is used"
+        for item in items
+        if item.unreadable_date
+    ]
+
+
+@atomic()
+def import_feed(content: bytes, news_source: NewsSource) -> ImportResult:
+    """Import all items of `content`. A retracted article stays retracted."""
+    items = remove_repeated_items(parse_feed(content, news_source.time_zone))
+    keys_by_item = build_identity_keys(news_source.source, items)
+    catalogue = list_symbols()
+    lock_source(news_source.source)
     matches = match_articles(keys_by_item, lock_candidates(keys_by_item))
     changed_articles = []
     for index, item in enumerate(items):
         article = matches.get(index) or Article(
-            source=source.source, status=ArticleStatus.PUBLISHED
+            source=news_source.source, status=ArticleStatus.PUBLISHED
         )
         article.identity_keys = keys_by_item[index]
-        if apply_item(article, item, source, catalogue):
+        if apply_item(article, item, news_source, catalogue):
             changed_articles.append(article)
     db.session.add_all(changed_articles)
     db.session.flush()
     announce_articles(changed_articles)
-    db.session.commit()
     created_count = len(items) - len(matches)
-    return ImportCounts(
+    return ImportResult(
         created=created_count,
         updated=len(changed_articles) - created_count,
         unchanged=len(items) - len(changed_articles),
+        warnings=list_date_warnings(items),
     )

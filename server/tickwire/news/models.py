@@ -7,6 +7,7 @@ from sqlalchemy.dialects.postgresql import ARRAY, TSVECTOR
 from sqlalchemy.orm import Mapped, mapped_column
 
 from tickwire.core.database import CreatedAt, Model, UuidPrimaryKey
+from tickwire.core.languages import Language
 
 MAX_HEADLINE_LENGTH = 300
 MAX_SUMMARY_LENGTH = 300
@@ -59,18 +60,11 @@ class Article(Model):
             postgresql_where=sa.text("status = 'scheduled'"),
         ),
         sa.Index("ix_articles_editorial", "created_at", postgresql_where=sa.text("editorial")),
+        *(sa.Index(None, column) for column in ("category", "kind", "source")),
         # Without fastupdate there is no pending list, which every read would have to scan.
-        sa.Index(
-            "ix_articles_search_vector",
-            "search_vector",
-            postgresql_using="gin",
-            postgresql_with={"fastupdate": "off"},
-        ),
-        sa.Index(
-            "ix_articles_identity_keys",
-            "identity_keys",
-            postgresql_using="gin",
-            postgresql_with={"fastupdate": "off"},
+        *(
+            sa.Index(None, column, postgresql_using="gin", postgresql_with={"fastupdate": "off"})
+            for column in ("search_vector", "identity_keys", "symbols", "currencies")
         ),
     )
 
@@ -85,7 +79,11 @@ class Article(Model):
     body: Mapped[str]
     author_role: Mapped[str | None]
     url: Mapped[str | None]
+    # The language that the source configures or states. Without one, tagging detects it.
+    language: Mapped[Language | None]
     symbols: Mapped[list[str]] = mapped_column(ARRAY(sa.Text))
+    # The article belongs to "My feed" and the chart of every instrument with one of these.
+    currencies: Mapped[list[str]] = mapped_column(ARRAY(sa.Text), default=list)
     # For a scheduled article, the time at which it is due.
     published_at: Mapped[datetime | None]
     created_at: Mapped[CreatedAt]

@@ -2,16 +2,17 @@
 
 import re
 from dataclasses import dataclass
-from datetime import UTC, datetime
+from datetime import datetime, tzinfo
 from io import BytesIO
 from typing import Any
 from xml.sax import SAXParseException
 
 import feedparser
 
-from tickwire.core.api.schemas import MAX_TIME, MIN_TIME
 from tickwire.core.errors import ImportFileError
+from tickwire.core.languages import Language
 from tickwire.gateways.source_client import MAX_BYTES
+from tickwire.news.dates import parse_date
 from tickwire.news.models import MAX_BODY_LENGTH, MAX_HEADLINE_LENGTH
 from tickwire.news.text import (
     build_summary,
@@ -34,7 +35,10 @@ class FeedItem:
     summary: str
     body: str
     published_at: datetime | None
-    tags: tuple[str, ...] = ()
+    # The text of the item's date, if it has one and `published_at` is None.
+    unreadable_date: str | None
+    language: Language | None
+    tags: tuple[str, ...]
 
 
 def read_text(detail: Any) -> str:
@@ -44,16 +48,17 @@ def read_text(detail: Any) -> str:
     return convert_html_to_text(detail["value"]) if is_markup else clean_paragraphs(detail["value"])
 
 
-def read_time(entry: Any) -> datetime | None:
-    """Return None for a missing, unreadable or placeholder date."""
-    for key in ("published_parsed", "updated_parsed"):
-        if key in entry and (parts := entry[key]) and MIN_TIME.year < parts.tm_year < MAX_TIME.year:
-            year, month, day, hour, minute, second = parts[:6]
-            return datetime(year, month, day, hour, minute, min(second, 59), tzinfo=UTC)
-    return None
+def read_language(entry: Any, feed: Any) -> Language | None:
+    """Return the stated language, such as Spanish for "es-MX", if the app has it."""
+    title_language = entry.get("title_detail", {}).get("language")
+    language_tag = entry.get("language") or title_language or feed.get("language") or ""
+    code = re.split("[-_]", language_tag.strip().lower())[0]
+    return next((language for language in Language if language == code), None)
 
 
-def read_item(entry: Any) -> FeedItem:
+def read_item(entry: Any, feed: Any, time_zone: tzinfo | None) -> FeedItem:
+    dates = [clean_line(entry[key]) for key in ("published", "updated") if key in entry]
+    published_at = next(filter(None, (parse_date(date, time_zone) for date in dates)), None)
     description = read_text(entry.get("summary_detail"))
     body = max([description, *map(read_text, entry.get("content", []))], key=len)
     headline = clean_line(read_text(entry.get("title_detail")) or body)
@@ -66,7 +71,9 @@ def read_item(entry: Any) -> FeedItem:
         headline=truncate_text(headline, MAX_HEADLINE_LENGTH),
         summary=build_summary(description or body),
         body=truncate_text(body, MAX_BODY_LENGTH),
-        published_at=read_time(entry),
+        published_at=published_at,
+        unreadable_date=None if published_at else next(filter(None, dates), None),
+        language=read_language(entry, feed),
         tags=tuple(tag["term"] for tag in entry.get("tags", []) if tag["term"]),
     )
 
@@ -83,7 +90,7 @@ def parse_document(content: bytes) -> Any:
         raise ImportFileError(f"the document has an invalid character ({error})") from error
 
 
-def parse_feed(content: bytes) -> list[FeedItem]:
+def parse_feed(content: bytes, time_zone: tzinfo | None = None) -> list[FeedItem]:
     """Return the items that have any text. A complete document may have XML errors."""
     document = parse_document(content)
     if not document.get("version"):
@@ -94,4 +101,5 @@ def parse_feed(content: bytes) -> list[FeedItem]:
         raise ImportFileError(cause, len(content.splitlines()))
     if len(document.entries) > MAX_ITEM_COUNT:
         raise ImportFileError(f"the feed has more than the limit of {MAX_ITEM_COUNT} items")
-    return [item for item in map(read_item, document.entries) if item.headline]
+    items = [read_item(entry, document.feed, time_zone) for entry in document.entries]
+    return [item for item in items if item.headline]

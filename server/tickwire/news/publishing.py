@@ -26,6 +26,7 @@ from tickwire.news.models import (
 from tickwire.news.search import build_search_vector
 from tickwire.news.service import validate_symbols
 from tickwire.news.settings import NewsSettings
+from tickwire.news.tagging import list_symbol_currencies
 from tickwire.news.text import build_summary, clean_line, clean_paragraphs
 
 UNPUBLISHED_STATUSES = (ArticleStatus.DRAFT, ArticleStatus.SCHEDULED, ArticleStatus.RETRACTED)
@@ -68,6 +69,7 @@ def validate_content(content: ArticleContent) -> dict[str, object]:
         "body": body,
         "author_role": author_role,
         "symbols": symbols,
+        "currencies": list_symbol_currencies(symbols),
     }
 
 

@@ -1,5 +1,4 @@
 import uuid
-from datetime import datetime
 from typing import Any
 
 from tickwire.auth.guard import PrivateBlueprint, get_current_user
@@ -22,25 +21,14 @@ private_blueprint = PrivateBlueprint("feed_preferences", __name__)
 @public_blueprint.get("/news")
 @public_blueprint.arguments(NewsQuerySchema, location="query", as_kwargs=True)
 @public_blueprint.response(200, NewsPageSchema)
-def list_articles(
-    start_time: datetime | None,
-    end_time: datetime | None,
-    limit: int,
-    cursor: str | None,
-    **criteria: Any,
-) -> Page[Article]:
+def list_articles(limit: int, cursor: str | None, **criteria: Any) -> Page[Article]:
     """List or search articles, newest first, without their bodies.
 
     An article must match every given parameter, and any one value of a repeated parameter.
-    feedCategory and feedSymbol ("My feed") count as one parameter.
+    feedCategory and feedSymbol ("My feed") count as one parameter; feedSymbol also matches the
+    articles about either currency of the instrument.
     """
-    return service.list_articles(
-        ArticleFilter(**criteria),
-        start_time=start_time,
-        end_time=end_time,
-        limit=limit,
-        cursor=cursor,
-    )
+    return service.list_articles(ArticleFilter(**criteria), limit=limit, cursor=cursor)
 
 
 @public_blueprint.get("/news/<uuid:article_id>")

@@ -7,11 +7,11 @@ from tickwire.core.api.schemas import ApiSchema, TimeField
 from tickwire.news.models import ArticleKind, Category
 
 MAX_QUERY_LENGTH = 200
-MAX_FEED_SYMBOLS = 30
+MAX_LIST_LENGTH = 30
 
 
 def create_list_field(item_field: fields.Field[Any], **options: Any) -> fields.List[Any]:
-    return fields.List(item_field, validate=validate.Length(max=MAX_FEED_SYMBOLS), **options)
+    return fields.List(item_field, validate=validate.Length(max=MAX_LIST_LENGTH), **options)
 
 
 class NewsSummarySchema(ApiSchema):
@@ -21,6 +21,9 @@ class NewsSummarySchema(ApiSchema):
     category = fields.Enum(Category, by_value=True, required=True)
     kind = fields.Enum(ArticleKind, by_value=True, required=True)
     symbols = fields.List(fields.String(), required=True)
+    currencies = fields.List(
+        fields.String(), required=True, metadata={"description": "What the article is about."}
+    )
     published_at = TimeField(required=True)
     source = fields.String(required=True)
     author_role = fields.String(required=True, allow_none=True)

@@ -1,51 +1,34 @@
-"""Reading published articles, and each user's feed preferences."""
+"""Reads published articles, and reads and saves each user's feed preferences."""
 
 import uuid
 from collections.abc import Sequence
-from datetime import datetime
 
 import sqlalchemy as sa
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import defer
 
 from tickwire.auth.service import lock_user
-from tickwire.core.api.pagination import Page, decode_cursor, fetch_page
-from tickwire.core.database import db
+from tickwire.core.api.pagination import Page, fetch_page
+from tickwire.core.database import atomic, db
 from tickwire.core.errors import NotFoundError
 from tickwire.market.instruments import get_instrument, list_instruments
-from tickwire.news.models import Article, ArticleStatus, FeedPreferences
-from tickwire.news.search import ArticleFilter, build_clauses, find_article_ids
+from tickwire.news.models import Article, FeedPreferences
+from tickwire.news.search import IS_PUBLISHED, ArticleFilter, build_conditions
 from tickwire.realtime.bus import publish_user_change
 
 SORT_COLUMNS = [Article.published_at, Article.id]
-# A literal, as PostgreSQL cannot match a bound parameter to a partial index in a prepared plan.
-IS_PUBLISHED = Article.status == sa.literal_column(f"'{ArticleStatus.PUBLISHED}'")
 
 
 def list_articles(
-    article_filter: ArticleFilter,
-    *,
-    start_time: datetime | None,
-    end_time: datetime | None,
-    limit: int,
-    cursor: str | None,
+    article_filter: ArticleFilter, *, limit: int, cursor: str | None
 ) -> Page[Article]:
-    """List newest first, from `start_time` up to but excluding `end_time`."""
-    conditions = [IS_PUBLISHED]
-    if start_time:
-        conditions.append(Article.published_at >= start_time)
-    if end_time:
-        conditions.append(Article.published_at < end_time)
-    if cursor:
-        conditions.append(sa.tuple_(*SORT_COLUMNS) < decode_cursor(cursor, SORT_COLUMNS))
-    if clauses := build_clauses(article_filter):
-        conditions = [Article.id.in_(find_article_ids(clauses, conditions, limit + 1))]
+    """Return a page of the matching articles, newest first."""
     statement = (
         sa.select(Article)
         .options(defer(Article.body), defer(Article.identity_keys))
-        .where(*conditions)
+        .where(*build_conditions(article_filter))
     )
-    return fetch_page(statement, SORT_COLUMNS, limit=limit, cursor=None, descending=True)
+    return fetch_page(statement, SORT_COLUMNS, limit=limit, cursor=cursor, descending=True)
 
 
 def get_published_article(article_id: uuid.UUID) -> Article:
@@ -69,6 +52,7 @@ def get_feed_preferences(user_id: uuid.UUID) -> FeedPreferences:
     return stored or FeedPreferences(user_id=user_id, categories=[], symbols=[])
 
 
+@atomic()
 def save_feed_preferences(
     user_id: uuid.UUID, *, categories: Sequence[str], symbols: Sequence[str]
 ) -> FeedPreferences:
@@ -80,5 +64,4 @@ def save_feed_preferences(
         .on_conflict_do_update(index_elements=[FeedPreferences.user_id], set_=values)
     )
     publish_user_change(user_id, "feed-preferences")
-    db.session.commit()
     return get_feed_preferences(user_id)

@@ -1,99 +1,151 @@
-"""Derives an article's related instruments and its category from its text."""
+"""Derives an article's currencies, related instruments and category from its text."""
 
-import re
-from collections.abc import Mapping, Sequence
+from collections.abc import Sequence
+from itertools import pairwise
+from typing import NamedTuple
 
+from tickwire.core.languages import Language
+from tickwire.news.cldr import METALS, OTHER
+from tickwire.news.mentions import (
+    NAME_KINDS,
+    Mention,
+    find_mentions,
+    get_mention_currency,
+)
 from tickwire.news.models import MAX_ARTICLE_SYMBOLS, Category
+from tickwire.news.vocabulary import (
+    CODE,
+    TermKind,
+    Vocabulary,
+    compile_terms,
+    detect_language,
+    load_vocabulary,
+    normalize_text,
+)
 
-# Alternatives of a regular expression. Case is ignored except inside (?-i:…).
-NAMES_BY_CURRENCY = {
-    "XAU": "gold|bullion",
-    "XAG": "silver",
-    "XPT": "platinum",
-    "XPD": "palladium",
-    "EUR": "euro|eurozone|ecb|european central bank",
-    "GBP": "sterling|pound|(?-i:BoE|BOE)|bank of england",
-    "JPY": "yen|boj|bank of japan",
-    "CHF": "swiss franc|swissie|snb|swiss national bank",
-    "AUD": "australian dollar|aussie(?: dollar)?|rba|reserve bank of australia",
-    "CAD": "canadian dollar|loonie|boc|bank of canada",
-    "NZD": "new zealand dollar|kiwi(?: dollar)?|rbnz|reserve bank of new zealand",
-    "CNH": "yuan|renminbi|pboc|cny",
-    "HKD": "hong kong dollar|hkma",
-    "SGD": "singapore dollar",
-    "THB": "baht|bank of thailand",
-    "MXN": "mexican peso|banxico",
-    "ZAR": "south african rand|sarb",
-    "TRY": "lira|cbrt",
-    "PLN": "z[lł]oty",
-    "CZK": "koruna|czech national bank",
-    "HUF": "forint",
-    "SEK": "swedish krona|riksbank",
-    "NOK": "norwegian krone|norges bank",
-    "DKK": "danish krone",
-    "ILS": "shekel|bank of israel",
-    "USD": "dollar|greenback|(?-i:Fed|FED)|fomc|federal reserve|non-?farm|nfp",
-}
-CURRENCY_CODES = "|".join(NAMES_BY_CURRENCY)
-PAIR = f"(?:{CURRENCY_CODES})[/-]?(?:{CURRENCY_CODES})"
-# Nearly every market report mentions the dollar, so it counts only when nothing else is named.
+DOLLAR = "USD"
 DOLLAR_SYMBOLS = ("EUR/USD", "USD/JPY")
+PAIR_PATTERN = compile_terms([f"{CODE}[/-]?{CODE}"])
+MAX_AGAINST_DISTANCE = 60
 
-KEYWORDS_BY_CATEGORY = {
-    Category.METALS: "gold|silver|platinum|palladium|bullion|copper|x(?:au|ag|pt|pd)(?:usd|eur)?",
-    Category.CENTRAL_BANKS: (
-        "central banks?|(?-i:Fed|FED|BoE|BOE)|fomc|federal reserve|ecb|boj|boc|snb|rba|rbnz|pboc"
-        "|bank of (?:england|japan|canada)|monetary policy|interest rates?"
-        "|rate (?:cut|hike|decision)s?"
-    ),
-    Category.ECONOMY: (
-        "econom(?:y|ic)|euro (?:area|zone)|inflation|cpi|ppi|pce|pmi|gdp|payrolls|nfp|jobs|jobless"
-        "|(?:un)?employment|wages|(?:retail|home) sales|durable goods|trade balance|tariffs?"
-        "|consumer confidence|producer prices|recession|fiscal"
-    ),
-    Category.FOREX: (
-        f"{PAIR}|forex|fx|currency|currencies|dollar|euro|yen|sterling|pound|franc|aussie|loonie"
-        "|kiwi|yuan|rupee|peso|lira|z[lł]oty|baht"
-    ),
-    Category.ENERGY: "oil|crude|wti|brent|opec|natural gas",
-    Category.STOCKS: "stocks?|equities|wall street|nasdaq|s&p 500|dow jones|dax|nikkei|ftse",
-}
+# One currency, or the two of a pair.
+Subject = tuple[str, ...]
 
 
-def compile_word_groups(alternatives_by_name: Mapping[str, str]) -> re.Pattern[str]:
-    """Match whole Latin words; `\\b` would miss a pair inside Chinese or Thai text."""
-    groups = "|".join(f"(?P<{name}>{words})" for name, words in alternatives_by_name.items())
-    return re.compile(f"(?<![a-zà-ž])(?:{groups})(?![a-zà-ž])", re.IGNORECASE)
+class Tags(NamedTuple):
+    currencies: list[str]
+    symbols: list[str]
+    category: Category | None
 
 
-MENTION_PATTERN = compile_word_groups(
-    {"pair": PAIR} | {code: f"{names}|(?-i:{code})" for code, names in NAMES_BY_CURRENCY.items()}
-)
-CATEGORY_PATTERN = compile_word_groups(
-    {category.value: keywords for category, keywords in KEYWORDS_BY_CATEGORY.items()}
-)
+def parse_pair(text: str) -> Subject:
+    codes = text.upper().replace("CNY", "CNH")
+    return codes[:3], codes[-3:]
 
 
-def list_candidate_symbols(mention: re.Match[str]) -> list[str]:
-    """Return both directions of the mentioned pair, or of the currency against the dollar."""
-    if mention.lastgroup == "pair":
-        base, quote = mention[0][:3].upper(), mention[0][-3:].upper()
-    else:
-        base, quote = str(mention.lastgroup), "USD"
-    return [f"{base}/{quote}", f"{quote}/{base}"]
+def find_crosses(text: str, mentions: list[Mention], vocabulary: Vocabulary) -> list[Subject]:
+    """Return the pairs that `text` spells out, as in "the yen falls against the euro and pound"."""
+    crosses: list[Subject] = []
+    base = None
+    for left, right in pairwise(mention for mention in mentions if mention.kind in NAME_KINDS):
+        gap = text[left.end : right.start]
+        if not (base and vocabulary.conjunction.fullmatch(gap)):
+            is_against = len(gap) <= MAX_AGAINST_DISTANCE and vocabulary.against.search(gap)
+            base = left.value if is_against else None
+        if base:
+            crosses.append((base, right.value))
+    return crosses
 
 
-def find_symbols(text: str, catalogue: Sequence[str]) -> list[str]:
-    """Return the symbols of `catalogue` that `text` mentions, in order of first mention."""
-    mentions = list(MENTION_PATTERN.finditer(text))
-    candidates = [symbol for mention in mentions for symbol in list_candidate_symbols(mention)]
-    symbols = [symbol for symbol in dict.fromkeys(candidates) if symbol in catalogue]
-    if not symbols and any(mention.lastgroup == "USD" for mention in mentions):
-        return [symbol for symbol in DOLLAR_SYMBOLS if symbol in catalogue]
-    return symbols[:MAX_ARTICLE_SYMBOLS]
+def find_subjects(text: str, mentions: list[Mention], vocabulary: Vocabulary) -> list[Subject]:
+    """Return the currencies and pairs of `text` in order of mention."""
+    crosses = find_crosses(text, mentions, vocabulary)
+    # The dollar beside a currency that is not tagged is only that currency's unit of price.
+    has_other_currency = any(m.kind == TermKind.NAME and m.value == OTHER for m in mentions)
+    subjects: list[Subject] = []
+    for mention in mentions:
+        currency = get_mention_currency(mention, mentions, text, vocabulary)
+        is_price_unit = has_other_currency and currency == DOLLAR and mention.kind in NAME_KINDS
+        if mention.kind == TermKind.PAIR:
+            subjects.append(parse_pair(text[mention.start : mention.end]))
+        elif currency and not is_price_unit:
+            subjects += [cross for cross in crosses if currency in cross] or [(currency,)]
+    return [subject for subject in subjects if subject[0] != OTHER]
 
 
-def find_category(headline: str, tags: Sequence[str]) -> Category | None:
-    """The first keyword decides, as a headline starts with its subject; then the feed's tags."""
-    keyword = CATEGORY_PATTERN.search("\n".join([headline, *tags]))
-    return Category(str(keyword.lastgroup)) if keyword else None
+def list_subject_symbols(subject: Subject, catalogue: Sequence[str]) -> list[str]:
+    """Return the pair if it is in `catalogue`, else each currency's pair with the dollar."""
+    for pairs in ([subject], [(currency, DOLLAR) for currency in subject]):
+        spellings = ["/".join(codes) for pair in pairs for codes in (pair, pair[::-1])]
+        if symbols := [symbol for symbol in spellings if symbol in catalogue]:
+            return symbols
+    return []
+
+
+def list_symbols(subjects: Sequence[Subject], catalogue: Sequence[str]) -> list[str]:
+    """Nearly every market report names the dollar, so it gives symbols only when it is alone."""
+    symbols = [
+        symbol for subject in subjects for symbol in list_subject_symbols(subject, catalogue)
+    ]
+    if not symbols and (DOLLAR,) in subjects:
+        symbols = [symbol for symbol in DOLLAR_SYMBOLS if symbol in catalogue]
+    return list(dict.fromkeys(symbols))[:MAX_ARTICLE_SYMBOLS]
+
+
+def list_currencies(subjects: list[Subject]) -> list[str]:
+    """Return the distinct currencies. The dollar counts only as the first subject, on its own."""
+    codes = [code for subject in subjects for code in subject if code not in (DOLLAR, OTHER)]
+    return list(dict.fromkeys([DOLLAR, *codes] if subjects[:1] == [(DOLLAR,)] else codes))
+
+
+def list_symbol_currencies(symbols: Sequence[str]) -> list[str]:
+    """Return the currencies of an article whose instruments an editor chose."""
+    return list_currencies([parse_pair(symbol) for symbol in symbols])
+
+
+def get_mention_category(mention: Mention, text: str) -> Category | None:
+    match mention.kind:
+        case TermKind.NAME | TermKind.AMBIGUOUS_NAME:
+            return Category.METALS if mention.value in METALS else Category.FOREX
+        case TermKind.PAIR:
+            base, _ = parse_pair(text[mention.start : mention.end])
+            return Category.METALS if base in METALS else Category.FOREX
+        case TermKind.CENTRAL_BANK:
+            return Category.CENTRAL_BANKS
+        case TermKind.RELEASE:
+            return Category.ECONOMY
+        case TermKind.INDICATOR | TermKind.KEYWORD:
+            return Category(mention.value)
+    return None
+
+
+def find_category(text: str, mentions: list[Mention]) -> Category | None:
+    """Return the category of the first term, as a headline starts with its subject."""
+    return next(filter(None, (get_mention_category(mention, text) for mention in mentions)), None)
+
+
+def tag_article(
+    headline: str,
+    summary: str = "",
+    body: str = "",
+    *,
+    catalogue: Sequence[str],
+    language: Language | None = None,
+    source_tags: Sequence[str] = (),
+) -> Tags:
+    """Tag by the headline and summary; of `body`, only written pairs such as EUR/USD count.
+
+    Without `language`, it is detected. `source_tags` give the category if the headline has none.
+    """
+    vocabulary = load_vocabulary(language or detect_language(f"{headline} {summary}"))
+    headline, summary, tag_text = map(normalize_text, [headline, summary, ", ".join(source_tags)])
+    headline_mentions = find_mentions(headline, vocabulary)
+    subjects = find_subjects(headline, headline_mentions, vocabulary)
+    subjects += find_subjects(summary, find_mentions(summary, vocabulary), vocabulary)
+    body_pairs = [parse_pair(pair) for pair in PAIR_PATTERN.findall(body)]
+    return Tags(
+        currencies=list_currencies(subjects),
+        symbols=list_symbols(subjects + body_pairs, catalogue),
+        category=find_category(headline, headline_mentions)
+        or find_category(tag_text, find_mentions(tag_text, vocabulary)),
+    )

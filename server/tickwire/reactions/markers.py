@@ -10,7 +10,8 @@ from tickwire.core.database import db
 from tickwire.economic_calendar.models import HIGH_IMPACT, MEDIUM_IMPACT, EconomicEvent
 from tickwire.market.instruments import get_instrument
 from tickwire.market.trading_clock import FRAME_DURATIONS, Frame, get_candle_start
-from tickwire.news.models import Article, ArticleStatus
+from tickwire.news.models import Article
+from tickwire.news.search import IS_PUBLISHED, build_instrument_condition
 
 MAX_CANDLE_COUNT = 500
 MAX_ROW_COUNT = 20_000
@@ -46,8 +47,8 @@ def list_chart_events(
 
 def list_headline_times(symbol: str, start_time: datetime, end_time: datetime) -> list[datetime]:
     statement = sa.select(Article.published_at).where(
-        Article.status == ArticleStatus.PUBLISHED,
-        Article.symbols.contains([symbol]),
+        IS_PUBLISHED,
+        build_instrument_condition([symbol]),
         Article.published_at >= start_time,
         Article.published_at < end_time,
     )

@@ -41,10 +41,18 @@ function NewArticlesPill({ count, onPress }) {
 
 function ArticleRows({ query, Row }) {
   const listRef = useRef(null);
-  const [isScrolled, setIsScrolled] = useState(false);
-  const { shownArticles, heldCount, enteringIds } = useShownArticles(query.data, isScrolled);
+  const [firstVisibleIndex, setFirstVisibleIndex] = useState(null);
+  const { shownArticles, deferredCount, enteringIds } = useShownArticles(
+    query.data,
+    firstVisibleIndex,
+  );
   useScrollToTop(listRef);
   useQuoteSubscription(shownArticles.flatMap(getTeaserSymbols).sort());
+
+  function handleScroll({ nativeEvent }) {
+    const isScrolled = nativeEvent.contentOffset.y > SCROLLED_OFFSET;
+    setFirstVisibleIndex(isScrolled ? listRef.current.getFirstVisibleIndex() : null);
+  }
 
   function renderRow({ item }) {
     if (!enteringIds.includes(item.id)) return <Row article={item} />;
@@ -65,7 +73,7 @@ function ArticleRows({ query, Row }) {
         keyExtractor={({ id }) => id}
         renderItem={renderRow}
         maintainVisibleContentPosition={{ disabled: true }}
-        onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > SCROLLED_OFFSET)}
+        onScroll={handleScroll}
         onEndReached={() => loadNextPage(query)}
         onEndReachedThreshold={1}
         ListFooterComponent={<NextPageFooter query={query} />}
@@ -73,9 +81,9 @@ function ArticleRows({ query, Row }) {
         keyboardDismissMode="on-drag"
         refreshControl={<PullToRefresh onRefresh={() => query.refetch()} />}
       />
-      {heldCount > 0 && (
+      {deferredCount > 0 && (
         <NewArticlesPill
-          count={heldCount}
+          count={deferredCount}
           onPress={() => listRef.current.scrollToTop({ animated: true })}
         />
       )}
@@ -83,7 +91,7 @@ function ArticleRows({ query, Row }) {
   );
 }
 
-/** The endless live list of the articles that match `filter`, each drawn by `Row`. */
+/** The paged live list of the articles that match `filter`, each drawn by `Row`. */
 export function NewsList({ filter, Row, emptyState }) {
   const { t } = useTranslation();
   const query = useNewsList(filter);

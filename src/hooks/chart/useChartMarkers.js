@@ -7,6 +7,7 @@ import { fetchMarkers } from '../../services/api/reactions';
 import { queryClient } from '../../services/cache/queryClient';
 import { clusterMarkers, getPageDuration, getPageStart } from '../../utils/chart/chartMarkers';
 import { FRAME_DURATIONS, isIntraday } from '../../utils/chart/frames';
+import { isAboutInstrument } from '../../utils/news/newsLists';
 import { HIGH_IMPACT, listEventCurrencies, MEDIUM_IMPACT } from '../../utils/releases/releases';
 import { useRefetchOnFocus, useRooms, useSocketEvent } from '../common/useSocket';
 import { useInstruments } from '../market/useInstruments';
@@ -24,8 +25,9 @@ function useMarkerUpdates(symbol) {
   const currencies = listEventCurrencies([symbol], useInstruments().data);
   useRooms(['calendar', 'news']);
   useRefetchOnFocus(refetchMarkers);
-  useSocketEvent('news', ({ symbols }) => symbols.includes(symbol) && refetchMarkers());
+  useSocketEvent('news', (article) => isAboutInstrument(article, symbol) && refetchMarkers());
   useSocketEvent('newsRetracted', refetchMarkers);
+  useSocketEvent('newsTruncated', refetchMarkers);
   useSocketEvent('calendar', ({ items, truncated }) => {
     if (truncated || items.some(({ currency }) => currencies.includes(currency))) refetchMarkers();
   });
@@ -59,7 +61,7 @@ export function useClusterItems({ symbol, frame, cluster }) {
   async function fetchItems() {
     const [events, articles] = await Promise.all([
       fetchEvents({ ...params, impact, currency }),
-      cluster.headlineCount > 0 ? fetchNews({ ...params, symbol }) : { items: [] },
+      cluster.headlineCount > 0 ? fetchNews({ ...params, feedSymbol: symbol }) : { items: [] },
     ]);
     return {
       events: events.items.filter(({ allDay }) => !allDay),

@@ -1,26 +1,31 @@
 import { useState } from 'react';
 
-import { findNewIds, holdBackArticles } from '../../utils/news/newsLists';
+import { deferNewArticles, findNewIds } from '../../utils/news/newsLists';
 
 /**
- * Holds new `articles` back while `isScrolled`. Returns the articles to show, the number held
- * back, and the ids that the latest change added at the top.
+ * Returns the rows to show, the number of deferred new `articles`, and the ids that the latest
+ * change added at the top. `firstVisibleIndex` is null while the list is at its top.
  */
-export function useShownArticles(articles, isScrolled) {
-  const [state, setState] = useState({ articles, isScrolled, shown: articles, enteringIds: [] });
+export function useShownArticles(articles, firstVisibleIndex) {
+  const [state, setState] = useState({
+    articles,
+    firstVisibleIndex,
+    shownArticles: articles,
+    enteringIds: [],
+  });
+  const { shownArticles, enteringIds } = state;
 
-  if (state.articles !== articles || state.isScrolled !== isScrolled) {
+  if (state.articles !== articles || state.firstVisibleIndex !== firstVisibleIndex) {
+    const isScrolled = firstVisibleIndex !== null;
     setState({
       articles,
-      isScrolled,
-      shown: isScrolled ? holdBackArticles(state.shown, articles) : articles,
-      enteringIds: isScrolled ? [] : findNewIds(state.shown, articles),
+      firstVisibleIndex,
+      shownArticles: isScrolled
+        ? deferNewArticles(shownArticles, articles, firstVisibleIndex)
+        : articles,
+      enteringIds: isScrolled ? [] : findNewIds(shownArticles, articles),
     });
   }
 
-  return {
-    shownArticles: state.shown,
-    heldCount: findNewIds(state.shown, articles).length,
-    enteringIds: state.enteringIds,
-  };
+  return { shownArticles, enteringIds, deferredCount: findNewIds(shownArticles, articles).length };
 }

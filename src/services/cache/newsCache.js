@@ -4,7 +4,7 @@ import { matchesFilter, removeArticle, upsertArticle } from '../../utils/news/ne
 import { addSocketListener, joinRooms } from '../realtime/socket';
 import { queryClient } from './queryClient';
 
-// Past this length, a first page that has grown by live items is fetched anew.
+// A first page that live articles have grown past this length is refetched.
 const MAX_FIRST_PAGE_LENGTH = 100;
 
 export const getNewsListKey = (filter) => ['news', filter];
@@ -52,6 +52,12 @@ function handleRetraction({ id }) {
   updateQueries(['news'], (data) => removeArticle(data, id));
 }
 
+/** The server sent only the newest articles of an import, so any cached one may be outdated. */
+function handleTruncation() {
+  queryClient.invalidateQueries({ queryKey: ['news'] });
+  queryClient.invalidateQueries({ queryKey: ['article'] });
+}
+
 /** Keeps the cache current, and returns the function that ends the subscription. */
 export function subscribeToNews() {
   subscriberCount += 1;
@@ -60,6 +66,7 @@ export function subscribeToNews() {
       joinRooms(['news']),
       addSocketListener('news', handleArticle),
       addSocketListener('newsRetracted', handleRetraction),
+      addSocketListener('newsTruncated', handleTruncation),
     ];
   }
   return () => {

@@ -9,14 +9,21 @@ function isPastEnd(article, articles) {
   return articles.length > 0 && compareArticles(article, articles.at(-1)) > 0;
 }
 
+/** Whether `article` names the instrument or is about one of its currencies. */
+export function isAboutInstrument({ symbols, currencies }, symbol) {
+  return symbols.includes(symbol) || symbol.split('/').some((code) => currencies.includes(code));
+}
+
 /** Applies the parameters of `GET /news` other than `q`, which only the server can evaluate. */
 export function matchesFilter(article, { kind, category, feedCategory = [], feedSymbol = [] }) {
-  const isInFeed =
+  const matchesFeedPreferences =
     feedCategory.length + feedSymbol.length === 0 ||
     feedCategory.includes(article.category) ||
-    feedSymbol.some((symbol) => article.symbols.includes(symbol));
+    feedSymbol.some((symbol) => isAboutInstrument(article, symbol));
   return (
-    isInFeed && (!kind || article.kind === kind) && (!category || article.category === category)
+    matchesFeedPreferences &&
+    (!kind || article.kind === kind) &&
+    (!category || article.category === category)
   );
 }
 
@@ -41,20 +48,22 @@ export function upsertArticle(data, article) {
 }
 
 /**
- * Returns what a reader who has scrolled sees: `shownArticles` with corrections, retractions and
- * older pages from `articles`, but nothing inserted that would move the rows.
+ * Returns the rows of a scrolled list: `shownArticles` updated from `articles`, without the changes
+ * that would move the visible rows. New articles are deferred, and so are the corrections and
+ * retractions of the rows before `firstVisibleIndex`.
  */
-export function holdBackArticles(shownArticles, articles) {
+export function deferNewArticles(shownArticles, articles, firstVisibleIndex) {
   const articlesById = new Map(articles.map((article) => [article.id, article]));
   const shownIds = new Set(shownArticles.map(({ id }) => id));
-  // After a long gap, the refetched pages end before the rows that the reader is at.
-  const keptArticles = shownArticles
+  // After many new articles, the refetched pages end before the visible rows.
+  const updatedArticles = shownArticles
+    .slice(firstVisibleIndex)
     .filter((article) => articlesById.has(article.id) || isPastEnd(article, articles))
     .map((article) => articlesById.get(article.id) ?? article);
   const olderArticles = articles.filter(
     (article) => !shownIds.has(article.id) && isPastEnd(article, shownArticles),
   );
-  return [...keptArticles, ...olderArticles];
+  return [...shownArticles.slice(0, firstVisibleIndex), ...updatedArticles, ...olderArticles];
 }
 
 /** Returns the ids of the `articles` that precede the end of `knownArticles` and are not in it. */

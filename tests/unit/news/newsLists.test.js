@@ -1,5 +1,5 @@
 import { flattenPages } from '../../../src/utils/common/pages';
-import { holdBackArticles, matchesFilter, upsertArticle } from '../../../src/utils/news/newsLists';
+import { deferNewArticles, matchesFilter, upsertArticle } from '../../../src/utils/news/newsLists';
 import { createPage } from '../../support/fixtures';
 import { createSummary } from '../../support/newsFixtures';
 
@@ -9,16 +9,16 @@ const DATA = { pages: [createPage([A, B], 'cursor-1'), createPage([C, D], 'curso
 const joinIds = (articles) => articles.map(({ id }) => id).join('');
 
 test.each([
-  ['a new article goes first', createSummary('x', 0), 'xabcd'],
-  ['a late article goes to its time', createSummary('x', 25), 'abxcd'],
-  ['an article of an unloaded page is left out', createSummary('x', 50), 'abcd'],
+  ['a new article is inserted first', createSummary('x', 0), 'xabcd'],
+  ['a late article is inserted by its time', createSummary('x', 25), 'abxcd'],
+  ['an article of an unloaded page is omitted', createSummary('x', 50), 'abcd'],
   ['the last loaded article is replaced', D, 'abcd'],
   ['an article with a corrected time moves', createSummary('c', 0), 'cabd'],
 ])('%s', (_, article, expectedIds) => {
   expect(joinIds(flattenPages(upsertArticle(DATA, article)))).toBe(expectedIds);
 });
 
-test('an empty list takes an article', () => {
+test('an empty list accepts an article', () => {
   expect(flattenPages(upsertArticle({ pages: [createPage([])] }, A))).toEqual([A]);
 });
 
@@ -32,16 +32,30 @@ test.each([
   [{ category: 'metals' }, false],
   [{ feedCategory: ['metals'], feedSymbol: ['EUR/USD'] }, true],
   [{ feedCategory: ['forex'], feedSymbol: [] }, true],
+  [{ feedSymbol: ['EUR/GBP'] }, true],
   [{ feedCategory: ['metals'], feedSymbol: ['USD/JPY'] }, false],
 ])('a forex story on EUR/USD matches %j: %s', (filter, expected) => {
-  expect(matchesFilter({ ...A, symbols: ['EUR/USD'] }, filter)).toBe(expected);
+  expect(matchesFilter({ ...A, symbols: ['EUR/USD'], currencies: ['EUR'] }, filter)).toBe(expected);
 });
 
 test.each([
-  ['newer articles are held back', [B, D], [A, B, C, D], 'bd'],
+  ['newer articles are deferred', [B, D], [A, B, C, D], 'bd'],
   ['older pages are appended', [A, B], [A, B, C, D], 'abcd'],
-  ['a retracted article leaves', [A, B, C], [A, C], 'ac'],
-  ['rows past the refetched pages stay', [C, D], [A, B], 'cd'],
+  ['a retracted article is removed', [A, B, C], [A, C], 'ac'],
+  ['rows past the refetched pages are kept', [C, D], [A, B], 'cd'],
 ])('while scrolled, %s', (_, shownArticles, articles, expectedIds) => {
-  expect(joinIds(holdBackArticles(shownArticles, articles))).toBe(expectedIds);
+  expect(joinIds(deferNewArticles(shownArticles, articles, 0))).toBe(expectedIds);
+});
+
+test.each([
+  ['correction', [{ ...A, headline: 'Corrected' }, B, C]],
+  ['retraction', [B, C]],
+])('a %s above the visible rows is deferred', (_, articles) => {
+  expect(deferNewArticles([A, B, C], articles, 1)).toEqual([A, B, C]);
+});
+
+test('a correction of a visible row is applied', () => {
+  const corrected = { ...B, headline: 'Corrected' };
+
+  expect(deferNewArticles([A, B], [A, corrected], 1)).toEqual([A, corrected]);
 });

@@ -11,17 +11,18 @@ from werkzeug.wrappers import Response as BaseResponse
 
 from tickwire.core.database import get_utc_now
 from tickwire_dev.environment import DevEnvironment
-from tickwire_dev.news.stories import DISCLAIMER, FEEDS_BY_KIND, Story
+from tickwire_dev.news.stories import DISCLAIMER, SOURCES_BY_KIND, Story
 
 MAX_POSTED_STORIES = 100
-FEED_PATH = f"/news/<any({', '.join(FEEDS_BY_KIND)}):kind>"
+FEED_PATH = f"/news/<any({', '.join(SOURCES_BY_KIND)}):kind>"
 CONTENT_TAG = "{http://purl.org/rss/1.0/modules/content/}encoded"
 
 
 def render_feed(kind: str, stories: Iterable[tuple[datetime, Story]]) -> bytes:
     root = ElementTree.Element("rss", version="2.0")
     channel = ElementTree.SubElement(root, "channel")
-    ElementTree.SubElement(channel, "title").text = FEEDS_BY_KIND[kind].source
+    ElementTree.SubElement(channel, "title").text = SOURCES_BY_KIND[kind].source
+    ElementTree.SubElement(channel, "language").text = "en"
     for time, story in stories:
         item = ElementTree.SubElement(channel, "item")
         paragraphs = [*story.paragraphs, DISCLAIMER]
@@ -39,12 +40,12 @@ def render_feed(kind: str, stories: Iterable[tuple[datetime, Story]]) -> bytes:
 def create_blueprint(environment: DevEnvironment) -> Blueprint:
     blueprint = Blueprint("news", __name__)
     posted_stories: dict[str, deque[tuple[datetime, Story]]] = {
-        kind: deque(maxlen=MAX_POSTED_STORIES) for kind in FEEDS_BY_KIND
+        kind: deque(maxlen=MAX_POSTED_STORIES) for kind in SOURCES_BY_KIND
     }
 
     @blueprint.get(FEED_PATH)
     def get_feed(kind: str) -> BaseResponse:
-        stories = [*posted_stories[kind], *FEEDS_BY_KIND[kind].list_stories(get_utc_now())]
+        stories = [*posted_stories[kind], *SOURCES_BY_KIND[kind].list_stories(get_utc_now())]
         response = Response(render_feed(kind, stories), mimetype="application/rss+xml")
         response.add_etag()
         return response.make_conditional(request)

@@ -1,4 +1,4 @@
-"""Simulated stories. Each time slot always gives the same story, so no state is needed."""
+"""Generates simulated stories. Each time slot gives the same story, so no state is stored."""
 
 import random
 from collections.abc import Callable
@@ -99,7 +99,7 @@ def create_company_story(slot: int) -> Story:
 
 
 @dataclass(frozen=True)
-class SimulatedFeed:
+class SimulatedSource:
     source: str
     period: timedelta
     item_count: int
@@ -114,8 +114,8 @@ class SimulatedFeed:
         ]
 
 
-FEEDS_BY_KIND = {
-    "news": SimulatedFeed("Simulated wire", timedelta(seconds=90), 60, create_news_story),
-    "analysis": SimulatedFeed("Simulated desk", timedelta(minutes=20), 14, create_analysis_story),
-    "company": SimulatedFeed("Simulated broker", timedelta(hours=3), 5, create_company_story),
+SOURCES_BY_KIND = {
+    "news": SimulatedSource("Simulated wire", timedelta(seconds=90), 60, create_news_story),
+    "analysis": SimulatedSource("Simulated desk", timedelta(minutes=20), 14, create_analysis_story),
+    "company": SimulatedSource("Simulated broker", timedelta(hours=3), 5, create_company_story),
 }

@@ -1,7 +1,7 @@
 {% extends "backoffice/layout.html" %}
 {% block content %}
 {% if statuses %}
-  {% call ui.table(['Feed', 'Status', 'Last success', 'Last error', 'Skipped rows']) %}
+  {% call ui.table(['Feed', 'Status', 'Last success', 'Last error', 'Row errors']) %}
     {% for status in statuses %}
     <tr>
       <td><strong>{{ status.name }}</strong><small>{{ status.kind | label }}</small></td>

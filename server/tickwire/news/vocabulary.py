@@ -1,0 +1,180 @@
+"""Loads and compiles the files of `vocabularies/`, whose format docs/news.md describes."""
+
+import re
+import tomllib
+from collections.abc import Iterable
+from dataclasses import dataclass
+from enum import Enum, auto
+from functools import cache
+from importlib.resources import files
+from typing import NamedTuple
+
+from pydantic import BaseModel, ConfigDict
+
+from tickwire.core.languages import Language
+from tickwire.core.text_search import remove_diacritics
+from tickwire.news.cldr import CURRENCIES, METALS, OTHER, list_country_terms, list_currency_terms
+from tickwire.news.models import Category
+
+# A term cannot start or end inside a Latin or Arabic word. A Korean word may take a particle, and
+# Chinese and Thai have no word boundaries.
+WORD_START = r"(?=\S)(?:(?<![a-zء-ي가-힣])|(?![a-zء-ي가-힣]))"
+WORD_END = r"(?:(?<![a-zء-ي])|(?![a-zء-ي]))"
+CODE = "(?:" + "|".join([*CURRENCIES, *METALS, "CNY"]).lower() + ")"
+CHARACTER_FOLDING = str.maketrans({"'": "’", "Ł": "L", "–": "-", "\u2010": "-", "ㆍ": "·"})
+
+TermsByKey = dict[str, list[str]]
+
+
+class TermKind(Enum):
+    """Of two matches of the same text, the kind that is listed first applies."""
+
+    EXCLUSION = auto()
+    PAIR = auto()
+    AMBIGUOUS_NAME = auto()
+    NAME = auto()
+    CENTRAL_BANK = auto()
+    RELEASE = auto()
+    REGION = auto()
+    INDICATOR = auto()
+    KEYWORD = auto()
+
+
+class VocabularyFile(BaseModel):
+    model_config = ConfigDict(extra="forbid")
+
+    home_currency: str | None = None
+    inflected: bool = False
+    word_prefix: str = ""
+    function_words: list[str] = []
+    amount: list[str] = []
+    against: list[str] = []
+    conjunctions: list[str] = []
+    market_words: list[str] = []
+    exclusions: list[str] = []
+    other_currencies: list[str] = []
+    currencies: TermsByKey = {}
+    ambiguous: TermsByKey = {}
+    central_banks: TermsByKey = {}
+    releases: TermsByKey = {}
+    regions: TermsByKey = {}
+    keywords: TermsByKey = {}
+
+
+class TermGroup(NamedTuple):
+    kind: TermKind
+    # A currency, or the category of a KEYWORD.
+    value: str
+    pattern: re.Pattern[str]
+
+
+@dataclass(frozen=True)
+class Vocabulary:
+    home_currency: str | None
+    term_groups: list[TermGroup]
+    market_word: re.Pattern[str]
+    # Matches at the end of the text that precedes the currency of an amount.
+    amount: re.Pattern[str]
+    # These two match the text between two names.
+    against: re.Pattern[str]
+    conjunction: re.Pattern[str]
+
+
+def normalize_text(text: str) -> str:
+    return remove_diacritics(text).translate(CHARACTER_FOLDING)
+
+
+def build_expression(term: str, word_prefix: str) -> str:
+    """A term with a capital matches as written or in capitals; a space also matches a hyphen."""
+    term = normalize_text(term)
+    if term != term.lower():
+        capitals = re.sub(r"\\.|[a-z]", lambda m: m[0] if m[0][1:] else m[0].upper(), term)
+        term = f"(?-i:{term}|{capitals})"
+    return term.replace(" ", f"(?:[ -]{word_prefix})")
+
+
+def join_terms(terms: Iterable[str], word_prefix: str = "") -> str:
+    """Return an alternation with the longest term first. Without terms it matches nothing."""
+    ordered_terms = sorted(set(terms), key=lambda term: (-len(term), term))
+    alternatives = "|".join(build_expression(term, word_prefix) for term in ordered_terms)
+    return f"{word_prefix}(?:{alternatives or '(?!)'})"
+
+
+def compile_terms(terms: Iterable[str], word_prefix: str = "") -> re.Pattern[str]:
+    return re.compile(WORD_START + join_terms(terms, word_prefix) + WORD_END, re.IGNORECASE)
+
+
+def merge_terms(*tables: TermsByKey) -> TermsByKey:
+    keys = dict.fromkeys(key for table in tables for key in table)
+    return {key: [term for table in tables for term in table.get(key, [])] for key in keys}
+
+
+@cache
+def read_file(name: str) -> VocabularyFile:
+    path = files("tickwire.news") / "vocabularies" / f"{name}.toml"
+    return VocabularyFile.model_validate(tomllib.loads(path.read_text(encoding="utf-8")))
+
+
+def build_names(language: Language, own: VocabularyFile) -> TermsByKey:
+    """Return the names by currency, from the vocabulary file and from CLDR."""
+    cldr_names = list_currency_terms(language, own.inflected)
+    other_names = cldr_names.pop(OTHER)
+    codes = {code: [code] for code in (*CURRENCIES, *METALS)}
+    names = merge_terms(own.currencies, cldr_names, codes, {"CNH": ["CNY"]})
+    # A one-word name, such as "real" or "sol", is usually an ordinary word.
+    long_names = [name for name in other_names if " " in name or not name.isascii()]
+    return names | {OTHER: own.other_currencies + long_names}
+
+
+def build_term_groups(language: Language) -> list[TermGroup]:
+    own, common = read_file(language), read_file("common")
+    keywords = merge_terms(own.keywords, common.keywords)
+    tables: dict[TermKind, TermsByKey] = {
+        TermKind.EXCLUSION: {"": own.exclusions + common.exclusions},
+        TermKind.PAIR: {"": [f"{CODE}[/-]?{CODE}"]},
+        TermKind.AMBIGUOUS_NAME: own.ambiguous,
+        TermKind.NAME: build_names(language, own),
+        TermKind.CENTRAL_BANK: merge_terms(own.central_banks, common.central_banks),
+        TermKind.RELEASE: merge_terms(own.releases, common.releases),
+        TermKind.REGION: merge_terms(own.regions, list_country_terms(language, own.inflected)),
+        TermKind.INDICATOR: {
+            Category.ECONOMY: keywords.pop("indicators"),
+            Category.CENTRAL_BANKS: keywords.pop(Category.CENTRAL_BANKS),
+        },
+        TermKind.KEYWORD: keywords,
+    }
+    return [
+        TermGroup(kind, value, compile_terms(terms, own.word_prefix))
+        for kind, table in tables.items()
+        for value, terms in table.items()
+    ]
+
+
+@cache
+def load_vocabulary(language: Language) -> Vocabulary:
+    own, common = read_file(language), read_file("common")
+    amount, conjunction = join_terms(own.amount), join_terms(own.conjunctions)
+    magnitude = join_terms(term for term in own.amount if term not in own.function_words)
+    against = WORD_START + join_terms(own.against + common.against) + WORD_END
+    return Vocabulary(
+        home_currency=own.home_currency,
+        term_groups=build_term_groups(language),
+        market_word=compile_terms(own.market_words + common.market_words, own.word_prefix),
+        amount=re.compile(rf"(?:\d|{WORD_START}{magnitude})(?:[ -]?{amount})*[ -]?$", re.I),
+        against=re.compile(rf"^[/-]$|{against}\s*(?:\w+[\s’]+){{0,2}}$", re.I),
+        conjunction=re.compile(rf"(?:[\s,]|{conjunction})*", re.I),
+    )
+
+
+@cache
+def compile_language_markers(language: Language) -> re.Pattern[str]:
+    own = read_file(language)
+    tables = merge_terms(own.currencies, own.ambiguous, own.central_banks, own.keywords)
+    terms = [term for table_terms in tables.values() for term in table_terms]
+    return compile_terms(own.function_words + own.market_words + terms)
+
+
+def detect_language(text: str) -> Language:
+    """Return the language with the most words in `text`; English wins a tie."""
+    text = normalize_text(text)
+    return max(Language, key=lambda language: len(compile_language_markers(language).findall(text)))
