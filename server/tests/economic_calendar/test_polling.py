@@ -10,6 +10,7 @@ from tests.economic_calendar.support import (
     NOW,
     build_item,
     import_event,
+    import_items,
     list_stored_events,
 )
 from tests.sources.feed_server import serve_replies
@@ -66,6 +67,16 @@ def test_polls_at_the_minimum_interval_only_while_a_figure_is_due(
     )
 
     assert get_poll_interval(source) == timedelta(seconds=expected_seconds)
+
+
+def test_cancelled_release_is_not_due():
+    source = poll_items(
+        build_item(1, title="GDP", actual="0.3%"), build_item(date=NOW, forecast="170K")
+    )
+
+    import_items(build_item(date=NOW, cancelled=True))
+
+    assert get_poll_interval(source) == timedelta(seconds=900)
 
 
 def test_source_without_actuals_is_never_polled_at_the_minimum_interval():

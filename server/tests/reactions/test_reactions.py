@@ -74,8 +74,8 @@ def test_only_timed_releases_of_the_series_count(guest, values):
 
 
 def test_release_that_two_sources_list_counts_once(guest):
+    add_event(source="other", actual="256K")
     event = add_release()
-    add_event(source="other")
 
     assert list_event_ids(get_reactions(guest, event)) == [event.id]
 
@@ -128,6 +128,14 @@ def test_releases_at_the_same_minute_are_named(guest):
 
     assert [other["title"] for other in history["simultaneousEvents"]] == ["Unemployment Rate"]
     assert history["items"][0]["simultaneousEvents"] == history["simultaneousEvents"]
+
+
+def test_simultaneous_release_that_two_sources_list_is_named_once(guest):
+    event = add_release()
+    add_event(title="Unemployment Rate")
+    add_event(title="Unemployment Rate", source="other")
+
+    assert len(get_reactions(guest, event)["simultaneousEvents"]) == 1
 
 
 def test_spread_summary_covers_the_releases_that_have_spreads(guest):

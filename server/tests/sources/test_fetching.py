@@ -35,6 +35,22 @@ def test_redirect_is_followed():
         assert fetch_reply(url, Validators()).content == b"moved"
 
 
+def generate_slow_chunks():
+    for _ in range(100):
+        time.sleep(0.05)
+        yield b"x"
+
+
+def test_body_of_a_redirect_is_not_read():
+    def create_response(request):
+        if request.path == "/moved":
+            return Response(b"moved")
+        return Response(generate_slow_chunks(), status=302, headers={"Location": "/moved"})
+
+    with serve_replies(create_response) as url:
+        assert fetch_reply(url, Validators(), timeout_seconds=4).content == b"moved"
+
+
 def test_oversized_reply_is_refused():
     with pytest.raises(FetchError, match="larger than the limit of 1000 bytes"):
         fetch_response(Response(b"x" * 1001), max_bytes=1000)
@@ -46,13 +62,8 @@ def test_size_limit_applies_after_decompression():
 
 
 def test_slow_reply_ends_at_the_deadline():
-    def generate_chunks():
-        for _ in range(100):
-            time.sleep(0.05)
-            yield b"x"
-
     with pytest.raises(FetchError, match=r"no complete reply within 0\.2 s"):
-        fetch_response(Response(generate_chunks()), timeout_seconds=0.2)
+        fetch_response(Response(generate_slow_chunks()), timeout_seconds=0.2)
 
 
 def test_reply_shorter_than_its_content_length_is_refused():

@@ -125,6 +125,12 @@ def test_no_request_is_made_before_retry_after(app):
     assert list_request_seconds(lambda _: response, 130) == [0, 120]
 
 
+def test_claimed_source_is_not_due(app):
+    claim_wire()
+
+    assert not service.is_source_due(SourceKind.NEWS, "Wire", NO_INTERVAL)
+
+
 def test_new_source_is_due(app):
     assert service.is_source_due(SourceKind.NEWS, "Wire", timedelta(minutes=1))
 
