@@ -14,7 +14,7 @@ def browser(app):
 
 @pytest.fixture
 def create_console(app):
-    """Returns a function that grants roles to an address and signs it in."""
+    """Return a function that grants roles to an address and signs it in."""
 
     def create(email, roles=tuple(Role)):
         grant_roles(email, roles)

@@ -11,6 +11,23 @@ from tickwire.core.database import db
 from tickwire_dev.google import create_id_token
 
 CSRF_TOKEN_PATTERN = re.compile(r'name="csrf_token" value="([^"]+)"')
+ARTICLE_FIELDS = {
+    "headline": "Sterling outlook",
+    "kind": "analysis",
+    "category": "forex",
+    "author_role": "Senior analyst",
+    "body": "First <b>level</b>.\r\nSecond level.",
+    "symbols": ["GBP/USD"],
+}
+SEMINAR_FIELDS = {
+    "title": "Trading the news",
+    "starts_at": "2099-01-20T18:00",
+    "ends_at": "2099-01-20T20:00",
+    "time_zone": "Europe/Prague",
+    "city": "Prague",
+    "language": "cs",
+    "seats": "20",
+}
 
 
 class ConsoleClient:

@@ -89,10 +89,13 @@ def test_no_query_parameter_causes_a_server_error(app, console, value):
     assert max(response.status_code for response in responses) < 500
 
 
-def test_pages_are_not_cached_and_load_nothing_from_other_origins(console):
+def test_pages_are_not_cached(console):
+    assert console.get("/").headers["Cache-Control"] == "no-store"
+
+
+def test_pages_load_nothing_from_other_origins(console):
     headers = console.get("/").headers
 
-    assert headers["Cache-Control"] == "no-store"
     assert set(re.findall(r" ([^ ;]+)(?:;|$)", headers["Content-Security-Policy"])) == {
         "'none'",
         "'self'",
@@ -109,7 +112,9 @@ def test_sign_in_page_allows_the_configured_script(browser, environment):
 def test_menu_lists_only_accessible_pages(create_console):
     console = create_console("staff@example.test", [Role.EDITOR])
 
-    assert "Audit log" not in get_text(console.get("/"))
+    text = get_text(console.get("/"))
+
+    assert ("Seminars" in text, "Audit log" in text) == (True, False)
 
 
 def test_path_without_trailing_slash_redirects(console):

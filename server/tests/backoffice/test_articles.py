@@ -2,24 +2,15 @@ import re
 
 import pytest
 
-from tests.backoffice.support import get_text, list_staff_actions, list_staff_notes
+from tests.backoffice.support import ARTICLE_FIELDS, get_text, list_staff_actions, list_staff_notes
 from tests.news.feeds import build_item, import_items, list_articles, list_headlines
 from tests.support import capture_room_events
-
-FIELDS = {
-    "headline": "Sterling outlook",
-    "kind": "analysis",
-    "category": "forex",
-    "author_role": "Senior analyst",
-    "body": "First <b>level</b>.\r\nSecond level.",
-    "symbols": ["GBP/USD"],
-}
 
 
 @pytest.fixture
 def path(console):
     """The console's path of a draft."""
-    return console.post("/articles/new", **FIELDS).location.removeprefix("/backoffice")
+    return console.post("/articles/new", **ARTICLE_FIELDS).location.removeprefix("/backoffice")
 
 
 @pytest.fixture
@@ -30,7 +21,7 @@ def story_path(guest):
 
 
 def test_preview_shows_markup_as_text_and_saves_nothing(console):
-    response = console.post("/articles/new", preview="", **FIELDS)
+    response = console.post("/articles/new", preview="", **ARTICLE_FIELDS)
 
     assert ">First &lt;b&gt;level&lt;/b&gt;.</p>" in response.text
     assert "No articles yet" in get_text(console.get("/articles/"))
@@ -63,7 +54,7 @@ def test_entries_state_each_change_of_status(console, path):
 def test_edit_of_a_published_article_reaches_readers(console, guest, path):
     console.post(f"{path}/publish")
 
-    console.post(f"{path}/edit", **FIELDS | {"headline": "Corrected"})
+    console.post(f"{path}/edit", **ARTICLE_FIELDS | {"headline": "Corrected"})
 
     assert list_headlines(guest) == ["Corrected"]
 
@@ -107,7 +98,7 @@ def test_published_article_cannot_be_deleted(console, guest, path):
 def test_refused_form_keeps_the_body(console):
     symbols = ["EUR/USD", "GBP/USD", "USD/JPY", "USD/CHF", "AUD/USD", "USD/CAD", "NZD/USD"]
 
-    response = console.post("/articles/new", **FIELDS | {"symbols": symbols})
+    response = console.post("/articles/new", **ARTICLE_FIELDS | {"symbols": symbols})
 
     assert "Choose at most 6 instruments." in get_text(response)
     assert "Second level.</textarea>" in response.text

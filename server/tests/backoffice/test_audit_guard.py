@@ -13,7 +13,7 @@ NEW_EMAIL = "new@example.test"
 
 @pytest.fixture
 def run_as_view(app, console, monkeypatch):
-    """Returns a function that runs its argument as the body of a console page."""
+    """Return a function that runs its argument as the body of a console page."""
 
     def run(change):
         def view():

@@ -7,9 +7,13 @@ import pytest
 import sqlalchemy as sa
 
 from tests.backoffice.html_forms import HtmlForm
-from tests.backoffice.support import get_text, list_staff_actions, list_staff_notes
-from tests.backoffice.test_articles import FIELDS as ARTICLE_FIELDS
-from tests.backoffice.test_seminars import FIELDS as SEMINAR_FIELDS
+from tests.backoffice.support import (
+    ARTICLE_FIELDS,
+    SEMINAR_FIELDS,
+    get_text,
+    list_staff_actions,
+    list_staff_notes,
+)
 from tests.seminars.support import IN_PRAGUE, add_seminar, list_notifications, post_registration
 from tests.support import run_concurrently
 from tickwire.core.database import atomic, db

@@ -2,18 +2,8 @@ from datetime import UTC, datetime
 
 import pytest
 
-from tests.backoffice.support import get_text, list_staff_actions
+from tests.backoffice.support import SEMINAR_FIELDS, get_text, list_staff_actions
 from tests.seminars.support import add_seminar, fetch_seminar, post_registration
-
-FIELDS = {
-    "title": "Trading the news",
-    "starts_at": "2099-01-20T18:00",
-    "ends_at": "2099-01-20T20:00",
-    "time_zone": "Europe/Prague",
-    "city": "Prague",
-    "language": "cs",
-    "seats": "20",
-}
 
 
 @pytest.fixture
@@ -25,7 +15,7 @@ def seminar(client, other_client):
 
 
 def test_times_are_typed_in_the_seminars_zone(console, client):
-    console.post("/seminars/new", **FIELDS)
+    console.post("/seminars/new", **SEMINAR_FIELDS)
 
     (seminar,) = client.get("/seminars").json["items"]
     assert seminar["startsAt"] == "2099-01-20T17:00:00Z"
@@ -50,7 +40,7 @@ def test_times_are_shown_in_the_seminars_zone(console):
     ],
 )
 def test_refused_form_names_the_cause_and_keeps_the_text(console, changes, expected_message):
-    response = console.post("/seminars/new", **FIELDS | changes)
+    response = console.post("/seminars/new", **SEMINAR_FIELDS | changes)
 
     assert expected_message in get_text(response)
     assert 'value="Trading the news"' in response.text
@@ -70,14 +60,14 @@ def test_new_time_zone_keeps_the_typed_times(console, client):
 
 
 def test_edit_reaches_the_app(console, client, seminar):
-    console.post(f"/seminars/{seminar.id}", **FIELDS)
+    console.post(f"/seminars/{seminar.id}", **SEMINAR_FIELDS)
 
     assert fetch_seminar(client, seminar)["city"] == "Prague"
     assert list_staff_actions() == ["seminar_changed"]
 
 
 def test_seats_cannot_fall_below_those_taken(console, seminar):
-    response = console.post(f"/seminars/{seminar.id}", **FIELDS | {"seats": "1"})
+    response = console.post(f"/seminars/{seminar.id}", **SEMINAR_FIELDS | {"seats": "1"})
 
     assert "Seats Seats cannot be fewer than the 2 already taken." in get_text(response)
 

@@ -13,7 +13,6 @@ from wtforms import DateTimeLocalField, SelectChoice, StringField, ValidationErr
 
 from tickwire.backoffice.refusals import describe_refusal
 from tickwire.core.api.schemas import MAX_TIME, MIN_TIME
-from tickwire.core.database import db
 from tickwire.core.errors import RefusalError
 
 MINUTE_FORMAT = "%Y-%m-%dT%H:%M"
@@ -47,11 +46,10 @@ class ConsoleForm(FlaskForm):
 
     @contextmanager
     def catch_refusal(self) -> Iterator[None]:
-        """On a refusal, roll back (the audit entry too) and attach its text to this form."""
+        """Attach a refusal's text to this form. Enter it before `atomic()`, which rolls back."""
         try:
             yield
         except RefusalError as error:
-            db.session.rollback()
             text, field_name = describe_refusal(error)
             if field_name in self:
                 self[field_name].errors = [text]

@@ -86,7 +86,7 @@ class ArticleView(EditorView):
     slug = "articles"
     title = "Articles"
     icon = "article"
-    description = "Daily analysis and company updates. A published one reaches open apps at once."
+    description = "Daily analysis and company updates, newest first."
     model = Article
     change_action = AuditAction.ARTICLE_SAVED
     change_message = "The article is saved."

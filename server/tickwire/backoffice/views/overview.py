@@ -14,7 +14,7 @@ RECENT_ENTRY_COUNT = 8
 PUBLISHING_ACTIONS = [
     action
     for action in AuditAction
-    if action.startswith(("article_", "draft_", "event_", "seminar_"))
+    if action.startswith(("article_", "draft_", "event_", "seminar_", "candle_"))
 ]
 
 
