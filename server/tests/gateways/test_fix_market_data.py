@@ -4,6 +4,7 @@ import pytest
 
 from tests.price_feed.support import ScriptedVenue, get_causes, get_prices
 from tickwire.gateways.fix import order_book
+from tickwire.gateways.quote_source import TickBatch
 
 PRICES = "268=2|269=0|270=1.1|269=1|270=1.2"
 BOOK = (
@@ -18,14 +19,14 @@ def venue():
 
 
 @pytest.mark.parametrize(
-    "instrument", ["55=USDJPY", "48=USDJPY|22=8", "55=[N/A]|48=USDJPY", "262=1"]
+    "instrument", ["55=USDJPY", "48=USDJPY|22=8", "55=[N/A]|48=USDJPY", "262=2"]
 )
 def test_instrument_is_found_by_symbol_security_id_or_request_id(venue, instrument):
     assert get_prices(venue.send_message(f"35=W|{instrument}|{PRICES}")) == [("USD/JPY", 1.1, 1.2)]
 
 
 def test_unsubscribed_symbol_is_rejected(venue):
-    assert get_causes(venue.send_message(f"35=W|262=0|55=GOLD|{PRICES}")) == ["unknown_symbol"]
+    assert get_causes(venue.send_message(f"35=W|262=1|55=GOLD|{PRICES}")) == ["unknown_symbol"]
 
 
 def test_best_prices_come_from_unsorted_depth_with_zero_sizes(venue):
@@ -36,7 +37,7 @@ def test_best_prices_come_from_unsorted_depth_with_zero_sizes(venue):
 def test_book_with_an_empty_side_gives_no_tick(venue, entries):
     venue.send_message(BOOK)
 
-    assert venue.send_message(f"35=W|55=EURUSD|{entries}") == ([], [], True)
+    assert venue.send_message(f"35=W|55=EURUSD|{entries}") == TickBatch([], [])
 
 
 @pytest.mark.parametrize(
@@ -46,7 +47,6 @@ def test_book_with_an_empty_side_gives_no_tick(venue, entries):
         "268=2|269=0|270=NaN|269=1|270=1.2",
         "268=2|269=0|269=1|270=1.2",
         "268=3|269=0|270=1.1|269=1|270=1.2",
-        f"{PRICES}|272=20260309|273=25:00:00",
         f"{PRICES}|52=20260309",
     ],
 )
@@ -65,7 +65,7 @@ def test_malformed_snapshot_is_rejected(venue, entries):
         ("sending", "272=20260309|273=12:29:59.5", (12, 30, 0, 250_000)),
     ],
 )
-def test_tick_time(tick_time, time_fields, expected_time):
+def test_tick_time_follows_the_setting(tick_time, time_fields, expected_time):
     venue = ScriptedVenue(fix_tick_time=tick_time).log_on()
 
     (tick,) = venue.send_message(f"35=W|55=EURUSD|{PRICES}|{time_fields}").ticks
@@ -93,10 +93,62 @@ def test_incremental_refresh_changes_the_book(venue, entries, expected_prices):
     assert get_prices(venue.send_message(f"35=X|{entries}")) == [("EUR/USD", *expected_prices)]
 
 
+def test_default_tick_time_does_not_go_back_to_an_older_level(venue):
+    ticks = [
+        *venue.send_message(f"35=W|55=EURUSD|{PRICES}|272=20260309|273=12:29:59").ticks,
+        *venue.send_message(f"35=W|55=EURUSD|{PRICES}|272=20260309|273=12:10:00").ticks,
+    ]
+
+    assert ticks[1].time >= ticks[0].time
+
+
+@pytest.mark.parametrize(
+    ("messages", "expected_bid"),
+    [
+        (["268=2|279=0|269=0|55=EURUSD|270=1.15|279=2|269=0"], 1.15),
+        (["268=2|279=0|269=0|55=EURUSD|270=1.15|279=2|269=0|270=1.1"], 1.15),
+        (["268=2|279=0|269=0|55=EURUSD|270=1.1|279=2|269=0|270=1.1"], 1.1),
+        (["268=1|279=0|269=0|55=EURUSD|270=1.15", "268=1|279=2|269=0|55=EURUSD"], 1.15),
+        (["268=2|279=2|269=0|55=EURUSD|279=0|269=0|270=1.15"], 1.15),
+    ],
+    ids=["no price", "old price", "same price", "two messages", "delete first"],
+)
+def test_delete_without_an_id_keeps_the_level_that_replaced_it(venue, messages, expected_bid):
+    venue.send_message(f"35=W|55=EURUSD|{PRICES}")
+
+    batches = [venue.send_message(f"35=X|{entries}") for entries in messages]
+
+    assert get_prices(batches[-1]) == [("EUR/USD", expected_bid, 1.2)]
+
+
+@pytest.mark.parametrize("price_field", ["", "|270=1.1"])
+def test_delete_without_an_id_removes_the_current_level(venue, price_field):
+    venue.send_message(f"35=W|55=EURUSD|{PRICES}")
+
+    assert venue.send_message(f"35=X|268=1|279=2|269=0|55=EURUSD{price_field}").ticks == []
+
+
+@pytest.mark.parametrize(
+    ("message", "expected_prices"),
+    [
+        (f"35=W|55=EURUSD|{PRICES}|276=B", []),
+        (f"35=W|55=EURUSD|{PRICES}|276=I B", []),
+        (f"35=W|55=EURUSD|{PRICES}|276=A", [("EUR/USD", 1.1, 1.2)]),
+        ("35=X|268=1|279=1|278=b1|270=1.15|276=B", [("EUR/USD", 1.0, 1.2)]),
+        ("35=X|268=1|279=0|269=0|55=EURUSD|270=1.15|276=B", []),
+        ("35=i|296=1|302=1|295=1|299=0|132=1.15|133=1.16|276=B", []),
+    ],
+)
+def test_price_marked_closed_is_ignored(venue, message, expected_prices):
+    venue.send_message(BOOK)
+
+    assert get_prices(venue.send_message(message)) == expected_prices
+
+
 def test_trade_entry_gives_no_tick(venue):
     venue.send_message(BOOK)
 
-    assert venue.send_message("35=X|268=1|279=0|269=2|55=EURUSD|270=9") == ([], [], True)
+    assert venue.send_message("35=X|268=1|279=0|269=2|55=EURUSD|270=9") == TickBatch([], [])
 
 
 def test_bad_entry_does_not_discard_the_rest_of_a_refresh(venue):
@@ -117,15 +169,30 @@ def test_book_that_only_grows_ends_the_session(venue, monkeypatch):
 
 
 def test_mass_quote_updates_only_the_values_it_holds(venue):
-    venue.send_message("35=i|296=1|302=1|295=2|299=0|188=150|190=151|299=1|188=149|190=152")
+    venue.send_message("35=i|296=1|302=2|295=2|299=0|188=150|190=151|299=1|188=149|190=152")
 
-    batch = venue.send_message("35=i|296=1|302=1|295=1|299=0|134=-1")
+    batch = venue.send_message("35=i|296=1|302=2|295=1|299=0|134=-1")
 
     assert get_prices(batch) == [("USD/JPY", 149, 151)]
 
 
+@pytest.mark.parametrize("quote_set", ["302=2|295=1|299=a", "302=9|295=1|299=a|55=USDJPY"])
+def test_standard_mass_quote_gives_a_tick(venue, quote_set):
+    batch = venue.send_message(f"35=i|296=1|{quote_set}|132=150|133=151")
+
+    assert get_prices(batch) == [("USD/JPY", 150, 151)]
+
+
+def test_standard_mass_quote_replaces_levels_with_other_ids(venue):
+    venue.send_message("35=i|296=1|302=2|295=1|299=a|132=150|133=151")
+
+    batch = venue.send_message("35=i|296=1|302=2|295=2|299=b|132=148|133=149|299=c|132=147|133=150")
+
+    assert get_prices(batch) == [("USD/JPY", 148, 149)]
+
+
 def test_mass_quote_with_an_id_is_acknowledged(venue):
-    venue.send_message("35=i|117=q7|296=1|302=0|295=1|299=0|188=1.1|190=1.2")
+    venue.send_message("35=i|117=q7|296=1|302=1|295=1|299=0|188=1.1|190=1.2")
 
     assert [(reply["35"], reply["117"]) for reply in venue.pop_replies()] == [("b", "q7")]
 
@@ -157,14 +224,15 @@ def test_mass_quote_with_an_id_is_acknowledged(venue):
         ),
     ],
 )
-def test_messages_of_real_venues(sample_directory, name, provider_symbols, expected_prices):
-    """The lines come from different sessions, so each is framed and numbered again."""
+def test_messages_of_real_venues_give_their_prices(sample_directory, name, provider_symbols, expected_prices):
+    """Reframes and renumbers each line, since they come from different sessions."""
     venue = ScriptedVenue(provider_symbols).log_on()
     lines = (sample_directory / "fix" / f"{name}.fix").read_text().splitlines()
     data = b""
     for line in lines:
-        fields = line.split("|")[2:-2]
-        data += venue.encode_text("|".join(each for each in fields if not each.startswith("34=")))
+        # The samples' own client numbered its requests from 0.
+        fields = line.replace("|302=0|", "|302=1|").split("|")[2:-2]
+        data += venue.encode_text("|".join(field for field in fields if field[:3] != "34="))
 
     batch = venue.send_bytes(data)
 

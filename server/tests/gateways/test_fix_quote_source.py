@@ -13,7 +13,7 @@ from tests.support import wait_until
 from tickwire.core.database import get_utc_now
 from tickwire.gateways.fix import quote_source
 from tickwire.gateways.fix.settings import FixSettings
-from tickwire_dev.price_feed.fix_acceptor import FixAcceptor
+from tickwire_dev.price_feed.fix_acceptor import MAX_REQUESTS_PER_SECOND, FixAcceptor
 
 TICK = create_tick("12:30:00.125", 1.1, 1.2)
 TICK_FACTORIES = {"EUR/USD": lambda: [TICK]}
@@ -65,6 +65,23 @@ def test_client_subscribes_again_after_a_dropped_connection(acceptor, monkeypatc
 
         wait_until(lambda: not next(batches).connected)
         assert wait_for_ticks(batches) == [TICK]
+
+
+def test_large_catalogue_stays_within_the_rate_limit_of_the_venue(caplog):
+    symbols = {f"SYMBOL{index}" for index in range(MAX_REQUESTS_PER_SECOND + 20)}
+    received_symbols = set()
+
+    def has_all_symbols():
+        received_symbols.update(tick.symbol for tick in next(batches).ticks)
+        return received_symbols == symbols
+
+    with (
+        FixAcceptor(dict.fromkeys(symbols, lambda: [TICK])) as acceptor,
+        open_fix_stream(acceptor, symbols) as batches,
+    ):
+        wait_until(has_all_symbols)
+
+    assert "rejected" not in caplog.text
 
 
 def test_closing_the_stream_logs_out(acceptor):

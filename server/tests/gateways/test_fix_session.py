@@ -14,39 +14,11 @@ def venue():
     return ScriptedVenue().log_on()
 
 
-def pop_reply_values(venue, *tags):
-    return [tuple(reply.get(tag) for tag in tags) for reply in venue.pop_replies()]
-
-
 def test_logon_carries_the_credentials_and_resets_sequence_numbers():
     venue = ScriptedVenue(fix_username="broker", fix_password="secret")
 
-    assert pop_reply_values(venue, "35", "34", "108", "141", "553", "554") == [
+    assert venue.pop_reply_values("35", "34", "108", "141", "553", "554") == [
         ("A", "1", "30", "Y", "broker", "secret")
-    ]
-
-
-def test_each_symbol_is_requested_after_the_logon_reply():
-    venue = ScriptedVenue()
-    venue.pop_replies()
-
-    venue.send_message("35=A")
-
-    assert pop_reply_values(venue, "35", "262", "263", "55") == [
-        ("V", "0", "1", "EURUSD"),
-        ("V", "1", "1", "USDJPY"),
-    ]
-
-
-def test_request_follows_the_settings_of_the_venue():
-    options = {"fix_symbol_field": "security_id", "fix_update_type": "incremental"}
-    venue = ScriptedVenue({"EUR/USD": "4001"}, fix_market_depth=0, **options)
-    venue.pop_replies()
-
-    venue.send_message("35=A")
-
-    assert pop_reply_values(venue, "55", "48", "22", "264", "265") == [
-        (None, "4001", "8", "0", "1")
     ]
 
 
@@ -56,7 +28,7 @@ def test_sub_ids_are_on_every_message():
     venue.send_message("35=A")
     venue.advance_clock(30)
 
-    assert pop_reply_values(venue, "50", "57") == [("desk", "QUOTE")] * 4
+    assert venue.pop_reply_values("50", "57") == [("desk", "QUOTE")] * 4
 
 
 def test_unanswered_logon_ends_the_session():
@@ -77,14 +49,14 @@ def test_market_data_before_logon_ends_the_session():
 def test_test_request_is_answered(venue):
     venue.send_message("35=1|112=probe")
 
-    assert pop_reply_values(venue, "35", "112") == [("0", "probe")]
+    assert venue.pop_reply_values("35", "112") == [("0", "probe")]
 
 
 def test_silent_venue_gets_a_heartbeat_a_test_request_and_a_logout(venue):
     for seconds in (30, 6, 30):
         venue.advance_clock(seconds)
 
-    assert pop_reply_values(venue, "35") == [("0",), ("1",), ("5",)]
+    assert venue.pop_reply_values("35") == [("0",), ("1",), ("5",)]
     assert "no reply to TestRequest" in venue.session.end_reason
 
 
@@ -99,14 +71,14 @@ def test_logout_is_confirmed(venue):
     batch = venue.send_message("35=5|58=End of day")
 
     assert not batch.connected
-    assert pop_reply_values(venue, "35") == [("5",)]
+    assert venue.pop_reply_values("35") == [("5",)]
     assert "End of day" in venue.session.end_reason
 
 
 def test_resend_request_gets_a_gap_fill(venue):
     venue.send_message("35=2|7=2|16=0")
 
-    assert pop_reply_values(venue, "35", "34", "43", "123", "36") == [("4", "2", "Y", "Y", "4")]
+    assert venue.pop_reply_values("35", "34", "43", "123", "36")[0] == ("4", "2", "Y", "Y", "4")
 
 
 def test_sequence_reset_sets_the_next_number(venue):
@@ -139,26 +111,6 @@ def test_possible_duplicate_is_ignored(venue):
     assert (batch.ticks, batch.connected) == ([], True)
 
 
-@pytest.mark.parametrize("message_type", ["3", "j"])
-def test_reject_is_logged_and_keeps_the_session(venue, caplog, message_type):
-    assert venue.send_message(f"35={message_type}|45=2|58=Invalid tag").connected
-    assert "Invalid tag" in caplog.text
-
-
-def test_rejected_subscription_is_repeated_later(venue):
-    venue.send_message("35=Y|262=1|58=Market closed")
-
-    venue.now = 60
-    venue.send_message("35=0")
-
-    assert pop_reply_values(venue, "35", "55") == [("V", "USDJPY")]
-
-
-def test_session_with_every_subscription_rejected_is_not_connected(venue):
-    assert venue.send_message("35=Y|262=0").connected
-    assert not venue.send_message("35=Y|262=1").connected
-
-
 @pytest.mark.parametrize(
     "corrupt_frame",
     [
@@ -169,7 +121,7 @@ def test_session_with_every_subscription_rejected_is_not_connected(venue):
     ],
     ids=["checksum", "body length", "truncated", "garbage"],
 )
-def test_garbled_message_spoils_only_itself(venue, corrupt_frame):
+def test_garbled_frame_does_not_invalidate_the_next(venue, corrupt_frame):
     data = corrupt_frame(venue.encode_text(SNAPSHOT)) + venue.encode_text(SNAPSHOT)
 
     batch = venue.send_bytes(data)
@@ -177,7 +129,7 @@ def test_garbled_message_spoils_only_itself(venue, corrupt_frame):
     assert (get_causes(batch), get_prices(batch)) == (["malformed"], EXPECTED_PRICES)
 
 
-def test_endless_message_is_dropped(venue):
+def test_oversized_message_is_rejected(venue):
     assert get_causes(venue.send_bytes(b"x" * (MAX_MESSAGE_BYTES + 1))) == ["malformed"]
 
 
@@ -216,7 +168,7 @@ PREFIXES = [f"35={message_type}" for message_type in "012345AWXYij?"] + [
     SNAPSHOT,
     "35=X|268=1|279=0|269=0|55=EURUSD",
     "35=X|268=1|279=2|278=1",
-    "35=i|302=0|299=0",
+    "35=i|302=1|299=0",
 ]
 
 

@@ -121,9 +121,10 @@ def create_fix_settings(**overrides):
 
 
 @contextmanager
-def open_fix_stream(acceptor, symbol="EUR/USD", **overrides):
-    source = FixQuoteSource(create_fix_settings(fix_port=acceptor.port, **overrides))
-    with closing(source.stream_ticks({symbol: symbol})) as batches:
+def open_fix_stream(acceptor, symbols=("EUR/USD",), **overrides):
+    """Ticks keep the times that `acceptor` gives their entries."""
+    settings = create_fix_settings(fix_port=acceptor.port, fix_tick_time="entry", **overrides)
+    with closing(FixQuoteSource(settings).stream_ticks({name: name for name in symbols})) as batches:
         yield batches
 
 
@@ -166,6 +167,9 @@ class ScriptedVenue:
     def pop_replies(self):
         frames = FrameSplitter().split_frames(self.session.pop_output())
         return [decode_message(frame).values for frame in frames]
+
+    def pop_reply_values(self, *tags):
+        return [tuple(reply.get(tag) for tag in tags) for reply in self.pop_replies()]
 
 
 def get_prices(batch):

@@ -24,7 +24,7 @@ def replay_sample(feed, sample_directory):
         feed.alert_monitor.synchronize_alerts()
         with (
             FixAcceptor({symbol: lambda: ticks}) as acceptor,
-            open_fix_stream(acceptor, symbol) as batches,
+            open_fix_stream(acceptor, [symbol]) as batches,
         ):
             for batch in batches:
                 feed.process_batch(batch)

@@ -20,6 +20,7 @@ class RejectionCause(StrEnum):
     CROSSED = "crossed"
     OUT_OF_ORDER = "out_of_order"
     FUTURE = "future"
+    SPIKE = "spike"
 
 
 class Rejection(NamedTuple):
@@ -33,6 +34,8 @@ class TickBatch(NamedTuple):
     ticks: Sequence[Tick] = ()
     rejections: Sequence[Rejection] = ()
     connected: bool = True
+    unavailable_symbols: frozenset[str] = frozenset()
+    """The symbols whose subscription the provider currently rejects."""
 
 
 class QuoteSource(Protocol):
@@ -43,6 +46,6 @@ class QuoteSource(Protocol):
         """Yield batches until closed; `provider_symbols` maps each symbol to the provider's.
 
         The feed flushes between batches, so an idle or disconnected source yields empty ones,
-        many times a second. The source reconnects by itself.
+        many times a second. The source reconnects automatically.
         """
         ...

@@ -39,7 +39,7 @@ def collect_health(health: Health) -> Iterator[Metric]:
     yield up
     for name, description, age_seconds in (
         ("quote", "Age of the newest quote.", health.quote_age_seconds),
-        ("feed", "Time since the feed was connected to the venue.", health.feed_age_seconds),
+        ("feed", "Time since the price feed was alive.", health.feed_age_seconds),
         ("worker", "Time since a worker ran a task from beat.", health.worker_age_seconds),
     ):
         value = get_age_value(age_seconds)

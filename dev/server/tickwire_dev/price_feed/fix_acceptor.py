@@ -3,6 +3,7 @@
 import socket
 import ssl
 import threading
+import time
 from collections.abc import Callable, Iterable, Mapping
 from contextlib import suppress
 from typing import Self
@@ -14,6 +15,9 @@ from tickwire.gateways.fix.codec import Field, MessageType, Tag, encode_message
 from tickwire.gateways.fix.order_book import BID, OFFER
 from tickwire.gateways.quote_source import Tick
 from tickwire_dev.price_feed.settings import FIX_SETTINGS
+
+MAX_REQUESTS_PER_SECOND = 100
+OTHER_REJECT_REASON = ("380", 0)
 
 TickFactories = Mapping[str, Callable[[], Iterable[Tick]]]
 
@@ -41,7 +45,7 @@ def build_snapshot_fields(provider_symbol: str, tick: Tick) -> list[Field]:
 
 
 class AcceptorSession:
-    """Reads with simplefix's parser, as an independent check of the client's output."""
+    """Serves one client, reading with simplefix's parser as an independent check."""
 
     def __init__(self, connection: socket.socket, tick_factories: TickFactories) -> None:
         self.received_types: set[str] = set()
@@ -50,6 +54,7 @@ class AcceptorSession:
         self._send_lock = threading.Lock()
         self._closed_event = threading.Event()
         self._next_number = 1
+        self._request_times: list[float] = []
 
     def read_messages(self) -> None:
         parser = simplefix.FixParser()
@@ -95,10 +100,26 @@ class AcceptorSession:
                 test_request_id = values.get(Tag.TEST_REQ_ID)
                 self.send_message(MessageType.HEARTBEAT, (Tag.TEST_REQ_ID, test_request_id))
             case MessageType.MARKET_DATA_REQUEST:
-                start_thread(self._send_ticks, values[Tag.MD_REQ_ID], values[Tag.SYMBOL])
+                self._handle_request(values)
             case MessageType.LOGOUT:
                 self.send_message(MessageType.LOGOUT)
                 self.close()
+
+    def _handle_request(self, values: dict[str, str]) -> None:
+        """Reject an MDReqID that is not positive, as Saxo does, and a flood, as OANDA does."""
+        now = time.monotonic()
+        self._request_times = [*(sent for sent in self._request_times if now - sent < 1), now]
+        references = [
+            (Tag.REF_SEQ_NUM, values[Tag.MSG_SEQ_NUM]),
+            (Tag.REF_MSG_TYPE, MessageType.MARKET_DATA_REQUEST),
+        ]
+        if int(values[Tag.MD_REQ_ID]) <= 0:
+            self.send_message(MessageType.REJECT, *references, (Tag.TEXT, "Invalid MDReqID"))
+        elif len(self._request_times) > MAX_REQUESTS_PER_SECOND:
+            fields = [*references, OTHER_REJECT_REASON, (Tag.TEXT, "Rate limit exceeded")]
+            self.send_message(MessageType.BUSINESS_MESSAGE_REJECT, *fields)
+        else:
+            start_thread(self._send_ticks, values[Tag.MD_REQ_ID], values[Tag.SYMBOL])
 
     def _send_ticks(self, request_id: str, provider_symbol: str) -> None:
         request_field = (Tag.MD_REQ_ID, request_id)
@@ -114,9 +135,9 @@ class AcceptorSession:
 
 
 class FixAcceptor:
-    """`tick_factories` gives the ticks of each provider symbol, anew for each subscription.
+    """Streams the ticks of `tick_factories[provider_symbol]()` to each subscription.
 
-    A tick is sent when its time has come, so ticks of the past are sent at full speed.
+    A tick is sent at its time, so ticks of the past are sent without delay.
     """
 
     def __init__(

@@ -10,7 +10,7 @@ from typing import NamedTuple
 from redis import RedisError
 
 from tickwire.core.context import get_redis
-from tickwire.core.database import db, get_utc_now
+from tickwire.core.database import atomic, get_utc_now
 from tickwire.gateways.quote_source import Tick, TickBatch
 from tickwire.market.candles import list_latest_candles
 from tickwire.market.instruments import list_instruments
@@ -58,19 +58,19 @@ class RandomWalk:
         return base
 
     def apply_move(self, move: MarketMove) -> None:
-        """A move of an unknown symbol, or to a price that is not positive, is ignored."""
+        """Apply `move`, unless its symbol is unknown or the new bid is not positive."""
         if move.symbol not in self._instruments:
             return
         bid = self.get_bid(move.symbol) + move.pips * float(self._instruments[move.symbol].pip_size)
         if bid <= 0:
             return
         currency = self.set_bid(move.symbol, bid, move.currency)
-        self._disturb_pairs(currency, move.spread_factor, move.spread_seconds)
+        self._mark_pairs_moved(currency, move.spread_factor, move.spread_seconds)
 
     def apply_shock(self, shock: Shock) -> None:
         if shock.currency in self._values:
             self._values[shock.currency] *= math.exp(shock.log_return)
-            self._disturb_pairs(shock.currency, shock.spread_factor, SPREAD_DECAY_SECONDS)
+            self._mark_pairs_moved(shock.currency, shock.spread_factor, SPREAD_DECAY_SECONDS)
 
     def generate_ticks(self) -> list[Tick]:
         """Advance by the time since the previous call."""
@@ -85,7 +85,7 @@ class RandomWalk:
             if symbol in due_symbols or random.random() < seconds * TICKS_PER_SECOND
         ]
 
-    def _disturb_pairs(self, currency: str, spread_factor: float, spread_seconds: float) -> None:
+    def _mark_pairs_moved(self, currency: str, spread_factor: float, spread_seconds: float) -> None:
         """Make every pair of `currency` tick at once, and widen its spread."""
         symbols = [symbol for symbol in self._instruments if currency in split_symbol(symbol)]
         self._due_symbols.update(symbols)
@@ -105,9 +105,9 @@ class RandomWalk:
 
 def load_random_walk() -> RandomWalk:
     """Continue the catalogue's instruments from their last stored closes."""
-    instruments = list_instruments()
-    candles = list_latest_candles([instrument.symbol for instrument in instruments])
-    db.session.close()
+    with atomic():
+        instruments = list_instruments()
+        candles = list_latest_candles([instrument.symbol for instrument in instruments])
     return RandomWalk(instruments, {candle.symbol: candle.c for candle in candles})
 
 

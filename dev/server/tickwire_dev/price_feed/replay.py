@@ -32,7 +32,7 @@ class ReplayOptions(BaseSettings):
 
 
 def parse_tick(symbol: str, record: Record) -> Tick:
-    """A time without an offset is in UTC."""
+    """Parse `record`, reading a time without an offset as UTC."""
     try:
         time = datetime.fromisoformat(record.values["time"])
         bid, ask = float(record.values["bid"]), float(record.values["ask"])
@@ -62,7 +62,7 @@ def shift_ticks(ticks: Sequence[Tick], price_offset: float) -> Iterator[Tick]:
 
 
 class ReplayQuoteSource:
-    """One symbol comes from the file; the random walk supplies the others and follows it."""
+    """Streams `symbol` from the file, and the others from a random walk that follows it."""
 
     simulated = True
 
@@ -80,7 +80,8 @@ class ReplayQuoteSource:
         ticks = read_tick_file(self._path, symbol)
         price_offset = 0 if self._exact_prices else walk.get_bid(symbol) - ticks[0].bid
         with FixAcceptor({symbol: partial(shift_ticks, ticks, price_offset)}) as acceptor:
-            client = FixQuoteSource(self._settings.model_copy(update={"fix_port": acceptor.port}))
+            overrides = {"fix_port": acceptor.port, "fix_tick_time": "entry"}
+            client = FixQuoteSource(self._settings.model_copy(update=overrides))
             with closing(client.stream_ticks({symbol: symbol})) as batches:
                 for batch in batches:
                     if batch.ticks and batch.ticks[-1].bid > 0:

@@ -17,7 +17,7 @@ class MoveRequest(BaseModel):
 
 
 def create_blueprint(environment: DevEnvironment) -> Blueprint:
-    blueprint = Blueprint("feed", __name__)
+    blueprint = Blueprint("price_feed", __name__)
     redis = Redis.from_url(environment.redis_url)
 
     @blueprint.post("/market/move")

@@ -30,6 +30,7 @@ class Tag:
     MSG_TYPE = "35"
     NEW_SEQ_NO = "36"
     POSS_DUP_FLAG = "43"
+    REF_SEQ_NUM = "45"
     SECURITY_ID = "48"
     SENDER_COMP_ID = "49"
     SENDER_SUB_ID = "50"
@@ -44,6 +45,8 @@ class Tag:
     QUOTE_ID = "117"
     ORIG_SENDING_TIME = "122"
     GAP_FILL_FLAG = "123"
+    BID_PX = "132"
+    OFFER_PX = "133"
     BID_SIZE = "134"
     OFFER_SIZE = "135"
     RESET_SEQ_NUM_FLAG = "141"
@@ -60,12 +63,15 @@ class Tag:
     MD_ENTRY_PX = "270"
     MD_ENTRY_DATE = "272"
     MD_ENTRY_TIME = "273"
+    QUOTE_CONDITION = "276"
     MD_ENTRY_ID = "278"
     MD_UPDATE_ACTION = "279"
     MD_ENTRY_REF_ID = "280"
     QUOTE_STATUS = "297"
     QUOTE_ENTRY_ID = "299"
     QUOTE_SET_ID = "302"
+    REF_MSG_TYPE = "372"
+    BUSINESS_REJECT_REF_ID = "379"
     USERNAME = "553"
     PASSWORD = "554"
 
@@ -97,7 +103,7 @@ class Message(NamedTuple):
 
 
 def encode_message(message_type: str, fields: Iterable[Field]) -> bytes:
-    """Fields whose value is None are left out."""
+    """Return the framed message, omitting the `fields` whose value is None."""
     message = simplefix.FixMessage()
     message.append_pair(simplefix.TAG_BEGINSTRING, BEGIN_STRING)
     message.append_pair(Tag.MSG_TYPE, str(message_type))
@@ -110,7 +116,7 @@ def encode_message(message_type: str, fields: Iterable[Field]) -> bytes:
 
 
 def decode_message(frame: bytes) -> Message:
-    """Raise ValueError if `frame` is garbled."""
+    """Parse `frame`, or raise ValueError if its framing, BodyLength or CheckSum is invalid."""
     match = FRAME.fullmatch(frame)
     if match is None:
         raise ValueError(f"{len(frame)} bytes are not a {BEGIN_STRING} message")
@@ -131,7 +137,7 @@ def parse_timestamp(text: str) -> datetime:
 
 
 class FrameSplitter:
-    """Cuts a byte stream at trailers, so that a wrong BodyLength spoils one message only."""
+    """Splits a byte stream at trailers, so that a wrong BodyLength invalidates one frame."""
 
     def __init__(self) -> None:
         self._buffer = b""

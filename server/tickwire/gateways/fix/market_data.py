@@ -1,18 +1,20 @@
 """Turns snapshots, incremental refreshes and mass quotes into ticks."""
 
-from collections.abc import Mapping
+from collections.abc import Collection
 from datetime import datetime
 
 from tickwire.gateways.fix.codec import Message, MessageType, Tag, parse_timestamp
 from tickwire.gateways.fix.order_book import BID, OFFER, OrderBook, parse_price
+from tickwire.gateways.fix.subscriptions import Subscription
 from tickwire.gateways.quote_source import Rejection, RejectionCause, Tick
 
 NEW_ACTION = "0"
 DELETE_ACTION = "2"
 CANCELLED_SIZE = "-1"
+CLOSED_CONDITION = "B"
 MASS_QUOTE_SIDES = [
-    (BID, Tag.BID_SPOT_RATE, Tag.BID_SIZE),
-    (OFFER, Tag.OFFER_SPOT_RATE, Tag.OFFER_SIZE),
+    (BID, Tag.BID_PX, Tag.BID_SPOT_RATE, Tag.BID_SIZE),
+    (OFFER, Tag.OFFER_PX, Tag.OFFER_SPOT_RATE, Tag.OFFER_SIZE),
 ]
 
 Entry = dict[str, str]
@@ -38,32 +40,65 @@ def split_group(message: Message, *first_tags: str) -> tuple[Entry, list[Entry]]
     return header, entries
 
 
-def apply_quote_entry(book: OrderBook, entry: Entry) -> None:
-    """An entry of a mass quote holds only the values that changed."""
-    entry_id = entry[Tag.QUOTE_ENTRY_ID]
-    for side, price_tag, size_tag in MASS_QUOTE_SIDES:
-        if entry.get(size_tag) == CANCELLED_SIZE:
-            book.delete_level(side, entry_id)
-        elif price_tag in entry:
-            book.set_level(side, entry_id, parse_price(entry[price_tag]))
+def is_closed(entry: Entry) -> bool:
+    """Return whether QuoteCondition, a space-separated list, marks `entry` as closed."""
+    return Tag.QUOTE_CONDITION in entry and CLOSED_CONDITION in entry[Tag.QUOTE_CONDITION].split()
+
+
+def apply_top_entry(book: OrderBook, side: str, entry: Entry) -> None:
+    """Apply an incremental entry without MDEntryID, which is the top of the book."""
+    action = entry[Tag.MD_UPDATE_ACTION]
+    if action == DELETE_ACTION:
+        price = parse_price(entry[Tag.MD_ENTRY_PX]) if Tag.MD_ENTRY_PX in entry else None
+        book.delete_top_price(side, price)
+    elif is_closed(entry):
+        book.clear_side(side)
+    elif action == NEW_ACTION or Tag.MD_ENTRY_PX in entry:
+        book.set_top_price(side, parse_price(entry[Tag.MD_ENTRY_PX]), is_new=action == NEW_ACTION)
+
+
+def apply_level_entry(book: OrderBook, side: str, entry: Entry) -> None:
+    entry_id, action = entry[Tag.MD_ENTRY_ID], entry[Tag.MD_UPDATE_ACTION]
+    previous_id = entry.get(Tag.MD_ENTRY_REF_ID, entry_id)
+    if action == DELETE_ACTION or is_closed(entry):
+        book.delete_level(side, previous_id)
+    elif action == NEW_ACTION or Tag.MD_ENTRY_PX in entry:
+        price = parse_price(entry[Tag.MD_ENTRY_PX])
+        book.delete_level(side, previous_id)
+        book.set_level(side, entry_id, price)
+
+
+def apply_quote_entries(book: OrderBook, entries: list[Entry]) -> None:
+    """Apply one book's entries of a mass quote.
+
+    Standard prices (132, 133) replace their side, since entry ids may differ in each message.
+    Spot rates (188, 190) change one level each.
+    """
+    for side, price_tag, spot_rate_tag, size_tag in MASS_QUOTE_SIDES:
+        if any(price_tag in entry for entry in entries):
+            book.clear_side(side)
+        for entry in entries:
+            if entry.get(size_tag) == CANCELLED_SIZE or is_closed(entry):
+                book.delete_level(side, entry[Tag.QUOTE_ENTRY_ID])
+            elif price := entry.get(price_tag, entry.get(spot_rate_tag)):
+                book.set_level(side, entry[Tag.QUOTE_ENTRY_ID], parse_price(price))
 
 
 class MarketDataReader:
-    """Holds the books of one session. The MDReqID of a symbol is its index."""
+    """Holds the order books of one session."""
 
-    def __init__(self, provider_symbols: Mapping[str, str], *, use_entry_time: bool) -> None:
+    def __init__(self, subscriptions: Collection[Subscription], *, use_entry_time: bool) -> None:
         self.depends_on_every_message = False
-        """Whether a book is built from changes, so that a lost message leaves it wrong."""
+        """Whether a book is built from changes, so that a lost message invalidates it."""
         self._use_entry_time = use_entry_time
-        self._books = {name: OrderBook(symbol) for symbol, name in provider_symbols.items()}
-        self.provider_symbols_by_request_id = {
-            str(index): name for index, name in enumerate(self._books)
-        }
+        self._books = {item.provider_symbol: OrderBook(item.symbol) for item in subscriptions}
+        self._names_by_request_id = {item.request_id: item.provider_symbol for item in subscriptions}
         self._ticks: list[Tick] = []
         self._rejections: list[Rejection] = []
 
-    def read_message(self, message: Message) -> None:
-        """Raise one of INPUT_ERRORS if the whole message is unusable."""
+    def read_message(self, message: Message) -> list[Tick]:
+        """Return the ticks that `message` adds, or raise one of INPUT_ERRORS if it is unusable."""
+        first_index = len(self._ticks)
         match message.values[Tag.MSG_TYPE]:
             case MessageType.SNAPSHOT:
                 self._read_snapshot(message)
@@ -71,6 +106,7 @@ class MarketDataReader:
                 self._read_incremental_refresh(message)
             case MessageType.MASS_QUOTE:
                 self._read_mass_quote(message)
+        return self._ticks[first_index:]
 
     def reject_input(self, error: Exception) -> None:
         is_unknown = isinstance(error, UnknownSymbolError)
@@ -91,14 +127,15 @@ class MarketDataReader:
         entries = [entry for entry in entries if entry[Tag.MD_ENTRY_TYPE] in (BID, OFFER)]
         time = self._get_time(header, entries)
         levels = [
-            (each[Tag.MD_ENTRY_TYPE], each.get(Tag.MD_ENTRY_ID), parse_price(each[Tag.MD_ENTRY_PX]))
-            for each in entries
+            (entry[Tag.MD_ENTRY_TYPE], entry.get(Tag.MD_ENTRY_ID), parse_price(entry[Tag.MD_ENTRY_PX]))
+            for entry in entries
+            if not is_closed(entry)
         ]
         book.replace_levels(levels)
         self._add_tick(book, time)
 
     def _read_incremental_refresh(self, message: Message) -> None:
-        """A bad entry is skipped alone: dropping the others would leave their books wrong."""
+        """Apply every valid entry, since discarding one would invalidate its book."""
         header, entries = split_group(message, Tag.MD_UPDATE_ACTION)
         entries_by_book: dict[OrderBook, list[Entry]] = {}
         instrument_fields = header
@@ -116,51 +153,50 @@ class MarketDataReader:
             self._add_tick(book, self._get_time(header, book_entries))
 
     def _apply_entry(self, book: OrderBook, entry: Entry) -> bool:
-        """Return whether `entry` concerns a bid or an offer."""
-        entry_id = entry.get(Tag.MD_ENTRY_ID)
-        previous_id = entry.get(Tag.MD_ENTRY_REF_ID, entry_id)
-        side = entry.get(Tag.MD_ENTRY_TYPE) or book.find_side(previous_id)
+        """Apply `entry` if it is a bid or an offer, and return whether it is."""
+        entry_id = entry.get(Tag.MD_ENTRY_REF_ID) or entry.get(Tag.MD_ENTRY_ID)
+        side = entry.get(Tag.MD_ENTRY_TYPE) or book.find_side(entry_id)
         if side is None or side not in (BID, OFFER):
             return False
-        self.depends_on_every_message |= entry_id is not None
-        action = entry[Tag.MD_UPDATE_ACTION]
-        if action == DELETE_ACTION:
-            book.delete_level(side, entry_id)
-        elif action == NEW_ACTION or Tag.MD_ENTRY_PX in entry:
-            price = parse_price(entry[Tag.MD_ENTRY_PX])
-            book.delete_level(side, previous_id)
-            book.set_level(side, entry_id, price)
+        if Tag.MD_ENTRY_ID in entry:
+            self.depends_on_every_message = True
+            apply_level_entry(book, side, entry)
+        else:
+            apply_top_entry(book, side, entry)
         return True
 
     def _read_mass_quote(self, message: Message) -> None:
-        """The QuoteSetID of a set of entries is the MDReqID of its subscription."""
+        """Apply each entry to the instrument that it names, or that its QuoteSetID requested."""
         header, entries = split_group(message, Tag.QUOTE_SET_ID, Tag.QUOTE_ENTRY_ID)
         self.depends_on_every_message = True
-        books: list[OrderBook] = []
+        entries_by_book: dict[OrderBook, list[Entry]] = {}
         request_id = ""
         for entry in entries:
             if Tag.QUOTE_SET_ID in entry:
                 request_id = entry[Tag.QUOTE_SET_ID]
                 continue
             try:
-                book = self._get_book({Tag.MD_REQ_ID: request_id})
-                apply_quote_entry(book, entry)
-                books.append(book)
+                book = self._get_book(entry | {Tag.MD_REQ_ID: request_id})
+                entries_by_book.setdefault(book, []).append(entry)
+            except UnknownSymbolError as error:
+                self.reject_input(error)
+        for book, book_entries in entries_by_book.items():
+            try:
+                apply_quote_entries(book, book_entries)
+                self._add_tick(book, self._get_time(header, []))
             except INPUT_ERRORS as error:
                 self.reject_input(error)
-        for book in dict.fromkeys(books):
-            self._add_tick(book, self._get_time(header, []))
 
     def _get_book(self, fields: Entry) -> OrderBook:
         names = [fields[tag] for tag in (Tag.SYMBOL, Tag.SECURITY_ID) if tag in fields]
         request_id = fields.get(Tag.MD_REQ_ID, "")
-        for name in names or [self.provider_symbols_by_request_id.get(request_id, "")]:
+        for name in names or [self._names_by_request_id.get(request_id, "")]:
             if name in self._books:
                 return self._books[name]
         raise UnknownSymbolError(f"no subscription for symbols {names} or MDReqID {request_id!r}")
 
     def _get_entry_book(self, entry: Entry, instrument_fields: Entry) -> OrderBook:
-        """A change or a delete may carry only its entry id, which then identifies the book."""
+        """Find the book of `entry`, by its id if it is a change or delete without a symbol."""
         entry_id = entry.get(Tag.MD_ENTRY_REF_ID) or entry.get(Tag.MD_ENTRY_ID)
         if entry is not instrument_fields and entry[Tag.MD_UPDATE_ACTION] != NEW_ACTION:
             books = [book for book in self._books.values() if book.find_side(entry_id)]

@@ -1,7 +1,6 @@
 """The initiator's side of one FIX 4.4 session, without I/O: bytes in, bytes and ticks out.
 
-Sequence numbers restart at each logon, and no message is resent or asked for again,
-because a late price is of no use.
+Sequence numbers restart at each logon. No resend is requested, because its prices would be stale.
 """
 
 import logging
@@ -20,21 +19,26 @@ from tickwire.gateways.fix.codec import (
 from tickwire.gateways.fix.market_data import INPUT_ERRORS, MarketDataReader
 from tickwire.gateways.fix.order_book import BID, OFFER, OrderBookOverflowError
 from tickwire.gateways.fix.settings import FixSettings
+from tickwire.gateways.fix.subscriptions import Subscription, Subscriptions
 from tickwire.gateways.quote_source import TickBatch
 
 logger = logging.getLogger(__name__)
 
 LOGON_TIMEOUT_SECONDS = 10
-RESUBSCRIBE_SECONDS = 60
 # The venue's heartbeat may be late by 20% of the interval before a TestRequest is sent.
 TEST_REQUEST_INTERVALS = 1.2
 SNAPSHOT_AND_UPDATES = 1
 EXCHANGE_SYMBOL_SOURCE = 8
 QUOTE_ACCEPTED = 0
+REJECT_TYPES = {
+    MessageType.REJECT,
+    MessageType.BUSINESS_MESSAGE_REJECT,
+    MessageType.MARKET_DATA_REQUEST_REJECT,
+}
 
 
 class FixSession:
-    """Every `now` is a monotonic time in seconds."""
+    """Logs on, subscribes and keeps the session alive. `now` is a monotonic time in seconds."""
 
     def __init__(
         self, settings: FixSettings, provider_symbols: Mapping[str, str], now: float
@@ -44,15 +48,15 @@ class FixSession:
         """Once set, the caller sends the remaining output and disconnects."""
         self._settings = settings
         self._splitter = FrameSplitter()
+        self._subscriptions = Subscriptions(provider_symbols, settings.fix_requests_per_second)
         self._reader = MarketDataReader(
-            provider_symbols, use_entry_time=settings.fix_tick_time == "entry"
+            self._subscriptions.by_request_id.values(), use_entry_time=settings.fix_tick_time == "entry"
         )
         self._output = bytearray()
         self._next_outgoing_number = 1
         self._next_incoming_number = 1
         self._now = self._started_at = self._sent_at = self._received_at = now
         self._test_request_sent_at: float | None = None
-        self._resubscribe_times: dict[str, float] = {}
         self._send_logon()
 
     def process_input(self, data: bytes, now: float) -> TickBatch:
@@ -63,7 +67,10 @@ class FixSession:
                 self._process_frame(frame)
         if self.end_reason is None:
             self._check_timers()
-        return TickBatch(*self._reader.pop_results(), connected=self._is_delivering())
+        rejected_symbols = self._subscriptions.rejected_symbols
+        has_subscription = len(rejected_symbols) < len(self._subscriptions.by_request_id)
+        is_connected = self.is_logged_on and has_subscription
+        return TickBatch(*self._reader.pop_results(), is_connected, rejected_symbols)
 
     def pop_output(self) -> bytes:
         output, self._output = self._output, bytearray()
@@ -74,11 +81,6 @@ class FixSession:
             self._send_message(MessageType.LOGOUT)
         self.is_logged_on = False
         self.end_reason = reason
-
-    def _is_delivering(self) -> bool:
-        """A session whose every subscription was rejected is not a live feed."""
-        request_count = len(self._reader.provider_symbols_by_request_id)
-        return self.is_logged_on and len(self._resubscribe_times) < request_count
 
     def _process_frame(self, frame: bytes) -> None:
         try:
@@ -119,25 +121,21 @@ class FixSession:
             case MessageType.LOGON if not self.is_logged_on:
                 self.is_logged_on = True
                 logger.info("Logged on to %s.", self._settings.fix_target_comp_id)
-                for request_id in self._reader.provider_symbols_by_request_id:
-                    self._send_subscription(request_id)
             case message_type if not self.is_logged_on:
                 text = values.get(Tag.TEXT, "")
                 self.end_session(f"MsgType {message_type!r} came before Logon: {text!r}")
             case MessageType.SNAPSHOT | MessageType.INCREMENTAL_REFRESH:
-                self._reader.read_message(message)
+                self._subscriptions.confirm_ticks(self._reader.read_message(message))
             case MessageType.MASS_QUOTE:
                 self._acknowledge_mass_quote(values.get(Tag.QUOTE_ID))
-                self._reader.read_message(message)
+                self._subscriptions.confirm_ticks(self._reader.read_message(message))
             case MessageType.TEST_REQUEST:
                 test_request_id = values.get(Tag.TEST_REQ_ID) or None
                 self._send_message(MessageType.HEARTBEAT, (Tag.TEST_REQ_ID, test_request_id))
             case MessageType.RESEND_REQUEST:
                 self._send_gap_fill(int(values[Tag.BEGIN_SEQ_NO]))
-            case MessageType.MARKET_DATA_REQUEST_REJECT:
-                self._schedule_resubscription(values[Tag.MD_REQ_ID], values.get(Tag.TEXT, ""))
-            case MessageType.REJECT | MessageType.BUSINESS_MESSAGE_REJECT:
-                logger.warning("The venue rejected a message: %.500r", values)
+            case message_type if message_type in REJECT_TYPES:
+                self._subscriptions.handle_reject(values, self._now)
 
     def _check_timers(self) -> None:
         if not self.is_logged_on:
@@ -153,18 +151,10 @@ class FixSession:
             self._test_request_sent_at = self._now
             test_request_id = self._next_outgoing_number
             self._send_message(MessageType.TEST_REQUEST, (Tag.TEST_REQ_ID, test_request_id))
-        for request_id, due_at in list(self._resubscribe_times.items()):
-            if self._now >= due_at:
-                del self._resubscribe_times[request_id]
-                self._send_subscription(request_id)
+        while subscription := self._subscriptions.pop_due_request(self._now):
+            self._send_subscription(subscription)
         if self._now - self._sent_at >= interval:
             self._send_message(MessageType.HEARTBEAT)
-
-    def _schedule_resubscription(self, request_id: str, text: str) -> None:
-        provider_symbol = self._reader.provider_symbols_by_request_id.get(request_id)
-        logger.warning("The venue rejected the subscription to %s: %.300r", provider_symbol, text)
-        if provider_symbol is not None:
-            self._resubscribe_times[request_id] = self._now + RESUBSCRIBE_SECONDS
 
     def _send_logon(self) -> None:
         self._send_message(
@@ -176,15 +166,16 @@ class FixSession:
             (Tag.PASSWORD, self._settings.fix_password.get_secret_value()),
         )
 
-    def _send_subscription(self, request_id: str) -> None:
-        """One request for each symbol, so that a reject affects no other."""
-        name = self._reader.provider_symbols_by_request_id[request_id]
+    def _send_subscription(self, subscription: Subscription) -> None:
+        """Request one symbol, so that a reject affects no other."""
+        subscription.sequence_number = self._next_outgoing_number
+        name = subscription.provider_symbol
         instrument: list[Field] = [(Tag.SYMBOL, name)]
         if self._settings.fix_symbol_field == "security_id":
             instrument = [(Tag.SECURITY_ID, name), (Tag.SECURITY_ID_SOURCE, EXCHANGE_SYMBOL_SOURCE)]
         self._send_message(
             MessageType.MARKET_DATA_REQUEST,
-            (Tag.MD_REQ_ID, request_id),
+            (Tag.MD_REQ_ID, subscription.request_id),
             (Tag.SUBSCRIPTION_REQUEST_TYPE, SNAPSHOT_AND_UPDATES),
             (Tag.MARKET_DEPTH, self._settings.fix_market_depth),
             (Tag.MD_UPDATE_TYPE, int(self._settings.fix_update_type == "incremental")),
@@ -193,6 +184,7 @@ class FixSession:
             (Tag.MD_ENTRY_TYPE, OFFER),
             (Tag.NO_RELATED_SYM, 1),
             *instrument,
+            *self._settings.fix_request_fields.items(),
         )
 
     def _acknowledge_mass_quote(self, quote_id: str | None) -> None:
@@ -212,6 +204,7 @@ class FixSession:
                 (Tag.NEW_SEQ_NO, self._next_outgoing_number),
             ]
             self._write_message(MessageType.SEQUENCE_RESET, first_number, fields)
+            self._subscriptions.repeat_requests(first_number, self._now)
 
     def _send_message(self, message_type: MessageType, *fields: Field) -> None:
         self._write_message(message_type, self._next_outgoing_number, list(fields))

@@ -3,6 +3,7 @@ from typing import Annotated, Literal
 from pydantic import BaseModel, Field, FilePath, SecretStr
 
 FixText = Annotated[str, Field(pattern=r"^[ -~]+$")]
+FixTag = Annotated[str, Field(pattern=r"^[1-9][0-9]*$")]
 
 
 class FixSettings(BaseModel):
@@ -38,7 +39,14 @@ class FixSettings(BaseModel):
     fix_update_type: Literal["snapshot", "incremental"] = Field(
         default="snapshot", description="MDUpdateType (265) to request. Both kinds are read."
     )
+    fix_request_fields: dict[FixTag, FixText] = Field(
+        default={},
+        description='Fields that follow the instrument in each request, such as {"167": "FOR"}.',
+    )
+    fix_requests_per_second: int = Field(
+        default=50, ge=1, le=10_000, description="The most MarketDataRequests sent in one second."
+    )
     fix_tick_time: Literal["entry", "sending"] = Field(
-        default="entry",
-        description="Take a tick's time from its entries (272, 273) or always from SendingTime.",
+        default="sending",
+        description="Take a tick's time from SendingTime (52) or from its entries (272, 273).",
     )
