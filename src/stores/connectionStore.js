@@ -8,6 +8,8 @@ export const useConnectionStore = create(() => ({
   isFeedAlive: true,
   isTradingWeek: true,
   isSimulated: false,
-  /** When the server was last heard from, in milliseconds on its clock. */
+  /** The symbols whose subscription the price feed's venue rejects. */
+  unavailableSymbols: [],
+  /** The `serverTime` of the last status, in milliseconds. */
   updatedAt: null,
 }));

@@ -224,7 +224,9 @@ def test_mass_quote_with_an_id_is_acknowledged(venue):
         ),
     ],
 )
-def test_messages_of_real_venues_give_their_prices(sample_directory, name, provider_symbols, expected_prices):
+def test_messages_of_real_venues_give_their_prices(
+    sample_directory, name, provider_symbols, expected_prices
+):
     """Reframes and renumbers each line, since they come from different sessions."""
     venue = ScriptedVenue(provider_symbols).log_on()
     lines = (sample_directory / "fix" / f"{name}.fix").read_text().splitlines()

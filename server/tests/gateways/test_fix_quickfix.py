@@ -128,7 +128,7 @@ def test_gap_fill_is_accepted(acceptor):
 
 
 def test_request_that_fails_validation_makes_its_symbol_unavailable(acceptor):
-    with open_fix_stream(acceptor, fix_request_fields={"167": "INVALID"}) as batches:
+    with open_fix_stream(acceptor, fix_request_fields={"4999": "undefined"}) as batches:
         assert wait_until(lambda: next(batches).unavailable_symbols) == {"EUR/USD"}
 
     assert "|35=3|" in acceptor.read_log()

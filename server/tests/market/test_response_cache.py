@@ -1,5 +1,6 @@
 import threading
 from concurrent.futures import ThreadPoolExecutor
+from unittest.mock import Mock
 
 import pytest
 
@@ -29,5 +30,13 @@ def test_expired_or_full_cache_builds_again(lifetime_seconds, max_entry_count):
     cache = ResponseCache(lifetime_seconds, max_entry_count)
     cache.get_body("key", lambda: b"first")
     cache.get_body("other key", lambda: b"other")
+
+    assert cache.get_body("key", lambda: b"second") == b"second"
+
+
+def test_failure_is_not_cached():
+    cache = ResponseCache(lifetime_seconds=60, max_entry_count=10)
+    with pytest.raises(ConnectionError):
+        cache.get_body("key", Mock(side_effect=ConnectionError))
 
     assert cache.get_body("key", lambda: b"second") == b"second"

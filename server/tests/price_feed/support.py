@@ -2,6 +2,7 @@
 
 import os
 import queue
+import subprocess
 import sys
 import threading
 from contextlib import closing, contextmanager
@@ -11,16 +12,18 @@ import sqlalchemy as sa
 
 from tests.support import wait_until
 from tickwire.alerts.models import Alert
+from tickwire.core.context import get_redis
 from tickwire.core.database import db
 from tickwire.gateways.fix.codec import FrameSplitter, decode_message, encode_message
 from tickwire.gateways.fix.quote_source import FixQuoteSource
 from tickwire.gateways.fix.session import FixSession
 from tickwire.gateways.fix.settings import FixSettings
 from tickwire.gateways.quote_source import Tick, TickBatch
-from tickwire.market.models import Candle
+from tickwire.market.models import Candle, LastQuote, MinuteSpread
 from tickwire.market.quote_cache import get_quotes
 from tickwire.price_feed.process import FeedProcess
-from tickwire.price_feed.service import Feed
+from tickwire.price_feed.service import PriceFeed
+from tickwire.price_feed.storage import save_updates
 from tickwire_dev.price_feed.settings import FIX_SETTINGS
 
 SENDING_TIME = "20260309-12:30:00.250"
@@ -34,8 +37,8 @@ def create_tick(time, bid, ask=None, symbol="EUR/USD"):
 
 
 def start_feed():
-    feed = Feed(simulated=False)
-    feed.reload_state()
+    feed = PriceFeed(simulated=False)
+    feed.load_state()
     return feed
 
 
@@ -45,12 +48,35 @@ def flush_ticks(feed, *ticks):
     feed.save_state()
 
 
+def save_open_minute(feed, *ticks):
+    """Process `ticks` and save them as the running feed does at the time of the last one."""
+    feed.process_batch(TickBatch(ticks))
+    save_updates(feed.collect_updates(ticks[-1].time))
+    feed.mark_saved()
+
+
+def list_spreads():
+    statement = sa.select(MinuteSpread.t, MinuteSpread.mean, MinuteSpread.peak)
+    return db.session.execute(statement.order_by(MinuteSpread.t)).all()
+
+
+def get_rejection_counts():
+    counts = get_redis().hgetall("feed:rejected_ticks")
+    return {cause.decode(): int(count) for cause, count in counts.items()}
+
+
 def list_candles(frame, symbol="EUR/USD"):
     """Return (t, o, h, l, c) of each stored candle, oldest first."""
     columns = sa.select(Candle.t, Candle.o, Candle.h, Candle.l, Candle.c)
     statement = columns.filter_by(symbol=symbol, frame=frame).order_by(Candle.t)
     with db.engine.connect() as connection:
         return [tuple(row) for row in connection.execute(statement)]
+
+
+def get_saved_time():
+    """Return the time of the last saved tick of EUR/USD."""
+    with db.engine.connect() as connection:
+        return connection.scalar(sa.select(LastQuote.ts).filter_by(symbol="EUR/USD"))
 
 
 def get_cached_quote(symbol="EUR/USD"):
@@ -116,6 +142,17 @@ def build_process_variables(environment):
     }
 
 
+@contextmanager
+def run_feed_command(environment):
+    variables = build_process_variables(environment)
+    command = [sys.executable, "-m", "flask", "--app=tickwire_dev.entry", "feed", "run"]
+    with subprocess.Popen(command, env=variables, stderr=subprocess.PIPE, bufsize=0) as child:
+        try:
+            yield child
+        finally:
+            child.kill()
+
+
 def create_fix_settings(**overrides):
     return FixSettings(**FIX_SETTINGS | overrides)
 
@@ -124,7 +161,9 @@ def create_fix_settings(**overrides):
 def open_fix_stream(acceptor, symbols=("EUR/USD",), **overrides):
     """Ticks keep the times that `acceptor` gives their entries."""
     settings = create_fix_settings(fix_port=acceptor.port, fix_tick_time="entry", **overrides)
-    with closing(FixQuoteSource(settings).stream_ticks({name: name for name in symbols})) as batches:
+    with closing(
+        FixQuoteSource(settings).stream_ticks({name: name for name in symbols})
+    ) as batches:
         yield batches
 
 

@@ -43,28 +43,28 @@ def test_postgresql_restart_loses_no_candle_although_a_feed_stands_by(
     isolated_app, postgresql, caplog
 ):
     with run_feed_thread(isolated_app, QueueQuoteSource()) as source:
-        source.send_ticks(create_tick("12:30:00", 1.1))
+        source.send_ticks(create_tick("12:30:00", 1.01))
         with run_feed_thread(isolated_app, QueueQuoteSource()) as standby_source:
             postgresql.stop()
             wait_until(lambda: "PostgreSQL failed; retrying" in caplog.text)
-            source.send_ticks(create_tick("12:31:00", 1.2), create_tick("12:32:00", 1.3))
+            source.send_ticks(create_tick("12:31:00", 1.02), create_tick("12:32:00", 1.03))
             postgresql.start()
 
             wait_until(lambda: len(list_closes("EUR/USD")) == 3)
 
-    assert list_closes("EUR/USD") == [1.1, 1.2, 1.3]
+    assert list_closes("EUR/USD") == [1.01, 1.02, 1.03]
     assert standby_source.subscriptions == []
 
 
 def test_candles_are_saved_while_redis_is_down(isolated_app, redis):
     with run_feed_thread(isolated_app, QueueQuoteSource()) as source:
         redis.stop()
-        source.send_ticks(create_tick("12:30:00", 1.3, symbol="GBP/USD"))
+        source.send_ticks(create_tick("12:30:00", 1.03, symbol="GBP/USD"))
 
         closes = wait_until(lambda: list_closes("GBP/USD"))
         redis.start()
 
-    assert closes == [1.3]
+    assert closes == [1.03]
 
 
 def test_restarted_redis_is_refilled_without_a_tick(isolated_app, redis):

@@ -1,7 +1,4 @@
 import select
-import subprocess
-import sys
-from contextlib import contextmanager
 
 import pytest
 import sqlalchemy as sa
@@ -9,10 +6,11 @@ import sqlalchemy as sa
 from tests.price_feed.support import (
     QueueQuoteSource,
     add_alert,
-    build_process_variables,
     create_tick,
     get_cached_quote,
+    get_saved_time,
     list_candles,
+    run_feed_command,
     run_feed_thread,
 )
 from tests.support import wait_until
@@ -20,7 +18,7 @@ from tickwire.alerts import monitor
 from tickwire.alerts.models import Alert
 from tickwire.core.database import db
 from tickwire.market.models import Instrument
-from tickwire.price_feed import process
+from tickwire.price_feed import active_feed
 from tickwire.price_feed.lock import LOCK_KEY
 
 SELECT_LOCK_HOLDER = f"""
@@ -33,41 +31,33 @@ def get_lock_holder():
     return db.session.scalar(sa.text(SELECT_LOCK_HOLDER))
 
 
-@contextmanager
-def run_feed_command(environment):
-    variables = build_process_variables(environment)
-    command = [sys.executable, "-m", "flask", "--app=tickwire_dev.entry", "feed", "run"]
-    with subprocess.Popen(command, env=variables, stderr=subprocess.PIPE, bufsize=0) as child:
-        try:
-            yield child
-        finally:
-            child.kill()
-
-
 def test_feed_that_lost_its_lock_writes_nothing(app, monkeypatch):
-    monkeypatch.setattr(process, "FLUSH_SECONDS", 3600)
-    with db.engine.connect() as rival:
+    monkeypatch.setattr(active_feed, "FLUSH_SECONDS", 3600)
+    with db.engine.connect() as other_connection:
         with run_feed_thread(app, QueueQuoteSource()) as source:
             source.send_ticks(create_tick("12:30:00", 1.1))
-            rival.execute(sa.select(sa.func.pg_terminate_backend(get_lock_holder())))
-            rival.execute(sa.select(sa.func.pg_advisory_xact_lock(LOCK_KEY)))
+            other_connection.execute(sa.select(sa.func.pg_terminate_backend(get_lock_holder())))
+            other_connection.execute(sa.select(sa.func.pg_advisory_xact_lock(LOCK_KEY)))
 
         assert (list_candles("M1"), get_cached_quote()) == ([], {})
 
 
 def test_feed_stands_by_when_another_took_its_lock(app, caplog):
-    with run_feed_thread(app, QueueQuoteSource()) as source, db.engine.connect() as rival:
+    with (
+        run_feed_thread(app, QueueQuoteSource()) as source,
+        db.engine.connect() as other_connection,
+    ):
         source.send_ticks()
         terminate = sa.func.pg_terminate_backend(get_lock_holder())
-        rival.execute(sa.select(terminate, sa.func.pg_advisory_xact_lock(LOCK_KEY)))
+        other_connection.execute(sa.select(terminate, sa.func.pg_advisory_xact_lock(LOCK_KEY)))
         wait_until(lambda: "Another feed took the lock" in caplog.text)
-        rival.rollback()
+        other_connection.rollback()
 
         assert wait_until(lambda: len(source.subscriptions) == 2)
 
 
 def test_stopping_saves_the_open_candles(app, monkeypatch):
-    monkeypatch.setattr(process, "SAVE_SECONDS", 3600)
+    monkeypatch.setattr(active_feed, "SAVE_SECONDS", 3600)
 
     with run_feed_thread(app, QueueQuoteSource()) as source:
         source.send_ticks(create_tick("12:30:00", 1.1))
@@ -77,22 +67,25 @@ def test_stopping_saves_the_open_candles(app, monkeypatch):
 
 @pytest.mark.parametrize("is_lock_lost", [False, True])
 def test_stopping_commits_every_batch_of_fired_alerts(app, client, monkeypatch, is_lock_lost):
-    monkeypatch.setattr(process, "FLUSH_SECONDS", 3600)
+    monkeypatch.setattr(active_feed, "FLUSH_SECONDS", 3600)
     monkeypatch.setattr(monitor, "MAX_FIRINGS_PER_COMMIT", 2)
     for _ in range(5):
         add_alert(client.user, "EUR/USD", "above", "1.2")
 
-    with db.engine.connect() as rival, run_feed_thread(app, QueueQuoteSource()) as source:
+    with (
+        db.engine.connect() as other_connection,
+        run_feed_thread(app, QueueQuoteSource()) as source,
+    ):
         source.send_ticks(create_tick("12:30:00", 1.21))
         if is_lock_lost:
-            rival.execute(sa.select(sa.func.pg_terminate_backend(get_lock_holder())))
-            rival.execute(sa.select(sa.func.pg_advisory_xact_lock(LOCK_KEY)))
+            other_connection.execute(sa.select(sa.func.pg_terminate_backend(get_lock_holder())))
+            other_connection.execute(sa.select(sa.func.pg_advisory_xact_lock(LOCK_KEY)))
 
     assert db.session.scalars(sa.select(Alert.active)).all() == [False] * 5
 
 
 def test_changed_catalogue_is_subscribed_without_a_restart(app, monkeypatch):
-    monkeypatch.setattr(process, "RELOAD_SECONDS", 0.1)
+    monkeypatch.setattr(active_feed, "RELOAD_SECONDS", 0.1)
     with run_feed_thread(app, QueueQuoteSource()) as source:
         source.send_ticks()
         values = {
@@ -130,7 +123,7 @@ def test_quotes_flow_while_a_fired_alert_waits_to_commit(app, client):
     assert not alert.active
 
 
-def test_standby_process_takes_over_after_kill_9_and_exits_cleanly_on_sigterm(app, environment):
+def test_standby_process_continues_the_candles_after_sigkill(app, environment):
     with run_feed_command(environment) as first, run_feed_command(environment) as second:
         for child in (first, second):
             assert b"stands by" in child.stderr.readline()
@@ -141,6 +134,15 @@ def test_standby_process_takes_over_after_kill_9_and_exits_cleanly_on_sigterm(ap
         active.kill()
 
         assert b"is active" in standby.stderr.readline()
-        standby.terminate()
-        assert standby.wait() == 0
+        saved_time = get_saved_time()
+        wait_until(lambda: get_saved_time() > saved_time)
     assert list_candles("W1")[0][:2] == first_candle[:2]
+
+
+def test_process_exits_with_status_0_on_sigterm(app, environment):
+    with run_feed_command(environment) as child:
+        wait_until(get_saved_time)
+
+        child.terminate()
+
+        assert child.wait() == 0

@@ -38,7 +38,11 @@ def test_random_walk_continues_from_the_stored_closes_with_consistent_cross_rate
 
     walk = load_random_walk()
 
-    assert [walk.get_bid(each) for each in ("EUR/USD", "USD/JPY", "EUR/JPY")] == [1.25, 100, 125]
+    assert [walk.get_bid(symbol) for symbol in ("EUR/USD", "USD/JPY", "EUR/JPY")] == [
+        1.25,
+        100,
+        125,
+    ]
 
 
 @pytest.mark.parametrize(("symbol", "expected_change"), [("EUR/USD", -0.05), ("USD/JPY", -5)])

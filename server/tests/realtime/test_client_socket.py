@@ -20,14 +20,14 @@ def test_partial_writes_keep_the_byte_order(socket_pair):
 
     for chunk in chunks[:-1]:
         client.sendall(chunk)
-    # Frees room in the kernel's buffer, which the last chunk must not take before the backlog.
+    # Frees space in the kernel's buffer; the last chunk must still follow the backlog.
     first_part = reader.read(5 * CHUNK_BYTES)
     client.sendall(chunks[-1])
 
     assert first_part + reader.read(45 * CHUNK_BYTES) == b"".join(chunks)
 
 
-def test_backlog_past_the_limit_ends_the_stream_without_a_hole(socket_pair):
+def test_backlog_past_the_limit_ends_the_stream_without_a_gap(socket_pair):
     client, reader = socket_pair
     chunks = [bytes([index]) * CHUNK_BYTES for index in range(2 * MAX_BACKLOG_BYTES // CHUNK_BYTES)]
 

@@ -36,7 +36,7 @@ def test_joining_a_quotes_room_sends_its_latest_quote(connect):
     assert socket.receive_published_events() == [("quote", QUOTE)]
 
 
-def test_joining_twice_doubles_no_event(connect):
+def test_joining_twice_duplicates_no_event(connect):
     socket = connect()
     socket.join("news")
     socket.join("news", "news")

@@ -5,7 +5,7 @@ import time_machine
 from tickwire.market.quote_cache import mark_feed_alive
 
 
-def test_status_reports_a_dead_feed_and_a_closed_market(guest):
+def test_weekend_status_without_a_price_feed(guest):
     with time_machine.travel(datetime(2026, 3, 7, 12, tzinfo=UTC), tick=False):
         status = guest.get("/status").json
 
@@ -14,6 +14,7 @@ def test_status_reports_a_dead_feed_and_a_closed_market(guest):
         "feedAlive": False,
         "tradingWeek": False,
         "simulated": False,
+        "unavailableSymbols": [],
     }
 
 

@@ -10,6 +10,7 @@ from tickwire.backoffice.views.account_incidents import AccountIncidentView
 from tickwire.backoffice.views.articles import ArticleView
 from tickwire.backoffice.views.audit_log import AuditLogView
 from tickwire.backoffice.views.base import Console, ConsoleView
+from tickwire.backoffice.views.candles import CandleView
 from tickwire.backoffice.views.clients import ClientView
 from tickwire.backoffice.views.documents import DocumentQueueView
 from tickwire.backoffice.views.events import EventView
@@ -27,7 +28,7 @@ VIEWS_BY_CATEGORY: dict[str, list[type[ConsoleView]]] = {
         funds.IncidentQueueView,
         AccountIncidentView,
     ],
-    "Publishing": [ArticleView, EventView, SeminarView, FeedStatusView],
+    "Publishing": [ArticleView, EventView, CandleView, SeminarView, FeedStatusView],
     "Records": [ClientView, AuditLogView],
 }
 

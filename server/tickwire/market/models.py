@@ -20,7 +20,7 @@ class InstrumentGroup(StrEnum):
 
 
 class Instrument(Model):
-    """An instrument that leaves the catalogue becomes inactive and keeps its history."""
+    """A symbol of the catalogue. One that is removed becomes inactive and keeps its history."""
 
     __tablename__ = "instruments"
 
@@ -67,7 +67,11 @@ class MinuteSpread(Model):
 
 
 class LastQuote(Model):
-    """The last tick of a symbol, from which the feed refills an emptied Redis."""
+    """The last tick of a symbol, from which the feed refills an emptied Redis.
+
+    The optional columns describe the tick's minute while it is open. Until it ends, the stored
+    candles that contain `ts` lack `high`, `low` and the close `bid`: `list_latest_candles` adds them.
+    """
 
     __tablename__ = "last_quotes"
 
@@ -75,3 +79,7 @@ class LastQuote(Model):
     bid: Mapped[float]
     ask: Mapped[float]
     ts: Mapped[datetime]
+    mean_spread: Mapped[float | None]
+    peak_spread: Mapped[float | None]
+    high: Mapped[float | None]
+    low: Mapped[float | None]

@@ -25,7 +25,9 @@ class Quote(TypedDict):
 
 def store_quotes(quotes: Sequence[Quote]) -> None:
     if quotes:
-        get_redis().hset(QUOTES_KEY, mapping={each["symbol"]: encode_json(each) for each in quotes})
+        get_redis().hset(
+            QUOTES_KEY, mapping={quote["symbol"]: encode_json(quote) for quote in quotes}
+        )
 
 
 def get_quotes(symbols: Sequence[str]) -> list[Quote]:
@@ -36,6 +38,6 @@ def get_quotes(symbols: Sequence[str]) -> list[Quote]:
     return [orjson.loads(encoded) for encoded in encoded_quotes if encoded]
 
 
-def mark_feed_alive(*, simulated: bool) -> None:
-    status = encode_json({"simulated": simulated})
+def mark_feed_alive(*, simulated: bool, unavailable_symbols: Sequence[str] = ()) -> None:
+    status = encode_json({"simulated": simulated, "unavailableSymbols": unavailable_symbols})
     get_redis().set(FEED_ALIVE_KEY, status, ex=FEED_ALIVE_TTL_SECONDS)

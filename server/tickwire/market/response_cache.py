@@ -6,7 +6,7 @@ from concurrent.futures import Future
 
 
 class ResponseCache:
-    """All entries expire together, so none is older than `lifetime_seconds`."""
+    """Caches bodies by key. All expire together, so none is older than `lifetime_seconds`."""
 
     def __init__(self, lifetime_seconds: float, max_entry_count: int) -> None:
         self._lifetime_seconds = lifetime_seconds
@@ -18,14 +18,19 @@ class ResponseCache:
         self._expires_at = time.monotonic() + self._lifetime_seconds
 
     def get_body(self, key: Hashable, build_body: Callable[[], bytes]) -> bytes:
-        """Concurrent callers with the same `key` share one `build_body` call and its outcome."""
+        """Return the cached body of `key`, or build it. Concurrent callers share one build.
+
+        Its error reaches those callers, and is not cached.
+        """
         if time.monotonic() >= self._expires_at or len(self._entries) >= self._max_entry_count:
             self.clear()
         new_entry: Future[bytes] = Future()
-        entry = self._entries.setdefault(key, new_entry)
+        entries = self._entries
+        entry = entries.setdefault(key, new_entry)
         if entry is new_entry:
             try:
                 entry.set_result(build_body())
             except BaseException as error:
+                del entries[key]
                 entry.set_exception(error)
         return entry.result()

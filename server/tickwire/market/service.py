@@ -1,17 +1,18 @@
 """Reads quotes and candles for the API.
 
-Candles are the hottest read, so their JSON skips the ORM and the schemas,
+Candles are the most frequent read, so their JSON skips the ORM and the schemas,
 and requests for the same chart share one query.
 """
 
 from collections.abc import Collection
-from datetime import datetime
+from datetime import UTC, datetime
 from functools import partial
 
 import orjson
 
 from tickwire.core.api.json import encode_json
-from tickwire.market.candles import fetch_candle_values, list_latest_candles
+from tickwire.core.database import get_utc_now
+from tickwire.market.candles import CandleValues, fetch_candle_values, list_latest_candles
 from tickwire.market.instruments import get_instrument, list_symbols
 from tickwire.market.quote_cache import Quote, get_quotes
 from tickwire.market.response_cache import ResponseCache
@@ -27,11 +28,21 @@ def list_quotes(symbols: Collection[str]) -> list[Quote]:
     return get_quotes([symbol for symbol in list_symbols() if not symbols or symbol in symbols])
 
 
+def add_open_minute(symbol: str, frame: Frame, values: CandleValues) -> CandleValues:
+    """Return `values` with the open minute's bids, if they are those of the newest candle."""
+    for candle in list_latest_candles([symbol], [frame]):
+        if candle.t.astimezone(UTC).replace(tzinfo=None) == values[0]:
+            return values[0], candle.o, candle.h, candle.l, candle.c
+    return values
+
+
 def build_candle_page(symbol: str, frame: Frame, before: datetime | None, limit: int) -> bytes:
     rows = fetch_candle_values(symbol, frame, before, limit + 1)
     if not rows:
         # Refuses a symbol that is not in the catalogue.
         get_instrument(symbol)
+    elif before is None or before > get_utc_now():
+        rows[0] = add_open_minute(symbol, frame, rows[0])
     frame_name = frame.value
     items = [
         {"symbol": symbol, "frame": frame_name, "t": t, "o": o, "h": high, "l": low, "c": c}

@@ -1,4 +1,4 @@
-"""One instrument's open candles, spread and last tick, in memory."""
+"""One instrument's open candles and last tick, in memory."""
 
 import math
 from collections.abc import Sequence
@@ -8,7 +8,8 @@ from datetime import UTC, datetime
 from tickwire.gateways.quote_source import RejectionCause, Tick
 from tickwire.market.candles import CandleRow
 from tickwire.market.quote_cache import Quote
-from tickwire.market.trading_clock import FRAME_DURATIONS, Frame, get_candle_start, is_trading_week
+from tickwire.market.trading_clock import Frame, get_candle_start, is_trading_week
+from tickwire.price_feed.open_minute import MinuteUpdate, OpenMinute
 from tickwire.realtime.bus import RoomEvent, get_quotes_room
 
 DISTANT_PAST = datetime(2000, 1, 1, tzinfo=UTC)
@@ -28,45 +29,34 @@ class LiveCandle:
         return CandleRow(self.symbol, self.frame, self.t, self.o, self.h, self.l, self.c)
 
 
-@dataclass(slots=True)
-class LiveSpread:
-    symbol: str
-    t: datetime
-    total: float = 0
-    peak: float = 0
-    tick_count: int = 0
-
-
 class LiveInstrument:
-    def __init__(self, symbol: str) -> None:
+    def __init__(self, symbol: str, last_tick: Tick | None) -> None:
         self.symbol = symbol
-        self.last_tick: Tick | None = None
-        self.unsaved_candles: list[LiveCandle] = []
-        self.unsaved_spreads: list[LiveSpread] = []
+        self.last_tick = last_tick
+        self.held_tick: Tick | None = None
+        """A jump from `last_tick` that awaits confirmation."""
         self._open_candles: dict[Frame, LiveCandle] = {}
-        self._spread = LiveSpread(symbol, DISTANT_PAST)
+        self._minute: OpenMinute | None = None
+        self._ended_updates: list[MinuteUpdate] = []
         self._previous_close: float | None = None
-        self._earliest_tick_time = DISTANT_PAST
-        self._minute_end = DISTANT_PAST
+        self._earliest_tick_time = last_tick.time if last_tick else DISTANT_PAST
         self._unpublished_candles: dict[tuple[Frame, datetime], LiveCandle] = {}
         self._has_unpublished_tick = False
 
-    def restore_state(self, candles: Sequence[CandleRow], last_tick: Tick | None) -> None:
-        """Adopt the stored state, which must include every tick applied so far.
+    def restore_candles(self, rows: Sequence[CandleRow]) -> None:
+        """Adopt `rows`, the newest two stored candles of each frame, oldest first.
 
-        `candles` are the newest two of each frame, oldest first.
+        They must include every popped update. An import or a correction may have changed them.
         """
-        self._open_candles |= {row.frame: LiveCandle(*row) for row in candles}
-        self._minute_end = DISTANT_PAST
-        self.last_tick = last_tick
-        known_times = [row.t for row in candles] + ([last_tick.time] if last_tick else [])
-        self._earliest_tick_time = max(known_times, default=DISTANT_PAST)
-        daily_closes = [row.c for row in candles if row.frame is Frame.D1]
-        if len(daily_closes) > 1:
-            self._previous_close = daily_closes[-2]
+        if self._ended_updates:
+            return
+        for row in {row.frame: row for row in rows}.values():
+            self._restore_candle(row)
+        daily_rows = [row for row in rows if row.frame is Frame.D1]
+        if closes := [row.c for row in daily_rows if row.t < self._open_candles[Frame.D1].t]:
+            self._previous_close = closes[-1]
 
     def find_rejection_cause(self, tick: Tick) -> RejectionCause | None:
-        """The size of a move is never a cause: a spike cannot be told from a real jump."""
         if not (math.isfinite(tick.bid) and math.isfinite(tick.ask)):
             return RejectionCause.MALFORMED
         if tick.bid <= 0 or tick.ask <= 0:
@@ -78,17 +68,23 @@ class LiveInstrument:
         return None
 
     def is_closing_price_repeat(self, tick: Tick) -> bool:
-        """A venue answers a weekend subscription with Friday's prices and the current time."""
+        """Return whether `tick` repeats Friday's prices, as a weekend subscription's reply does."""
         return (
-            tick.time >= self._minute_end
+            (self._minute is None or tick.time >= self._minute.end)
             and self.last_tick is not None
             and (tick.bid, tick.ask) == (self.last_tick.bid, self.last_tick.ask)
             and not is_trading_week(tick.time)
         )
 
+    def hold_tick(self, tick: Tick) -> None:
+        self.held_tick = tick
+        self._earliest_tick_time = tick.time
+
     def apply_tick(self, tick: Tick) -> None:
-        if tick.time >= self._minute_end:
-            self._start_minute(tick)
+        minute = self._minute
+        if minute is None or tick.time >= minute.end:
+            minute = self._start_minute(tick)
+        minute.add_tick(tick)
         bid = tick.bid
         for candle in self._open_candles.values():
             candle.c = bid
@@ -96,20 +92,12 @@ class LiveInstrument:
                 candle.h = max(candle.h, bid)
                 candle.l = min(candle.l, bid)
                 self._mark_unpublished(candle)
-        spread = tick.ask - bid
-        self._spread.total += spread
-        self._spread.peak = max(self._spread.peak, spread)
-        self._spread.tick_count += 1
-        if not self.unsaved_candles:
-            self.unsaved_candles.extend(self._open_candles.values())
-        if not self.unsaved_spreads:
-            self.unsaved_spreads.append(self._spread)
         self.last_tick = tick
         self._earliest_tick_time = tick.time
         self._has_unpublished_tick = True
 
     def get_quote(self) -> Quote | None:
-        """Until a previous day is stored, the change is measured from the day's open."""
+        """Return the last tick, with its change from the previous close or else the day's open."""
         if self.last_tick is None:
             return None
         _, time, bid, ask = self.last_tick
@@ -124,32 +112,48 @@ class LiveInstrument:
         )
 
     def pop_events(self) -> list[RoomEvent]:
-        """Return the changed candles, then the quote; nothing if no tick arrived."""
-        if not self._has_unpublished_tick:
-            return []
+        """Return the changed candles, and then the quote if a tick arrived."""
         room = get_quotes_room(self.symbol)
         events = [
             RoomEvent(room, "candle", candle.get_row()._asdict())
             for candle in self._unpublished_candles.values()
         ]
+        if self._has_unpublished_tick:
+            events.append(RoomEvent(room, "quote", self.get_quote()))
         self._unpublished_candles.clear()
         self._has_unpublished_tick = False
-        return [*events, RoomEvent(room, "quote", self.get_quote())]
+        return events
 
-    def mark_saved(self) -> None:
-        self.unsaved_candles.clear()
-        self.unsaved_spreads.clear()
+    def pop_updates(self, now: datetime | None) -> list[MinuteUpdate]:
+        """Return what is unsaved. The open minute is final if it ended by `now`, or without it."""
+        updates, self._ended_updates = self._ended_updates, []
+        if self._minute:
+            updates += self._minute.pop_updates(is_final=now is None or now >= self._minute.end)
+        return updates
 
-    def _start_minute(self, tick: Tick) -> None:
+    def _restore_candle(self, row: CandleRow) -> None:
+        live_candle, minute = self._open_candles.get(row.frame), self._minute
+        candle = LiveCandle(*row)
+        if live_candle is None or live_candle.t < row.t:
+            self._open_candles[row.frame] = candle
+            self._earliest_tick_time = max(self._earliest_tick_time, row.t)
+        elif live_candle.t == row.t:
+            if minute and minute.needs_final_update:
+                candle.h, candle.l = max(row.h, minute.high), min(row.l, minute.low)
+                candle.c = live_candle.c
+            if candle != live_candle:
+                self._open_candles[row.frame] = candle
+                self._mark_unpublished(candle)
+
+    def _start_minute(self, tick: Tick) -> OpenMinute:
         for frame in Frame:
             start = get_candle_start(tick.time, frame)
             if frame not in self._open_candles or self._open_candles[frame].t != start:
                 self._open_candle(frame, start, tick.bid)
-        minute_start = self._open_candles[Frame.M1].t
-        self._minute_end = minute_start + FRAME_DURATIONS[Frame.M1]
-        if self._spread.t != minute_start:
-            self._spread = LiveSpread(self.symbol, minute_start)
-            self.unsaved_spreads.append(self._spread)
+        if self._minute:
+            self._ended_updates += self._minute.pop_updates(is_final=True)
+        self._minute = OpenMinute(self._open_candles[Frame.M1].t, tick)
+        return self._minute
 
     def _open_candle(self, frame: Frame, start: datetime, bid: float) -> None:
         if closed_candle := self._open_candles.get(frame):
@@ -158,8 +162,6 @@ class LiveInstrument:
                 self._previous_close = closed_candle.c
         candle = self._open_candles[frame] = LiveCandle(self.symbol, frame, start, *[bid] * 4)
         self._mark_unpublished(candle)
-        if self.unsaved_candles:
-            self.unsaved_candles.append(candle)
 
     def _mark_unpublished(self, candle: LiveCandle) -> None:
         self._unpublished_candles[candle.frame, candle.t] = candle

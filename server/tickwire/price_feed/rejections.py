@@ -1,4 +1,4 @@
-"""Counts and logs the ticks that the feed refuses."""
+"""Counts and logs the ticks that the feed rejects."""
 
 import logging
 from collections import Counter

@@ -34,7 +34,7 @@ def get_user_room(user_id: uuid.UUID) -> str:
 
 
 def get_channel_name(redis: Redis, topic: str) -> str:
-    """Pub/sub channels are shared by all databases of a Redis server, unlike keys."""
+    """Return a name with the database number, since Redis shares channels among databases."""
     return f"tickwire:{redis.get_connection_kwargs().get('db', 0)}:{topic}"
 
 
@@ -42,7 +42,7 @@ def publish_events(events: Sequence[RoomEvent]) -> None:
     """Publish one batch. Delivery is best effort: the app refetches after a gap."""
     redis = get_redis()
     try:
-        redis.publish(get_channel_name(redis, "events"), encode_json([list(e) for e in events]))
+        redis.publish(get_channel_name(redis, "events"), encode_json(list(map(list, events))))
     except RedisError:
         logger.warning("Redis is unavailable; %d socket events were dropped.", len(events))
 
@@ -52,7 +52,7 @@ def publish_after_commit(events: Sequence[RoomEvent]) -> None:
 
 
 def create_user_change(user_id: uuid.UUID, resource: str) -> RoomEvent:
-    """The event that makes the user's open apps refetch `resource`, such as "alerts"."""
+    """Return the event that makes the user's open apps refetch `resource`, such as "alerts"."""
     return RoomEvent(get_user_room(user_id), "changed", {"resource": resource})
 
 

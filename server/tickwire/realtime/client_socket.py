@@ -9,7 +9,7 @@ import gevent
 
 logger = logging.getLogger(__name__)
 
-# Left to itself, the kernel buffers megabytes for each client that stops reading.
+# Without SO_SNDBUF, the kernel buffers megabytes for each client that stops reading.
 SEND_BUFFER_BYTES = 64 * 1024
 MAX_BACKLOG_BYTES = 1024 * 1024
 MAX_INPUT_BYTES = 64 * 1024

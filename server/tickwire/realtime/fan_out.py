@@ -27,7 +27,7 @@ def encode_frame(event_name: str, payload: Any) -> bytes:
 
 
 class FanOut:
-    """No method yields to another greenlet, so membership cannot change during a delivery."""
+    """Tracks room membership. No method yields, so it cannot change during a delivery."""
 
     def __init__(self) -> None:
         self._clients_by_room: dict[str, set[ClientSocket]] = {}
@@ -53,7 +53,7 @@ class FanOut:
         self._rooms_by_client.pop(client, None)
 
     def deliver_events(self, events: Iterable[RoomEvent]) -> None:
-        """The events of one room keep their order."""
+        """Write `events` to the members of their rooms, keeping the order within each room."""
         frames_by_room: defaultdict[str, bytes] = defaultdict(bytes)
         for room, event_name, payload in events:
             if room in self._clients_by_room:

@@ -28,7 +28,7 @@ MAX_PAUSE_SECONDS = 0.1
 
 
 def receive_events(subscription: PubSub) -> list[RoomEvent]:
-    """Wait for a batch, and merge it with those that have piled up behind it.
+    """Wait for a batch, and merge it with those queued behind it.
 
     Raises RedisError if the connection is lost, even if TCP has not noticed.
     """
@@ -39,7 +39,9 @@ def receive_events(subscription: PubSub) -> list[RoomEvent]:
     if message is None:
         raise RedisError(f"No reply to PING within {SILENCE_TIMEOUT_SECONDS} s.")
     messages = [message, *islice(iter(subscription.get_message, None), MAX_MERGED_BATCHES - 1)]
-    batches = [orjson.loads(each["data"]) for each in messages if each["type"] == "message"]
+    batches = [
+        orjson.loads(message["data"]) for message in messages if message["type"] == "message"
+    ]
     return [RoomEvent(*event) for batch in batches for event in batch]
 
 
@@ -51,12 +53,12 @@ class Relay:
         self._has_subscribed = Event()
 
     def start_once(self) -> None:
-        """Called for each client, so that a process that serves none runs no loop."""
+        """Start the loops at the first call, so that a process without clients runs none."""
         if not self._is_started:
             self._is_started = True
             gevent.spawn(self._repeat_forever, self._relay_bus, RETRY_DELAY_SECONDS)
             gevent.spawn(self._repeat_forever, self._broadcast_status, STATUS_INTERVAL_SECONDS)
-        # In a reconnect storm, gevent's `wait` on an event that was just set can hang for ever.
+        # In a reconnect storm, gevent's `wait` on a newly set event can block indefinitely.
         if not self._has_subscribed.is_set():
             self._has_subscribed.wait(RETRY_DELAY_SECONDS)
 
@@ -80,8 +82,8 @@ class Relay:
                 self._has_subscribed.set()
                 started_at = time.monotonic()
                 self._fan_out.deliver_events(events)
-                # A handshake or request needs many turns of the event loop. Without a pause,
-                # an overloaded process would make a whole delivery between each two of them.
+                # A handshake or request needs many event loop iterations. Without a pause,
+                # an overloaded process would run a whole delivery between consecutive ones.
                 gevent.sleep(min(time.monotonic() - started_at, MAX_PAUSE_SECONDS))
 
     def _broadcast_status(self) -> None:

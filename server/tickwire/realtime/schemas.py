@@ -12,6 +12,9 @@ class StatusSchema(ApiSchema):
     feed_alive = fields.Boolean(required=True, attribute="feedAlive")
     trading_week = fields.Boolean(required=True, attribute="tradingWeek")
     simulated = fields.Boolean(required=True)
+    unavailable_symbols = fields.List(
+        fields.String(), required=True, attribute="unavailableSymbols"
+    )
 
 
 class RoomsSchema(ApiSchema):

@@ -2,7 +2,6 @@
 
 import logging
 from collections.abc import Iterable
-from contextlib import closing
 from typing import Any, cast
 
 from flask import Flask, request
@@ -13,7 +12,7 @@ from sqlalchemy.exc import SQLAlchemyError
 
 from tickwire.auth.service import resume_session
 from tickwire.core.api.errors import render_refusal
-from tickwire.core.database import db
+from tickwire.core.database import atomic
 from tickwire.core.errors import RefusalError
 from tickwire.market.quote_cache import get_quotes
 from tickwire.realtime.bus import QUOTES_ROOM_PREFIX, get_user_room
@@ -39,7 +38,7 @@ def get_client() -> ClientSocket:
 def get_private_rooms(auth: object) -> set[str]:
     token = auth.get("token") if isinstance(auth, dict) else None
     # When thousands reconnect at once, none may keep a connection while it waits for Redis.
-    with closing(db.session):
+    with atomic():
         session = resume_session(token) if isinstance(token, str) else None
     return {get_user_room(session.user_id)} if session else set()
 
@@ -66,7 +65,7 @@ def send_latest_quotes(client: ClientSocket, rooms: Iterable[str]) -> None:
 
 
 class EventHandlers:
-    """The value that a handler returns is the event's acknowledgement."""
+    """Handles client events. A handler's return value is the acknowledgement."""
 
     def __init__(self, app: Flask) -> None:
         self._fan_out = FanOut()
@@ -123,7 +122,7 @@ def init_realtime(app: Flask) -> None:
         async_handlers=False,
         # Sends the handshake's reply before the first event.
         always_connect=True,
-        # Tokens are never cookies, so another origin has no credentials to borrow.
+        # Tokens are never cookies, so another origin cannot send a user's credentials.
         cors_allowed_origins="*",
         max_http_buffer_size=MAX_MESSAGE_BYTES,
         json=app.json,

@@ -1,7 +1,7 @@
 """What a client needs to tell stale prices from a closed market."""
 
 from datetime import datetime
-from typing import TypedDict, cast
+from typing import Any, TypedDict, cast
 
 import orjson
 from redis import RedisError
@@ -19,15 +19,16 @@ class Status(TypedDict):
     feedAlive: bool
     tradingWeek: bool
     simulated: bool
+    unavailableSymbols: list[str]
 
 
-def get_feed_state() -> dict[str, bool] | None:
-    """Return None while the feed is down, or Redis, which carries its quotes."""
+def get_feed_state() -> dict[str, Any]:
+    """Return what `mark_feed_alive` stored, or nothing while the price feed or Redis is down."""
     try:
         encoded_state = cast(bytes | None, get_redis().get(FEED_ALIVE_KEY))
     except RedisError:
-        return None
-    return orjson.loads(encoded_state) if encoded_state else None
+        return {}
+    return orjson.loads(encoded_state) if encoded_state else {}
 
 
 def get_status() -> Status:
@@ -35,7 +36,8 @@ def get_status() -> Status:
     now = get_utc_now()
     return Status(
         serverTime=now,
-        feedAlive=feed_state is not None,
+        feedAlive=bool(feed_state),
         tradingWeek=is_trading_week(now),
-        simulated=feed_state is not None and feed_state["simulated"],
+        simulated=feed_state.get("simulated", False),
+        unavailableSymbols=feed_state.get("unavailableSymbols", []),
     )

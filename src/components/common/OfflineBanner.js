@@ -5,15 +5,15 @@ import { View } from 'react-native';
 
 import { useNow } from '../../hooks/common/useClock';
 import { useIsOffline } from '../../hooks/common/useConnection';
+import { useShownDataTime } from '../../hooks/common/useShownData';
 import { formatDate } from '../../i18n/dates';
-import { useConnectionStore } from '../../stores/connectionStore';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
 function OfflineMessage() {
   const { t } = useTranslation();
   const now = useNow();
-  const updatedAt = useConnectionStore((state) => state.updatedAt);
+  const updatedAt = useShownDataTime();
   const time =
     updatedAt && formatDate(updatedAt, isSameDay(updatedAt, now) ? 'time' : 'dayMonthTime');
   return (

@@ -9,14 +9,14 @@ function useMarketStatus(symbol) {
   const quote = useQuote(symbol);
   const isQuiet = useIsQuoteOld(quote) || !quote;
   const isOffline = useIsOffline();
-  return useConnectionStore(({ isTradingWeek, isFeedAlive, isSimulated }) => {
+  return useConnectionStore(({ isTradingWeek, isFeedAlive, isSimulated, unavailableSymbols }) => {
     if (!isOffline && isQuiet && !isTradingWeek) return 'closed';
-    if (!isOffline && !isFeedAlive) return 'delayed';
+    if (!isOffline && (!isFeedAlive || unavailableSymbols.includes(symbol))) return 'delayed';
     return isSimulated ? 'simulated' : null;
   });
 }
 
-/** Says when prices are not a live market's, judged by the quotes of `symbol`. */
+/** Shows when prices are not a live market's, judged by the quotes of `symbol`. */
 export function MarketStatus({ symbol }) {
   const { t } = useTranslation();
   const status = useMarketStatus(symbol);

@@ -11,6 +11,10 @@ import { queryClient, refetchUserResources } from '../cache/queryClient';
 import { addSocketListener, getSocket } from './socket';
 
 const SNAPSHOT_INTERVAL_MS = 15_000;
+// The server sends a status every 5 s; Socket.IO's own timeout takes up to 45 s.
+const STATUS_TIMEOUT_MS = 12_000;
+
+let statusTimer;
 
 // NetInfo's reachability probe calls a third party; the socket already shows reachability.
 NetInfo.configure({ reachabilityShouldRun: () => false });
@@ -26,7 +30,18 @@ function handleConnect() {
   if (hasMissedEvents) queryClient.invalidateQueries();
 }
 
+function reconnectSocket() {
+  getSocket().disconnect();
+  updateSocket();
+}
+
+function handleStatusTimeout() {
+  useConnectionStore.setState({ isUnreachable: true });
+  reconnectSocket();
+}
+
 function handleDisconnect() {
+  clearTimeout(statusTimer);
   useConnectionStore.setState({ isConnected: false, hasMissedEvents: true });
   saveMarketSnapshot();
 }
@@ -35,14 +50,17 @@ function handleConnectError() {
   useConnectionStore.setState({ isUnreachable: true, hasMissedEvents: true });
 }
 
-function handleStatus({ serverTime, feedAlive, tradingWeek, simulated }) {
+function handleStatus({ serverTime, feedAlive, tradingWeek, simulated, unavailableSymbols = [] }) {
+  clearTimeout(statusTimer);
+  statusTimer = setTimeout(handleStatusTimeout, STATUS_TIMEOUT_MS);
   setServerTime(Date.parse(serverTime));
-  // Events may have been lost while the feed, or the Redis that carries it, was down.
+  // Events may have been lost while the price feed, or the Redis that carries it, was down.
   if (feedAlive && !useConnectionStore.getState().isFeedAlive) queryClient.invalidateQueries();
   useConnectionStore.setState({
     isFeedAlive: feedAlive,
     isTradingWeek: tradingWeek,
     isSimulated: simulated,
+    unavailableSymbols,
     updatedAt: Date.parse(serverTime),
   });
 }
@@ -54,11 +72,9 @@ function handleNetworkChange({ isConnected }) {
   updateSocket();
 }
 
-/** The handshake carries the token, so a new token needs a new connection. */
+/** Reconnects when the token changes, because only the handshake carries it. */
 function handleSessionChange(session, previousSession) {
-  if (session.token === previousSession.token) return;
-  getSocket().disconnect();
-  updateSocket();
+  if (session.token !== previousSession.token) reconnectSocket();
 }
 
 /** Starts the connection and the clock, and returns the function that stops them. */
@@ -68,6 +84,7 @@ export function startConnection() {
   const cleanups = [
     () => getSocket().disconnect(),
     () => clearInterval(snapshotTimer),
+    () => clearTimeout(statusTimer),
     () => appStateSubscription.remove(),
     startClock(),
     addSocketListener('connect', handleConnect),

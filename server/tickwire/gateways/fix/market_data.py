@@ -92,7 +92,9 @@ class MarketDataReader:
         """Whether a book is built from changes, so that a lost message invalidates it."""
         self._use_entry_time = use_entry_time
         self._books = {item.provider_symbol: OrderBook(item.symbol) for item in subscriptions}
-        self._names_by_request_id = {item.request_id: item.provider_symbol for item in subscriptions}
+        self._names_by_request_id = {
+            item.request_id: item.provider_symbol for item in subscriptions
+        }
         self._ticks: list[Tick] = []
         self._rejections: list[Rejection] = []
 
@@ -127,7 +129,11 @@ class MarketDataReader:
         entries = [entry for entry in entries if entry[Tag.MD_ENTRY_TYPE] in (BID, OFFER)]
         time = self._get_time(header, entries)
         levels = [
-            (entry[Tag.MD_ENTRY_TYPE], entry.get(Tag.MD_ENTRY_ID), parse_price(entry[Tag.MD_ENTRY_PX]))
+            (
+                entry[Tag.MD_ENTRY_TYPE],
+                entry.get(Tag.MD_ENTRY_ID),
+                parse_price(entry[Tag.MD_ENTRY_PX]),
+            )
             for entry in entries
             if not is_closed(entry)
         ]

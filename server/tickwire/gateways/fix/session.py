@@ -50,7 +50,8 @@ class FixSession:
         self._splitter = FrameSplitter()
         self._subscriptions = Subscriptions(provider_symbols, settings.fix_requests_per_second)
         self._reader = MarketDataReader(
-            self._subscriptions.by_request_id.values(), use_entry_time=settings.fix_tick_time == "entry"
+            self._subscriptions.by_request_id.values(),
+            use_entry_time=settings.fix_tick_time == "entry",
         )
         self._output = bytearray()
         self._next_outgoing_number = 1

@@ -75,7 +75,7 @@ class Subscriptions:
                 self._due_times[item.symbol] = now + item.retry_seconds
 
     def repeat_requests(self, first_number: int, now: float) -> None:
-        """Schedule the unanswered requests from MsgSeqNum `first_number`, which the venue missed."""
+        """Schedule the unanswered requests that the venue missed, from `first_number` on."""
         for item in self._list_unanswered_requests():
             if (item.sequence_number or 0) >= first_number:
                 self._due_times.setdefault(item.symbol, now)
