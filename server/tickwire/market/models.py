@@ -70,7 +70,7 @@ class LastQuote(Model):
     """The last tick of a symbol, from which the feed refills an emptied Redis.
 
     The optional columns describe the tick's minute while it is open. Until it ends, the stored
-    candles that contain `ts` lack `high`, `low` and the close `bid`: `list_latest_candles` adds them.
+    candles that contain `ts` lack `high`, `low` and `bid`, which `list_latest_candles` adds.
     """
 
     __tablename__ = "last_quotes"
