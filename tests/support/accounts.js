@@ -14,6 +14,7 @@ export const LIVE_ACCOUNT = {
   freeMargin: '100.00',
   reservedAmount: '0.00',
   availableBalance: '100.00',
+  closingWithdrawalId: null,
 };
 
 const ACCOUNT_OPTIONS = {

@@ -12,8 +12,8 @@ export default function StrategyScreen() {
   return (
     <Screen title={t('strategies.detailTitle')}>
       <StrategyGate query={query}>
-        {({ strategy, follow }) => (
-          <StrategyDetail strategy={strategy} follow={follow} onRefresh={query.refetch} />
+        {({ strategy, follows }) => (
+          <StrategyDetail strategy={strategy} follows={follows} onRefresh={query.refetch} />
         )}
       </StrategyGate>
     </Screen>

@@ -13,6 +13,7 @@ import { Figure } from '../common/Figure';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
 import { AccountStatusPill, AccountTypePill } from './AccountPills';
+import { BalanceNotice } from './BalanceNotice';
 
 export function AccountHeading({ account }) {
   return (
@@ -26,7 +27,7 @@ export function AccountHeading({ account }) {
   );
 }
 
-function WalletCard({ account }) {
+function FundableAccountCard({ account }) {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
   const openFunds = (kind) =>
@@ -42,6 +43,7 @@ function WalletCard({ account }) {
           })}
         </Text>
       </View>
+      <BalanceNotice account={account} />
       <View className="flex-row gap-2">
         <Button
           icon={ArrowDownToLine}
@@ -63,10 +65,10 @@ function WalletCard({ account }) {
   );
 }
 
-/** An active live account is a wallet; any other opens its platform details. */
+/** An active live account has Deposit and Withdraw; any other links to Platforms. */
 export function AccountCard({ account }) {
   const { t } = useTranslation();
-  if (isFundable(account)) return <WalletCard account={account} />;
+  if (isFundable(account)) return <FundableAccountCard account={account} />;
   return (
     <Touchable
       onPress={() => router.push('/platforms')}

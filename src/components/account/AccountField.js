@@ -2,6 +2,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { i18n } from '../../i18n';
 import { formatMoney, isolateLeftToRight } from '../../i18n/numbers';
 import { describeAccount } from '../../utils/account/accounts';
 import { Card } from '../common/Card';
@@ -10,10 +11,14 @@ import { OptionSheet } from '../common/OptionSheet';
 import { AccountTypePill } from './AccountPills';
 
 function createOption(account) {
+  const description = isolateLeftToRight(describeAccount(account));
   return {
     value: account.id,
     label: isolateLeftToRight(formatMoney(account.balance, account.currency)),
-    subtitle: isolateLeftToRight(describeAccount(account)),
+    subtitle:
+      account.status === 'active'
+        ? description
+        : `${description} · ${i18n.t(`accounts.statuses.${account.status}`)}`,
     leading: <AccountTypePill account={account} />,
   };
 }

@@ -5,7 +5,7 @@ import { useAccountOptions } from '../../hooks/account/useAccounts';
 import { QueryBoundary } from '../common/QueryBoundary';
 import { SignInGate } from '../common/SignInGate';
 
-/** Requires a signed-in user, and hands the broker's account options to the `children` function. */
+/** Requires a signed-in user, and passes the broker's account options to the `children` function. */
 export function AccountGate({ children }) {
   const { t } = useTranslation();
   const query = useAccountOptions();

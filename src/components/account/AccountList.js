@@ -23,10 +23,10 @@ const skeleton = (
 
 function OpenAccounts({ accounts }) {
   const { t } = useTranslation();
-  const walletsFirst = [...accounts].sort((a, b) => isFundable(b) - isFundable(a));
+  const sortedAccounts = [...accounts].sort((a, b) => isFundable(b) - isFundable(a));
   return (
     <>
-      {walletsFirst.map((account) => (
+      {sortedAccounts.map((account) => (
         <AccountCard key={account.id} account={account} />
       ))}
       {accounts.length === 0 && (

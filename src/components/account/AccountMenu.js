@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ListCard } from '../common/Card';
 import { ListRow } from '../common/ListRow';
+import { HelpRow } from '../settings/HelpRow';
 import { VerificationPill } from '../verification/VerificationPill';
 
 export function AccountMenu() {
@@ -29,6 +30,7 @@ export function AccountMenu() {
       {rows.map(({ path, ...row }) => (
         <ListRow key={path} {...row} onPress={() => router.push(path)} />
       ))}
+      <HelpRow />
     </ListCard>
   );
 }

@@ -2,7 +2,12 @@ import { useTranslation } from 'react-i18next';
 
 import { Pill } from '../common/Pill';
 
-const STATUS_TINTS = { pending: 'accent', active: 'positive', closed: 'neutral' };
+const STATUS_TINTS = {
+  pending: 'accent',
+  active: 'positive',
+  closing: 'accent',
+  closed: 'neutral',
+};
 
 export function AccountTypePill({ account }) {
   const { t } = useTranslation();
@@ -16,7 +21,7 @@ export function AccountTypePill({ account }) {
 
 export function AccountStatusPill({ account }) {
   const { t } = useTranslation();
-  return (
-    <Pill label={t(`accounts.statuses.${account.status}`)} tint={STATUS_TINTS[account.status]} />
-  );
+  const status =
+    account.status === 'active' && account.closingWithdrawalId ? 'closing' : account.status;
+  return <Pill label={t(`accounts.statuses.${status}`)} tint={STATUS_TINTS[status]} />;
 }

@@ -46,7 +46,7 @@ export function OpenAccountForm({ type, options }) {
     goBack();
   }
 
-  function submit() {
+  function submitAccount() {
     const startingBalance = isDemo ? form.numbers.amount.toFixed(2) : undefined;
     mutation.mutate(
       { type, platform, currency, leverage, startingBalance },
@@ -62,7 +62,7 @@ export function OpenAccountForm({ type, options }) {
         label={t(`openAccount.submit.${type}`)}
         loading={mutation.isPending}
         disabled={isOffline || !form.numbers || mutation.isBlocked}
-        onPress={submit}
+        onPress={submitAccount}
       />
     </>
   );

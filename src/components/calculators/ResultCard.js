@@ -10,7 +10,7 @@ import { Text } from '../common/Text';
 
 /**
  * Shows a `result` of `{ figure, unit, detail, tone? }`, or of `{ detail }` alone. Without one it
- * says why: `exchange`, from useExchangeRate, has no rate, or else a field is invalid.
+ * shows the cause: `exchange`, from useExchangeRate, has no rate, or else a field is invalid.
  */
 export function ResultCard({ title, result, exchange }) {
   const { t } = useTranslation();

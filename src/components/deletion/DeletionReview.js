@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useIsOffline } from '../../hooks/common/useConnection';
 import { useDeleteUserData } from '../../hooks/deletion/useDeletion';
 import { getErrorMessage } from '../../i18n/errors';
+import { isolateLeftToRight } from '../../i18n/numbers';
 import { Button } from '../common/Button';
 import { ConfirmDialog } from '../common/ConfirmDialog';
 import { Notice } from '../common/Notice';
@@ -17,13 +18,25 @@ export function DeletionReview({ preview, onRefresh }) {
   const { blockers, retainsRecords, retentionYears } = preview;
   const isOffline = useIsOffline();
   const [isConfirming, setIsConfirming] = useState(false);
-  const { mutate, isPending, error } = useDeleteUserData();
+  const { mutate, reset, isPending, error, closedLogins } = useDeleteUserData();
   const isBlocked = blockers.length > 0;
-  // The refetched preview lists the blockers of such a refusal, for as long as they last.
+  // The refetched preview lists the blockers of such a refusal, until they are resolved.
   const showsError = error && error.reason !== 'deletion_blocked';
+
+  function openConfirmation() {
+    reset();
+    setIsConfirming(true);
+  }
 
   const footer = (
     <>
+      {closedLogins.length > 0 && (
+        <Notice
+          message={t('deletion.closedAccounts', {
+            logins: isolateLeftToRight(closedLogins.join(', ')),
+          })}
+        />
+      )}
       {showsError && <Notice tint="negative" message={getErrorMessage(error)} />}
       <Button
         variant="danger"
@@ -31,7 +44,7 @@ export function DeletionReview({ preview, onRefresh }) {
         label={t('deletion.delete')}
         disabled={isBlocked || isOffline}
         loading={isPending}
-        onPress={() => setIsConfirming(true)}
+        onPress={openConfirmation}
       />
     </>
   );

@@ -20,7 +20,7 @@ const ICONS_BY_ITEM = {
   sessions: LogOut,
 };
 
-/** What a deletion removes, and what the broker retains. */
+/** Lists what a deletion erases and what the broker retains. */
 export function DeletionScope({ retainsRecords, retentionYears }) {
   const { t } = useTranslation();
   return (

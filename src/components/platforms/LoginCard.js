@@ -1,72 +1,60 @@
-import KeyRound from 'lucide-react-native/icons/key-round';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useCloseAccount } from '../../hooks/account/useAccounts';
 import { useIsOffline } from '../../hooks/common/useConnection';
-import { getErrorMessage } from '../../i18n/errors';
 import { AccountHeading } from '../account/AccountCard';
-import { Button } from '../common/Button';
+import { CloseAccountDialog } from '../account/CloseAccountDialog';
 import { ListCard } from '../common/Card';
-import { ConfirmDialog } from '../common/ConfirmDialog';
 import { CopyRow } from '../common/CopyRow';
 import { IconButton } from '../common/IconButton';
-import { PasswordSheet } from './PasswordSheet';
+import { Text } from '../common/Text';
+import { PasswordControl } from './PasswordControl';
 
-function CloseAccountDialog({ account, onClose }) {
+function AccountActions({ account }) {
   const { t } = useTranslation();
-  const { error, isPending, mutate } = useCloseAccount();
+  const isOffline = useIsOffline();
+  const [isClosing, setIsClosing] = useState(false);
   return (
-    <ConfirmDialog
-      visible
-      destructive
-      title={t('platforms.closeAccount')}
-      message={t('platforms.closeWarning', { login: account.login })}
-      error={error && getErrorMessage(error)}
-      confirmLabel={t('platforms.closeAccount')}
-      loading={isPending}
-      onConfirm={() => mutate(account.id)}
-      onCancel={onClose}
-    />
+    <View className="flex-row items-center gap-2 py-3">
+      <PasswordControl account={account} />
+      <IconButton
+        icon={Trash2}
+        tone="textSecondary"
+        label={t('platforms.closeAccount')}
+        disabled={isOffline}
+        onPress={() => setIsClosing(true)}
+      />
+      {isClosing && <CloseAccountDialog account={account} onClose={() => setIsClosing(false)} />}
+    </View>
   );
 }
 
-/** What the user types into MetaTrader to reach an active `account`. */
+/** The server and login of `account` for MetaTrader. A pending account has neither yet. */
 export function LoginCard({ account }) {
   const { t } = useTranslation();
-  const isOffline = useIsOffline();
-  const [openDialog, setOpenDialog] = useState(null);
-  const closeDialog = () => setOpenDialog(null);
-  return (
-    <>
+  const heading = (
+    <View className="py-3">
+      <AccountHeading account={account} />
+    </View>
+  );
+  if (account.status === 'pending') {
+    return (
       <ListCard>
-        <View className="py-3">
-          <AccountHeading account={account} />
-        </View>
-        <CopyRow label={t('platforms.server')} value={account.server} />
-        <CopyRow label={t('platforms.login')} value={account.login} />
-        <View className="flex-row items-center gap-2 py-3">
-          <Button
-            variant="secondary"
-            icon={KeyRound}
-            label={t('platforms.newPassword')}
-            disabled={isOffline}
-            onPress={() => setOpenDialog('password')}
-            className="flex-1"
-          />
-          <IconButton
-            icon={Trash2}
-            tone="textSecondary"
-            label={t('platforms.closeAccount')}
-            disabled={isOffline}
-            onPress={() => setOpenDialog('close')}
-          />
-        </View>
+        {heading}
+        <Text variant="secondary" tone="textSecondary" className="py-3">
+          {t('accounts.pendingMessage')}
+        </Text>
       </ListCard>
-      {openDialog === 'password' && <PasswordSheet account={account} onClose={closeDialog} />}
-      {openDialog === 'close' && <CloseAccountDialog account={account} onClose={closeDialog} />}
-    </>
+    );
+  }
+  return (
+    <ListCard>
+      {heading}
+      <CopyRow label={t('platforms.server')} value={account.server} />
+      <CopyRow label={t('platforms.login')} value={account.login} />
+      <AccountActions account={account} />
+    </ListCard>
   );
 }

@@ -15,9 +15,9 @@ export function LoginList() {
   const query = useAccounts();
 
   function renderLogins(accounts) {
-    const activeAccounts = accounts.filter(({ status }) => status === 'active');
-    if (activeAccounts.length > 0)
-      return activeAccounts.map((account) => <LoginCard key={account.id} account={account} />);
+    const openAccounts = accounts.filter(({ status }) => status !== 'closed');
+    if (openAccounts.length > 0)
+      return openAccounts.map((account) => <LoginCard key={account.id} account={account} />);
     const action = {
       icon: Plus,
       label: t('accounts.openDemo'),

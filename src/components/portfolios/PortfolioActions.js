@@ -18,6 +18,11 @@ export function PortfolioActions({ portfolio }) {
   const closeDialog = () => setOpenDialog(null);
   const deletion = usePortfolioMutation(() => deletePortfolio(portfolio.id).then(goBack));
 
+  function cancelDeletion() {
+    deletion.reset();
+    closeDialog();
+  }
+
   return (
     <>
       <IconButton
@@ -44,7 +49,7 @@ export function PortfolioActions({ portfolio }) {
         confirmLabel={t('common.delete')}
         loading={deletion.isPending}
         onConfirm={() => deletion.mutate()}
-        onCancel={closeDialog}
+        onCancel={cancelDeletion}
       />
     </>
   );

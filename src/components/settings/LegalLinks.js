@@ -3,7 +3,7 @@ import ExternalLink from 'lucide-react-native/icons/external-link';
 import FileText from 'lucide-react-native/icons/file-text';
 import { useTranslation } from 'react-i18next';
 
-import { useLegalLinks } from '../../hooks/settings/useLegalLinks';
+import { useLegalLinks } from '../../hooks/settings/useBrokerLinks';
 import { showError } from '../../services/shell/feedback';
 import { ListCard } from '../common/Card';
 import { ListRow } from '../common/ListRow';

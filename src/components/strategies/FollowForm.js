@@ -31,7 +31,7 @@ function listPresets(minInvest, availableBalance) {
   );
 }
 
-/** Says that `account` is for practice, or that it cannot cover `minInvest`. */
+/** Shows a notice if `account` is a demo, or has less available than `minInvest`. */
 function AccountNotice({ account, minInvest }) {
   const { t } = useTranslation();
   if (account.type === 'demo') return <Notice message={t('strategies.demoNotice')} />;

@@ -15,7 +15,7 @@ function selectDefaultAccount(accounts, minInvest) {
   return coveringAccounts.find(isFundable) ?? coveringAccounts[0] ?? accounts[0];
 }
 
-/** The follow form, or the way to a first account if none of `accounts` is active. */
+/** The follow form, or a link to Open Demo if none of `accounts` is active. */
 export function FollowSetup({ strategy, accounts }) {
   const { t } = useTranslation();
   const activeAccounts = accounts.filter(({ status }) => status === 'active');

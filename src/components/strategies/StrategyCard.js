@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { getChangeTone } from '../../utils/market/prices';
 import { CARD_CLASS_NAME } from '../common/Card';
+import { Pill } from '../common/Pill';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
 import { PercentChange } from '../market/Change';
@@ -13,7 +14,7 @@ import { StrategyHeader } from './StrategyHeader';
 
 export function StrategyCard({ strategy }) {
   const { t } = useTranslation();
-  const { id, risk, returnPct, sparkline } = strategy;
+  const { id, risk, returnPct, sparkline, isStopping } = strategy;
   return (
     <Touchable
       role="link"
@@ -30,6 +31,14 @@ export function StrategyCard({ strategy }) {
         </View>
         <Sparkline values={sparkline} tone={getChangeTone(returnPct)} width={148} height={44} />
       </View>
+      {isStopping && (
+        <View className="flex-row items-center gap-2">
+          <Pill label={t('strategies.copyStates.stopping')} />
+          <Text variant="caption" tone="textSecondary" className="flex-1">
+            {t('strategies.stoppingHint')}
+          </Text>
+        </View>
+      )}
     </Touchable>
   );
 }

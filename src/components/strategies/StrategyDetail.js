@@ -49,18 +49,20 @@ function Statistics({ strategy: { risk, maxDrawdownPct, minInvest } }) {
   );
 }
 
-export function StrategyDetail({ strategy, follow, onRefresh }) {
+export function StrategyDetail({ strategy, follows, onRefresh }) {
   const { t } = useTranslation();
   const { risk, description, curve, isListed } = strategy;
   return (
     <ScrollBody
       onRefresh={onRefresh}
-      footer={<FollowActions strategy={strategy} follow={follow} />}
+      footer={<FollowActions strategy={strategy} follow={follows[0]} />}
     >
       <StrategyHeader strategy={strategy} variant="headline" trailing={<RiskScore risk={risk} />} />
       {Boolean(description) && <Text tone="textSecondary">{description}</Text>}
       {!isListed && <Notice message={t('refusals.strategy_closed')} />}
-      {follow && <FollowSummary follow={follow} />}
+      {follows.map((follow) => (
+        <FollowSummary key={follow.id} follow={follow} />
+      ))}
       {curve.length > 0 ? (
         <ReturnCard curve={curve} />
       ) : (

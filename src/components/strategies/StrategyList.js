@@ -25,16 +25,19 @@ const skeleton = (
   </Skeleton>
 );
 
-/** Followed strategies come first. If there are any, a header precedes each of the two groups. */
+const hasReservation = (strategy) => Boolean(strategy.isFollowed || strategy.isStopping);
+
+/** The user's strategies come first. If there are any, a header precedes each of the two groups. */
 function StrategyRow({ strategies, index }) {
   const { t } = useTranslation();
   const strategy = strategies[index];
-  const isFirstOfGroup = strategy.isFollowed !== strategies[index - 1]?.isFollowed;
+  const isFirstOfGroup =
+    index === 0 || hasReservation(strategy) !== hasReservation(strategies[index - 1]);
   return (
     <>
-      {strategies[0].isFollowed && isFirstOfGroup && (
+      {hasReservation(strategies[0]) && isFirstOfGroup && (
         <SectionHeader
-          title={strategy.isFollowed ? t('strategies.followed') : t('strategies.others')}
+          title={hasReservation(strategy) ? t('strategies.followed') : t('strategies.others')}
           className="px-4"
         />
       )}

@@ -2,12 +2,14 @@ import { useQuery } from '@tanstack/react-query';
 
 import {
   closeAccount,
+  closeWithRemainder,
   fetchAccountOptions,
   fetchAccounts,
+  fetchClosurePreview,
   openAccount,
-  resetTradingPassword,
 } from '../../services/api/accounts';
 import { refetchUserResources } from '../../services/cache/queryClient';
+import { getBalanceState } from '../../utils/account/accounts';
 import { useAction } from '../common/useAction';
 import { useSubmission } from '../common/useSubmission';
 import { useUserQuery } from '../session/useSession';
@@ -31,10 +33,26 @@ export function useOpenAccount() {
 }
 
 export function useCloseAccount() {
-  return useAction(closeAccount, { onSuccess: refetchAccounts });
+  return useAction(closeAccount, { onSettled: refetchAccounts });
 }
 
-/** The password leaves memory as soon as the component that asked for it unmounts. */
-export function useResetTradingPassword() {
-  return useAction(resetTradingPassword, { gcTime: 0 });
+/** Returns getBalanceState with the broker's withdrawal limits applied. */
+export function useGetBalanceState() {
+  const limits = useAccountOptions().data?.withdrawalLimits;
+  return (account) => getBalanceState(account, limits);
+}
+
+export function useClosurePreview(accountId) {
+  return useUserQuery({
+    queryKey: ['accounts', accountId, 'closurePreview'],
+    queryFn: () => fetchClosurePreview(accountId),
+    gcTime: 0,
+  });
+}
+
+/** Refetches after a failure too, since a request without a reply may have been stored. */
+export function useCloseWithRemainder() {
+  return useAction(closeWithRemainder, {
+    onSettled: () => refetchUserResources('accounts', 'transactions'),
+  });
 }

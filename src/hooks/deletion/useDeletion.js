@@ -1,25 +1,48 @@
+import { useIsFocused } from 'expo-router';
+import { useState } from 'react';
+
 import { deleteUserData, fetchDeletionPreview } from '../../services/api/deletion';
 import { refetchUserResources } from '../../services/cache/queryClient';
 import { completeDeletion } from '../../services/session/deletion';
 import { useAction } from '../common/useAction';
-import { useRefetchOnFocus } from '../common/useSocket';
+import { useSocketEvent } from '../common/useSocket';
 import { useUserQuery } from '../session/useSession';
 
-const refetchAccounts = () => refetchUserResources('accounts');
+const POLL_INTERVAL_MS = 5000;
 
-/** Keyed under `accounts`, because most blockers end with a change of an account. */
+/**
+ * Refetches on every change of the user's data, and polls while the screen is focused. The poll
+ * also detects a deletion whose reply was lost, since the server then answers `userDeleted`.
+ */
 export function useDeletionPreview() {
-  useRefetchOnFocus(refetchAccounts);
+  useSocketEvent('changed', () => refetchUserResources('deletionPreview'));
   return useUserQuery({
-    queryKey: ['accounts', 'deletionPreview'],
+    queryKey: ['deletionPreview'],
     queryFn: fetchDeletionPreview,
     staleTime: 0,
+    refetchInterval: useIsFocused() && POLL_INTERVAL_MS,
   });
 }
 
+/** Without a reply, sends another request, whose `userDeleted` refusal completes the deletion. */
+async function requestDeletion() {
+  try {
+    await deleteUserData();
+  } catch (error) {
+    if (!error.status) await fetchDeletionPreview();
+    throw error;
+  }
+}
+
+/** The deletion's action, with the `closedLogins` of all its failed attempts. */
 export function useDeleteUserData() {
-  return useAction(deleteUserData, {
+  const [closedLogins, setClosedLogins] = useState([]);
+  const action = useAction(requestDeletion, {
     onSuccess: completeDeletion,
-    onError: refetchAccounts,
+    onError({ details }) {
+      setClosedLogins((logins) => [...new Set([...logins, ...(details?.closedLogins ?? [])])]);
+      refetchUserResources('accounts', 'deletionPreview');
+    },
   });
+  return { ...action, closedLogins };
 }

@@ -1,7 +1,7 @@
 import { keepPreviousData } from '@tanstack/react-query';
 
 import {
-  fetchLatestFollow,
+  fetchFollows,
   fetchStrategies,
   fetchStrategy,
   startFollow,
@@ -26,13 +26,16 @@ export function useStrategies(sort) {
   });
 }
 
-/** The query of `{ strategy, follow }`, where `follow` is the user's latest one, if any. */
+/** The query of `{ strategy, follows }`: the user's latest follow, then any still stopping. */
 export function useStrategy(id) {
   return useUserQuery({
     queryKey: ['strategies', 'detail', id],
     queryFn: async () => {
-      const [strategy, follow] = await Promise.all([fetchStrategy(id), fetchLatestFollow(id)]);
-      return { strategy, follow };
+      const [strategy, { items }] = await Promise.all([fetchStrategy(id), fetchFollows(id)]);
+      const follows = items.filter(
+        ({ copyState }, index) => index === 0 || copyState === 'stopping',
+      );
+      return { strategy, follows };
     },
   });
 }

@@ -15,5 +15,12 @@ export const openAccount = (terms, key) => api.post('/accounts', terms, withIdem
 
 export const closeAccount = (id) => api.delete(`/accounts/${id}`);
 
+/** @returns {Promise<Schemas['WithdrawalPreview']>} */
+export const fetchClosurePreview = (id) => api.get(`/accounts/${id}/closure-preview`);
+
+/** @returns {Promise<Schemas['Account']>} */
+export const closeWithRemainder = ({ id, bankAccount }) =>
+  api.post(`/accounts/${id}/closure`, { bankAccount });
+
 /** @returns {Promise<Schemas['TradingPassword']>} */
 export const resetTradingPassword = (id) => api.post(`/accounts/${id}/password`);

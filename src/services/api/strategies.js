@@ -8,9 +8,8 @@ export const fetchStrategies = ({ sort, cursor }) =>
 /** @returns {Promise<Schemas['StrategyDetail']>} */
 export const fetchStrategy = (id) => api.get(`/strategies/${encodeURIComponent(id)}`);
 
-/** @returns {Promise<Schemas['Follow'] | undefined>} */
-export const fetchLatestFollow = async (strategyId) =>
-  (await api.get('/follows', { params: { strategyId, limit: 1 } })).items[0];
+/** @returns {Promise<Schemas['FollowPage']>} */
+export const fetchFollows = (strategyId) => api.get('/follows', { params: { strategyId } });
 
 /**
  * @param {Schemas['FollowRequest']} request

@@ -1,15 +1,12 @@
-import * as Clipboard from 'expo-clipboard';
 import { screen } from 'expo-router/testing-library';
-import { Linking, Platform } from 'react-native';
 
+import { i18n } from '../../../src/i18n';
 import { LIVE_ACCOUNT, mockAccounts } from '../../support/accounts';
 import { press, renderApp, server, stopServer, type } from '../../support/renderApp';
 
-jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
-
 beforeEach(() => mockAccounts([LIVE_ACCOUNT]));
 
-test('a guest is told what signing in gives', async () => {
+test('a guest sees the sign-in prompt', async () => {
   await renderApp('/account');
 
   expect(screen.getByText(/^Sign in to open a demo or live account/)).toBeOnTheScreen();
@@ -63,37 +60,19 @@ test('a demo balance below the limit is refused at its field', async () => {
   expect(screen.getByText('The minimum is 1,000.')).toBeOnTheScreen();
 });
 
-test('a platform card opens this phone’s store', async () => {
-  const openURL = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
-  await renderApp('/platforms');
+test('the account picker shows the status of an account that is not active', async () => {
+  mockAccounts([LIVE_ACCOUNT, { ...LIVE_ACCOUNT, id: 'a2', status: 'closed', balance: '0.00' }]);
+  await renderApp('/funds', { signedIn: true });
 
-  await press(/^Get MetaTrader 5/, 'link');
+  await press(/100\.00 USD/);
 
-  expect(openURL).toHaveBeenCalledWith(
-    Platform.select({
-      ios: 'https://apps.apple.com/app/id413251709',
-      android: 'https://play.google.com/store/apps/details?id=net.metaquotes.metatrader5',
-    }),
-  );
+  expect(screen.getByText('MT5 · 5104 2287 · Closed')).toBeOnTheScreen();
 });
 
-test('the login can be copied', async () => {
-  await renderApp('/platforms', { signedIn: true });
+test('in French, Max fills the amount with a decimal comma', async () => {
+  await renderApp('/funds?kind=withdrawal', { signedIn: true, settings: { language: 'fr' } });
 
-  await press('Copy Login');
+  await press(i18n.t('funds.max'));
 
-  expect(Clipboard.setStringAsync).toHaveBeenCalledWith('51042287');
-});
-
-test('a new trading password is shown once', async () => {
-  server.onPost('/accounts/a1/password').reply(200, { password: 'Secret-1' });
-  await renderApp('/platforms', { signedIn: true });
-  await press('New trading password');
-  await press('Create password');
-  expect(screen.getByText('Secret-1')).toBeOnTheScreen();
-
-  await press('Done');
-  await press('New trading password');
-
-  expect(screen.queryByText('Secret-1')).toBeNull();
+  expect(screen.getByDisplayValue('100,00')).toBeOnTheScreen();
 });

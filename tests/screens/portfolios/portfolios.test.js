@@ -67,6 +67,19 @@ test('deleting asks first', async () => {
   expect(server.history.delete).toEqual([]);
 });
 
+test('reopening the delete dialog clears the previous error', async () => {
+  server.onDelete('/portfolios/p1').networkError();
+  await renderWithPortfolios('/portfolio/p1', [ASIA]);
+  await press('Delete');
+  fireEvent.press(screen.getAllByRole('button', { name: 'Delete' }).at(-1));
+  await screen.findByText(/^Can’t reach Tickwire/);
+  await press('Cancel');
+
+  await press('Delete');
+
+  expect(screen.queryByText(/^Can’t reach Tickwire/)).toBeNull();
+});
+
 test('the first star creates a portfolio', async () => {
   server.onPost('/portfolios').reply(201, { ...ASIA, name: 'Favourites' });
   await renderWithPortfolios('/markets', []);

@@ -171,6 +171,23 @@ test('a follow that the platform refuses shows the reason', async () => {
   expect(screen.getByText(/didn’t have enough free funds/)).toBeOnTheScreen();
 });
 
+test('a strategy whose follow is stopping stays among the followed ones', async () => {
+  server.onGet('/strategies').reply(200, createPage([{ ...STRATEGY, isStopping: true }]));
+
+  await renderApp('/strategies', { signedIn: true });
+
+  expect(screen.getByText('You follow')).toBeOnTheScreen();
+  expect(screen.getByText('Stopping')).toBeOnTheScreen();
+});
+
+test('a stopping follow is shown beside a newer one', async () => {
+  mockFollows([FOLLOW, { ...STOPPED_FOLLOW, id: 'f0', amount: '75.00', copyState: 'stopping' }]);
+
+  await openStrategy();
+
+  expect(screen.getByLabelText('75.00 USD')).toBeOnTheScreen();
+});
+
 test('a confirmed Unfollow stops the follow', async () => {
   mockFollows([FOLLOW]);
   server.onDelete('/follows/f1').reply(200, STOPPED_FOLLOW);
@@ -196,13 +213,19 @@ describe('offline', () => {
     expect(getButton(name)).toBeDisabled();
   });
 
-  test('neither step of the form can be submitted', async () => {
+  test('Start following is disabled', async () => {
     await openReview();
 
     await stopServer();
 
     expect(getButton('Start following')).toBeDisabled();
-    await press('Close');
+  });
+
+  test('Review is disabled', async () => {
+    await typeAmount('60');
+
+    await stopServer();
+
     expect(getButton('Review')).toBeDisabled();
   });
 });
