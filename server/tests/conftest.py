@@ -3,6 +3,7 @@
 import os
 import threading
 import uuid
+from datetime import timedelta
 from pathlib import Path
 from urllib.parse import urlsplit
 
@@ -10,13 +11,16 @@ import flask_migrate
 import hypothesis
 import pytest
 import sqlalchemy as sa
+from cryptography import x509
+from cryptography.hazmat.primitives import hashes, serialization
+from cryptography.hazmat.primitives.asymmetric import ec
 from werkzeug.serving import make_server
 
 from tests.stack.servers import run_redis
 from tests.support import ApiClient, find_free_port
 from tickwire.auth.service import create_session, upsert_user
 from tickwire.core.context import get_redis
-from tickwire.core.database import db
+from tickwire.core.database import db, get_utc_now
 from tickwire.market.models import Instrument
 from tickwire_dev.app import create_dev_app
 from tickwire_dev.database import create_database_if_missing, drop_database
@@ -91,6 +95,26 @@ def app(migrated_app, default_catalogue):
         db.session.commit()
         get_redis().flushdb()
         yield migrated_app
+
+
+@pytest.fixture
+def certificate_file(tmp_path):
+    """A self-signed certificate for `localhost`, with its private key."""
+    key = ec.generate_private_key(ec.SECP256R1())
+    name = x509.Name.from_rfc4514_string("CN=localhost")
+    now, day = get_utc_now(), timedelta(days=1)
+    certificate = (
+        x509.CertificateBuilder(name, name, key.public_key(), 1, now - day, now + day)
+        .add_extension(x509.SubjectAlternativeName([x509.DNSName("localhost")]), critical=False)
+        .sign(key, hashes.SHA256())
+    )
+    pem = serialization.Encoding.PEM
+    key_text = key.private_bytes(
+        pem, serialization.PrivateFormat.PKCS8, serialization.NoEncryption()
+    )
+    path = tmp_path / "certificate.pem"
+    path.write_bytes(certificate.public_bytes(pem) + key_text)
+    return path
 
 
 @pytest.fixture

@@ -2,16 +2,16 @@ from datetime import timedelta
 
 import pytest
 
-from tickwire.alerts.reminders import deactivate_obsolete_reminders, send_due_reminders
+from tickwire.alerts.reminders import deactivate_past_reminders, send_due_reminders
 
 
 @pytest.fixture
 def sweep_at(time_machine):
-    """Returns a function that runs the reminder sweeps at an offset from `time`."""
+    """Return a function that runs the reminder sweeps at an offset from `time`."""
 
     def sweep(time, **offset):
         time_machine.move_to(time + timedelta(**offset))
-        deactivate_obsolete_reminders()
+        deactivate_past_reminders()
         send_due_reminders()
 
     return sweep

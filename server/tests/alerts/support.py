@@ -13,9 +13,9 @@ def store_bid(bid, symbol="EUR/USD"):
     store_quotes([{"symbol": symbol, "bid": bid, "ask": bid + 0.0002, "changePct": 0, "ts": time}])
 
 
-def post_price_alert(client, condition="above", price=1.1, symbol="EUR/USD"):
+def post_price_alert(client, condition="above", price=1.1, symbol="EUR/USD", **options):
     body = {"type": "price", "symbol": symbol, "condition": condition, "price": price}
-    return client.post("/alerts", json=body)
+    return client.post("/alerts", json=body, **options)
 
 
 def post_reminder(client, event, **fields):

@@ -81,6 +81,14 @@ def test_60_concurrent_creations_leave_50_alerts(app, client):
     assert len(client.get("/alerts?limit=100").json["items"]) == 50
 
 
+def test_retry_with_the_same_key_returns_the_first_alert(client):
+    headers = {"Idempotency-Key": "alert-key-1"}
+    alert = post_price_alert(client, headers=headers).json
+    store_bid(1.2)
+
+    assert [post_price_alert(client, headers=headers).json] == list_alerts(client) == [alert]
+
+
 def test_deleted_alert_is_not_listed(client):
     client.delete(f"/alerts/{post_price_alert(client).json['id']}")
 

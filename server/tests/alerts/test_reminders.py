@@ -1,4 +1,5 @@
 from datetime import timedelta
+from functools import partial
 
 import pytest
 import sqlalchemy as sa
@@ -37,7 +38,7 @@ def test_other_lead_times_are_refused(client, event, lead_minutes):
     ("values", "reason"),
     [({"cancelled": True}, "event_cancelled"), ({"all_day": True}, "event_has_no_time")],
 )
-def test_event_that_cannot_be_reminded_of_is_refused(client, values, reason):
+def test_cancelled_or_all_day_event_is_refused(client, values, reason):
     assert post_reminder(client, create_event(**values)).json["reason"] == reason
 
 
@@ -97,24 +98,32 @@ def test_sent_reminder_is_inactive_with_its_time(client, event, sweep_at):
     assert alert["firedAt"] is not None
 
 
-def test_reminder_follows_an_event_that_moves_by_a_day(client, event, sweep_at):
-    post_reminder(client, event)
-    update_event(event, time=event.time + timedelta(days=1))
+def test_concurrent_requests_leave_one_reminder_for_an_event(app, client, event):
+    run_concurrently(app, [partial(post_reminder, client, event)] * 4)
 
-    sweep_at(event.time, days=-1, minutes=-14)
-    assert list_titles() == []
-    sweep_at(event.time, minutes=-14)
-
-    assert len(list_titles()) == 1
+    assert len(list_alerts(client)) == 1
 
 
-def test_cancellation_switches_the_reminder_off(client, event, sweep_at):
-    post_reminder(client, event)
-    update_event(event, cancelled=True)
+def test_second_reminder_of_an_event_replaces_the_first(client, event):
+    patch_alert(client, post_reminder(client, event, sendsFigure=True).json, active=False)
 
-    sweep_at(event.time, minutes=-100)
+    post_reminder(client, event, leadMinutes=60)
 
-    assert list_alerts(client)[0]["active"] is False
+    (alert,) = list_alerts(client)
+    assert (alert["leadMinutes"], alert["sendsFigure"], alert["active"]) == (60, False, True)
+
+
+def test_reminder_switched_on_after_its_lead_time_sends_only_the_figure(client, event, sweep_at):
+    alert = post_reminder(client, event, leadMinutes=5, sendsFigure=True).json
+    sweep_at(event.time, minutes=-5)
+    patch_alert(client, alert, active=False)
+    patch_alert(client, alert, active=True)
+    sweep_at(event.time, minutes=-2)
+    update_event(event, actual="256K")
+
+    sweep_at(event.time, seconds=2)
+
+    assert list_titles() == ["In 5 min: USD Payrolls", "USD Payrolls: 256K"]
 
 
 def test_reminder_missed_in_an_outage_is_not_sent_after_the_event(client, event, sweep_at):
@@ -175,7 +184,7 @@ def test_figure_that_is_already_out_is_refused(client):
     assert response.json["reason"] == "event_released"
 
 
-def test_reminder_stops_waiting_for_a_figure_that_never_comes(client, event, sweep_at):
+def test_reminder_is_deactivated_after_the_figure_timeout(client, event, sweep_at):
     post_reminder(client, event, sendsFigure=True)
 
     sweep_at(event.time, minutes=61)

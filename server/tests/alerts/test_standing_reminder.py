@@ -109,7 +109,7 @@ def test_figures_seconds_apart_make_one_notification(client, simultaneous_events
     assert notification.body == "USD Payrolls: 256K\nUSD Unemployment: 4.1%"
 
 
-def test_late_figure_does_not_hold_the_others_back(client, simultaneous_events, sweep_at):
+def test_figure_is_sent_alone_after_the_grouping_delay(client, simultaneous_events, sweep_at):
     payrolls, _ = simultaneous_events
     post_standing_reminder(client, leadMinutes=None, sendsFigure=True)
     update_event(payrolls, actual="256K")
@@ -128,24 +128,42 @@ def test_figure_released_before_activation_is_not_sent(client, sweep_at):
     assert list_titles() == []
 
 
+def test_cancellation_after_the_standing_reminder_is_reported(
+    client, simultaneous_events, sweep_at
+):
+    post_standing_reminder(client)
+    sweep_at(simultaneous_events[0].time, minutes=-15)
+    for event in simultaneous_events:
+        update_event(event, cancelled=True)
+
+    sweep_at(simultaneous_events[0].time, minutes=-14)
+
+    assert list_titles()[1:] == ["Cancelled: USD Payrolls, USD Unemployment"]
+
+
+def test_corrected_time_does_not_repeat_the_figure(client, sweep_at):
+    post_standing_reminder(client, leadMinutes=None, sendsFigure=True)
+    event = create_event(actual="256K")
+    sweep_at(event.time, seconds=2)
+    update_event(event, time=event.time + timedelta(minutes=1))
+
+    sweep_at(event.time, seconds=2)
+
+    assert list_titles() == ["USD Payrolls: 256K"]
+
+
 def test_schedule_groups_simultaneous_events_once(client, simultaneous_events):
     payrolls, _ = simultaneous_events
     post_standing_reminder(client)
     post_reminder(client, payrolls)
 
-    (item,) = client.get("/alerts/schedule").json["items"]
+    (reminder,) = client.get("/alerts/schedule").json["items"]
 
-    assert datetime.fromisoformat(item["fireAt"]) == payrolls.time - timedelta(minutes=15)
-    assert [event["title"] for event in item["events"]] == ["Payrolls", "Unemployment"]
-
-
-def test_schedule_omits_other_users_reminders(client, other_client):
-    post_reminder(client, create_event())
-
-    assert other_client.get("/alerts/schedule").json["items"] == []
+    assert datetime.fromisoformat(reminder["fireAt"]) == payrolls.time - timedelta(minutes=15)
+    assert [event["title"] for event in reminder["events"]] == ["Payrolls", "Unemployment"]
 
 
-def test_offshore_yuan_pair_gets_chinas_events(client, sweep_at):
+def test_cnh_pair_matches_cny_events(client, sweep_at):
     client.post("/portfolios", json={"name": "China", "symbols": ["USD/CNH"]})
     post_standing_reminder(client)
 

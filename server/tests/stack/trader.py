@@ -3,6 +3,7 @@
 import threading
 import uuid
 from contextlib import suppress
+from datetime import timedelta
 from decimal import Decimal
 from functools import partialmethod
 
@@ -20,6 +21,8 @@ from tickwire.funds.models import Transaction
 from tickwire.funds.transitions import SWEEP_TASK
 from tickwire.notifications.models import Notification
 from tickwire.notifications.outbox import DELIVERY_TASKS
+
+FIRST_DELIVERY_TIMEOUT = timedelta(seconds=8)
 
 
 def start_in_background(function):
@@ -100,12 +103,16 @@ class Trader(FundedClient):
 
     def skip_retry_delays(self):
         """Make this client's delayed rows due, and send the tasks that beat would send next."""
-        tasks_by_model = {Transaction: [SWEEP_TASK], Notification: DELIVERY_TASKS.values()}
-        for model, task_names in tasks_by_model.items():
-            now = get_utc_now()
+        now = get_utc_now()
+        # A newer notification may be in flight, and ending its lease would send it twice.
+        is_overdue = Notification.created_at < now - FIRST_DELIVERY_TIMEOUT
+        for model, condition, task_names in (
+            (Transaction, sa.true(), [SWEEP_TASK]),
+            (Notification, is_overdue, DELIVERY_TASKS.values()),
+        ):
             delayed_ids = (
                 sa.select(model.id)
-                .where(model.user_id == self.user.id, model.next_attempt_at > now)
+                .where(model.user_id == self.user.id, model.next_attempt_at > now, condition)
                 .with_for_update(skip_locked=True)
             )
             statement = sa.update(model).where(model.id.in_(delayed_ids))

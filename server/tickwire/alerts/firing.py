@@ -8,8 +8,8 @@ from flask_babel import lazy_gettext
 
 from tickwire.alerts.level_index import Level
 from tickwire.alerts.models import Condition
-from tickwire.alerts.service import commit_changes
-from tickwire.core.database import db
+from tickwire.alerts.service import publish_alert_changes
+from tickwire.core.database import atomic, db
 from tickwire.gateways.quote_source import Tick
 from tickwire.notifications.models import Channel
 from tickwire.notifications.outbox import Message, queue_messages
@@ -41,8 +41,9 @@ def create_message(firing: Firing, alert: sa.Row[*tuple[Any, ...]]) -> Message:
     return Message(alert.user_id, title, body, f"/chart/{level.symbol.replace('/', '')}")
 
 
+@atomic()
 def commit_firings(firings: Sequence[Firing]) -> None:
-    """Skip the alerts that were edited, deleted or fired meanwhile, so a repeat is harmless."""
+    """Deactivate and notify. An alert that was edited, deleted or fired meanwhile is skipped."""
     parameters = {
         "ids": [firing.level.alert_id for firing in firings],
         "revisions": [firing.level.revision for firing in firings],
@@ -51,4 +52,4 @@ def commit_firings(firings: Sequence[Firing]) -> None:
     alerts = db.session.execute(DEACTIVATE_STATEMENT, parameters).all()
     messages = [create_message(firings[alert.position - 1], alert) for alert in alerts]
     queue_messages(messages, [Channel.PUSH])
-    commit_changes({alert.user_id for alert in alerts})
+    publish_alert_changes({alert.user_id for alert in alerts})

@@ -1,4 +1,4 @@
-"""The active price levels, in memory. A tick that fires nothing costs two comparisons."""
+"""Indexes the active price levels in memory. A tick that fires nothing costs two comparisons."""
 
 import math
 import uuid

@@ -10,6 +10,8 @@ from tickwire.core.database import CreatedAt, Model, UuidPrimaryKey
 from tickwire.economic_calendar.models import EconomicEvent
 
 LEAD_MINUTES = (5, 15, 60)
+# The `lead_minutes` of a SentReminder that carried the figure.
+FIGURE_LEAD_MINUTES = 0
 
 
 class AlertType(StrEnum):
@@ -38,6 +40,7 @@ class Alert(Model):
         sa.CheckConstraint(
             "(type <> 'price') = (lead_minutes IS NOT NULL OR sends_figure)", name="reminder_fields"
         ),
+        sa.UniqueConstraint("user_id", "event_id"),
         sa.Index(None, "user_id", unique=True, postgresql_where=sa.text("type = 'portfolio'")),
     )
 
@@ -50,6 +53,11 @@ class Alert(Model):
     event_id: Mapped[uuid.UUID | None] = mapped_column(
         sa.ForeignKey("economic_events.id", ondelete="CASCADE"), index=True
     )
+    # The event's time when last seen. None once the user switches the reminder off.
+    event_time: Mapped[datetime | None] = mapped_column(index=True)
+    # True while the event is cancelled or has no time; the user is told at `notice_due_at`.
+    suspended: Mapped[bool] = mapped_column(server_default=sa.false())
+    notice_due_at: Mapped[datetime | None]
     # None for a reminder that only sends the figure.
     lead_minutes: Mapped[int | None]
     sends_figure: Mapped[bool] = mapped_column(default=False)
@@ -64,7 +72,7 @@ class Alert(Model):
 
 
 class SentReminder(Model):
-    """Makes each reminder go out once, also when two alerts of one user cover the same event."""
+    """Prevents a repeat of a reminder, also when two alerts of one user cover its event."""
 
     __tablename__ = "sent_reminders"
 
@@ -73,5 +81,4 @@ class SentReminder(Model):
     )
     event_id: Mapped[uuid.UUID] = mapped_column(primary_key=True)
     event_time: Mapped[datetime] = mapped_column(primary_key=True, index=True)
-    # 0 for the message that carries the figure.
     lead_minutes: Mapped[int] = mapped_column(primary_key=True)

@@ -18,7 +18,7 @@ from tickwire.gateways.quote_source import Tick
 
 logger = logging.getLogger(__name__)
 
-# Bounds the duration of one `synchronize_alerts` call, so that quotes keep flowing after a large jump.
+# Bounds the duration of one `synchronize_alerts` call after a large price jump.
 MAX_FIRINGS_PER_COMMIT = 1000
 
 
@@ -35,7 +35,7 @@ def load_levels(alert_ids: Collection[uuid.UUID] | None = None) -> list[Level]:
 
 
 class PriceAlertMonitor:
-    """`check_tick` and `synchronize_alerts` may run on two different threads.
+    """Fires price alerts. `check_tick` and `synchronize_alerts` may run on different threads.
 
     The first `synchronize_alerts` loads the index, so call it before the first tick.
     """
@@ -58,13 +58,12 @@ class PriceAlertMonitor:
                 self._firings.extend(Firing(level, tick) for level in levels)
 
     def synchronize_alerts(self) -> None:
-        """Commit fired alerts and apply users' changes. A later call retries after an outage."""
+        """Commit fired alerts and apply users' changes. The next call retries a failure."""
         try:
             self._commit_firings()
             self._apply_changes()
         except (sa.exc.OperationalError, sa.exc.TimeoutError, psycopg.OperationalError):
-            logger.warning("PostgreSQL is unavailable; %d fired alerts wait.", len(self._firings))
-            db.session.rollback()
+            logger.warning("PostgreSQL is unavailable; %d firings are queued.", len(self._firings))
             self.close()
 
     def commit_all_firings(self) -> None:
@@ -73,7 +72,7 @@ class PriceAlertMonitor:
             self._commit_firings()
 
     def close(self) -> None:
-        """Release the listening connection. The next `synchronize_alerts` reloads the whole index."""
+        """Release the listening connection. The next `synchronize_alerts` reloads the index."""
         if self._listener is not None:
             self._listener.close()
             self._listener = None

@@ -4,11 +4,20 @@ import math
 import uuid
 from collections.abc import Sequence
 from datetime import datetime, timedelta
+from enum import Enum, auto
 
 from flask_babel import LazyString, lazy_gettext
 
 from tickwire.economic_calendar.models import EconomicEvent
 from tickwire.notifications.outbox import Message
+
+
+class NoticeKind(Enum):
+    CANCELLED = auto()
+    UNSCHEDULED = auto()
+    RESCHEDULED = auto()
+    RESTORED = auto()
+    RELEASED_EARLY = auto()
 
 
 def format_name(event: EconomicEvent) -> str:
@@ -36,7 +45,7 @@ def describe_expectation(event: EconomicEvent) -> LazyString:
 def create_lead_message(
     user_id: uuid.UUID, events: Sequence[EconomicEvent], now: datetime
 ) -> Message:
-    """The message expires at the event's time, after which its text would be wrong."""
+    """Return the reminder as of `now`. It expires at the events' time."""
     event = events[0]
     minutes = math.ceil((event.time - now) / timedelta(minutes=1))
     body: LazyString | str
@@ -58,3 +67,25 @@ def create_figure_message(user_id: uuid.UUID, events: Sequence[EconomicEvent]) -
         return Message(user_id, format_figure(event), describe_expectation(event), link)
     title = lazy_gettext("The figures are out")
     return Message(user_id, title, "\n".join(map(format_figure, events)), link)
+
+
+def create_notice_message(
+    user_id: uuid.UUID, events: Sequence[EconomicEvent], kind: NoticeKind
+) -> Message:
+    names = ", ".join(map(format_name, events))
+    body = lazy_gettext("Tap to see the event.")
+    match kind:
+        case NoticeKind.CANCELLED:
+            title = lazy_gettext("Cancelled: %(event)s", event=names)
+            body = lazy_gettext("We will remind you if it returns to the calendar.")
+        case NoticeKind.UNSCHEDULED:
+            title = lazy_gettext("Rescheduled: %(event)s", event=names)
+            body = lazy_gettext("There is no set time now. We will remind you if one is announced.")
+        case NoticeKind.RESCHEDULED:
+            title = lazy_gettext("Rescheduled: %(event)s", event=names)
+            body = lazy_gettext("Tap to see the new time.")
+        case NoticeKind.RESTORED:
+            title = lazy_gettext("Reminder on again: %(event)s", event=names)
+        case NoticeKind.RELEASED_EARLY:
+            title = lazy_gettext("Earlier than scheduled: %(event)s", event=names)
+    return Message(user_id, title, body, f"/event/{events[0].id}")

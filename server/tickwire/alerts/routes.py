@@ -3,8 +3,9 @@ from typing import Any
 
 from tickwire.alerts import service
 from tickwire.alerts.models import Alert
-from tickwire.alerts.reminder_queries import ScheduledReminder, list_schedule
+from tickwire.alerts.schedule import ScheduledReminder, list_schedule
 from tickwire.alerts.schemas import (
+    AlertCreationHeadersSchema,
     AlertCreationSchema,
     AlertPageSchema,
     AlertSchema,
@@ -27,9 +28,10 @@ def list_alerts(limit: int, cursor: str | None) -> Page[Alert]:
 
 @blueprint.post("/alerts")
 @blueprint.arguments(AlertCreationSchema, as_kwargs=True)
+@blueprint.arguments(AlertCreationHeadersSchema, location="headers", as_kwargs=True)
 @blueprint.response(201, AlertSchema)
 def create_alert(**values: Any) -> Alert:
-    """Create a price alert, a reminder of one event, or the standing reminder."""
+    """Create a price alert or the standing reminder, or set an event's one reminder."""
     return service.create_alert(get_current_user().id, **values)
 
 
@@ -37,7 +39,7 @@ def create_alert(**values: Any) -> Alert:
 @blueprint.response(200, ScheduledReminderPageSchema)
 def get_schedule() -> Page[ScheduledReminder]:
     """List the next reminders, which a device without a push token schedules locally."""
-    return Page(list_schedule(get_current_user().id))
+    return Page(list_schedule(get_current_user()))
 
 
 @blueprint.patch("/alerts/<uuid:alert_id>")

@@ -1,4 +1,4 @@
-"""What must hold for an alert to be stored and to become active."""
+"""Validates an alert before it is stored or activated."""
 
 from datetime import timedelta
 from decimal import ROUND_HALF_UP, Decimal
@@ -23,7 +23,7 @@ def round_price(symbol: str, price: Decimal) -> Decimal:
 
 
 def check_level(alert: Alert) -> None:
-    """Without a quote nothing is refused, and the first tick decides."""
+    """Refuse a level that the bid has reached. Without a quote, the first tick decides."""
     assert alert.symbol is not None
     assert alert.price is not None
     price = float(alert.price)
@@ -38,6 +38,7 @@ def check_level(alert: Alert) -> None:
 
 
 def check_event(alert: Alert) -> None:
+    """Refuse a reminder unless its lead time or its figure is still ahead."""
     event = db.session.get(EconomicEvent, alert.event_id)
     if event is None:
         raise NotFoundError("Event", alert.event_id)
@@ -46,13 +47,15 @@ def check_event(alert: Alert) -> None:
     if event.all_day:
         raise RefusalError("event_has_no_time", f"Event {event.id} lasts all day.")
     time_left = event.time - get_utc_now()
-    if alert.lead_minutes is not None and time_left <= timedelta(minutes=alert.lead_minutes):
+    if alert.sends_figure and event.actual is None and time_left > -FIGURE_TIMEOUT:
+        return
+    if alert.lead_minutes is None:
+        raise RefusalError("event_released", f"Event {event.id} has already been released.")
+    if time_left <= timedelta(minutes=alert.lead_minutes):
         raise RefusalError(
             "reminder_time_passed",
             f"Event {event.id} is less than leadMinutes {alert.lead_minutes} away.",
         )
-    if alert.lead_minutes is None and (event.actual is not None or time_left <= -FIGURE_TIMEOUT):
-        raise RefusalError("event_released", f"Event {event.id} has already been released.")
 
 
 def check_alert(alert: Alert) -> None:

@@ -5,13 +5,13 @@ from marshmallow import fields, validate
 
 from tickwire.alerts.models import LEAD_MINUTES, AlertType, Condition
 from tickwire.core.api.pagination import create_page_schema
-from tickwire.core.api.schemas import ApiSchema, TimeField
+from tickwire.core.api.schemas import IDEMPOTENCY_KEY_LENGTH, ApiSchema, TimeField
 
 MAX_PRICE = 1_000_000_000
 
 
 class PriceField(fields.Float):
-    """A JSON number, loaded as the Decimal that it spells."""
+    """Loads a JSON number as the Decimal of its digits."""
 
     def _deserialize(self, *args: Any, **kwargs: Any) -> Any:
         return Decimal(str(super()._deserialize(*args, **kwargs)))
@@ -64,6 +64,10 @@ class AlertCreationSchema(EditableAlertFieldsSchema):
     event_id = fields.UUID()
 
 
+class AlertCreationHeadersSchema(ApiSchema):
+    idempotency_key = fields.String(data_key="Idempotency-Key", validate=IDEMPOTENCY_KEY_LENGTH)
+
+
 class AlertUpdateSchema(EditableAlertFieldsSchema):
     active = fields.Boolean()
 
@@ -72,6 +76,8 @@ class ScheduledReminderSchema(ApiSchema):
     fire_at = TimeField(required=True)
     lead_minutes = fields.Integer(required=True)
     events = fields.List(fields.Nested(AlertEventSchema), required=True)
+    title = fields.String(required=True)
+    body = fields.String(required=True)
 
 
 ScheduledReminderPageSchema = create_page_schema(ScheduledReminderSchema)

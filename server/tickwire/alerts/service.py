@@ -1,7 +1,8 @@
-"""A user's list of price alerts and reminders."""
+"""Lists, creates, edits and deletes a user's price alerts and reminders."""
 
 import uuid
 from collections.abc import Collection
+from functools import partial
 from http import HTTPStatus
 from typing import Any
 
@@ -9,10 +10,13 @@ import sqlalchemy as sa
 
 from tickwire.alerts.models import Alert, AlertType
 from tickwire.alerts.rules import check_alert, round_price
+from tickwire.auth.models import SubmittedResource
 from tickwire.auth.service import lock_user
+from tickwire.auth.submissions import create_once
 from tickwire.core.api.pagination import Page, fetch_page
-from tickwire.core.database import db, get_utc_now
+from tickwire.core.database import atomic, db, get_utc_now
 from tickwire.core.errors import NotFoundError, RefusalError
+from tickwire.economic_calendar.models import EconomicEvent
 from tickwire.realtime.bus import create_user_change, publish_after_commit
 
 MAX_ALERT_COUNT = 50
@@ -31,15 +35,14 @@ def list_alerts(user_id: uuid.UUID, limit: int, cursor: str | None) -> Page[Aler
     return fetch_page(statement, sort_columns, limit=limit, cursor=cursor, descending=True)
 
 
-def commit_changes(user_ids: Collection[uuid.UUID]) -> None:
-    """Commit, and make the open apps of `user_ids` refetch their alerts."""
+def publish_alert_changes(user_ids: Collection[uuid.UUID]) -> None:
+    """Make the open apps of `user_ids` refetch their alerts after the commit."""
     if user_ids:
         publish_after_commit([create_user_change(user_id, "alerts") for user_id in user_ids])
-    db.session.commit()
 
 
 def lock_alert(user_id: uuid.UUID, alert_id: uuid.UUID) -> Alert:
-    """The user's lock excludes the reminder sweep, and the row's lock the feed."""
+    """Lock the user against the reminder sweep, and the alert against the price feed."""
     lock_user(user_id)
     alert = db.session.get(Alert, alert_id, with_for_update=True, populate_existing=True)
     if alert is None or alert.user_id != user_id:
@@ -73,24 +76,53 @@ def check_limits(user_id: uuid.UUID, alert_type: AlertType) -> None:
         )
 
 
-def create_alert(user_id: uuid.UUID, alert_type: AlertType, **values: Any) -> Alert:
+def follow_event(alert: Alert) -> None:
+    """Record the event's current time in an active reminder, and clear it in an inactive one."""
+    alert.suspended, alert.notice_due_at, alert.event_time = False, None, None
+    if alert.active and alert.event_id:
+        alert.event_time = db.session.get_one(EconomicEvent, alert.event_id).time
+
+
+def save_new_alert(user_id: uuid.UUID, alert_type: AlertType, values: dict[str, Any]) -> uuid.UUID:
+    """Insert the alert and return its id. An event's existing reminder is replaced in place."""
     if missing_fields := FIELDS_BY_TYPE[alert_type] - OPTIONAL_FIELDS - values.keys():
         message = f"An alert of type {alert_type} needs {', '.join(sorted(missing_fields))}."
         raise RefusalError("invalid_input", message)
+    lock_user(user_id)
+    if alert_type is AlertType.EVENT:
+        statement = sa.select(Alert.id).filter_by(user_id=user_id, event_id=values["event_id"])
+        if alert_id := db.session.scalar(statement):
+            defaults: dict[str, Any] = {"lead_minutes": None, "sends_figure": False}
+            return update_alert(user_id, alert_id, **defaults | values).id
     alert = Alert(user_id=user_id, type=alert_type, active=True)
     set_fields(alert, values)
     check_alert(alert)
-    lock_user(user_id)
     check_limits(user_id, alert_type)
+    follow_event(alert)
     db.session.add(alert)
-    commit_changes([user_id])
-    return alert
+    db.session.flush()
+    publish_alert_changes([user_id])
+    return alert.id
 
 
+@atomic()
+def create_alert(
+    user_id: uuid.UUID, alert_type: AlertType, idempotency_key: str | None = None, **values: Any
+) -> Alert:
+    """Create an alert; with an `idempotency_key`, at most once."""
+    save_alert = partial(save_new_alert, user_id, alert_type, values)
+    if idempotency_key is None:
+        return lock_alert(user_id, save_alert())
+    request = [alert_type, sorted(values.items())]
+    alert_id = create_once(user_id, SubmittedResource.ALERTS, idempotency_key, request, save_alert)
+    return lock_alert(user_id, alert_id)
+
+
+@atomic()
 def update_alert(
     user_id: uuid.UUID, alert_id: uuid.UUID, active: bool | None = None, **values: Any
 ) -> Alert:
-    """An edit also switches the alert on, unless `active` is False."""
+    """Edit or switch an alert. An edit also switches it on, unless `active` is False."""
     alert = lock_alert(user_id, alert_id)
     if values or active not in (None, alert.active):
         with db.session.no_autoflush:
@@ -100,10 +132,13 @@ def update_alert(
         alert.revision += 1
         if alert.active:
             alert.activated_at, alert.fired_at = get_utc_now(), None
-    commit_changes([user_id])
+    if values or active is not None:
+        follow_event(alert)
+    publish_alert_changes([user_id])
     return alert
 
 
+@atomic()
 def delete_alert(user_id: uuid.UUID, alert_id: uuid.UUID) -> None:
     db.session.delete(lock_alert(user_id, alert_id))
-    commit_changes([user_id])
+    publish_alert_changes([user_id])

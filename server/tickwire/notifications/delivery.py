@@ -1,16 +1,17 @@
-"""Delivers outbox rows at least once: a row stays locked while it is sent, then is deleted."""
+"""Delivers outbox rows at least once, and then deletes them."""
 
 import logging
 import uuid
-from collections.abc import Callable, Sequence
-from dataclasses import dataclass
+from collections import defaultdict
+from collections.abc import Collection, Sequence
 from datetime import timedelta
 
 import sqlalchemy as sa
 
 from tickwire.auth.models import User
-from tickwire.core.database import db, get_utc_now
-from tickwire.core.errors import GatewayRefusedError, GatewayUnavailableError
+from tickwire.core.database import atomic, db, get_utc_now
+from tickwire.core.errors import GatewayRefusedError
+from tickwire.core.sweeps import Sweep
 from tickwire.gateways.container import get_gateways
 from tickwire.gateways.mailer import Mail
 from tickwire.gateways.push_service import MAX_PUSHES_PER_REQUEST, Push, PushOutcome
@@ -19,101 +20,76 @@ from tickwire.notifications.models import Channel, Notification
 
 logger = logging.getLogger(__name__)
 
-MAX_RETRY_DELAY_SECONDS = 300
+PUSH_SWEEP = Sweep(Notification, Notification.channel == Channel.PUSH)
+# The lease exceeds a slow SMTP session, each command of which has its own timeout.
+MAIL_SWEEP = Sweep(
+    Notification,
+    Notification.channel == Channel.MAIL,
+    retry_delays=[timedelta(minutes=minutes) for minutes in (1, 2, 5)],
+)
 
 
-@dataclass(frozen=True)
-class Transport:
-    """`send_batch` returns the ids to retry.
-
-    At most `concurrency` batches are in flight over all workers, so that a slow gateway cannot
-    occupy the threads that the other channel and other tasks need.
-    """
-
-    send_batch: Callable[[Sequence[Notification]], set[uuid.UUID]]
-    batch_size: int
-    concurrency: int
+@atomic()
+def delete_notifications(notification_ids: Collection[uuid.UUID]) -> None:
+    db.session.execute(sa.delete(Notification).where(Notification.id.in_(notification_ids)))
 
 
-def send_pushes(notifications: Sequence[Notification]) -> set[uuid.UUID]:
-    devices_by_user = list_devices_by_user({item.user_id for item in notifications})
-    pushes = [
-        Push(item.id, device.token, device.platform, item.title, item.body, item.link)
-        for item in notifications
-        for device in devices_by_user[item.user_id]
+@atomic()
+def create_pushes(notifications: Sequence[Notification]) -> list[Push]:
+    """Return a push for each unexpired notification and each device that still awaits it."""
+    now = get_utc_now()
+    unexpired_rows = [row for row in notifications if row.expires_at > now]
+    if expired_count := len(notifications) - len(unexpired_rows):
+        logger.warning("%d pushes expired undelivered.", expired_count)
+    devices_by_user = list_devices_by_user({row.user_id for row in unexpired_rows})
+    return [
+        Push(row.id, device.token, device.platform, row.title, row.body, row.link, row.expires_at)
+        for row in unexpired_rows
+        for device in devices_by_user[row.user_id]
+        if device.token not in row.completed_tokens
     ]
-    results = list(zip(pushes, get_gateways().push_service.send_pushes(pushes), strict=True))
-    delete_tokens({push.token for push, outcome in results if outcome is PushOutcome.DEAD_TOKEN})
-    return {push.notification_id for push, outcome in results if outcome is PushOutcome.FAILED}
 
 
-def send_mails(notifications: Sequence[Notification]) -> set[uuid.UUID]:
-    for item in notifications:
-        recipient = db.session.get_one(User, item.user_id).email
+@atomic()
+def record_outcomes(notification_ids: set[uuid.UUID], outcomes: dict[Push, PushOutcome]) -> None:
+    """Keep a notification only for the tokens that had a temporary error."""
+    retry_ids = set()
+    completed_tokens = defaultdict(list)
+    for push, outcome in outcomes.items():
+        if outcome is PushOutcome.TEMPORARY_ERROR:
+            retry_ids.add(push.notification_id)
+        else:
+            completed_tokens[push.notification_id].append(push.token)
+    for notification_id in retry_ids & completed_tokens.keys():
+        all_tokens = Notification.completed_tokens + completed_tokens[notification_id]
+        statement = sa.update(Notification).filter_by(id=notification_id)
+        db.session.execute(statement.values(completed_tokens=all_tokens))
+    delete_notifications(notification_ids - retry_ids)
+    delete_tokens({push.token for push in outcomes if outcomes[push] is PushOutcome.DEAD_TOKEN})
+
+
+def send_pushes(notifications: Sequence[Notification]) -> None:
+    outcomes = get_gateways().push_service.send_pushes(create_pushes(notifications))
+    record_outcomes({notification.id for notification in notifications}, outcomes)
+
+
+def send_mail(notification: Notification) -> None:
+    with atomic():
+        recipient = db.session.scalar(sa.select(User.email).filter_by(id=notification.user_id))
+    if notification.expires_at <= get_utc_now():
+        logger.warning("Mail %s expired undelivered.", notification.id)
+    elif recipient:
+        content = (notification.title, notification.body, notification.calendar_attachment)
         try:
-            get_gateways().mailer.send_mail(
-                Mail(item.id, recipient, item.title, item.body, item.calendar_attachment)
-            )
+            get_gateways().mailer.send_mail(Mail(notification.id, recipient, *content))
         except GatewayRefusedError as error:
-            logger.warning("Mail %s was dropped: %s.", item.id, error.reason)
-    return set()
+            logger.warning("Mail %s was dropped: %s.", notification.id, error.reason)
+    delete_notifications([notification.id])
 
 
-TRANSPORTS = {
-    Channel.PUSH: Transport(send_pushes, batch_size=MAX_PUSHES_PER_REQUEST, concurrency=4),
-    Channel.MAIL: Transport(send_mails, batch_size=1, concurrency=1),
-}
+def deliver_pushes() -> None:
+    PUSH_SWEEP.handle_batches(send_pushes, MAX_PUSHES_PER_REQUEST)
 
 
-def acquire_delivery_slot(channel: Channel) -> bool:
-    """Take one of the channel's advisory locks until the transaction ends."""
-    lock_class = sa.func.hashtext(f"notifications:{channel}")
-    return any(
-        db.session.scalar(sa.select(sa.func.pg_try_advisory_xact_lock(lock_class, slot)))
-        for slot in range(TRANSPORTS[channel].concurrency)
-    )
-
-
-def lock_due_notifications(channel: Channel) -> Sequence[Notification]:
-    statement = (
-        sa.select(Notification)
-        .where(Notification.channel == channel, Notification.next_attempt_at <= get_utc_now())
-        .order_by(Notification.next_attempt_at)
-        .limit(TRANSPORTS[channel].batch_size)
-        .with_for_update(skip_locked=True)
-    )
-    return db.session.scalars(statement.execution_options(populate_existing=True)).all()
-
-
-def schedule_retry(notification: Notification) -> None:
-    notification.attempt_count += 1
-    delay_seconds = min(2**notification.attempt_count, MAX_RETRY_DELAY_SECONDS)
-    notification.next_attempt_at = get_utc_now() + timedelta(seconds=delay_seconds)
-
-
-def deliver_batch(channel: Channel, notifications: Sequence[Notification]) -> bool:
-    """Return False if the gateway is unavailable."""
-    unexpired_notifications = [item for item in notifications if item.expires_at > get_utc_now()]
-    if expired_count := len(notifications) - len(unexpired_notifications):
-        logger.warning("%d %s notifications expired undelivered.", expired_count, channel)
-    is_available = True
-    try:
-        retry_ids = TRANSPORTS[channel].send_batch(unexpired_notifications)
-    except GatewayUnavailableError as error:
-        logger.warning("%s", error)
-        is_available, retry_ids = False, {item.id for item in unexpired_notifications}
-    for notification in notifications:
-        if notification.id in retry_ids:
-            schedule_retry(notification)
-    finished_ids = {item.id for item in notifications} - retry_ids
-    db.session.execute(sa.delete(Notification).where(Notification.id.in_(finished_ids)))
-    db.session.commit()
-    return is_available
-
-
-def deliver_notifications(channel: Channel) -> None:
-    """Deliver batches until none is due, all slots are taken, or the gateway is unavailable."""
-    while acquire_delivery_slot(channel) and (notifications := lock_due_notifications(channel)):
-        if not deliver_batch(channel, notifications):
-            break
-    db.session.rollback()
+def deliver_mails() -> None:
+    MAIL_SWEEP.handle_rows(send_mail)

@@ -9,11 +9,12 @@ from sqlalchemy.dialects.postgresql import insert
 
 from tickwire.auth.models import UserSession
 from tickwire.auth.service import lock_user
-from tickwire.core.database import db, get_utc_now
+from tickwire.core.database import atomic, db, get_utc_now
 from tickwire.gateways.push_service import DevicePlatform
 from tickwire.notifications.models import Device
 
 
+@atomic()
 def register_device(session: UserSession, token: str, platform: DevicePlatform) -> None:
     """Make `token` the only token of `session`, taking it from any other session or user."""
     lock_user(session.user_id)
@@ -24,12 +25,11 @@ def register_device(session: UserSession, token: str, platform: DevicePlatform) 
         .values(token=token, **values)
         .on_conflict_do_update(index_elements=[Device.token], set_=values)
     )
-    db.session.commit()
 
 
+@atomic()
 def unregister_device(session: UserSession) -> None:
     db.session.execute(sa.delete(Device).where(Device.session_id == session.id))
-    db.session.commit()
 
 
 def list_devices_by_user(user_ids: Collection[uuid.UUID]) -> defaultdict[uuid.UUID, list[Device]]:

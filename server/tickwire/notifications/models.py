@@ -3,9 +3,11 @@ from datetime import datetime
 from enum import StrEnum
 
 import sqlalchemy as sa
+from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column
 
 from tickwire.core.database import CreatedAt, Model, UuidPrimaryKey, get_utc_now
+from tickwire.core.sweeps import SweptModel
 from tickwire.gateways.push_service import DevicePlatform
 
 
@@ -14,7 +16,7 @@ class Channel(StrEnum):
     MAIL = "mail"
 
 
-class Notification(Model):
+class Notification(SweptModel):
     """An outbox row, committed with the change that it reports and deleted once delivered."""
 
     __tablename__ = "notifications"
@@ -29,8 +31,9 @@ class Notification(Model):
     body: Mapped[str]
     link: Mapped[str]
     calendar_attachment: Mapped[str | None]
-    attempt_count: Mapped[int] = mapped_column(default=0)
-    next_attempt_at: Mapped[datetime] = mapped_column(default=get_utc_now)
+    # The tokens that accepted or permanently refused this push; a retry skips them.
+    completed_tokens: Mapped[list[str]] = mapped_column(ARRAY(sa.Text), server_default="{}")
+    next_attempt_at: Mapped[datetime | None] = mapped_column(default=get_utc_now)
     expires_at: Mapped[datetime]
     created_at: Mapped[CreatedAt]
 

@@ -22,7 +22,7 @@ DEFAULT_TIME_TO_LIVE = timedelta(days=3)
 
 @dataclass(frozen=True)
 class Message:
-    """`title` and `body` come from `lazy_gettext`; `link` is the app route that a tap opens."""
+    """A push or mail. Its text comes from `lazy_gettext`, and a tap opens the route `link`."""
 
     user_id: uuid.UUID
     title: LazyString | str
@@ -33,7 +33,7 @@ class Message:
 
 
 def queue_messages(messages: Sequence[Message], channels: Sequence[Channel]) -> None:
-    """Add one outbox row for each message and channel. The caller commits."""
+    """Add one outbox row for each message and channel."""
     if not messages:
         return
     user_ids = {message.user_id for message in messages}

@@ -1,7 +1,7 @@
-"""A push relay with gorush's contract. It logs each push and keeps it for the app's fake.
+"""A push relay with gorush's HTTP API. It logs each push and keeps it for the app's fake.
 
-A token that starts with `dead-` is reported as unregistered, and one that starts with `busy-`
-fails with a temporary error.
+A token's prefix selects the reply of APNs or FCM: see ERRORS_BY_TOKEN_PREFIX. An iOS token is
+that of a store build, unless it starts with `sandbox-`.
 """
 
 import time
@@ -14,36 +14,53 @@ from tickwire_dev.environment import DevEnvironment
 
 MAX_NOTIFICATIONS_PER_REQUEST = 100
 MAX_STORED_PUSHES = 50_000
-IOS_PLATFORM = 1
-ERRORS_BY_TOKEN_PREFIX = {"dead": "Unregistered", "busy": "ServiceUnavailable"}
+PLATFORM_NAMES = {1: "ios", 2: "android"}
+ERRORS_BY_TOKEN_PREFIX = {
+    "dead": {"ios": "Unregistered", "android": "Requested entity was not found."},
+    "busy": {"ios": "ServiceUnavailable", "android": "The service is currently unavailable."},
+    "foreign": {"ios": "DeviceTokenNotForTopic", "android": "SenderId mismatch"},
+}
 
 
 def find_error(notification: dict[str, Any], token: str) -> str | None:
-    if notification["platform"] == IOS_PLATFORM and not notification.get("topic"):
+    platform, prefix = PLATFORM_NAMES[notification["platform"]], token.partition("-")[0]
+    if platform == "ios" and not notification.get("topic"):
         return "MissingTopic"
-    return ERRORS_BY_TOKEN_PREFIX.get(token.partition("-")[0])
+    # Without `production`, gorush uses its `ios.production`, which is false by default.
+    if platform == "ios" and notification.get("production", False) == (prefix == "sandbox"):
+        return "BadDeviceToken"
+    return ERRORS_BY_TOKEN_PREFIX.get(prefix, {}).get(platform)
 
 
 def create_failure_log(notification: dict[str, Any], token: str, error: str) -> dict[str, Any]:
     return {
         "notif_id": notification.get("notif_id"),
         "type": "failed-push",
-        "platform": "ios" if notification["platform"] == IOS_PLATFORM else "android",
+        "platform": PLATFORM_NAMES[notification["platform"]],
         "token": "*" * len(token),
         "message": notification["message"],
         "error": error,
     }
 
 
-def create_blueprint(environment: DevEnvironment) -> Blueprint:
+def create_relay_blueprint(*, ios_enabled: bool = True, auth_token: str | None = None) -> Blueprint:
+    """Return the relay. The parameters are gorush's `ios.enabled` and `api.auth.tokens`."""
     blueprint = Blueprint("notifications", __name__, url_prefix="/push-relay")
     pushes: deque[dict[str, Any]] = deque(maxlen=MAX_STORED_PUSHES)
 
     @blueprint.post("/api/push")
     def accept_notifications() -> dict[str, Any]:
+        if auth_token and request.headers.get("Authorization") != f"Bearer {auth_token}":
+            abort(401)
         notifications = request.get_json()["notifications"]
         if not 1 <= len(notifications) <= MAX_NOTIFICATIONS_PER_REQUEST:
             abort(400)
+        # gorush drops the notifications of a disabled platform without a log entry.
+        notifications = [
+            notification
+            for notification in notifications
+            if ios_enabled or PLATFORM_NAMES[notification["platform"]] != "ios"
+        ]
         logs = []
         for notification in notifications:
             for token in notification["tokens"]:
@@ -67,3 +84,7 @@ def create_blueprint(environment: DevEnvironment) -> Blueprint:
         }
 
     return blueprint
+
+
+def create_blueprint(environment: DevEnvironment) -> Blueprint:
+    return create_relay_blueprint()
