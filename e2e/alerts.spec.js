@@ -9,6 +9,16 @@ const {
 } = require('./support/app');
 const { STAND_IN_URL } = require('./support/stack');
 
+/** Gives the fake phone permission and a token, and returns the token. */
+async function grantPush(page, session) {
+  const token = `e2e-${session.user.id}`;
+  await page.addInitScript((device) => localStorage.setItem('fakePush', JSON.stringify(device)), {
+    permission: 'granted',
+    token,
+  });
+  return token;
+}
+
 async function saveAlertAboveBid(page, session) {
   const { items } = await callApi(session, 'GET', '/quotes');
   const { bid } = items.find(({ symbol }) => symbol === 'EUR/USD');
@@ -25,11 +35,7 @@ test('Acceptance 7: a crossed price sends one push and the alert becomes inactiv
   page,
 }) => {
   const session = await createSession();
-  const token = `e2e-${session.user.id}`;
-  await page.addInitScript((device) => localStorage.setItem('fakePush', JSON.stringify(device)), {
-    permission: 'granted',
-    token,
-  });
+  const token = await grantPush(page, session);
   await openApp(page, '/alerts', { session });
   await page.getByRole('button', { name: 'New price alert' }).click();
   await page.getByRole('radio', { name: 'EUR/USD' }).click();
@@ -58,6 +64,40 @@ test('a guest who taps Remind me has the reminder after signing in', async ({ pa
   await signInOnScreen(page);
 
   await expect(page.getByRole('button', { name: 'Reminder: 60 min before' })).toBeVisible();
+});
+
+test('a lost reply to a new alert leaves one alert', async ({ page }) => {
+  const session = await createSession();
+  await openApp(page, '/alerts', { session });
+  await page.getByRole('button', { name: 'New price alert' }).click();
+  await page.getByRole('radio', { name: 'EUR/USD' }).click();
+  await page.getByLabel('Alert price').fill('9');
+  await page.route('**/api/alerts', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+
+  await page.getByRole('button', { name: 'Create alert' }).click();
+
+  await expect(page.getByText('Price alert set')).toBeVisible();
+  expect((await callApi(session, 'GET', '/alerts')).items).toHaveLength(1);
+});
+
+test('simultaneous pushes are each shown', async ({ page }) => {
+  const session = await createSession();
+  const token = await grantPush(page, session);
+  const registration = page.waitForResponse('**/api/devices');
+  await openApp(page, '/alerts', { session });
+  await registration;
+  const titles = ['First push', 'Second push'];
+  const notifications = titles.map((title) => ({
+    platform: 2,
+    tokens: [token],
+    title,
+    message: 'Body',
+    data: { id: title },
+  }));
+
+  await sendJson(`${STAND_IN_URL}/push-relay/api/push`, { body: { notifications } });
+
+  for (const title of titles) await expect(page.getByText(title)).toBeInViewport({ timeout: 15_000 });
 });
 
 test('a swipe deletes an alert', async ({ page }) => {

@@ -4,6 +4,7 @@
  */
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
+import { getReminderId } from '../../src/utils/alerts/reminders';
 import { STAND_IN_URL } from './addresses';
 
 const STORAGE_KEY = 'fakePush';
@@ -66,11 +67,14 @@ export const fakePushService = {
   dismissAll: async () => {},
 
   async schedule(eventId, fireAt, content) {
-    const id = `${eventId}:${fireAt.getTime()}`;
-    scheduledNotifications.push({ ...content, id, link: `/event/${eventId}`, fireAt });
+    const id = getReminderId(eventId, fireAt);
+    scheduledNotifications = [
+      ...scheduledNotifications.filter((notification) => notification.id !== id),
+      { ...content, id, link: `/event/${eventId}`, fireAt },
+    ];
   },
 
-  async cancelScheduled() {
-    scheduledNotifications = [];
+  async cancelScheduled(keptIds = []) {
+    scheduledNotifications = scheduledNotifications.filter(({ id }) => keptIds.includes(id));
   },
 };

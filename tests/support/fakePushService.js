@@ -1,3 +1,5 @@
+import { getReminderId } from '../../src/utils/alerts/reminders';
+
 /**
  * A phone's PushService. `answer` is the user's reply to the permission dialog, and
  * `initialNotification` the one whose tap starts the app. `receive` and `open` act as the system.
@@ -26,10 +28,14 @@ export function createFakePushService({
       return () => {};
     },
     async schedule(eventId, fireAt, content) {
-      pushService.scheduled.push({ eventId, fireAt: fireAt.toISOString(), ...content });
+      const id = getReminderId(eventId, fireAt);
+      pushService.scheduled = [
+        ...pushService.scheduled.filter((reminder) => reminder.id !== id),
+        { id, eventId, fireAt: fireAt.toISOString(), ...content },
+      ];
     },
-    async cancelScheduled() {
-      pushService.scheduled = [];
+    async cancelScheduled(keptIds = []) {
+      pushService.scheduled = pushService.scheduled.filter(({ id }) => keptIds.includes(id));
     },
     dismissAll: jest.fn(),
   };

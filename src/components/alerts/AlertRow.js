@@ -25,11 +25,11 @@ function renderDeleteBackground() {
   );
 }
 
-// Swipeable's sides are physical, so Arabic takes the other one.
+// Swipeable's sides are physical, so a right-to-left layout uses the opposite one.
 const SWIPE_TO_LEFT = { renderRightActions: renderDeleteBackground, overshootRight: false };
 const SWIPE_TO_RIGHT = { renderLeftActions: renderDeleteBackground, overshootLeft: false };
 
-/** A swipe, or the screen reader's Delete action, asks to delete the alert. */
+/** Returns the props and dialog that delete `alert` by a swipe or an accessibility action. */
 function useDeletion(alert) {
   const { t } = useTranslation();
   const swipeableRef = useRef(null);

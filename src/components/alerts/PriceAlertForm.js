@@ -2,17 +2,17 @@ import BellPlus from 'lucide-react-native/icons/bell-plus';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
-import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useSaveAlert } from '../../hooks/alerts/useAlerts';
 import { useAppForm } from '../../hooks/common/useAppForm';
+import { usePricePrefill } from '../../hooks/market/usePricePrefill';
 import { getErrorMessage } from '../../i18n/errors';
 import { getInstrumentName } from '../../i18n/names';
+import { formatPercent } from '../../i18n/numbers';
 import { useQuoteStore } from '../../stores/quoteStore';
-import { parseNumber } from '../../utils/common/parseNumber';
-import { formatPercent, formatPrice } from '../../utils/market/prices';
+import { formatPrice } from '../../utils/market/prices';
 import { Button } from '../common/Button';
 import { Chip, ChipGroup } from '../common/Chip';
 import { FieldError } from '../common/Field';
@@ -20,6 +20,7 @@ import { IconButton } from '../common/IconButton';
 import { ListRow } from '../common/ListRow';
 import { NumberField } from '../common/NumberField';
 import { SegmentedControl } from '../common/SegmentedControl';
+import { SubmissionNotice } from '../common/SubmissionNotice';
 import { Text } from '../common/Text';
 import { InstrumentIcon } from '../market/InstrumentIcon';
 import { Price } from '../market/Price';
@@ -66,52 +67,43 @@ function StepButton({ icon, label, onPress, className }) {
   );
 }
 
-/** `initialError` is the refusal that made the user open the form. */
+/** Creates an alert, or edits `alert`. `initialError` is the refusal that opened the form. */
 export function PriceAlertForm({ instrument, alert, initialError, onClose }) {
   const { t } = useTranslation();
   const { symbol, digits, pipSize } = instrument;
-  const [initialPrice] = useState(() => alert?.price ?? getBid(symbol));
-  const [condition, setCondition] = useState(alert?.condition ?? 'above');
-  const [isEdited, setIsEdited] = useState(false);
-  const {
-    control,
-    formState: { isSubmitted },
-    handleSubmit,
-    setValue,
-  } = useAppForm({
-    defaultValues: { price: initialPrice ? formatPrice(initialPrice, instrument) : '' },
+  const form = useAppForm({
+    numberRules: { price: { maxDecimals: digits, referenceValue: getBid(symbol) ?? alert?.price } },
+    defaultValues: {
+      price: alert ? formatPrice(alert.price, instrument) : '',
+      chosenCondition: alert?.condition ?? null,
+    },
   });
-  const { save, reset, isPending, error } = useSaveAlert({
+  const [filledBid, setFilledBid] = useState(() => getBid(symbol));
+  usePricePrefill(
+    form,
+    symbol,
+    (quote) => (quote && !alert ? { price: formatPrice(quote.bid, instrument) } : {}),
+    (quote) => setFilledBid(quote.bid),
+  );
+  const action = useSaveAlert({
     alert,
     fixedValues: { type: 'price', symbol },
     successMessage: t('alerts.alertSaved'),
     onClose,
   });
-  const numberRules = { maxDecimals: digits, referenceValue: initialPrice };
-  const parsePrice = (text) => parseNumber(text, numberRules).value?.toNumber();
-  const price = parsePrice(useWatch({ control, name: 'price' }));
-  const refusal = error ?? (isEdited ? null : initialError);
 
-  function clearRefusal() {
-    setIsEdited(true);
-    if (error) reset();
-  }
-
-  function selectCondition(value) {
-    setCondition(value);
-    clearRefusal();
-  }
-
-  /** The condition follows the side of the bid that the level is on. */
-  function changeText(text) {
-    setValue('price', text, { shouldValidate: isSubmitted });
-    const difference = parsePrice(text) - getBid(symbol);
-    if (difference) setCondition(difference > 0 ? 'above' : 'below');
-    clearRefusal();
-  }
+  const price = form.numbers?.price.toNumber();
+  // Until the user chooses, the side is judged against the prefilled bid, which ticks do not move.
+  const condition = form.values.chosenCondition ?? (price < filledBid ? 'below' : 'above');
+  const refusal = [
+    { error: action.error, values: action.variables },
+    { error: initialError, values: alert },
+  ].find(
+    ({ error, values }) => error && values.price === price && values.condition === condition,
+  )?.error;
 
   function changePrice(newPrice) {
-    if (newPrice > 0) changeText(formatPrice(newPrice, instrument));
+    if (newPrice > 0) form.setValue('price', formatPrice(newPrice, instrument));
   }
 
   const stepPrice = (pips) => changePrice((price ?? getBid(symbol)) + pips * Number(pipSize));
@@ -122,17 +114,14 @@ export function PriceAlertForm({ instrument, alert, initialError, onClose }) {
       <SegmentedControl
         options={CONDITIONS.map((value) => ({ value, label: t(`alerts.conditions.${value}`) }))}
         value={condition}
-        onChange={selectCondition}
+        onChange={(value) => form.setValue('chosenCondition', value)}
       />
       <View className="gap-1.5">
         <NumberField
           centered
           variant="headline"
-          control={control}
-          name="price"
+          {...form.getFieldProps('price')}
           label={t('alerts.level')}
-          numberRules={numberRules}
-          onChangeText={changeText}
           leading={
             <StepButton
               icon={Minus}
@@ -169,12 +158,14 @@ export function PriceAlertForm({ instrument, alert, initialError, onClose }) {
           </ChipGroup>
         </View>
       </View>
+      <SubmissionNotice mutation={action} />
       <View className="gap-2">
         <Button
           icon={alert ? undefined : BellPlus}
           label={alert ? t('common.save') : t('alerts.createAlert')}
-          loading={isPending}
-          onPress={handleSubmit((values) => save({ condition, price: parsePrice(values.price) }))}
+          loading={action.isPending}
+          disabled={action.isBlocked}
+          onPress={form.handleSubmit(() => action.submitAlert({ condition, price }))}
         />
         {alert && <DeleteAlertButton alert={alert} onDeleted={onClose} />}
       </View>

@@ -1,26 +1,22 @@
 import BellOff from 'lucide-react-native/icons/bell-off';
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
 
-import { requestPushPermission } from '../../services/session/pushRegistration';
+import { enablePush } from '../../services/session/pushRegistration';
 import { usePushStore } from '../../stores/pushStore';
-import { useSettingsStore } from '../../stores/settingsStore';
 import { Notice } from '../common/Notice';
 
-/** Says why alerts will not reach this phone, and offers the remedy. */
+/** Shows why alerts cannot reach this phone, with the action that enables them. */
 export function PushNotice({ hasAlerts }) {
   const { t } = useTranslation();
   const status = usePushStore((state) => state.status);
-  const actions = {
-    off: {
-      label: t('alerts.turnOn'),
-      onPress: () => useSettingsStore.setState({ pushEnabled: true }),
-    },
-    denied: { label: t('common.openSettings'), onPress: () => Linking.openSettings() },
-    undetermined: { label: t('alerts.allow'), onPress: requestPushPermission },
+  const labels = {
+    off: t('alerts.turnOn'),
+    denied: t('common.openSettings'),
+    undetermined: t('alerts.allow'),
   };
-  // Permission is first asked for with the first alert.
+  const action = labels[status] && { label: labels[status], onPress: enablePush };
+  // Saving the first alert requests the permission.
   if (status === null || status === 'remote' || (status === 'undetermined' && !hasAlerts))
     return null;
-  return <Notice icon={BellOff} message={t(`alerts.push.${status}`)} action={actions[status]} />;
+  return <Notice icon={BellOff} message={t(`alerts.push.${status}`)} action={action} />;
 }

@@ -1,10 +1,10 @@
 import BellPlus from 'lucide-react-native/icons/bell-plus';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { SECOND_MS } from '../../constants/time';
 import { useSaveAlert } from '../../hooks/alerts/useAlerts';
+import { useAppForm } from '../../hooks/common/useAppForm';
 import { useNow } from '../../hooks/common/useClock';
 import { formatDate } from '../../i18n/dates';
 import { getErrorMessage } from '../../i18n/errors';
@@ -21,6 +21,7 @@ import { Flag } from '../common/Flag';
 import { ListRow } from '../common/ListRow';
 import { Notice } from '../common/Notice';
 import { Sheet } from '../common/Sheet';
+import { SubmissionNotice } from '../common/SubmissionNotice';
 import { Switch } from '../common/Switch';
 import { Text } from '../common/Text';
 import { DeleteAlertButton } from './DeleteAlertDialog';
@@ -29,16 +30,20 @@ const DEFAULT_LEAD_MINUTES = 15;
 
 function ReminderForm({ alert, fixedValues, leads, hasFigure, onClose }) {
   const { t } = useTranslation();
-  const [chosenLead, setChosenLead] = useState(alert?.leadMinutes ?? DEFAULT_LEAD_MINUTES);
-  const [isFigureChosen, setIsFigureChosen] = useState(alert?.sendsFigure ?? false);
-  const { save, isPending, error } = useSaveAlert({
+  const { values, setValue } = useAppForm({
+    defaultValues: {
+      leadMinutes: alert?.leadMinutes ?? DEFAULT_LEAD_MINUTES,
+      sendsFigure: alert?.sendsFigure ?? false,
+    },
+  });
+  const action = useSaveAlert({
     alert,
     fixedValues,
     successMessage: t('alerts.reminderSaved'),
     onClose,
   });
-  const leadMinutes = leads.findLast((minutes) => minutes <= chosenLead) ?? null;
-  const sendsFigure = leadMinutes === null || (hasFigure && isFigureChosen);
+  const leadMinutes = leads.findLast((minutes) => minutes <= values.leadMinutes) ?? null;
+  const sendsFigure = leadMinutes === null || (hasFigure && values.sendsFigure);
 
   return (
     <>
@@ -52,7 +57,7 @@ function ReminderForm({ alert, fixedValues, leads, hasFigure, onClose }) {
                 key={minutes}
                 label={t('alerts.minutes', { minutes })}
                 selected={minutes === leadMinutes}
-                onPress={() => setChosenLead(minutes)}
+                onPress={() => setValue('leadMinutes', minutes)}
               />
             ))}
           </ChipGroup>
@@ -66,17 +71,19 @@ function ReminderForm({ alert, fixedValues, leads, hasFigure, onClose }) {
             <Switch
               label={t('alerts.sendFigure')}
               value={sendsFigure}
-              onValueChange={setIsFigureChosen}
+              onValueChange={(isOn) => setValue('sendsFigure', isOn)}
             />
           }
         />
       )}
-      {error && <FieldError message={getErrorMessage(error)} />}
+      {action.error && <FieldError message={getErrorMessage(action.error)} />}
+      <SubmissionNotice mutation={action} />
       <Button
         icon={alert ? undefined : BellPlus}
         label={alert ? t('common.save') : t('alerts.setReminder')}
-        loading={isPending}
-        onPress={() => save({ leadMinutes, sendsFigure })}
+        loading={action.isPending}
+        disabled={action.isBlocked}
+        onPress={() => action.submitAlert({ leadMinutes, sendsFigure })}
       />
     </>
   );

@@ -1,6 +1,6 @@
 import { i18n } from '../../i18n';
 
-/** Says when a reminder sends, such as "15 min before, then the figure". */
+/** Returns the text of a reminder's timing, such as "15 min before, then the figure". */
 export function describeTiming({ leadMinutes: minutes, sendsFigure }) {
   if (minutes === null) return i18n.t('alerts.timing.figure');
   return sendsFigure

@@ -1,16 +1,26 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { usePricePrefill } from '../../hooks/calculators/usePricePrefill';
 import { useAppForm } from '../../hooks/common/useAppForm';
+import { usePricePrefill } from '../../hooks/market/usePricePrefill';
 import { useQuote } from '../../hooks/market/useQuotes';
 import { formatAmount, formatDecimal, formatMoney, isolateLeftToRight } from '../../i18n/numbers';
 import { calculatePipValue, calculateProfit, LOT_RULES } from '../../utils/calculators/calculators';
-import { getChangeTone } from '../../utils/market/prices';
+import { formatPrice, getChangeTone } from '../../utils/market/prices';
 import { NumberField } from '../common/NumberField';
 import { SegmentedControl } from '../common/SegmentedControl';
 import { ResultCard } from './ResultCard';
 import { LotsField } from './TradeFields';
+
+const EXAMPLE_MOVE_PIPS = 20;
+
+function createExamplePrices(quote, instrument) {
+  if (!quote) return { openPrice: '', closePrice: '' };
+  return {
+    openPrice: formatPrice(quote.bid, instrument),
+    closePrice: formatPrice(quote.bid + EXAMPLE_MOVE_PIPS * instrument.pipSize, instrument),
+  };
+}
 
 export function ProfitCalculator({ instrument, exchange, instrumentField, currencyField }) {
   const { t } = useTranslation();
@@ -21,7 +31,7 @@ export function ProfitCalculator({ instrument, exchange, instrumentField, curren
     defaultValues: { side: 'buy', openPrice: '', closePrice: '', lots: formatDecimal(1, 2) },
   });
   const { side } = form.values;
-  usePricePrefill(form, instrument);
+  usePricePrefill(form, instrument.symbol, (quote) => createExamplePrices(quote, instrument));
 
   const trade = form.numbers &&
     exchange.rate && { ...form.numbers, instrument, side, rate: exchange.rate };

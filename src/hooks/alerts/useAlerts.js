@@ -4,8 +4,10 @@ import { createAlert, deleteAlert, fetchAlerts, updateAlert } from '../../servic
 import { refetchUserResources } from '../../services/cache/queryClient';
 import { requestPushPermission } from '../../services/session/pushRegistration';
 import { requireSignIn } from '../../services/session/signInPrompt';
+import { acknowledgeSubmission, submitOnce } from '../../services/session/submissions';
 import { showError, showSuccess } from '../../services/shell/feedback';
 import { useAction } from '../common/useAction';
+import { useSubmission } from '../common/useSubmission';
 import { useIsSignedIn, useUserQuery } from '../session/useSession';
 
 const selectItems = (page) => page.items;
@@ -43,34 +45,42 @@ export function useRemindedEventIds() {
 }
 
 /**
- * The state of a sheet that edits `alert`, or else creates one from `fixedValues`. For a guest,
- * `save` closes the sheet, which would cover Sign-in, and completes afterwards.
+ * Returns the action of a sheet that edits `alert`, or else creates one from `fixedValues`. For a
+ * guest, `submitAlert` closes the sheet, which would cover Sign-in, and completes afterwards.
  */
 export function useSaveAlert({ alert, fixedValues, successMessage, onClose }) {
   const isSignedIn = useIsSignedIn();
+  const sendCreation = (values, key) => createAlert({ ...fixedValues, ...values }, key);
 
-  async function saveAlert(values) {
-    await (alert ? updateAlert(alert.id, values) : createAlert({ ...fixedValues, ...values }));
+  async function reportSuccess() {
+    // The toast shows the outcome also when the sheet has been closed.
+    if (!alert) acknowledgeSubmission('alerts');
     await refetchAlerts();
     showSuccess(successMessage);
-    requestPushPermission();
   }
 
-  const { mutate, reset, isPending, error } = useAction(saveAlert);
+  const options = { leadsToPush: true, onSuccess: reportSuccess };
+  const creation = useSubmission('alerts', sendCreation, options);
+  const update = useAction((values) => updateAlert(alert.id, values), options);
+  const action = alert ? update : creation;
 
-  function save(values) {
+  function submitAlert(values) {
     if (isSignedIn) {
-      mutate(values, { onSuccess: () => onClose() });
+      action.mutate(values, { onSuccess: () => onClose() });
       return;
     }
     onClose();
-    requireSignIn(() => saveAlert(values).catch(showError));
+    requireSignIn(() =>
+      submitOnce('alerts', (key) => sendCreation(values, key))
+        .then(reportSuccess)
+        .then(requestPushPermission, showError),
+    );
   }
 
-  return { save, reset, isPending, error };
+  return { ...action, submitAlert };
 }
 
-/** The value of an alert's switch, which shows a change before the server confirms it. */
+/** Returns the props of an alert's switch, which shows a change before the server confirms it. */
 export function useAlertSwitch(alert, onError) {
   const { mutate, isPending, variables } = useAction(
     (active) => updateAlert(alert.id, { active }),
@@ -83,8 +93,13 @@ export function useAlertSwitch(alert, onError) {
   return { value: isPending ? variables : alert.active, onValueChange: (active) => mutate(active) };
 }
 
+/** Returns the action that deletes an alert. One that is already gone counts as deleted. */
 export function useDeleteAlert(onDeleted) {
-  return useAction(({ id }) => deleteAlert(id), {
+  function ignoreNotFound(error) {
+    if (error.reason !== 'not_found') throw error;
+  }
+
+  return useAction(({ id }) => deleteAlert(id).catch(ignoreNotFound), {
     onSuccess: async () => {
       await refetchAlerts();
       onDeleted();

@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
 
 import { fetchReminderSchedule } from '../../services/api/alerts';
-import { refetchUserResources } from '../../services/cache/queryClient';
+import { getUserKey, queryClient, refetchUserResources } from '../../services/cache/queryClient';
 import { services } from '../../services/providedServices';
+import { addSocketListener, joinRooms } from '../../services/realtime/socket';
 import {
   clearNotifications,
   scheduleLocalReminders,
@@ -19,6 +19,7 @@ import { useSettingsStore } from '../../stores/settingsStore';
 import { useUserQuery } from '../session/useSession';
 
 const MAX_REMEMBERED_IDS = 200;
+const SCHEDULE_KEY = ['alerts', 'schedule'];
 
 function openLink({ link }) {
   if (link?.startsWith('/')) router.navigate(link);
@@ -30,7 +31,7 @@ function showToast(notification) {
   showNotification({ title, body, onPress: () => openLink(notification) });
 }
 
-/** The server delivers at least once, so a notification can arrive again. */
+/** Wraps `handler` to ignore a repeated id, because the server delivers at least once. */
 function dropRepeats(handler) {
   let handledIds = [];
   return (notification) => {
@@ -40,7 +41,7 @@ function dropRepeats(handler) {
   };
 }
 
-/** The permission may have changed, and events may have moved, while the app was away. */
+/** Reads the permission and the alerts again, as both can change in the background. */
 function handleAppStateChange(appState) {
   if (appState !== 'active') return;
   synchronizeRegistration();
@@ -65,18 +66,33 @@ function useRegistration() {
   }, []);
 }
 
+const refetchSchedule = () =>
+  queryClient.invalidateQueries({ queryKey: getUserKey(...SCHEDULE_KEY) });
+
+/** Refetches the schedule when an event or a portfolio changes, until the result is called. */
+function watchScheduleSources() {
+  const cleanups = [
+    joinRooms(['calendar']),
+    addSocketListener('calendar', refetchSchedule),
+    addSocketListener('changed', ({ resource }) => resource === 'portfolios' && refetchSchedule()),
+  ];
+  return () => cleanups.forEach((cleanup) => cleanup());
+}
+
 function useLocalReminders() {
-  const { language } = useTranslation().i18n;
+  const language = useSessionStore((state) => state.user?.language);
   const isLocal = usePushStore((state) => state.status === 'local');
-  const { data: schedule } = useUserQuery({
-    queryKey: ['alerts', 'schedule'],
+  const { data: schedule, dataUpdatedAt } = useUserQuery({
+    queryKey: [...SCHEDULE_KEY, language],
     queryFn: fetchReminderSchedule,
     enabled: isLocal,
+    staleTime: 0,
   });
 
+  useEffect(() => (isLocal ? watchScheduleSources() : undefined), [isLocal]);
   useEffect(() => {
     if (isLocal && schedule) scheduleLocalReminders(schedule.items);
-  }, [isLocal, schedule, language]);
+  }, [isLocal, schedule, dataUpdatedAt]);
 }
 
 /** Registers the device, and shows and opens its notifications. Mounted once, at the root. */

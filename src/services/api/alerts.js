@@ -1,5 +1,5 @@
 /** @typedef {import('./types').components['schemas']} Schemas */
-import { api } from './client';
+import { api, withIdempotencyKey } from './client';
 
 /** @returns {Promise<Schemas['AlertPage']>} */
 export const fetchAlerts = () => api.get('/alerts');
@@ -8,7 +8,7 @@ export const fetchAlerts = () => api.get('/alerts');
  * @param {Schemas['AlertCreation']} values
  * @returns {Promise<Schemas['Alert']>}
  */
-export const createAlert = (values) => api.post('/alerts', values);
+export const createAlert = (values, key) => api.post('/alerts', values, withIdempotencyKey(key));
 
 /**
  * @param {string} id

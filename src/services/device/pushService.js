@@ -6,22 +6,23 @@
 import * as Notifications from 'expo-notifications';
 
 import { i18n } from '../../i18n';
+import { getReminderId } from '../../utils/alerts/reminders';
 
 /** The server names this Android channel in each push. */
 const CHANNEL_ID = 'alerts';
 const TOKEN_TIMEOUT_MS = 15_000;
 
-// In the foreground the app shows its own toast instead of the system's banner.
+// In the foreground the app shows a toast instead of the banner; the tray gets it too.
 Notifications.setNotificationHandler({
   handleNotification: async () => ({
     shouldShowBanner: false,
-    shouldShowList: false,
+    shouldShowList: true,
     shouldPlaySound: false,
     shouldSetBadge: false,
   }),
 });
 
-/** Does nothing on iOS. */
+/** Creates the Android channel; on iOS it is a no-op. */
 function createChannel() {
   return Notifications.setNotificationChannelAsync(CHANNEL_ID, {
     name: i18n.t('alerts.title'),
@@ -35,7 +36,7 @@ function convertNotification({ request: { identifier, content } }) {
   return { id: data?.id ?? identifier, link: data?.link, title, body };
 }
 
-/** APNs never answers while it is unreachable. */
+/** Resolves to null on failure or timeout: APNs does not answer while it is unreachable. */
 function requestToken() {
   return new Promise((resolve) => {
     const timer = setTimeout(() => resolve(null), TOKEN_TIMEOUT_MS);
@@ -48,9 +49,10 @@ function requestToken() {
 export const pushService = {
   /** @returns {Promise<'granted' | 'denied' | 'undetermined'>} */
   async getPermission() {
-    const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
-    if (granted) return 'granted';
-    return canAskAgain ? 'undetermined' : 'denied';
+    const { status, granted, canAskAgain } = await Notifications.getPermissionsAsync();
+    if (status === 'granted') return 'granted';
+    // Android 13 reports `granted` also while the app's notifications are disabled.
+    return canAskAgain && !granted ? 'undetermined' : 'denied';
   },
 
   async requestPermission() {
@@ -87,18 +89,23 @@ export const pushService = {
     return () => subscription.remove();
   },
 
+  /** Shows the reminder at `fireAt`, or at once if that has passed. A repeat replaces it. */
   schedule(eventId, fireAt, { title, body }) {
+    const timing = { type: Notifications.SchedulableTriggerInputTypes.DATE, date: fireAt };
     return Notifications.scheduleNotificationAsync({
-      identifier: `${eventId}:${fireAt.getTime()}`,
+      identifier: getReminderId(eventId, fireAt),
       content: { title, body, sound: true, data: { link: `/event/${eventId}` } },
-      trigger: {
-        type: Notifications.SchedulableTriggerInputTypes.DATE,
-        date: fireAt,
-        channelId: CHANNEL_ID,
-      },
+      trigger: { channelId: CHANNEL_ID, ...(fireAt > Date.now() && timing) },
     });
   },
 
-  cancelScheduled: () => Notifications.cancelAllScheduledNotificationsAsync(),
+  /** Cancels the scheduled reminders other than those in `keptIds`. */
+  async cancelScheduled(keptIds = []) {
+    for (const { identifier } of await Notifications.getAllScheduledNotificationsAsync()) {
+      if (!keptIds.includes(identifier))
+        await Notifications.cancelScheduledNotificationAsync(identifier);
+    }
+  },
+
   dismissAll: () => Notifications.dismissAllNotificationsAsync(),
 };

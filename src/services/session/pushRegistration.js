@@ -1,8 +1,10 @@
-/** Keeps the server's push token and the phone's local reminders in line with the user's choices. */
-import { i18n } from '../../i18n';
+/** Synchronizes the server's push token and the phone's local reminders with the user's choices. */
+import { Linking } from 'react-native';
+
 import { usePushStore } from '../../stores/pushStore';
 import { useSessionStore } from '../../stores/sessionStore';
 import { useSettingsStore } from '../../stores/settingsStore';
+import { getReminderId } from '../../utils/alerts/reminders';
 import { registerDevice, unregisterDevice } from '../api/devices';
 import { services } from '../providedServices';
 
@@ -17,23 +19,30 @@ function enqueueTask(task) {
   return queue;
 }
 
+function cancelLocalReminders(status) {
+  usePushStore.setState({ status, reminderIds: null });
+  return services.pushService.cancelScheduled();
+}
+
 async function updateRegistration() {
   const { pushService } = services;
-  if (!useSessionStore.getState().token) return;
+  const isSignedIn = Boolean(useSessionStore.getState().token);
   const access = useSettingsStore.getState().pushEnabled
     ? await pushService.getPermission()
     : 'off';
   if (access !== 'granted') {
-    usePushStore.setState({ status: access });
-    await pushService.cancelScheduled();
-    if (access !== 'undetermined') await unregisterDevice();
+    await cancelLocalReminders(access);
+    if (isSignedIn && access !== 'undetermined') await unregisterDevice();
     return;
   }
+  if (!['remote', 'local'].includes(usePushStore.getState().status))
+    usePushStore.setState({ status: null });
+  if (!isSignedIn) return;
   // The status follows the server's reply, so a reminder is never both pushed and scheduled.
   const device = await pushService.register();
   await (device ? registerDevice(device) : unregisterDevice());
-  usePushStore.setState({ status: device ? 'remote' : 'local' });
-  if (device) await pushService.cancelScheduled();
+  if (device) await cancelLocalReminders('remote');
+  else usePushStore.setState({ status: 'local' });
 }
 
 export function synchronizeRegistration() {
@@ -50,29 +59,41 @@ export function requestPushPermission() {
   });
 }
 
-function describeReminder({ events, leadMinutes: minutes }) {
-  const names = events.map(({ currency, title }) => (currency ? `${currency} ${title}` : title));
-  return names.length === 1
-    ? {
-        title: i18n.t('alerts.local.oneEvent', { minutes, event: names[0] }),
-        body: i18n.t('alerts.local.tapToOpen'),
-      }
-    : { title: i18n.t('alerts.local.severalEvents', { minutes }), body: names.join('\n') };
+/** Switches push on, and opens the permission dialog or the system's settings if it is blocked. */
+export async function enablePush() {
+  useSettingsStore.setState({ pushEnabled: true });
+  await enqueueTask(async () => {
+    if ((await services.pushService.getPermission()) === 'denied') await Linking.openSettings();
+  });
+  await requestPushPermission();
 }
 
-/** Replaces the local reminders with `reminders`, the items of the server's schedule. */
-export function scheduleLocalReminders(reminders) {
+export function disablePush() {
+  useSettingsStore.setState({ pushEnabled: false });
+}
+
+/**
+ * Makes the local reminders match `schedule`, the server's items. One whose time has passed is not
+ * cancelled, because the system may fire it late. If it is new, its event moved earlier, and it
+ * is shown at once.
+ */
+export function scheduleLocalReminders(schedule) {
   return enqueueTask(async () => {
-    if (usePushStore.getState().status !== 'local') return;
-    await services.pushService.cancelScheduled();
-    for (const reminder of reminders) {
-      const fireAt = new Date(reminder.fireAt);
-      if (fireAt > Date.now())
-        await services.pushService.schedule(
-          reminder.events[0].id,
-          fireAt,
-          describeReminder(reminder),
-        );
+    const { status, reminderIds: previousIds } = usePushStore.getState();
+    if (status !== 'local') return;
+    const reminders = schedule.map(({ events: [event], fireAt, title, body }) => ({
+      id: getReminderId(event.id, new Date(fireAt)),
+      eventId: event.id,
+      fireAt: new Date(fireAt),
+      content: { title, body },
+    }));
+    const reminderIds = reminders.map(({ id }) => id);
+    await services.pushService.cancelScheduled(reminderIds);
+    usePushStore.setState({ reminderIds });
+    for (const { id, eventId, fireAt, content } of reminders) {
+      const isNew = previousIds !== null && !previousIds.includes(id);
+      if (isNew || fireAt > Date.now())
+        await services.pushService.schedule(eventId, fireAt, content);
     }
   });
 }
@@ -80,8 +101,7 @@ export function scheduleLocalReminders(reminders) {
 /** Removes the scheduled and the displayed notifications of the user who signed out. */
 export function clearNotifications() {
   return enqueueTask(async () => {
-    usePushStore.setState({ status: null });
-    await services.pushService.cancelScheduled();
+    await cancelLocalReminders(null);
     await services.pushService.dismissAll();
   });
 }

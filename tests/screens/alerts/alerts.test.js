@@ -1,8 +1,15 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 
 import { createAlertEvent, createPriceAlert, createReminder } from '../../support/alertFixtures';
-import { createPage } from '../../support/fixtures';
-import { advanceTime, renderApp, server } from '../../support/renderApp';
+import { createPage, createQuote } from '../../support/fixtures';
+import {
+  advanceTime,
+  press,
+  renderApp,
+  sendSocketEvent,
+  server,
+  type,
+} from '../../support/renderApp';
 
 const PASSED_LEVEL = { reason: 'level_already_passed', details: { bid: 1.1 } };
 
@@ -11,15 +18,12 @@ function renderAlerts(...alerts) {
   return renderApp('/alerts', { signedIn: true });
 }
 
-async function press(name, role = 'button') {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await advanceTime();
-}
-
 async function openNewAlert() {
   await press('New price alert');
   await press('EUR/USD', 'radio');
 }
+
+const sendBid = (bid) => sendSocketEvent('quote', createQuote('EUR/USD', bid, bid + 0.0001));
 
 function getSentBody(method, url) {
   const request = server.history[method].findLast((other) => other.url === url);
@@ -47,7 +51,7 @@ test.each([
   await renderAlerts();
   await openNewAlert();
 
-  fireEvent.changeText(screen.getByLabelText('Alert price'), text);
+  await type('Alert price', text);
   await press('Create alert');
 
   expect(getSentBody('post', '/alerts')).toEqual({
@@ -57,11 +61,89 @@ test.each([
   });
 });
 
+test('the first live quote replaces the stored bid, and later ones do not', async () => {
+  await renderAlerts();
+  await openNewAlert();
+
+  await sendBid(1.091);
+  await sendBid(1.092);
+
+  expect(screen.getByLabelText('Alert price')).toHaveDisplayValue('1.09100');
+});
+
+test('a chosen condition stays when the price is on the other side of the bid', async () => {
+  await renderAlerts();
+  await openNewAlert();
+  await press('Rises above', 'tab');
+
+  await type('Alert price', '1.08');
+  await press('Create alert');
+
+  expect(getSentBody('post', '/alerts').condition).toBe('above');
+});
+
+test('a tick past the level does not change the condition', async () => {
+  await renderAlerts();
+  await openNewAlert();
+  await type('Alert price', '1.085');
+
+  await sendBid(1.086);
+  await press('One pip higher');
+  await press('Create alert');
+
+  expect(getSentBody('post', '/alerts')).toMatchObject({ condition: 'above', price: 1.0851 });
+});
+
+test('a lost reply is recovered with the same idempotency key', async () => {
+  await renderAlerts();
+  server.onPost('/alerts').reply(() => {
+    server.onPost('/alerts').reply(201, createPriceAlert());
+    return [502];
+  });
+  server.onPost('/submissions/resolve').reply(200, { recordId: 'alert-1' });
+  await openNewAlert();
+
+  await press('Create alert');
+
+  const [firstKey, secondKey] = server.history.post
+    .filter(({ url }) => url === '/alerts')
+    .map(({ headers }) => headers['Idempotency-Key']);
+  expect([firstKey, secondKey]).toEqual([expect.any(String), firstKey]);
+  expect(screen.getByText('Price alert set')).toBeOnTheScreen();
+});
+
+async function closeSheetBeforeReply(reply) {
+  server
+    .onPost('/alerts')
+    .reply(() => new Promise((resolve) => setTimeout(() => resolve(reply), 1000)));
+  await openNewAlert();
+  await press('Create alert');
+  await press('Close');
+  await advanceTime(1000);
+}
+
+test('a save that fails after its sheet is closed shows a toast', async () => {
+  await renderAlerts();
+
+  await closeSheetBeforeReply([422, { reason: 'too_many_alerts', details: { limit: 50 } }]);
+
+  expect(screen.getByText(/limit of 50 alerts/)).toBeOnTheScreen();
+});
+
+test('a save that succeeds after its sheet is closed permits the next one', async () => {
+  await renderAlerts();
+  await closeSheetBeforeReply([201, createPriceAlert()]);
+
+  await openNewAlert();
+
+  expect(screen.getByRole('button', { name: 'Create alert' })).toBeEnabled();
+});
+
 test('an invalid price shows an inline message and is not sent', async () => {
   await renderAlerts();
   await openNewAlert();
 
-  fireEvent.changeText(screen.getByLabelText('Alert price'), '0');
+  await type('Alert price', '0');
   await press('Create alert');
 
   expect(screen.getByText('Enter a number above zero.')).toBeOnTheScreen();
@@ -80,7 +162,7 @@ test('a refusal is shown in the sheet, which keeps the typed price', async () =>
   expect(screen.getByLabelText('Alert price')).toHaveDisplayValue('1.08422');
 });
 
-test('permission is asked for with the first alert, not before', async () => {
+test('the permission is requested with the first alert, not before', async () => {
   const { services } = await renderAlerts();
   await openNewAlert();
   expect(services.pushService.requestPermission).not.toHaveBeenCalled();
@@ -136,6 +218,16 @@ test('the standing reminder can also send the figure', async () => {
   });
 });
 
+test('a double tap sends one reminder', async () => {
+  await renderAlerts();
+  await press(/Big events for my pairs/);
+
+  fireEvent.press(screen.getByRole('button', { name: 'Set reminder' }));
+  await press('Set reminder');
+
+  expect(server.history.post.filter(({ url }) => url === '/alerts')).toHaveLength(1);
+});
+
 test.each([
   [10, { leadMinutes: 5, sendsFigure: false }],
   [3, { leadMinutes: null, sendsFigure: true }],
@@ -148,7 +240,7 @@ test.each([
   expect(getSentBody('patch', '/alerts/alert-1')).toEqual(expected);
 });
 
-test('a standing reminder without a portfolio says what it needs', async () => {
+test('a standing reminder without a portfolio shows a hint', async () => {
   server.onGet('/portfolios').reply(200, createPage([]));
 
   await renderAlerts(createPriceAlert({ type: 'portfolio', symbol: null, leadMinutes: 15 }));
@@ -157,7 +249,7 @@ test('a standing reminder without a portfolio says what it needs', async () => {
   expect(screen.getByText(/^Add instruments to a portfolio/)).toBeOnTheScreen();
 });
 
-test('the reminder of a cancelled event says so', async () => {
+test('the reminder of a cancelled event shows the cancellation', async () => {
   await renderAlerts(createReminder(createAlertEvent(90, { cancelled: true }), { active: false }));
 
   expect(screen.getByText('Event cancelled')).toBeOnTheScreen();

@@ -1,26 +1,28 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
-import { AppState } from 'react-native';
-import Toast from 'react-native-toast-message';
+import { AppState, Linking } from 'react-native';
 
 import { signOut } from '../../../src/services/session/session';
+import { showSuccess } from '../../../src/services/shell/feedback';
 import { useSettingsStore } from '../../../src/stores/settingsStore';
 import { createAlertEvent } from '../../support/alertFixtures';
 import { createFakePushService } from '../../support/fakePushService';
+import { socketServer } from '../../support/fakeSocket';
 import { createPage } from '../../support/fixtures';
-import { advanceTime, renderApp, server } from '../../support/renderApp';
+import { advanceTime, renderApp, sendSocketEvent, server } from '../../support/renderApp';
 
 const NOTIFICATION = { id: 'push-1', link: '/markets', title: 'EUR/USD rose', body: 'To 1.09' };
 
 function replyWithSchedule(fireMinutesAhead) {
   const fireAt = createAlertEvent(fireMinutesAhead).time;
   const events = [createAlertEvent(fireMinutesAhead + 15)];
-  server.onGet('/alerts/schedule').reply(200, createPage([{ fireAt, leadMinutes: 15, events }]));
+  const reminder = { fireAt, events, title: 'Reminder title', body: 'Reminder body' };
+  server.onGet('/alerts/schedule').reply(200, createPage([reminder]));
   return fireAt;
 }
 
-async function renderPhone(options) {
+async function renderPhone(options, path = '/alerts') {
   const pushService = createFakePushService({ permission: 'granted', ...options });
-  await renderApp('/alerts', { signedIn: true, services: { pushService } });
+  await renderApp(path, { signedIn: true, services: { pushService } });
   await advanceTime();
   return pushService;
 }
@@ -52,13 +54,42 @@ test('a phone with a token registers it and schedules nothing', async () => {
   expect(pushService.scheduled).toEqual([]);
 });
 
+async function waitForNextToast(durationMs) {
+  await advanceTime(durationMs);
+  await advanceTime(400);
+}
+
+const queryToast = (title) => screen.queryByText(title, { includeHiddenElements: false });
+
 test('a repeated push makes one toast', async () => {
   const pushService = await renderPhone();
-  const showToast = jest.spyOn(Toast, 'show');
-
   await act(async () => [NOTIFICATION, NOTIFICATION].forEach(pushService.receive));
+  expect(queryToast(NOTIFICATION.title)).toBeOnTheScreen();
 
-  expect(showToast).toHaveBeenCalledTimes(1);
+  await waitForNextToast(6000);
+
+  expect(queryToast(NOTIFICATION.title)).toBeNull();
+});
+
+test('simultaneous pushes are shown in turn', async () => {
+  const pushService = await renderPhone();
+  const secondNotification = { ...NOTIFICATION, id: 'push-2', title: 'USD/JPY fell' };
+  await act(async () => [NOTIFICATION, secondNotification].forEach(pushService.receive));
+  expect(queryToast(NOTIFICATION.title)).toBeOnTheScreen();
+
+  await waitForNextToast(6000);
+
+  expect(queryToast(secondNotification.title)).toBeOnTheScreen();
+});
+
+test('a push that another toast replaces is shown again', async () => {
+  const pushService = await renderPhone();
+  await act(async () => pushService.receive(NOTIFICATION));
+  await act(async () => showSuccess('Saved'));
+
+  await waitForNextToast(3000);
+
+  expect(queryToast(NOTIFICATION.title)).toBeOnTheScreen();
 });
 
 test('a tap on the toast opens the link', async () => {
@@ -110,7 +141,7 @@ test('a phone without a token schedules its reminders', async () => {
   const pushService = await renderPhone({ device: null });
 
   expect(pushService.scheduled).toMatchObject([
-    { eventId: 'event-1', title: 'In 15 min: USD Payrolls' },
+    { eventId: 'event-1', title: 'Reminder title', body: 'Reminder body' },
   ]);
 });
 
@@ -119,6 +150,40 @@ test('a local reminder follows a moved event on return to the foreground', async
   const fireAt = replyWithSchedule(24 * 60);
 
   await returnToForeground();
+
+  expect(pushService.scheduled).toMatchObject([{ fireAt }]);
+});
+
+test('a local reminder follows an event that moves while the app is open', async () => {
+  const pushService = await renderPhone({ device: null });
+  const fireAt = replyWithSchedule(24 * 60);
+
+  await sendSocketEvent('calendar', { items: [], truncated: true });
+  await advanceTime();
+
+  expect(socketServer.rooms).toContain('calendar');
+  expect(pushService.scheduled).toMatchObject([{ fireAt }]);
+});
+
+test('a local reminder that the system has yet to fire survives the sent update', async () => {
+  replyWithSchedule(0.1);
+  const pushService = await renderPhone({ device: null });
+  const schedule = jest.spyOn(pushService, 'schedule');
+  await advanceTime(7000);
+
+  await sendSocketEvent('changed', { resource: 'alerts' });
+  await advanceTime();
+
+  expect(pushService.scheduled).toHaveLength(1);
+  expect(schedule).not.toHaveBeenCalled();
+});
+
+test('a local reminder is shown at once when its event moves within the lead time', async () => {
+  const pushService = await renderPhone({ device: null });
+  const fireAt = replyWithSchedule(-5);
+
+  await sendSocketEvent('changed', { resource: 'alerts' });
+  await advanceTime();
 
   expect(pushService.scheduled).toMatchObject([{ fireAt }]);
 });
@@ -140,4 +205,50 @@ test('sign-out removes scheduled and displayed notifications', async () => {
 
   expect(pushService.scheduled).toEqual([]);
   expect(pushService.dismissAll).toHaveBeenCalled();
+});
+
+describe('the switch in Settings', () => {
+  const getSwitch = () => screen.getByRole('switch', { name: 'Push notifications' });
+
+  async function switchOn() {
+    fireEvent(getSwitch(), 'valueChange', true);
+    await advanceTime();
+  }
+
+  test('is off until the permission dialog that it opens is accepted', async () => {
+    await renderPhone({ permission: 'undetermined' }, '/settings');
+    expect(getSwitch()).not.toBeChecked();
+
+    await switchOn();
+
+    expect(getSwitch()).toBeChecked();
+  });
+
+  test('stays off and shows the reason when the dialog is denied', async () => {
+    await renderPhone({ permission: 'undetermined', answer: 'denied' }, '/settings');
+
+    await switchOn();
+
+    expect(getSwitch()).not.toBeChecked();
+    expect(screen.getByText(/Notifications are blocked/)).toBeOnTheScreen();
+  });
+
+  test('opens the system settings after a denial', async () => {
+    const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
+    await renderPhone({ permission: 'denied' }, '/settings');
+
+    await switchOn();
+
+    expect(openSettings).toHaveBeenCalledTimes(1);
+  });
+
+  test('still works after a failed permission request', async () => {
+    const pushService = await renderPhone({ permission: 'undetermined' }, '/settings');
+    pushService.requestPermission.mockRejectedValueOnce(new Error('Request failed'));
+    await switchOn();
+
+    await switchOn();
+
+    expect(getSwitch()).toBeChecked();
+  });
 });
