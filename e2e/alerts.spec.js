@@ -72,7 +72,9 @@ test('a lost reply to a new alert leaves one alert', async ({ page }) => {
   await page.getByRole('button', { name: 'New price alert' }).click();
   await page.getByRole('radio', { name: 'EUR/USD' }).click();
   await page.getByLabel('Alert price').fill('9');
-  await page.route('**/api/alerts', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await page.route('**/api/alerts', (route) => route.fetch().then(() => route.abort()), {
+    times: 1,
+  });
 
   await page.getByRole('button', { name: 'Create alert' }).click();
 
@@ -97,7 +99,8 @@ test('simultaneous pushes are each shown', async ({ page }) => {
 
   await sendJson(`${STAND_IN_URL}/push-relay/api/push`, { body: { notifications } });
 
-  for (const title of titles) await expect(page.getByText(title)).toBeInViewport({ timeout: 15_000 });
+  for (const title of titles)
+    await expect(page.getByText(title)).toBeInViewport({ timeout: 15_000 });
 });
 
 test('a swipe deletes an alert', async ({ page }) => {
