@@ -99,9 +99,9 @@ def test_sent_reminder_is_inactive_with_its_time(client, event, sweep_at):
 
 
 def test_concurrent_requests_leave_one_reminder_for_an_event(app, client, event):
-    run_concurrently(app, [partial(post_reminder, client, event)] * 4)
+    responses = run_concurrently(app, [partial(post_reminder, client, event)] * 4)
 
-    assert len(list_alerts(client)) == 1
+    assert [response.json["id"] for response in responses] == [list_alerts(client)[0]["id"]] * 4
 
 
 def test_second_reminder_of_an_event_replaces_the_first(client, event):
