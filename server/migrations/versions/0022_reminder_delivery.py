@@ -4,8 +4,8 @@ import sqlalchemy as sa
 from alembic import op
 from sqlalchemy.dialects.postgresql import ARRAY
 
-revision = "0019"
-down_revision = "0018"
+revision = "0022"
+down_revision = "0021"
 
 # The latest active duplicate remains. It sends the figure if any active duplicate did.
 MERGE_DUPLICATE_REMINDERS = """
