@@ -1,16 +1,11 @@
 """The real client over a socket, against the FIX acceptor."""
 
 import ssl
-from datetime import timedelta
 
 import pytest
-from cryptography import x509
-from cryptography.hazmat.primitives import hashes, serialization
-from cryptography.hazmat.primitives.asymmetric import ec
 
 from tests.price_feed.support import create_tick, open_fix_stream
 from tests.support import wait_until
-from tickwire.core.database import get_utc_now
 from tickwire.gateways.fix import quote_source
 from tickwire.gateways.fix.settings import FixSettings
 from tickwire_dev.price_feed.fix_acceptor import MAX_REQUESTS_PER_SECOND, FixAcceptor
@@ -23,26 +18,6 @@ TICK_FACTORIES = {"EUR/USD": lambda: [TICK]}
 def acceptor():
     with FixAcceptor(TICK_FACTORIES) as acceptor:
         yield acceptor
-
-
-@pytest.fixture
-def certificate_file(tmp_path):
-    """A self-signed certificate for `localhost`, with its private key."""
-    key = ec.generate_private_key(ec.SECP256R1())
-    name = x509.Name.from_rfc4514_string("CN=localhost")
-    now, day = get_utc_now(), timedelta(days=1)
-    certificate = (
-        x509.CertificateBuilder(name, name, key.public_key(), 1, now - day, now + day)
-        .add_extension(x509.SubjectAlternativeName([x509.DNSName("localhost")]), critical=False)
-        .sign(key, hashes.SHA256())
-    )
-    pem = serialization.Encoding.PEM
-    key_text = key.private_bytes(
-        pem, serialization.PrivateFormat.PKCS8, serialization.NoEncryption()
-    )
-    path = tmp_path / "certificate.pem"
-    path.write_bytes(certificate.public_bytes(pem) + key_text)
-    return path
 
 
 @pytest.fixture
