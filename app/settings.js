@@ -13,6 +13,8 @@ import { Switch } from '../src/components/common/Switch';
 import { Text } from '../src/components/common/Text';
 import { ReplayTutorialRow } from '../src/components/onboarding/ReplayTutorialRow';
 import { AccountSection } from '../src/components/settings/AccountSection';
+import { DeleteDataRow } from '../src/components/settings/DeleteDataRow';
+import { HelpRow } from '../src/components/settings/HelpRow';
 import { LanguageRow } from '../src/components/settings/LanguageRow';
 import { LegalLinks } from '../src/components/settings/LegalLinks';
 import { useSettingsStore } from '../src/stores/settingsStore';
@@ -38,6 +40,7 @@ export default function SettingsScreen() {
           <LanguageRow />
           <ListRow icon={Bell} title={t('settings.push')} trailing={pushSwitch} />
           <ReplayTutorialRow />
+          <HelpRow />
         </ListCard>
         <View>
           <SectionHeader title={t('settings.appearance')} />
@@ -51,6 +54,7 @@ export default function SettingsScreen() {
           <SectionHeader title={t('settings.legal')} />
           <LegalLinks />
         </View>
+        <DeleteDataRow />
         <Text variant="caption" tone="textSecondary" align="center">
           {t('settings.version', { version: Constants.expoConfig?.version })}
         </Text>

@@ -1,8 +1,6 @@
-import { router } from 'expo-router';
 import CircleUser from 'lucide-react-native/icons/circle-user';
 import LogIn from 'lucide-react-native/icons/log-in';
 import LogOut from 'lucide-react-native/icons/log-out';
-import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -56,12 +54,6 @@ export function AccountSection() {
     <ListCard>
       <ListRow icon={CircleUser} title={t('settings.signedInAs')} subtitle={user.email} />
       <SignOutRow />
-      <ListRow
-        icon={Trash}
-        tone="negative"
-        title={t('deletion.title')}
-        onPress={() => router.navigate('/delete-account')}
-      />
     </ListCard>
   );
 }
