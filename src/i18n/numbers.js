@@ -2,7 +2,7 @@
 import Big from 'big.js';
 
 import { parseNumber } from '../utils/common/parseNumber';
-import { getSign } from '../utils/market/prices';
+import { getSign, NO_VALUE } from '../utils/market/prices';
 import { i18n } from './index';
 
 const separatorsByLocale = {};
@@ -35,6 +35,10 @@ export function formatDecimal(value, decimals) {
 export function formatSigned(value, decimals) {
   const digits = formatDecimal(Math.abs(value), decimals);
   return (/[1-9]/.test(digits) ? getSign(value) : '') + digits;
+}
+
+export function formatPips(pips) {
+  return Number.isFinite(pips) ? formatDecimal(pips, 1) : NO_VALUE;
 }
 
 export function formatPercent(value, decimals = 2) {

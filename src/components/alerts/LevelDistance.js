@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useQuote } from '../../hooks/market/useQuotes';
+import { formatPips } from '../../i18n/numbers';
 import { convertToPips } from '../../utils/market/prices';
 import { Text } from '../common/Text';
 
@@ -8,7 +9,7 @@ import { Text } from '../common/Text';
 export function LevelDistance({ instrument, price, align }) {
   const { t } = useTranslation();
   const quote = useQuote(instrument.symbol);
-  const pips = quote && price && Math.abs(convertToPips(price - quote.bid, instrument)).toFixed(1);
+  const pips = quote && price && formatPips(Math.abs(convertToPips(price - quote.bid, instrument)));
   return (
     <Text variant="caption" tone="textSecondary" align={align}>
       {pips ? t('alerts.distance', { pips }) : ' '}

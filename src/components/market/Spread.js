@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useLiveSpread } from '../../hooks/market/useSpreads';
-import { formatPips } from '../../utils/releases/releases';
+import { formatPips } from '../../i18n/numbers';
 import { Icon } from '../common/Icon';
 import { Text } from '../common/Text';
 

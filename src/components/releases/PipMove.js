@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { useIsStale, useQuote } from '../../hooks/market/useQuotes';
-import { isolateLeftToRight } from '../../i18n/numbers';
-import { convertToPips, formatSigned, getChangeTone, NO_VALUE } from '../../utils/market/prices';
+import { formatSigned, isolateLeftToRight } from '../../i18n/numbers';
+import { convertToPips, getChangeTone, NO_VALUE } from '../../utils/market/prices';
 import { Text } from '../common/Text';
 
 /** The live move of the bid from `basePrice`, in pips; a dash while either is unknown. */

@@ -6,9 +6,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { isolateLeftToRight } from '../../i18n/numbers';
+import { formatPips, isolateLeftToRight } from '../../i18n/numbers';
 import { playSelectionHaptic } from '../../services/shell/feedback';
-import { formatPips, WINDOW_MINUTES } from '../../utils/releases/releases';
+import { WINDOW_MINUTES } from '../../utils/releases/releases';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
 import { Icon } from '../common/Icon';
@@ -69,7 +69,7 @@ export function ReactionSummary({ history, symbol }) {
   const { t } = useTranslation();
   const [minutes, setMinutes] = useState(DEFAULT_MINUTES);
   const { aboveForecast, belowForecast, medianRangePips } = history.windows[minutes];
-  const stopPips = formatPips(medianRangePips);
+  const stopPips = medianRangePips?.toFixed(1);
 
   function selectWindow(selectedMinutes) {
     playSelectionHaptic();
@@ -99,7 +99,7 @@ export function ReactionSummary({ history, symbol }) {
         <Button
           variant="secondary"
           icon={Calculator}
-          label={t('reactions.sizePosition', { pips: stopPips })}
+          label={t('reactions.sizePosition', { pips: formatPips(medianRangePips) })}
           onPress={() => router.push({ pathname: '/calculators', params: { symbol, stopPips } })}
         />
       )}

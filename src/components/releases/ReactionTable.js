@@ -5,10 +5,10 @@ import { View } from 'react-native';
 
 import { formatDate } from '../../i18n/dates';
 import { formatFigure } from '../../i18n/events';
-import { isolateLeftToRight } from '../../i18n/numbers';
-import { formatSigned, getChangeTone, NO_VALUE } from '../../utils/market/prices';
+import { formatPips, formatSigned, isolateLeftToRight } from '../../i18n/numbers';
+import { getChangeTone, NO_VALUE } from '../../utils/market/prices';
 import { getChartPath } from '../../utils/market/symbols';
-import { formatPips, WINDOW_MINUTES } from '../../utils/releases/releases';
+import { WINDOW_MINUTES } from '../../utils/releases/releases';
 import { EventFigure } from '../calendar/EventFigures';
 import { ListCard } from '../common/Card';
 import { Icon } from '../common/Icon';

@@ -1,6 +1,5 @@
 /** Which releases concern which instruments, and the clock around a release. */
 import { FRAME_DURATIONS } from '../chart/frames';
-import { NO_VALUE } from '../market/prices';
 
 export const WINDOW_MINUTES = [5, 15, 60];
 export const MEDIUM_IMPACT = 2;
@@ -51,8 +50,4 @@ export function splitCountdown(milliseconds) {
     days: Math.floor((seconds * 1000) / FRAME_DURATIONS.D1),
     clock: new Date(seconds * 1000).toISOString().slice(11, 19),
   };
-}
-
-export function formatPips(pips) {
-  return pips?.toFixed(1) ?? NO_VALUE;
 }

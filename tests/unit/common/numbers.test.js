@@ -4,6 +4,7 @@ import {
   formatAmount,
   formatDecimal,
   formatPercent,
+  formatPips,
   isolateLeftToRight,
   parseAmount,
 } from '../../../src/i18n/numbers';
@@ -81,6 +82,12 @@ test.each([
   ['0', { showsTinyValues: true }, '0.00'],
 ])('%s with %j is formatted as %s', (amount, options, expected) => {
   expect(formatAmount(amount, options)).toBe(expected);
+});
+
+test('in French, pips have a decimal comma', async () => {
+  await i18n.changeLanguage('fr');
+
+  expect(formatPips(40.5)).toBe('40,5');
 });
 
 test('a percentage that rounds to zero has no sign', () => {
