@@ -158,7 +158,7 @@ def test_request_after_a_cancellation_creates_a_new_withdrawal(remainder_trader)
 
 def test_deposit_during_the_review_keeps_the_account_open(remainder_trader):
     withdrawal_id = start_closure(remainder_trader)
-    remainder_trader.complete_card_deposit(50)
+    remainder_trader.start_deposit(50, "bank")
 
     pay_out(withdrawal_id)
 
