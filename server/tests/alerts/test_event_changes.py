@@ -10,6 +10,7 @@ from tests.alerts.support import (
     post_reminder,
     update_event,
 )
+from tests.economic_calendar.support import NOW, build_item, import_event, import_items
 from tests.support import capture_room_events
 
 REMINDER = "In 5 min: USD Payrolls"
@@ -172,3 +173,17 @@ def test_reminder_that_the_user_switched_off_ignores_its_event(client, event, sw
     sweep_at(event.time, minutes=-5)
 
     assert list_titles() == []
+
+
+def test_reminder_follows_an_imported_event_without_an_id_from_friday_to_monday(
+    create_client, sweep_at, time_machine
+):
+    time_machine.move_to(NOW)
+    event = import_event(day=8)
+    post_reminder(create_client("client@example.test"), event, leadMinutes=5)
+
+    import_items(build_item(day=11))
+    sweep_at(event.time, days=-3, minutes=-5)
+    sweep_at(event.time, minutes=-5)
+
+    assert (event.time.day, list_titles()) == (11, [REMINDER])
