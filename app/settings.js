@@ -1,15 +1,12 @@
 import Constants from 'expo-constants';
-import Bell from 'lucide-react-native/icons/bell';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ListCard } from '../src/components/common/Card';
-import { ListRow } from '../src/components/common/ListRow';
 import { Screen } from '../src/components/common/Screen';
 import { ScrollBody } from '../src/components/common/ScrollBody';
 import { SectionHeader } from '../src/components/common/SectionHeader';
 import { SegmentedControl } from '../src/components/common/SegmentedControl';
-import { Switch } from '../src/components/common/Switch';
 import { Text } from '../src/components/common/Text';
 import { ReplayTutorialRow } from '../src/components/onboarding/ReplayTutorialRow';
 import { AccountSection } from '../src/components/settings/AccountSection';
@@ -17,20 +14,14 @@ import { DeleteDataRow } from '../src/components/settings/DeleteDataRow';
 import { HelpRow } from '../src/components/settings/HelpRow';
 import { LanguageRow } from '../src/components/settings/LanguageRow';
 import { LegalLinks } from '../src/components/settings/LegalLinks';
+import { PushRow } from '../src/components/settings/PushRow';
 import { useSettingsStore } from '../src/stores/settingsStore';
 
 const THEMES = ['system', 'dark', 'light'];
 
 export default function SettingsScreen() {
   const { t } = useTranslation();
-  const { theme, pushEnabled } = useSettingsStore();
-  const pushSwitch = (
-    <Switch
-      label={t('settings.push')}
-      value={pushEnabled}
-      onValueChange={(value) => useSettingsStore.setState({ pushEnabled: value })}
-    />
-  );
+  const { theme } = useSettingsStore();
 
   return (
     <Screen title={t('settings.title')}>
@@ -38,7 +29,7 @@ export default function SettingsScreen() {
         <AccountSection />
         <ListCard>
           <LanguageRow />
-          <ListRow icon={Bell} title={t('settings.push')} trailing={pushSwitch} />
+          <PushRow />
           <ReplayTutorialRow />
           <HelpRow />
         </ListCard>
