@@ -9,7 +9,9 @@ from tickwire.news.vocabulary import TermKind, Vocabulary
 NAME_KINDS = (TermKind.NAME, TermKind.AMBIGUOUS_NAME)
 MARKET_KINDS = (*NAME_KINDS, TermKind.PAIR, TermKind.CENTRAL_BANK, TermKind.RELEASE)
 MAX_AMOUNT_LENGTH = 40
-MAX_REGION_DISTANCE = 60
+MAX_REGION_DISTANCE = 90
+# The length of a leading article, such as "Le ".
+MAX_OPENING_OFFSET = 3
 PERCENTAGE = re.compile(r"\d ?%|\bproc(?:ent|\b)")
 
 
@@ -74,8 +76,9 @@ def find_indicator_currency(
         region = min(distances, key=distances.__getitem__)
         return region.value if distances[region] <= MAX_REGION_DISTANCE else None
     has_name = any(mention.kind in MARKET_KINDS for mention in mentions)
-    opens_report = indicator.start == 0 and vocabulary.market_word.search(text, indicator.end)
-    is_figure = opens_report or PERCENTAGE.search(text)
+    opens_text = indicator.start <= MAX_OPENING_OFFSET
+    has_movement = vocabulary.market_word.search(text, indicator.end)
+    is_figure = (opens_text and has_movement) or PERCENTAGE.search(text)
     return vocabulary.home_currency if is_figure and not has_name else None
 
 
