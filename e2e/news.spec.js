@@ -3,7 +3,7 @@ const { randomUUID } = require('node:crypto');
 const { createSession, expect, openApp, sendJson, test } = require('./support/app');
 const { STAND_IN_URL } = require('./support/stack');
 
-/** Adds an item to the simulated wire. Its headline ends in a word that no other item has. */
+/** Adds an item to the simulated news source. Its headline ends in a word that no other item has. */
 async function publishStory(subject) {
   const word = `ref${randomUUID().slice(0, 8)}`;
   const headline = `${subject} ${word}`;
@@ -29,9 +29,9 @@ test('a reader who has scrolled is not moved by a new item', async ({ page }) =>
   const list = page.getByTestId('news-list');
   await list.getByRole('link').first().hover();
   await page.mouse.wheel(0, 600);
-  const readCentreRow = () =>
+  const readCenterRow = () =>
     page.evaluate(() => document.elementFromPoint(200, 500).closest('[role=link]').textContent);
-  const getHeadline = async () => (await readCentreRow()).replace(/[+−]?[\d.]+%/g, '');
+  const getHeadline = async () => (await readCenterRow()).replace(/[+−]?[\d.]+%/g, '');
   await expect.poll(() => list.evaluate((element) => element.scrollTop)).toBe(600);
   const rowBefore = await getHeadline();
 

@@ -78,7 +78,7 @@ def find_indicator_currency(
     has_name = any(mention.kind in MARKET_KINDS for mention in mentions)
     opens_text = indicator.start <= MAX_OPENING_OFFSET
     has_movement = vocabulary.market_word.search(text, indicator.end)
-    is_figure = (opens_text and has_movement) or PERCENTAGE.search(text)
+    is_figure = (opens_text and has_movement) or PERCENTAGE.search(text, indicator.end)
     return vocabulary.home_currency if is_figure and not has_name else None
 
 
