@@ -22,6 +22,7 @@ WORD_START = r"(?=\S)(?:(?<![a-zء-ي가-힣])|(?![a-zء-ي가-힣]))"
 WORD_END = r"(?:(?<![a-zء-ي])|(?![a-zء-ي]))"
 CODE = "(?:" + "|".join([*CURRENCIES, *METALS, "CNY"]).lower() + ")"
 CHARACTER_FOLDING = str.maketrans({"'": "’", "Ł": "L", "–": "-", "\u2010": "-", "ㆍ": "·"})
+MAX_DETECTION_LENGTH = 150
 
 TermsByKey = dict[str, list[str]]
 
@@ -176,5 +177,5 @@ def compile_language_markers(language: Language) -> re.Pattern[str]:
 
 def detect_language(text: str) -> Language:
     """Return the language with the most words in `text`; English wins a tie."""
-    text = normalize_text(text)
+    text = normalize_text(text[:MAX_DETECTION_LENGTH])
     return max(Language, key=lambda language: len(compile_language_markers(language).findall(text)))
