@@ -81,6 +81,10 @@ def test_scheduled_article_is_listed_with_its_time(console, path):
     assert "20 Jan 2099, 07:30 UTC" in get_text(console.get("/articles/", status="scheduled"))
 
 
+def test_list_omits_the_articles_of_another_status(console, path):
+    assert "No published articles" in get_text(console.get("/articles/", status="published"))
+
+
 def test_time_in_the_past_is_refused_and_kept(console, path):
     response = console.post(f"{path}/schedule", publish_at="2020-01-20T07:30")
 

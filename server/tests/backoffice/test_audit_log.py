@@ -95,3 +95,9 @@ def test_overview_shows_an_editor_their_changes(create_console):
     console.post(f"/seminars/{add_seminar().id}/cancel")
 
     assert "Seminar cancelled Trading the news" in get_text(console.get("/"))
+
+
+def test_overview_omits_a_colleagues_decisions(create_console, add_rejection):
+    add_rejection("Blurred")
+
+    assert "No activity yet" in get_text(create_console("colleague@example.test").get("/"))

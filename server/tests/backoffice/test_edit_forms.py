@@ -143,6 +143,15 @@ def test_stale_save_does_not_announce_the_old_date(console, client):
     assert len(list_notifications("push")) == 1
 
 
+def test_edit_of_only_whitespace_changes_nothing(console):
+    form = console.open_form(create_seminar_path())
+    expected_rows = read_rows(Seminar)
+
+    form.submit(title="Trading  the  news")
+
+    assert (read_rows(Seminar), list_staff_actions()) == (expected_rows, [])
+
+
 def test_registration_does_not_make_the_form_stale(console, client):
     seminar = add_seminar()
     form = console.open_form(f"/seminars/{seminar.id}")

@@ -80,3 +80,8 @@ def test_entry_of_a_restore_states_the_restored_values(console, event, submit_fo
     console.post(f"/events/{event.id}/restore")
 
     assert list_staff_notes()[-1] == "Forecast: 0.4% → 0.3%"
+
+
+@pytest.mark.parametrize("day", ["2026-03-05", "2026-03-07"])
+def test_list_omits_the_events_of_other_days(console, event, day):
+    assert "No events found" in get_text(console.get("/events/", date=day))

@@ -83,6 +83,16 @@ def test_sign_out_invalidates_a_copy_of_the_cookie(console, browser):
     assert browser.get("/").status_code == 302
 
 
+def test_sign_in_replaces_the_csrf_token(browser):
+    grant_roles(EMAIL, [Role.AUDITOR])
+    browser.get("/session/")
+    guest_token = browser.csrf_token
+
+    browser.sign_in(EMAIL)
+
+    assert browser.post("/session/sign-out", csrf_token=guest_token).status_code == 400
+
+
 def test_idle_session_times_out(console):
     assert get_status_after(console, minutes=31) == 302
 

@@ -1,6 +1,8 @@
+import threading
 from datetime import UTC, datetime, timedelta
 
 import pytest
+import time_machine
 
 from tests.seminars.support import (
     IN_PRAGUE,
@@ -12,7 +14,7 @@ from tests.seminars.support import (
     post_registration,
 )
 from tests.support import capture_room_events, run_concurrently
-from tickwire.core.database import get_utc_now
+from tickwire.core.database import atomic, get_utc_now
 from tickwire.core.errors import RefusalError
 from tickwire.core.languages import Language
 from tickwire.seminars.editing import cancel_seminar, list_all_seminars, list_registrants
@@ -50,21 +52,26 @@ def test_seats_cannot_be_set_below_those_taken(client, other_client):
         change_seminar(seminar, seats=1)
 
 
-def test_simultaneous_seat_reduction_and_registration_do_not_overbook(app, client, other_client):
+def test_registration_waits_for_an_uncommitted_seat_reduction(app, client, other_client):
     seminar = add_seminar(seats=2)
     post_registration(other_client, seminar)
+    is_reduced, has_response = threading.Event(), threading.Event()
 
+    @atomic()
     def reduce_seats():
-        try:
-            return bool(change_seminar(seminar, seats=1))
-        except RefusalError:
-            return False
+        change_seminar(seminar, seats=1)
+        is_reduced.set()
+        has_response.wait(timeout=1)
 
-    results = run_concurrently(
-        app, [reduce_seats, lambda: post_registration(client, seminar).status_code == 201]
-    )
+    def register_client():
+        is_reduced.wait(timeout=10)
+        response = post_registration(client, seminar)
+        has_response.set()
+        return response
 
-    assert sorted(results) == [False, True]
+    _, response = run_concurrently(app, [reduce_seats, register_client])
+
+    assert response.json["reason"] == "seminar_full"
 
 
 def test_moved_seminar_updates_the_same_calendar_entry(client):
@@ -128,6 +135,16 @@ def test_change_is_not_announced_to_a_client_who_cancelled(client, other_client)
     assert [push.user_id for push in list_notifications("push")] == [client.user.id]
 
 
+def test_change_of_an_ended_seminar_is_not_announced(client):
+    seminar = add_seminar()
+    post_registration(client, seminar)
+
+    with time_machine.travel(seminar.ends_at):
+        change_seminar(seminar, title="Gold")
+
+    assert list_notifications("push") == []
+
+
 def test_more_seats_are_not_announced(client):
     seminar = add_seminar()
     post_registration(client, seminar)
@@ -160,6 +177,13 @@ def test_seminar_is_cancelled_once(app):
     seminar = cancel_seminar(add_seminar().id)
 
     with pytest.raises(RefusalError, match="is cancelled"):
+        cancel_seminar(seminar.id)
+
+
+def test_started_seminar_cannot_be_cancelled(app):
+    seminar = add_seminar()
+
+    with time_machine.travel(seminar.starts_at), pytest.raises(RefusalError, match="started"):
         cancel_seminar(seminar.id)
 
 

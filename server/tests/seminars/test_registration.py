@@ -88,6 +88,12 @@ def test_another_users_registration_is_not_found(client, other_client):
     assert other_client.delete(f"/registrations/{registration_id}").status_code == 404
 
 
+def test_another_users_registration_is_not_listed(client, other_client):
+    post_registration(client, add_seminar())
+
+    assert other_client.get("/registrations").json["items"] == []
+
+
 def test_unknown_seminar_is_not_found(client):
     assert client.post("/registrations", json={"seminarId": str(uuid.uuid4())}).status_code == 404
 
