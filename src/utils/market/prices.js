@@ -13,15 +13,6 @@ export function getChangeTone(value) {
   return value > 0 ? 'positive' : 'negative';
 }
 
-export function formatSigned(value, decimals) {
-  const digits = Math.abs(value).toFixed(decimals);
-  return (Number(digits) === 0 ? '' : getSign(value)) + digits;
-}
-
-export function formatPercent(value, decimals = 2) {
-  return `${formatSigned(value, decimals)}%`;
-}
-
 export function formatPrice(price, instrument) {
   return price.toFixed(instrument.digits);
 }

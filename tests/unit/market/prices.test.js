@@ -1,4 +1,4 @@
-import { formatPercent, splitPrice } from '../../../src/utils/market/prices';
+import { splitPrice } from '../../../src/utils/market/prices';
 
 test.each([
   [1.08412, '0.0001', 5, ['1.08', '41', '2']],
@@ -6,12 +6,4 @@ test.each([
   [2650.1, '0.01', 2, ['2650.', '10', '']],
 ])('%d with pip size %s and %d digits splits into %j', (price, pipSize, digits, expected) => {
   expect(Object.values(splitPrice(price, { pipSize, digits }))).toEqual(expected);
-});
-
-test.each([
-  [0.58, '+0.58%'],
-  [-0.25, '−0.25%'],
-  [-0.001, '0.00%'],
-])('a change of %d is %s', (change, expected) => {
-  expect(formatPercent(change)).toBe(expected);
 });
