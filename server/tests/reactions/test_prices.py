@@ -3,7 +3,7 @@ from datetime import UTC, datetime, timedelta
 import pytest
 
 from tests.reactions.support import BASE_PRICE, MINUTE, RELEASE_TIME, add_candles, add_spreads
-from tickwire.reactions.routes import spread_page_cache
+from tickwire.reactions.shared_bodies import spread_page_cache
 
 
 def list_spreads(client):

@@ -96,6 +96,32 @@ def test_window_whose_candles_stop_early_has_no_figure(guest):
     assert get_reactions(guest, add_event())["items"][0]["movePips"]["60"] is None
 
 
+def test_first_candle_alone_gives_no_reaction(guest):
+    add_candles(RELEASE_TIME, 11.1, [-1, 0])
+
+    assert get_reactions(guest, add_event())["items"] == []
+
+
+@pytest.mark.parametrize(("missing_offsets", "expected_pips"), [({7}, 10), ({7, 8}, None)])
+def test_two_missing_minutes_in_a_row_are_a_gap(guest, missing_offsets, expected_pips):
+    add_candles(RELEASE_TIME, 10, set(range(-1, 60)) - missing_offsets)
+
+    [reaction] = get_reactions(guest, add_event())["items"]
+
+    assert reaction["movePips"] == {"5": 10, "15": expected_pips, "60": expected_pips}
+
+
+@pytest.mark.parametrize(
+    ("means", "expected_minutes"), [([4.0, 2.6, 2.1, 1.2], 3), ([4.0, 2.6], None), ([4.0] * 60, 60)]
+)
+def test_spread_is_normal_from_the_first_minute_that_is_not_wide(guest, means, expected_minutes):
+    event = add_release()
+    add_spreads(RELEASE_TIME, means)
+    add_spreads(RELEASE_TIME + WEEK, [0.9] * 30)
+
+    assert get_reactions(guest, event)["spread"]["recoveryMinutes"] == expected_minutes
+
+
 def test_release_within_a_minute_is_measured_from_the_start_of_that_minute(guest):
     add_candles(RELEASE_TIME, 10)
     event = add_event(RELEASE_TIME + timedelta(seconds=20))
@@ -116,6 +142,7 @@ def test_summary_has_medians_and_directions_with_their_sample_sizes(guest):
         "medianRangePips": 2,
         "aboveForecast": {"sampleSize": 3, "higherCount": 0, "lowerCount": 2},
         "belowForecast": {"sampleSize": 1, "higherCount": 1, "lowerCount": 0},
+        "continuation": {"sampleSize": 5, "count": 0},
     }
 
 
@@ -148,6 +175,8 @@ def test_spread_summary_covers_the_releases_that_have_spreads(guest):
         "usualPips": 1,
         "medianPeakPips": 6.5,
         "maxPeakPips": 9,
+        "recoveryMinutes": 2,
+        "recoverySampleSize": 1,
     }
 
 

@@ -2,14 +2,16 @@ import uuid
 from typing import Any
 
 from tickwire.core.api.blueprint import Blueprint
-from tickwire.core.api.pagination import Page
+from tickwire.core.api.pagination import Page, PageQuerySchema
 from tickwire.economic_calendar import service
-from tickwire.economic_calendar.models import EconomicEvent
+from tickwire.economic_calendar.details import EventDetails, load_details
+from tickwire.economic_calendar.history import HistoryItem, list_history
 from tickwire.economic_calendar.schemas import (
     EventCountryPageSchema,
     EventPageSchema,
     EventQuerySchema,
     EventSchema,
+    HistoryPageSchema,
 )
 
 blueprint = Blueprint("economic_calendar", __name__)
@@ -18,7 +20,7 @@ blueprint = Blueprint("economic_calendar", __name__)
 @blueprint.get("/events")
 @blueprint.arguments(EventQuerySchema, location="query", as_kwargs=True)
 @blueprint.response(200, EventPageSchema)
-def list_events(limit: int, cursor: str | None, **filters: Any) -> Page[EconomicEvent]:
+def list_events(limit: int, cursor: str | None, **filters: Any) -> Page[EventDetails]:
     """List the events that are not cancelled, earliest first."""
     return service.list_events(service.EventFilter(**filters), limit, cursor)
 
@@ -32,6 +34,14 @@ def list_event_countries() -> Page[dict[str, str]]:
 
 @blueprint.get("/events/<uuid:event_id>")
 @blueprint.response(200, EventSchema)
-def get_event(event_id: uuid.UUID) -> EconomicEvent:
+def get_event(event_id: uuid.UUID) -> EventDetails:
     """Get an event, cancelled or not."""
-    return service.get_event(event_id)
+    return load_details([service.get_event(event_id)])[0]
+
+
+@blueprint.get("/events/<uuid:event_id>/history")
+@blueprint.arguments(PageQuerySchema, location="query", as_kwargs=True)
+@blueprint.response(200, HistoryPageSchema)
+def list_event_history(event_id: uuid.UUID, limit: int, cursor: str | None) -> Page[HistoryItem]:
+    """List the figures of the event's series up to and including the event, newest first."""
+    return list_history(event_id, limit, cursor)

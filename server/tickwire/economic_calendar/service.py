@@ -8,12 +8,15 @@ from datetime import datetime
 
 import sqlalchemy as sa
 from sqlalchemy.dialects.postgresql import TSQUERY
+from sqlalchemy.orm import aliased
 
 from tickwire.core.api.pagination import Page, fetch_page
 from tickwire.core.database import db
 from tickwire.core.errors import NotFoundError
 from tickwire.core.text_search import tokenize_query
+from tickwire.economic_calendar.details import EventDetails, load_details
 from tickwire.economic_calendar.models import EconomicEvent, EventCategory
+from tickwire.economic_calendar.releases import MINUTE
 
 SORT_COLUMNS = [EconomicEvent.time, EconomicEvent.id]
 # Each pattern holds the spellings of one term, in the syntax that Python and PostgreSQL share.
@@ -34,6 +37,7 @@ class EventFilter:
     impacts: Sequence[int] = ()
     categories: Sequence[EventCategory] = ()
     keyword: str = ""
+    release_impact: int | None = None
 
 
 def list_keyword_conditions(keyword: str) -> list[sa.ColumnElement[bool]]:
@@ -47,6 +51,19 @@ def list_keyword_conditions(keyword: str) -> list[sa.ColumnElement[bool]]:
         query = sa.cast(" & ".join(f"'{token}':*" for token in tokens), TSQUERY)
         conditions.append(EconomicEvent.search_vector.bool_op("@@")(query))
     return conditions or [sa.false()]
+
+
+def build_release_impact_condition(min_impact: int) -> sa.ColumnElement[bool]:
+    other = aliased(EconomicEvent)
+    minute = sa.func.date_trunc("minute", EconomicEvent.time)
+    has_lead = sa.exists().where(
+        other.currency == EconomicEvent.currency,
+        other.time >= minute,
+        other.time < minute + MINUTE,
+        other.impact >= min_impact,
+        ~(other.cancelled | other.all_day | EconomicEvent.all_day),
+    )
+    return (EconomicEvent.impact >= min_impact) | has_lead
 
 
 def select_events(event_filter: EventFilter) -> sa.Select[EconomicEvent]:
@@ -67,13 +84,16 @@ def select_events(event_filter: EventFilter) -> sa.Select[EconomicEvent]:
     ]:
         if values:
             statement = statement.where(column.in_(values))
+    if event_filter.release_impact:
+        statement = statement.where(build_release_impact_condition(event_filter.release_impact))
     if event_filter.keyword.strip():
         statement = statement.where(*list_keyword_conditions(event_filter.keyword))
     return statement
 
 
-def list_events(event_filter: EventFilter, limit: int, cursor: str | None) -> Page[EconomicEvent]:
-    return fetch_page(select_events(event_filter), SORT_COLUMNS, limit=limit, cursor=cursor)
+def list_events(event_filter: EventFilter, limit: int, cursor: str | None) -> Page[EventDetails]:
+    page = fetch_page(select_events(event_filter), SORT_COLUMNS, limit=limit, cursor=cursor)
+    return Page(load_details(page.items), page.next_cursor)
 
 
 def get_event(event_id: uuid.UUID) -> EconomicEvent:

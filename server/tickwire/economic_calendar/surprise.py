@@ -4,6 +4,7 @@ import enum
 import re
 from dataclasses import dataclass
 from decimal import Decimal
+from functools import lru_cache
 
 from tickwire.economic_calendar.titles import is_higher_better
 
@@ -83,15 +84,20 @@ def compare_values(actual: ReleaseValue, forecast: ReleaseValue) -> Comparison |
     return Comparison.ABOVE if (difference or bound_difference) > 0 else Comparison.BELOW
 
 
-def compute_surprise(title: str, actual: str | None, forecast: str | None) -> Surprise | None:
-    texts = [actual or "", forecast or ""]
+def compare_figures(figure: str | None, reference: str | None) -> Comparison | None:
+    texts = [figure or "", reference or ""]
     # The comma of "1,868K" groups thousands, unless the other figure has a decimal comma.
     if not any(DECIMAL_COMMA.search(text) for text in texts):
         texts = [GROUPED_WITH_MULTIPLIER.sub(r"\1\2", text) for text in texts]
-    actual_value, forecast_value = map(parse_value, texts)
-    if actual_value is None or forecast_value is None:
+    value, reference_value = map(parse_value, texts)
+    if value is None or reference_value is None:
         return None
-    comparison = compare_values(actual_value, forecast_value)
+    return compare_values(value, reference_value)
+
+
+@lru_cache(maxsize=4096)
+def compute_surprise(title: str, actual: str | None, forecast: str | None) -> Surprise | None:
+    comparison = compare_figures(actual, forecast)
     if comparison is None:
         return None
     higher_is_better = is_higher_better(title)

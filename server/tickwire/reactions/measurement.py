@@ -3,7 +3,8 @@
 from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import datetime, timedelta
-from typing import NamedTuple
+from itertools import pairwise
+from typing import Any, NamedTuple
 
 import sqlalchemy as sa
 
@@ -14,6 +15,9 @@ from tickwire.market.trading_clock import Frame, get_candle_start, is_trading_we
 WINDOW_MINUTES = (5, 15, 60)
 # An older close does not stand for the price at an instant: the history has a gap there.
 MAX_CLOSE_AGE = timedelta(minutes=30)
+MAX_BASE_AGE = timedelta(minutes=5)
+# One minute can pass without a tick; more in a row are a gap in the history.
+MAX_MISSING_MINUTES = 1
 WEEKEND_LENGTH = timedelta(days=2)
 SPREAD_LEAD = timedelta(minutes=1)
 SPREAD_WINDOW = timedelta(minutes=5)
@@ -28,11 +32,17 @@ SELECT_WINDOWS = sa.text("""
             WHERE symbol = :symbol AND t >= start - :spread_lead AND t < start + :spread_window
             ORDER BY t LIMIT :window_minutes
         ) AS spreads
-    ) AS peak_spread
+    ) AS peak_spread, (
+        SELECT array_agg(ARRAY[date_part('epoch', t - start) / 60, mean] ORDER BY t) FROM (
+            SELECT t, mean FROM minute_spreads
+            WHERE symbol = :symbol AND t >= start AND t < start + :window
+            ORDER BY t LIMIT :window_minutes
+        ) AS spreads
+    ) AS mean_spreads
     FROM unnest(CAST(:starts AS timestamptz[])) AS starts (start),
         LATERAL (
             SELECT c FROM candles
-            WHERE symbol = :symbol AND frame = 'M1' AND t < start AND t >= start - :max_close_age
+            WHERE symbol = :symbol AND frame = 'M1' AND t < start AND t >= start - :max_base_age
             ORDER BY t DESC LIMIT 1
         ) AS base,
         LATERAL (
@@ -70,7 +80,11 @@ class Measurement:
 
     move_pips: dict[int, float | None]
     range_pips: dict[int, float | None]
+    high_pips: dict[int, float | None]
+    low_pips: dict[int, float | None]
     peak_spread_pips: float | None
+    mean_spread_pips: list[float]
+    """Of each minute from the start, up to the first that is not stored."""
 
 
 class BasePrice(NamedTuple):
@@ -88,11 +102,32 @@ def get_minute_start(instant: datetime) -> datetime:
 
 
 def select_window(candles: Sequence[WindowCandle], minutes: int) -> list[WindowCandle]:
-    """Return the candles of the first `minutes`, or none if they stop well before its end."""
+    """Return the candles of the first `minutes`, or none if they have a gap."""
     window = [candle for candle in candles if candle.minute_offset < minutes]
-    if window and timedelta(minutes=minutes - window[-1].minute_offset) <= MAX_CLOSE_AGE:
-        return window
-    return []
+    offsets = [-1, *(candle.minute_offset for candle in window), minutes]
+    has_gap = any(later - earlier - 1 > MAX_MISSING_MINUTES for earlier, later in pairwise(offsets))
+    return [] if has_gap else window
+
+
+def build_measurement(row: sa.Row[Any], instrument: Instrument, now: datetime) -> Measurement:
+    candles = [WindowCandle(*values) for values in row.candles]
+    moves: dict[int, float | None] = dict.fromkeys(WINDOW_MINUTES)
+    ranges, high_pips, low_pips = moves.copy(), moves.copy(), moves.copy()
+    for minutes in WINDOW_MINUTES:
+        window = select_window(candles, minutes)
+        if window and row.start + timedelta(minutes=minutes) <= now:
+            _, highs, lows, closes = zip(*window, strict=True)
+            moves[minutes] = convert_to_pips(closes[-1] - row.base_price, instrument)
+            ranges[minutes] = convert_to_pips(max(highs) - min(lows), instrument)
+            high_pips[minutes] = convert_to_pips(max(highs) - row.base_price, instrument)
+            low_pips[minutes] = convert_to_pips(min(lows) - row.base_price, instrument)
+    peak_pips = None if row.peak_spread is None else convert_to_pips(row.peak_spread, instrument)
+    mean_spread_pips = [
+        convert_to_pips(mean, instrument)
+        for index, (minute_offset, mean) in enumerate(row.mean_spreads or [])
+        if minute_offset == index
+    ]
+    return Measurement(moves, ranges, high_pips, low_pips, peak_pips, mean_spread_pips)
 
 
 def measure_windows(
@@ -104,26 +139,17 @@ def measure_windows(
         "starts": list(starts),
         "window": timedelta(minutes=max(WINDOW_MINUTES)),
         "window_minutes": max(WINDOW_MINUTES),
-        "max_close_age": MAX_CLOSE_AGE,
+        "max_base_age": MAX_BASE_AGE,
         "spread_lead": SPREAD_LEAD,
         "spread_window": SPREAD_WINDOW,
     }
     now = get_utc_now()
     measurements = {}
-    for start, base_price, rows, peak_spread in db.session.execute(SELECT_WINDOWS, parameters):
-        candles = [WindowCandle(*row) for row in rows]
-        moves: dict[int, float | None] = dict.fromkeys(WINDOW_MINUTES)
-        ranges = moves.copy()
-        for minutes in WINDOW_MINUTES:
-            window = select_window(candles, minutes)
-            if window and start + timedelta(minutes=minutes) <= now:
-                _, highs, lows, closes = zip(*window, strict=True)
-                moves[minutes] = convert_to_pips(closes[-1] - base_price, instrument)
-                ranges[minutes] = convert_to_pips(max(highs) - min(lows), instrument)
-        is_open = now < start + timedelta(minutes=min(WINDOW_MINUTES))
-        if is_open or any(move is not None for move in moves.values()):
-            peak_pips = None if peak_spread is None else convert_to_pips(peak_spread, instrument)
-            measurements[start] = Measurement(moves, ranges, peak_pips)
+    for row in db.session.execute(SELECT_WINDOWS, parameters):
+        measurement = build_measurement(row, instrument, now)
+        is_open = now < row.start + timedelta(minutes=min(WINDOW_MINUTES))
+        if is_open or any(move is not None for move in measurement.move_pips.values()):
+            measurements[row.start] = measurement
     return measurements
 
 

@@ -1,48 +1,57 @@
 import uuid
+from collections.abc import Sequence
 from datetime import datetime
 
 from flask import Response
 
 from tickwire.core.api.blueprint import Blueprint
-from tickwire.core.api.json import encode_json
 from tickwire.core.api.pagination import Page
-from tickwire.market.instruments import list_instruments
-from tickwire.market.response_cache import ResponseCache
 from tickwire.market.trading_clock import Frame
-from tickwire.reactions import schemas
+from tickwire.reactions import schemas, shared_bodies
 from tickwire.reactions.markers import Marker, list_markers
 from tickwire.reactions.measurement import BasePrice, list_base_prices
-from tickwire.reactions.service import ReactionHistory, get_reaction_history
-from tickwire.reactions.spreads import list_usual_spreads
 
 blueprint = Blueprint("reactions", __name__)
 
-# Every app asks for the same page, which reads a day of minutes for each instrument.
-spread_page_cache = ResponseCache(lifetime_seconds=60, max_entry_count=2)
 
-
-def build_spread_page() -> bytes:
-    page = Page(list_usual_spreads(list_instruments()))
-    return encode_json(schemas.UsualSpreadPageSchema().dump(page))
+def create_response(body: bytes) -> Response:
+    return Response(body, mimetype="application/json")
 
 
 @blueprint.get("/events/<uuid:event_id>/reactions")
 @blueprint.arguments(schemas.ReactionQuerySchema, location="query", as_kwargs=True)
 @blueprint.response(200, schemas.ReactionHistorySchema)
-def get_reactions(event_id: uuid.UUID, symbol: str) -> ReactionHistory:
+def get_reactions(event_id: uuid.UUID, symbol: str) -> Response:
     """List what the last 12 releases of the event's series did to the bid, newest first.
 
     The event itself is included once it is past. A release without M1 candles is omitted.
     """
-    return get_reaction_history(event_id, symbol)
+    return create_response(shared_bodies.get_reactions_body(event_id, symbol))
+
+
+@blueprint.get("/events/<uuid:event_id>/pairs")
+@blueprint.response(200, schemas.PairSummaryPageSchema)
+def get_pair_summaries(event_id: uuid.UUID) -> Response:
+    """Summarise the series' reactions for each instrument of the event's currency that has any."""
+    return create_response(shared_bodies.get_pairs_body(event_id))
+
+
+@blueprint.get("/typical-moves")
+@blueprint.arguments(schemas.TypicalMoveQuerySchema, location="query", as_kwargs=True)
+@blueprint.response(200, schemas.TypicalMovePageSchema)
+def get_typical_moves(symbol: str | None, event_ids: Sequence[uuid.UUID] = ()) -> Response:
+    """List the typical move of up to 50 events. An event without reactions is omitted.
+
+    Without `symbol`, each is measured on the catalogue's first instrument of its currency.
+    """
+    return create_response(shared_bodies.get_typical_moves_body(event_ids, symbol))
 
 
 @blueprint.get("/spreads")
 @blueprint.response(200, schemas.UsualSpreadPageSchema)
 def get_usual_spreads() -> Response:
     """List the usual spread of each instrument that has enough stored minutes."""
-    body = spread_page_cache.get_body("spreads", build_spread_page)
-    return Response(body, mimetype="application/json")
+    return create_response(shared_bodies.get_spreads_body())
 
 
 @blueprint.get("/base-prices")

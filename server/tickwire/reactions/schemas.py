@@ -4,11 +4,13 @@ from marshmallow import ValidationError, fields, validate, validates_schema
 
 from tickwire.core.api.pagination import create_page_schema
 from tickwire.core.api.schemas import ApiSchema, TimeField
-from tickwire.economic_calendar.schemas import SurpriseSchema
+from tickwire.economic_calendar.schemas import FilterValuesField, SurpriseSchema
+from tickwire.market.instruments import SYMBOL_PATTERN
 from tickwire.market.trading_clock import FRAME_DURATIONS, Frame
 from tickwire.reactions.markers import MAX_CANDLE_COUNT
 
 MAX_BASE_PRICE_SYMBOLS = 30
+MAX_TYPICAL_MOVE_EVENTS = 50
 
 
 def create_window_field(value_field: fields.Field[Any], **options: Any) -> fields.Dict:
@@ -50,12 +52,18 @@ class DirectionCountsSchema(ApiSchema):
     lower_count = fields.Integer(required=True)
 
 
+class ContinuationSchema(ApiSchema):
+    sample_size = fields.Integer(required=True)
+    count = fields.Integer(required=True)
+
+
 class WindowSummarySchema(ApiSchema):
     sample_size = fields.Integer(required=True)
     median_move_pips = create_pips_field(metadata={"description": "Of the absolute moves."})
     median_range_pips = create_pips_field()
     above_forecast = fields.Nested(DirectionCountsSchema, required=True)
     below_forecast = fields.Nested(DirectionCountsSchema, required=True)
+    continuation = fields.Nested(ContinuationSchema, required=True, allow_none=True)
 
 
 class SpreadSummarySchema(ApiSchema):
@@ -63,6 +71,10 @@ class SpreadSummarySchema(ApiSchema):
     usual_pips = create_pips_field()
     median_peak_pips = create_pips_field()
     max_peak_pips = create_pips_field()
+    recovery_minutes = fields.Integer(
+        required=True, allow_none=True, metadata={"description": "Until the spread is not wide."}
+    )
+    recovery_sample_size = fields.Integer(required=True)
 
 
 class ReactionHistorySchema(ApiSchema):
@@ -71,6 +83,24 @@ class ReactionHistorySchema(ApiSchema):
     windows = create_window_field(fields.Nested(WindowSummarySchema))
     spread = fields.Nested(SpreadSummarySchema, required=True)
     simultaneous_events = fields.List(fields.Nested(SimultaneousEventSchema), required=True)
+
+
+class PairSummarySchema(ApiSchema):
+    symbol = fields.String(required=True)
+    windows = create_window_field(fields.Nested(WindowSummarySchema))
+    spread = fields.Nested(SpreadSummarySchema, required=True)
+
+
+class TypicalMoveQuerySchema(ApiSchema):
+    event_ids = FilterValuesField(fields.UUID(), "eventId", MAX_TYPICAL_MOVE_EVENTS)
+    symbol = fields.String(load_default=None, validate=validate.Regexp(f"^{SYMBOL_PATTERN}$"))
+
+
+class TypicalMoveSchema(ApiSchema):
+    event_id = fields.UUID(required=True)
+    symbol = fields.String(required=True)
+    pips = fields.Float(required=True, metadata={"description": "The median 15-minute move."})
+    sample_size = fields.Integer(required=True)
 
 
 class UsualSpreadSchema(ApiSchema):
@@ -120,6 +150,8 @@ class MarkerSchema(ApiSchema):
     impact = fields.Integer(required=True, allow_none=True)
 
 
+PairSummaryPageSchema = create_page_schema(PairSummarySchema)
+TypicalMovePageSchema = create_page_schema(TypicalMoveSchema)
 UsualSpreadPageSchema = create_page_schema(UsualSpreadSchema)
 BasePricePageSchema = create_page_schema(BasePriceSchema)
 MarkerPageSchema = create_page_schema(MarkerSchema)

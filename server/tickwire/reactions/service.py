@@ -1,17 +1,18 @@
 """Builds the reaction history of an event's series for one instrument, in six queries."""
 
-import uuid
 from collections import defaultdict
 from collections.abc import Collection, Mapping, Sequence
-from dataclasses import dataclass
-from datetime import datetime, timedelta
+from dataclasses import dataclass, replace
+from datetime import datetime
 
 import sqlalchemy as sa
 
 from tickwire.core.database import db, get_utc_now
 from tickwire.economic_calendar.models import EconomicEvent
-from tickwire.economic_calendar.service import EventFilter, get_event, select_events
+from tickwire.economic_calendar.releases import get_lead_order, list_events_at
+from tickwire.economic_calendar.service import EventFilter, select_events
 from tickwire.market.instruments import get_instrument
+from tickwire.market.models import Instrument
 from tickwire.reactions.measurement import WINDOW_MINUTES, get_minute_start, measure_windows
 from tickwire.reactions.spreads import list_usual_spreads
 from tickwire.reactions.summaries import (
@@ -66,18 +67,10 @@ def find_past_releases(event: EconomicEvent) -> dict[datetime, EconomicEvent]:
 def find_simultaneous_events(
     event: EconomicEvent, starts: Collection[datetime]
 ) -> defaultdict[datetime, list[EconomicEvent]]:
-    """Return the events of other series in each minute of `starts`, most volatile first."""
-    minute_conditions = [
-        (EconomicEvent.time >= start) & (EconomicEvent.time < start + timedelta(minutes=1))
-        for start in starts
-    ]
-    statement = (
-        select_timed_events()
-        .where(EconomicEvent.series_key != event.series_key, sa.or_(*minute_conditions))
-        .order_by(EconomicEvent.impact.desc(), EconomicEvent.title)
-    )
+    """Return the events of other series in each minute of `starts`, most important first."""
+    others = [other for other in list_events_at(starts) if other.series_key != event.series_key]
     events_by_start: defaultdict[datetime, list[EconomicEvent]] = defaultdict(list)
-    for other in db.session.scalars(statement):
+    for other in sorted(others, key=get_lead_order):
         events = events_by_start[get_minute_start(other.time)]
         is_repeat = any(listed.series_key == other.series_key for listed in events)
         if not is_repeat and len(events) < MAX_SIMULTANEOUS_COUNT:
@@ -85,22 +78,27 @@ def find_simultaneous_events(
     return events_by_start
 
 
-def get_reaction_history(event_id: uuid.UUID, symbol: str) -> ReactionHistory:
-    event = get_event(event_id)
-    instrument = get_instrument(symbol)
-    releases = find_past_releases(event)
+def list_reactions(
+    releases: Mapping[datetime, EconomicEvent], instrument: Instrument
+) -> list[Reaction]:
+    """Return the reactions to the newest REACTION_COUNT of `releases` that have candles."""
     measurements = measure_windows(instrument, list(releases))
     starts = sorted(measurements, reverse=True)[:REACTION_COUNT]
+    return [Reaction(releases[start], measurements[start]) for start in starts]
+
+
+def get_reaction_history(event: EconomicEvent, symbol: str) -> ReactionHistory:
+    instrument = get_instrument(symbol)
+    releases = find_past_releases(event)
     event_start = get_minute_start(event.time)
-    simultaneous_events = find_simultaneous_events(event, {event_start, *starts})
+    simultaneous_events = find_simultaneous_events(event, {event_start, *releases})
     reactions = [
-        Reaction(releases[start], measurements[start], simultaneous_events[start])
-        for start in starts
+        replace(each, simultaneous_events=simultaneous_events[get_minute_start(each.event.time)])
+        for each in list_reactions(releases, instrument)
     ]
-    usual_pips = next((spread.usual_pips for spread in list_usual_spreads([instrument])), None)
     return ReactionHistory(
         items=reactions,
         windows={minutes: summarize_window(reactions, minutes) for minutes in WINDOW_MINUTES},
-        spread=summarize_spreads(reactions, usual_pips),
+        spread=summarize_spreads(reactions, next(iter(list_usual_spreads([instrument])), None)),
         simultaneous_events=[] if event.all_day else simultaneous_events[event_start],
     )

@@ -15,7 +15,7 @@ const ARROWS = { above: ArrowUp, below: ArrowDown };
 export const hasFigures = (event) => FIGURE_NAMES.some((name) => event[name]);
 
 /** One of an event's figures. The actual's arrow says above or below; its colour, better or worse. */
-export function EventFigure({ event, name, large = false }) {
+export function EventFigure({ event, name, large = false, variant = 'caption' }) {
   const isActual = name === 'actual';
   const surprise = isActual ? event.surprise : null;
   const tone = event[name] ? (OUTCOME_TONES[surprise?.outcome] ?? 'text') : 'textSecondary';
@@ -24,7 +24,7 @@ export function EventFigure({ event, name, large = false }) {
     <View className="max-w-full shrink flex-row items-center">
       <Text
         numeric
-        variant={large ? 'headline' : 'caption'}
+        variant={large ? 'headline' : variant}
         weight={isActual || large ? 'bold' : 'medium'}
         tone={tone}
         className="shrink"

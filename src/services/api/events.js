@@ -9,3 +9,7 @@ export const fetchEvent = (id) => api.get(`/events/${encodeURIComponent(id)}`);
 
 /** @returns {Promise<Schemas['EventCountryPage']>} */
 export const fetchEventCountries = () => api.get('/events/countries');
+
+/** @returns {Promise<Schemas['HistoryItemPage']>} */
+export const fetchEventHistory = (id, limit) =>
+  api.get(`/events/${encodeURIComponent(id)}/history`, { params: { limit } });

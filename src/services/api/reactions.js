@@ -14,3 +14,11 @@ export const fetchBasePrices = (symbols, at) =>
 
 /** @returns {Promise<Schemas['MarkerPage']>} */
 export const fetchMarkers = (params) => api.get('/markers', { params });
+
+/** @returns {Promise<Schemas['PairSummaryPage']>} */
+export const fetchPairSummaries = (eventId) =>
+  api.get(`/events/${encodeURIComponent(eventId)}/pairs`);
+
+/** @returns {Promise<Schemas['TypicalMovePage']>} */
+export const fetchTypicalMoves = (eventIds, symbol) =>
+  api.get('/typical-moves', { params: { eventId: eventIds, symbol } });

@@ -2,6 +2,7 @@ import { addHours } from 'date-fns/addHours';
 import { parseISO } from 'date-fns/parseISO';
 import { startOfWeek } from 'date-fns/startOfWeek';
 
+import { getReleaseImpact } from '../releases/grouping';
 import { getDay, shiftDay } from './calendarDays';
 
 export const QUICK_RANGES = ['today', 'tomorrow', 'thisWeek', 'nextWeek', 'lastWeek'];
@@ -74,6 +75,7 @@ export function matchesEventParams(event, params) {
     !event.cancelled &&
     (!params.from || time >= Date.parse(params.from)) &&
     (!params.to || time < Date.parse(params.to)) &&
+    (!params.releaseImpact || getReleaseImpact(event) >= params.releaseImpact) &&
     ['country', 'currency', 'impact', 'category'].every(
       (name) => !params[name]?.length || params[name].includes(event[name]),
     )
