@@ -96,7 +96,13 @@ def test_event_carries_currency_and_surprise(guest):
         "previous": "212K",
         "surprise": {"comparison": "above", "outcome": "better"},
         "cancelled": False,
-        "release": {"key": "USD:1899034200", "index": 0, "size": 1, "impact": 3, "verdict": "better"},
+        "release": {
+            "key": "USD:1899034200",
+            "index": 0,
+            "size": 1,
+            "impact": 3,
+            "verdict": "better",
+        },
         "revisedFrom": None,
     }
 
