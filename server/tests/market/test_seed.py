@@ -28,7 +28,7 @@ def seed_at(app, environment):
 
 
 @pytest.mark.parametrize("now", [MONDAY, SUNDAY])
-def test_history_runs_for_months_up_to_now(seed_at, now):
+def test_history_covers_months_and_ends_at_the_current_minute(seed_at, now):
     seed_at(now)
 
     assert list_candles(Frame.M1)[-1].t == get_candle_start(now, Frame.M1)

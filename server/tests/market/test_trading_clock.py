@@ -24,7 +24,7 @@ parse_time = datetime.fromisoformat
         ("2026-11-01T06:40Z", Frame.M15, "2026-11-01T06:30Z"),
     ],
 )
-def test_candle_start(tick_time, frame, expected_start):
+def test_candle_starts_on_the_trading_clock(tick_time, frame, expected_start):
     assert get_candle_start(parse_time(tick_time), frame) == parse_time(expected_start)
 
 
@@ -43,5 +43,5 @@ def test_new_york_close_opens_the_next_trading_date():
         ("2026-03-08T21:00Z", True),
     ],
 )
-def test_trading_week(instant, expected):
+def test_trading_week_runs_from_sunday_to_friday_at_the_new_york_close(instant, expected):
     assert is_trading_week(parse_time(instant)) is expected

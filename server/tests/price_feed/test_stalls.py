@@ -1,3 +1,4 @@
+import os
 import signal
 
 import pytest
@@ -52,6 +53,7 @@ def test_standby_publishes_and_saves_after_the_active_feed_freezes_inside_a_save
                 connection.execute(sa.text("LOCK TABLE candles IN SHARE MODE"))
                 wait_for_blocked_save()
                 active.send_signal(signal.SIGSTOP)
+                os.waitpid(active.pid, os.WUNTRACED)
             saved_time, quote = get_saved_time(), get_cached_quote()
 
             wait_until(lambda: get_cached_quote()["ts"] > quote["ts"], TAKEOVER_TIMEOUT_SECONDS)

@@ -25,7 +25,7 @@ STEPS_PER_PERIOD = 3
 BUSY_UTC_HOURS = range(7, 17)
 # A uniform draw of this width has a standard deviation of 1, and is cheaper than a normal one.
 UNIFORM_WIDTH = math.sqrt(12)
-TURBULENT_STEP_COUNT = 40 * STEPS_PER_PERIOD
+VOLATILE_STEP_COUNT = 40 * STEPS_PER_PERIOD
 
 
 class CandleSpan(NamedTuple):
@@ -53,7 +53,7 @@ def list_spans(periods: list[Period], frame: Frame) -> list[CandleSpan]:
 
 
 def get_step_seconds(period: Period) -> float:
-    """Return the market time that one step takes; it runs faster while London trades."""
+    """Return the market time that one step takes; it is longer in BUSY_UTC_HOURS."""
     activity = 1.6 if period.start.hour in BUSY_UTC_HOURS else 0.6
     weight = 1 if period.frame is Frame.D1 else activity
     return weight * FRAME_DURATIONS[period.frame].total_seconds() / STEPS_PER_PERIOD
@@ -110,8 +110,8 @@ class SimulatedMarket:
         return self._paths[code]
 
     def _add_shock(self, returns: list[float], shock: Shock, generator: random.Random) -> None:
-        """Add the jump, and the turbulence that fades after it."""
+        """Add the jump of `shock` to `returns`, and the decaying volatility after it."""
         first_step = (bisect_right(self._starts, shock.time) - 1) * STEPS_PER_PERIOD
-        for offset in range(min(TURBULENT_STEP_COUNT, len(returns) - first_step)):
+        for offset in range(min(VOLATILE_STEP_COUNT, len(returns) - first_step)):
             jump = shock.log_return if offset == 0 else 0
             returns[first_step + offset] += generator.gauss(jump, 2 * shock.scale / (8 + offset))

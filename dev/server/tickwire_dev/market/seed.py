@@ -2,7 +2,7 @@
 
 from datetime import datetime, timedelta
 
-from tickwire.core.database import db, get_utc_now
+from tickwire.core.database import atomic, get_utc_now
 from tickwire.market.candles import (
     CandleRow,
     copy_rows,
@@ -37,6 +37,7 @@ def list_past_shocks(now: datetime) -> list[Shock]:
     return list_shocks(regular_releases + list_frequent_releases(now - FREQUENT_LIFETIME, now))
 
 
+@atomic()
 def seed_data(environment: DevEnvironment) -> None:
     now = get_utc_now()
     instruments = list_instruments()
@@ -62,4 +63,3 @@ def seed_data(environment: DevEnvironment) -> None:
             spreads = [spread for spread in spreads if spread.t > last_candle.t]
         insert_candles(candles)
         copy_rows("minute_spreads (symbol, t, mean, peak)", SPREAD_TYPES, spreads)
-    db.session.commit()

@@ -16,7 +16,7 @@ from tickwire_dev.economic_calendar.schedule import (
 from tickwire_dev.economic_calendar.series import FREQUENT_SERIES
 
 MONTHLY_SCALE = 0.0012
-# The weekly series are also the frequent ones, so larger moves would swamp the random walk.
+# The weekly series are also the frequent ones, so larger moves would dominate the random walk.
 WEEKLY_SCALE = 0.0006
 WEEKLY_TITLES = {series.title for series in FREQUENT_SERIES}
 SPREAD_DECAY_SECONDS = 150
@@ -41,7 +41,7 @@ class Shock(NamedTuple):
 
 
 def create_shock(release: Release) -> Shock:
-    """The currency mostly follows the surprise. A release always gives the same shock."""
+    """Return the deterministic shock of `release`, correlated with its surprise."""
     generator = random.Random(release.id)
     is_weekly = release.title in WEEKLY_TITLES
     direction = -1 if is_higher_better(release.title) is False else 1
