@@ -12,6 +12,7 @@ import { PERSISTED } from '../../services/cache/queryClient';
 import { matchesEventParams } from '../../utils/calendar/calendarFilter';
 import { useIsOffline } from '../common/useConnection';
 import { usePagedQuery } from '../common/usePagedQuery';
+import { useShownQuery } from '../common/useShownData';
 import { useRefetchOnFocus, useRooms, useSocketEvent } from '../common/useSocket';
 
 /** Two pages of this size fit the phone's offline budget. */
@@ -50,6 +51,7 @@ export function useEvents(params) {
 /** The live query of one event. An event that a list holds shows at once, also offline. */
 export function useEvent(id) {
   useEventUpdates();
+  useShownQuery(getEventKey(id));
   return useQuery({
     ...PERSISTED,
     queryKey: getEventKey(id),

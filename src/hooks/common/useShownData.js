@@ -51,7 +51,7 @@ export function useShownQuotes(symbols) {
   );
 }
 
-/** Returns the time of the oldest list or quotes shown, or else that of the last status. */
+/** Returns the time of the oldest query or quotes shown, or else that of the last status. */
 export function useShownDataTime() {
   const timeGetters = useShownDataStore((state) => state.timeGetters);
   const statusTime = useConnectionStore((state) => state.updatedAt);

@@ -5,6 +5,7 @@ import { fetchArticle, fetchNews } from '../../services/api/news';
 import { getArticleKey, getNewsListKey, subscribeToNews } from '../../services/cache/newsCache';
 import { PERSISTED } from '../../services/cache/queryClient';
 import { usePagedQuery } from '../common/usePagedQuery';
+import { useShownQuery } from '../common/useShownData';
 
 /**
  * The live list for `filter`, the parameters of `GET /news`; `data` is the array of articles.
@@ -33,6 +34,7 @@ async function fetchArticleOrNull(id) {
 /** `data` is null for an article that is retracted or does not exist. */
 export function useArticle(id) {
   useEffect(() => subscribeToNews(), []);
+  useShownQuery(getArticleKey(id));
   return useQuery({
     ...PERSISTED,
     queryKey: getArticleKey(id),

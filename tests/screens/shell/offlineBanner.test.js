@@ -2,7 +2,7 @@ import { screen, testRouter } from 'expo-router/testing-library';
 
 import { socketServer } from '../../support/fakeSocket';
 import { createPage, createQuote, NOW } from '../../support/fixtures';
-import { createSummary } from '../../support/newsFixtures';
+import { createArticle, createSummary } from '../../support/newsFixtures';
 import {
   advanceTime,
   renderApp,
@@ -71,6 +71,20 @@ describe('the time in the banner', () => {
     testRouter.push('/settings');
     await sendStatusAfterAnHour();
     server.onGet('/news').networkError();
+    await stopServer();
+
+    testRouter.back();
+    await advanceTime(1000);
+
+    expect(queryBanner()).toHaveTextContent('Offline – updated 13:42');
+  });
+
+  test('is that of the last fetch for a cached article', async () => {
+    server.onGet('/news/a').reply(200, createArticle('a', 2, { symbols: [] }));
+    await renderApp('/article/a');
+    testRouter.push('/settings');
+    await sendStatusAfterAnHour();
+    server.onGet('/news/a').networkError();
     await stopServer();
 
     testRouter.back();
