@@ -12,6 +12,7 @@ from tests.verification.support import (
     submit_file,
     upload_file,
 )
+from tickwire.deletion.erasure import erase_app_data
 from tickwire.verification.models import DocumentKind
 from tickwire.verification.review import get_submitted_document, revoke_approval
 from tickwire.verification.steps import get_missing_steps
@@ -95,6 +96,14 @@ def test_revoked_document_is_kept_after_its_replacement(client, approved_id):
 
     assert get_statuses(client) == {"identity": "uploaded"}
     assert read_file(approved_id) == PDF
+
+
+def test_revoked_document_is_retained_when_the_app_data_is_erased(client, approved_id):
+    revoke_approval(approved_id, REASON)
+
+    erase_app_data(client.user.id)
+
+    assert get_submitted_document(approved_id).reason == REASON
 
 
 def test_second_revocation_is_refused(approved_id):

@@ -66,10 +66,10 @@ def test_pdf_without_pages_is_refused(content):
     assert get_file_refusal_reason(content) == "file_damaged"
 
 
-def test_truncated_pdf_with_an_intact_first_page_is_refused():
-    content = build_pdf(*[(b"q Q " * 1000, [])] * 4, linearize=True)
+def test_pdf_that_is_truncated_after_its_first_trailer_is_refused():
+    content = PDF + b"4 0 obj\n<<>>\nendobj\n5 0 obj\n<</Length 900>>\nstream\nq Q"
 
-    assert get_file_refusal_reason(content[: len(content) // 2]) == "file_damaged"
+    assert get_file_refusal_reason(content) == "file_damaged"
 
 
 @pytest.mark.parametrize(

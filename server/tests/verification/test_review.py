@@ -1,3 +1,5 @@
+import threading
+import time
 import uuid
 from functools import partial
 
@@ -15,6 +17,7 @@ from tests.verification.support import (
     submit_file,
     upload_file,
 )
+from tickwire.core.database import atomic
 from tickwire.core.errors import NotFoundError, RefusalError
 from tickwire.verification.review import (
     approve_document,
@@ -149,14 +152,23 @@ def test_one_of_two_simultaneous_decisions_succeeds(app, client):
     assert len(list_notifications()) == 2
 
 
-def test_simultaneous_approval_and_address_change_leave_no_approved_address(app, client):
-    approve = partial(approve_document, submit_file(client), profile_revision=1)
+def test_address_change_during_an_approval_supersedes_the_document(app, client):
+    document_id = submit_file(client)
+    approval_written = threading.Event()
 
-    run_concurrently(
-        app, [partial(get_refusal_reason, approve), partial(put_profile, client, city="Leeds")]
-    )
+    @atomic()
+    def approve_with_delayed_commit():
+        approve_document(document_id, profile_revision=1)
+        approval_written.set()
+        time.sleep(0.5)
 
-    assert get_statuses(client) == {}
+    def change_address():
+        approval_written.wait(timeout=10)
+        put_profile(client, city="Leeds")
+
+    run_concurrently(app, [approve_with_delayed_commit, change_address])
+
+    assert get_submitted_document(document_id).superseded_at is not None
 
 
 def test_simultaneous_uploads_leave_one_document(app, client):
