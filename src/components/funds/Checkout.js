@@ -12,7 +12,7 @@ import { ListSkeleton } from '../common/Skeleton';
 
 const Overlay = (props) => <View className="absolute inset-0 bg-background px-4" {...props} />;
 
-/** Closes on the provider's redirect, or once the server reports that the deposit has moved on. */
+/** Closes on the provider's redirect, or once the server reports that the deposit is no longer unpaid. */
 export function Checkout({ transaction: { checkoutUrl, returnUrl } }) {
   const { t } = useTranslation();
   const [hasReturned, setHasReturned] = useState(false);

@@ -18,7 +18,7 @@ import { WithdrawalForm } from './WithdrawalForm';
 
 const KINDS = ['deposit', 'withdrawal'];
 
-/** A pending or closed live account shows only its history. */
+/** Shows a live account's forms and history; a pending or closed account has no forms. */
 export function Funds({ accounts, options, initialAccountId, initialKind }) {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
@@ -64,7 +64,13 @@ export function Funds({ accounts, options, initialAccountId, initialKind }) {
           )}
         </>
       ) : (
-        <Notice message={t('refusals.account_not_active')} />
+        <Notice
+          message={t(
+            account.status === 'pending'
+              ? 'accounts.pendingMessage'
+              : 'refusals.account_not_active',
+          )}
+        />
       )}
       <TransactionHistory accountId={account.id} />
     </ScrollBody>

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { formatDate } from '../../i18n/dates';
 import { formatMoney } from '../../i18n/numbers';
+import { describeAccount } from '../../utils/account/accounts';
 import { ListCard } from '../common/Card';
 import { CopyRow } from '../common/CopyRow';
 import { DetailRow } from '../common/DetailRow';
@@ -12,6 +13,7 @@ import { Pill } from '../common/Pill';
 import { ScrollBody } from '../common/ScrollBody';
 import { PayoutList } from './PayoutList';
 import { TransactionActions } from './TransactionActions';
+import { TransactionNotice } from './TransactionNotice';
 import { describeMethod, formatTransactionAmount, STATUS_TINTS } from './transactionText';
 import { TransactionTimeline } from './TransactionTimeline';
 
@@ -38,28 +40,26 @@ function BankInstructions({ transaction: { bankDetails, expiresAt } }) {
 
 export function TransactionDetail({ transaction, onRefresh }) {
   const { t } = useTranslation();
-  const { id, status, currency, reason, note, payouts, amount, requestedAmount, lastDigits } =
+  const { id, kind, displayStatus, currency, payouts, amount, requestedAmount, lastDigits } =
     transaction;
-  const hasAction = transaction.checkoutUrl || transaction.isCancellable;
   return (
     <ScrollBody
       onRefresh={onRefresh}
-      footer={hasAction && <TransactionActions transaction={transaction} />}
+      footer={transaction.isCancellable && <TransactionActions transaction={transaction} />}
     >
       <View testID="transactionSummary" className="items-center gap-2 py-4">
         <Figure value={formatTransactionAmount(transaction)} unit={currency} />
-        <Pill label={t(`funds.statuses.${status}`)} tint={STATUS_TINTS[status]} />
+        <Pill label={t(`funds.statuses.${displayStatus}`)} tint={STATUS_TINTS[displayStatus]} />
       </View>
-      {reason && (
-        <Notice
-          tint={status === 'failed' ? 'negative' : 'accent'}
-          message={[t(`funds.reasons.${reason}`), note].filter(Boolean).join('\n')}
-        />
-      )}
+      <TransactionNotice transaction={transaction} />
       {transaction.bankDetails && <BankInstructions transaction={transaction} />}
       {payouts.length > 0 && <PayoutList payouts={payouts} currency={currency} />}
-      <TransactionTimeline history={transaction.history} />
       <ListCard>
+        <DetailRow
+          numeric
+          label={t(kind === 'deposit' ? 'funds.toAccount' : 'funds.fromAccount')}
+          value={describeAccount(transaction.account)}
+        />
         {amount !== requestedAmount && (
           <DetailRow
             numeric
@@ -70,6 +70,7 @@ export function TransactionDetail({ transaction, onRefresh }) {
         {lastDigits && <DetailRow label={t('funds.method')} value={describeMethod(transaction)} />}
         <CopyRow label={t('funds.transactionId')} value={id} />
       </ListCard>
+      <TransactionTimeline history={transaction.history} />
     </ScrollBody>
   );
 }

@@ -23,19 +23,19 @@ const KIND_ICONS = { deposit: ArrowDownToLine, withdrawal: ArrowUpFromLine };
 
 function TransactionRow({ transaction }) {
   const { t } = useTranslation();
-  const { id, kind, status, createdAt } = transaction;
+  const { id, kind, displayStatus, createdAt } = transaction;
   const icon = (
     <View className="my-1 h-10 w-10 items-center justify-center rounded-xl bg-inset">
       <Icon icon={KIND_ICONS[kind]} size={18} />
     </View>
   );
-  const outcome = (
+  const amountAndStatus = (
     <View className="items-end">
       <Text numeric variant="label" weight="bold">
         {formatTransactionAmount(transaction)}
       </Text>
-      <Text variant="caption" weight="semibold" tone={TINTS[STATUS_TINTS[status]].tone}>
-        {t(`funds.statuses.${status}`)}
+      <Text variant="caption" weight="semibold" tone={TINTS[STATUS_TINTS[displayStatus]].tone}>
+        {t(`funds.statuses.${displayStatus}`)}
       </Text>
     </View>
   );
@@ -44,7 +44,7 @@ function TransactionRow({ transaction }) {
       leading={icon}
       title={getTransactionTitle(transaction)}
       subtitle={formatDate(createdAt, 'dayMonthTime')}
-      trailing={outcome}
+      trailing={amountAndStatus}
       trailingIcon={null}
       onPress={() => router.push(`/transaction/${id}`)}
     />

@@ -2,20 +2,27 @@ import { i18n } from '../../i18n';
 import { formatAmount, isolateLeftToRight } from '../../i18n/numbers';
 
 export const STATUS_TINTS = {
-  created: 'accent',
+  unpaid: 'accent',
+  in_review: 'accent',
   processing: 'accent',
+  on_hold: 'accent',
   completed: 'positive',
   failed: 'negative',
+  charged_back: 'negative',
+  returned: 'neutral',
+  expired: 'neutral',
   cancelled: 'neutral',
 };
+
+const SIGNED_STATUSES = ['in_review', 'processing', 'completed'];
 
 export function getTransactionTitle({ kind, method }) {
   return i18n.t(`funds.titles.${kind}.${method}`);
 }
 
-/** An amount that did not move has no sign. */
-export function formatTransactionAmount({ kind, amount, status }) {
-  if (status === 'failed' || status === 'cancelled') return formatAmount(amount);
+/** Formats the amount, with a sign only if it changes or has changed the available balance. */
+export function formatTransactionAmount({ kind, amount, displayStatus }) {
+  if (!SIGNED_STATUSES.includes(displayStatus)) return formatAmount(amount);
   return formatAmount(kind === 'deposit' ? amount : `-${amount}`, { signed: true });
 }
 

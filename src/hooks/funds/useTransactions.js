@@ -25,7 +25,7 @@ export function useTransaction(id) {
   return useUserQuery({ queryKey: ['transactions', id], queryFn: () => fetchTransaction(id) });
 }
 
-/** Where a withdrawal of `amount` would go, or why it would be refused. Idle without an amount. */
+/** Queries the payouts or the refusal of a withdrawal of `amount`. Disabled without an amount. */
 export function useWithdrawalPreview(accountId, amount) {
   return useUserQuery({
     queryKey: ['accounts', accountId, 'withdrawalPreview', amount],
@@ -36,11 +36,12 @@ export function useWithdrawalPreview(accountId, amount) {
 }
 
 export function useCreateTransaction() {
-  return useSubmission('transactions', createTransaction, { leadsToPush: true, onSuccess: refetchFunds });
+  return useSubmission('transactions', createTransaction, {
+    leadsToPush: true,
+    onSuccess: refetchFunds,
+  });
 }
 
 export function useCancelTransaction() {
-  return useAction(cancelTransaction, {
-    onSettled: () => refetchUserResources('transactions', 'accounts'),
-  });
+  return useAction(cancelTransaction, { onSettled: refetchFunds });
 }
