@@ -66,6 +66,12 @@ async function recordBankTransfer(page, baseUrl, { email, reference }) {
   await confirmDecision(page, 'Record as sent', 'Transfer recorded');
 }
 
+async function returnBankTransfer(page, baseUrl, { email, reason }) {
+  await openCase(page, `${baseUrl}/backoffice/transfers/?q=${encodeURIComponent(email)}`, email);
+  await page.getByLabel('Reason').fill(reason);
+  await confirmDecision(page, 'Record as returned', 'Transfer returned');
+}
+
 async function confirmBankDeposit(page, baseUrl, { email, amount }) {
   await openCase(page, `${baseUrl}/backoffice/deposits/`, email);
   await page.getByLabel('Amount that arrived').fill(amount);
@@ -96,5 +102,6 @@ module.exports = {
   publishArticle,
   recordBankTransfer,
   rejectDocument,
+  returnBankTransfer,
   signInAsStaff,
 };

@@ -44,7 +44,11 @@ paths:
         '422': { $ref: '#/components/responses/Refusal' }
     get:
       operationId: readPayment
-      summary: Read a payment; polled while it is open
+      summary: Read a payment
+      description: |
+        Polled while the payment is open, then read at growing intervals for 180 days, and before
+        each withdrawal that it funds. The status must be at least as recent as the last callback.
+        A refund does not change `status` or `amount`.
       responses:
         '200': { $ref: '#/components/responses/Payment' }
   /refunds/{refundId}:
@@ -85,8 +89,8 @@ webhooks:
       summary: Sent to `callbackUrl` at each change of a payment's status
       description: |
         Signed as Standard Webhooks (`v1`, HMAC-SHA256) with `PAYMENT_CALLBACK_SECRET`; the
-        timestamp must be within five minutes. Repeat it, newly signed, until the answer is 204:
-        a chargeback, or a charge after the checkout has ended, reaches Tickwire in no other way.
+        timestamp must be within five minutes. Repeat it, newly signed, until the answer is 204;
+        otherwise Tickwire learns of the change only at its next read, up to a week later.
         Duplicates and any order are safe.
       security: []
       parameters:

@@ -1,10 +1,7 @@
 """After any sequence of operations and faults, Tickwire, platform, provider and bank agree."""
 
 import uuid
-from contextlib import suppress
 from decimal import Decimal
-from itertools import count
-from unittest.mock import patch
 
 import sqlalchemy as sa
 from hypothesis import settings
@@ -18,6 +15,17 @@ from hypothesis.stateful import (
     run_state_machine_as_test,
 )
 
+from tests.funds.random_operations import (
+    amounts,
+    commit_counts,
+    fault_kinds,
+    faults,
+    indexes,
+    lost_flags,
+    pick_item,
+    refund_statuses,
+    sweep_until_killed,
+)
 from tests.funds.support import (
     PLATFORM,
     PROVIDER,
@@ -37,9 +45,8 @@ from tickwire.funds import bank_transfers, queues, review
 from tickwire.funds.display_status import get_display_status
 from tickwire.funds.incidents import select_reversed_ids
 from tickwire.funds.models import OPEN_STATUSES, Stage, Transaction
-from tickwire.funds.tasks import reconcile_payments, settle_transactions
+from tickwire.funds.tasks import reconcile_payments
 from tickwire.gateways.payment_provider import PaymentStatus, RefundStatus
-from tickwire_dev.contract_blueprint import FaultKind
 
 STARTING_BALANCE = 100
 MAX_SETTLEMENT_ROUND_COUNT = 10
@@ -49,45 +56,6 @@ TRANSFER_DECISIONS_BY_OUTCOME = {
     "failed": [bank_transfers.fail_bank_transfer],
     "returned": [bank_transfers.record_bank_transfer, bank_transfers.return_bank_transfer],
 }
-
-amounts = st.decimals(min_value=10, max_value=90, places=2)
-indexes = st.integers(min_value=0, max_value=9)
-commit_counts = st.none() | st.integers(min_value=1, max_value=8)
-# Hypothesis favours the first value of each list, so the most dangerous one comes first.
-refund_statuses = st.sampled_from([RefundStatus.PAID, RefundStatus.FAILED, RefundStatus.PENDING])
-lost_flags = st.sampled_from([True, False])
-fault_kinds = st.sampled_from(
-    [FaultKind.TIMEOUT_AFTER, FaultKind.TIMEOUT_BEFORE, FaultKind.GARBAGE]
-)
-faults = st.fixed_dictionaries(
-    {
-        "service": st.sampled_from([PLATFORM, PROVIDER]),
-        "kind": fault_kinds,
-        "count": st.sampled_from([1, 0, 3]),
-    }
-)
-
-
-class WorkerKilledError(Exception):
-    pass
-
-
-def pick_item(items, index):
-    return items[index % len(items)]
-
-
-def sweep_until_killed(commit_count):
-    """Run the sweep, and kill it in place of the commit that follows `commit_count` commits."""
-    commit, commit_indexes = db.session.commit, count()
-
-    def commit_or_raise():
-        if next(commit_indexes) == commit_count:
-            raise WorkerKilledError
-        commit()
-
-    with patch.object(db.session, "commit", commit_or_raise), suppress(WorkerKilledError):
-        settle_transactions()
-    db.session.remove()
 
 
 class MoneyMachine(RuleBasedStateMachine):

@@ -123,7 +123,7 @@ class Provider:
 
 
 def send_callback(checkout: Checkout) -> None:
-    """One attempt only, so that a missed callback exercises the server's poll."""
+    """Post the callback once, without retries, so that a failure exercises the server's poll."""
     body = checkout.payment.model_dump_json()
     try:
         requests.post(

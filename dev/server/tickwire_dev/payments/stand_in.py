@@ -25,6 +25,7 @@ class PaymentChanges(Payload):
     amount: Amount | None = None
     currency: str | None = None
     refund_status: RefundStatus | None = None
+    is_callback_lost: bool = False
 
 
 def add_contract_routes(contract: Blueprint, provider: Provider) -> None:
@@ -58,8 +59,10 @@ def add_checkout_routes(blueprint: Blueprint, provider: Provider) -> None:
     @blueprint.patch("/dev/payments/<uuid:payment_id>")
     def override_payment(payment_id: UUID) -> dict[str, Any]:
         changes = read_body(PaymentChanges).model_dump(by_alias=False, exclude_none=True)
+        is_callback_lost = changes.pop("is_callback_lost")
         checkout = provider.override_payment(payment_id, **changes)
-        send_callback(checkout)
+        if not is_callback_lost:
+            send_callback(checkout)
         return render_payload(checkout.payment)
 
 
