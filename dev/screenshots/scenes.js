@@ -11,6 +11,7 @@ const {
   createGuestBeforeRelease,
   createNewClient,
 } = require('./fixtures');
+const { TRANSACTION_GROUP } = require('./transactionScenes');
 
 const NO_MATCH = 'qqqq';
 
@@ -159,6 +160,7 @@ const SCENE_GROUPS = [
   { name: 'guest', createUser: createGuest, scenes: GUEST_SCENES },
   { name: 'new', createUser: createNewClient, scenes: NEW_CLIENT_SCENES },
   { name: 'funded', createUser: createFundedClient, scenes: FUNDED_CLIENT_SCENES },
+  TRANSACTION_GROUP,
   { name: 'release', createUser: createGuestBeforeRelease, scenes: RELEASE_SCENES },
   { name: 'loading', createUser: createNewClient, network: 'stalled', scenes: DATA_SCENES },
   { name: 'error', createUser: createNewClient, network: 'failing', scenes: DATA_SCENES },

@@ -83,7 +83,9 @@ class MoneyMachine(RuleBasedStateMachine):
 
     @initialize(amount=amounts, refund_status=refund_statuses, kind=fault_kinds)
     def deposit_and_withdraw_with_faults(self, amount, refund_status, kind):
-        """Every run meets an unknown outcome of a credit and of a refund."""
+        """Start every run with a lost callback and unknown outcomes of a credit and a refund."""
+        self.deposit_by_card(amount, "declined", refund_status, is_callback_lost=False)
+        self.charge_late_or_with_another_amount(0, amount, is_callback_lost=True)
         inject_fault(self.environment, PLATFORM, kind=kind, path="/operations/")
         inject_fault(self.environment, PROVIDER, kind=kind, path="/refunds/")
         deposit_id = self.trader.complete_card_deposit(amount)

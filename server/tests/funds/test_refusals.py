@@ -3,10 +3,12 @@
 from unittest.mock import Mock
 
 import pytest
+import sqlalchemy as sa
 
 from tests.funds.support import apply_decision, fetch_all, run_sweeps
 from tickwire.accounts.incidents import resolve_account_incident, select_account_incidents
 from tickwire.core.errors import GatewayRefusedError
+from tickwire.funds.models import Transaction
 from tickwire.gateways.container import get_gateways
 from tickwire.strategies.tasks import import_strategies
 
@@ -77,10 +79,23 @@ def test_resolving_does_not_reschedule_a_record_that_has_advanced(trader, refuse
     deposit_id = trader.start_deposit(50)
     refuse_call("payment_provider", "read_payment")
     run_sweeps()
-    trader.report_payment(deposit_id, "paid")
-    run_sweeps()
+    trader.report_payment(deposit_id, "declined")
+    due_times = fetch_all(sa.select(Transaction.next_attempt_at))
 
     apply_decision(resolve_account_incident, fetch_all(select_account_incidents())[0].id, "Fixed.")
+
+    assert fetch_all(sa.select(Transaction.next_attempt_at)) == due_times
+
+
+def test_record_that_advances_during_the_refused_call_is_not_suspended(trader, refuse_call):
+    deposit_id = trader.start_deposit(50)
+
+    def pay_then_refuse(payment_id):
+        trader.report_payment(deposit_id, "paid")
+        raise GatewayRefusedError("merchant_suspended")
+
+    refuse_call("payment_provider", "read_payment").side_effect = pay_then_refuse
+
     run_sweeps()
 
-    assert trader.get_platform_balance() == 150
+    assert (trader.get_platform_balance(), list_incident_subjects()) == (150, [])

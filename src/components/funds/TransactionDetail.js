@@ -70,7 +70,7 @@ export function TransactionDetail({ transaction, onRefresh }) {
         {lastDigits && <DetailRow label={t('funds.method')} value={describeMethod(transaction)} />}
         <CopyRow label={t('funds.transactionId')} value={id} />
       </ListCard>
-      <TransactionTimeline history={transaction.history} />
+      <TransactionTimeline transaction={transaction} />
     </ScrollBody>
   );
 }

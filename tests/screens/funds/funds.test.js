@@ -198,3 +198,17 @@ test('an unpaid checkout can be cancelled', async () => {
 
   expect(server.history.post.map(({ url }) => url)).toContain('/transactions/t1/cancel');
 });
+
+test('the timeline of a charged-back deposit ends with its reversal', async () => {
+  const history = [{ stage: 'completed', createdAt: TRANSACTION.createdAt }];
+
+  await openTransaction({
+    ...TRANSACTION,
+    stage: 'completed',
+    displayStatus: 'charged_back',
+    history,
+  });
+
+  const labels = screen.getAllByText(/^(Completed|Reversed)$/).map(({ props }) => props.children);
+  expect(labels).toEqual(['Reversed', 'Completed', 'Reversed']);
+});
