@@ -4,6 +4,7 @@
  * A scene is `name: [path, ...actions]`; `:article` in a path is that key of the user's `ids`.
  * A null path continues from the previous scene. `network` is a key of NETWORK_STATES in page.js.
  */
+const { ACCOUNT_SCENE_GROUPS } = require('./accountScenes');
 const { fill, press, pressNamed, scrollToEnd } = require('./actions');
 const {
   createFundedClient,
@@ -161,6 +162,7 @@ const SCENE_GROUPS = [
   { name: 'new', createUser: createNewClient, scenes: NEW_CLIENT_SCENES },
   { name: 'funded', createUser: createFundedClient, scenes: FUNDED_CLIENT_SCENES },
   TRANSACTION_GROUP,
+  ...ACCOUNT_SCENE_GROUPS,
   { name: 'release', createUser: createGuestBeforeRelease, scenes: RELEASE_SCENES },
   { name: 'loading', createUser: createNewClient, network: 'stalled', scenes: DATA_SCENES },
   { name: 'error', createUser: createNewClient, network: 'failing', scenes: DATA_SCENES },
