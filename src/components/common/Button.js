@@ -12,6 +12,9 @@ const VARIANTS = {
   plain: { className: '', tone: 'accentText' },
 };
 
+const DISABLED_VARIANT = { className: 'bg-neutralContainer', tone: 'textSecondary' };
+const DISABLED_PLAIN_VARIANT = { className: '', tone: 'textSecondary' };
+
 export function Button({
   label,
   icon,
@@ -22,13 +25,15 @@ export function Button({
   ...props
 }) {
   const { colors } = useTheme();
-  const { className: variantClassName, tone } = VARIANTS[variant];
+  const disabledVariant = variant === 'plain' ? DISABLED_PLAIN_VARIANT : DISABLED_VARIANT;
+  const { className: variantClassName, tone } =
+    disabled && !loading ? disabledVariant : VARIANTS[variant];
   return (
     <Touchable
       label={label}
       disabled={disabled || loading}
       aria-busy={loading}
-      className={`min-h-12 flex-row items-center justify-center gap-2 rounded-xl px-4 py-2 ${variantClassName} ${disabled ? 'opacity-45' : 'opacity-100'} ${className}`}
+      className={`min-h-12 flex-row items-center justify-center gap-2 rounded-xl px-4 py-2 ${variantClassName} ${className}`}
       {...props}
     >
       {loading && <ActivityIndicator size={18} color={colors[tone]} />}

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 
+import { INSET_CLASS_NAME } from './Card';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -20,7 +21,7 @@ export function IconButton({
   return (
     <Touchable
       label={label}
-      className={`h-11 w-11 items-center justify-center rounded-xl ${plain ? '' : 'bg-inset'} ${props.disabled ? 'opacity-40' : 'opacity-100'} ${className}`}
+      className={`h-11 w-11 items-center justify-center rounded-xl ${plain ? '' : INSET_CLASS_NAME} ${props.disabled ? 'opacity-40' : 'opacity-100'} ${className}`}
       {...props}
     >
       <Icon icon={icon} tone={tone} size={size} filled={filled} directional={directional} />

@@ -5,7 +5,7 @@ import { Text } from './Text';
 
 /** The background class and the text token of each kind of tinted surface. */
 export const TINTS = {
-  neutral: { className: 'bg-inset', tone: 'textSecondary' },
+  neutral: { className: 'bg-neutralContainer', tone: 'textSecondary' },
   accent: { className: 'bg-accentContainer', tone: 'accentText' },
   positive: { className: 'bg-positiveContainer', tone: 'positive' },
   negative: { className: 'bg-negativeContainer', tone: 'negative' },

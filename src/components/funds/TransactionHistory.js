@@ -25,7 +25,7 @@ function TransactionRow({ transaction }) {
   const { t } = useTranslation();
   const { id, kind, displayStatus, createdAt } = transaction;
   const icon = (
-    <View className="my-1 h-10 w-10 items-center justify-center rounded-xl bg-inset">
+    <View className="my-1 h-10 w-10 items-center justify-center rounded-xl bg-neutralContainer">
       <Icon icon={KIND_ICONS[kind]} size={18} />
     </View>
   );

@@ -45,6 +45,8 @@ export function Price({ instrument, side = 'bid', size = 13, boxed = false }) {
   const boxStyle = boxed && {
     ...BOX_STYLE,
     backgroundColor: colors[tickTone ? `${tickTone}Container` : 'inset'],
+    borderWidth: 1,
+    borderColor: colors.insetBorder,
   };
 
   return (

@@ -11,7 +11,7 @@ export function getTeaserSymbols(article) {
 
 function SymbolTag({ symbol }) {
   return (
-    <View className="flex-row items-center gap-2 rounded-lg bg-inset px-2 py-1">
+    <View className="flex-row items-center gap-2 rounded-lg border border-insetBorder bg-inset px-2 py-1">
       <Text numeric variant="caption" weight="semibold">
         {symbol}
       </Text>

@@ -7,6 +7,7 @@ const PAIRS = [
   ['accentText', 'accentContainer'],
   ['positive', 'positiveContainer'],
   ['negative', 'negativeContainer'],
+  ['textSecondary', 'neutralContainer'],
   ['onAccent', 'accent'],
 ];
 
