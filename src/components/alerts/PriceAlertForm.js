@@ -10,11 +10,10 @@ import { useAppForm } from '../../hooks/common/useAppForm';
 import { usePricePrefill } from '../../hooks/market/usePricePrefill';
 import { getErrorMessage } from '../../i18n/errors';
 import { getInstrumentName } from '../../i18n/names';
-import { formatPercent } from '../../i18n/numbers';
 import { useQuoteStore } from '../../stores/quoteStore';
+import { getPipStep } from '../../utils/alerts/pipPresets';
 import { formatPrice } from '../../utils/market/prices';
 import { Button } from '../common/Button';
-import { Chip, ChipGroup } from '../common/Chip';
 import { FieldError } from '../common/Field';
 import { IconButton } from '../common/IconButton';
 import { ListRow } from '../common/ListRow';
@@ -26,9 +25,9 @@ import { InstrumentIcon } from '../market/InstrumentIcon';
 import { Price } from '../market/Price';
 import { DeleteAlertButton } from './DeleteAlertDialog';
 import { LevelDistance } from './LevelDistance';
+import { LevelPresets } from './LevelPresets';
 
 const CONDITIONS = ['above', 'below'];
-const OFFSET_PERCENTS = [-0.5, -0.1, 0.1, 0.5];
 
 /** Reads the bid without subscribing, so that a tick does not re-render the form. */
 function getBid(symbol) {
@@ -67,14 +66,19 @@ function StepButton({ icon, label, onPress, className }) {
   );
 }
 
-/** Creates an alert, or edits `alert`. `initialError` is the refusal that opened the form. */
-export function PriceAlertForm({ instrument, alert, initialError, onClose }) {
+/**
+ * Creates an alert, or edits `alert`. A new one starts at `initialPrice`, or else far enough above
+ * the bid that it does not fire at once. `initialError` is the refusal that opened the form.
+ */
+export function PriceAlertForm({ instrument, alert, initialPrice, initialError, onClose }) {
   const { t } = useTranslation();
   const { symbol, digits, pipSize } = instrument;
+  const givenPrice = alert?.price ?? initialPrice;
+  const getDefaultPrice = (bid) => bid + getPipStep(bid, instrument) * Number(pipSize);
   const form = useAppForm({
-    numberRules: { price: { maxDecimals: digits, referenceValue: getBid(symbol) ?? alert?.price } },
+    numberRules: { price: { maxDecimals: digits, referenceValue: getBid(symbol) ?? givenPrice } },
     defaultValues: {
-      price: alert ? formatPrice(alert.price, instrument) : '',
+      price: givenPrice ? formatPrice(givenPrice, instrument) : '',
       chosenCondition: alert?.condition ?? null,
     },
   });
@@ -82,7 +86,8 @@ export function PriceAlertForm({ instrument, alert, initialError, onClose }) {
   usePricePrefill(
     form,
     symbol,
-    (quote) => (quote && !alert ? { price: formatPrice(quote.bid, instrument) } : {}),
+    (quote) =>
+      quote && !givenPrice ? { price: formatPrice(getDefaultPrice(quote.bid), instrument) } : {},
     (quote) => setFilledBid(quote.bid),
   );
   const action = useSaveAlert({
@@ -144,19 +149,7 @@ export function PriceAlertForm({ instrument, alert, initialError, onClose }) {
         ) : (
           <LevelDistance instrument={instrument} price={price} align="center" />
         )}
-        <View className="items-center">
-          <ChipGroup>
-            {OFFSET_PERCENTS.map((percent) => (
-              <Chip
-                key={percent}
-                numeric
-                role="button"
-                label={formatPercent(percent, 1)}
-                onPress={() => changePrice(getBid(symbol) * (1 + percent / 100))}
-              />
-            ))}
-          </ChipGroup>
-        </View>
+        <LevelPresets instrument={instrument} onSelect={changePrice} />
       </View>
       <SubmissionNotice mutation={action} />
       <View className="gap-2">

@@ -4,7 +4,7 @@ import { useQuoteSubscription } from '../../hooks/market/useQuotes';
 import { Sheet } from '../common/Sheet';
 import { PriceAlertForm } from './PriceAlertForm';
 
-/** Creates an alert of `instrument`, starting from the current bid, or edits `alert`. */
+/** Creates an alert of `instrument`, optionally at `initialPrice`, or edits `alert`. */
 export function PriceAlertSheet({ visible, ...formProps }) {
   const { t } = useTranslation();
   const { instrument, alert, onClose } = formProps;

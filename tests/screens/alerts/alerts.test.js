@@ -36,12 +36,28 @@ beforeEach(() => {
   server.onDelete('/alerts/alert-1').reply(204);
 });
 
-test('a new alert opens at the current bid', async () => {
+test('a new alert opens 10 pips above the bid', async () => {
   await renderAlerts();
 
   await openNewAlert();
 
-  expect(screen.getByLabelText('Alert price')).toHaveDisplayValue('1.08412');
+  expect(screen.getByLabelText('Alert price')).toHaveDisplayValue('1.08512');
+});
+
+test.each([
+  [/−50.? pips/, '1.07912'],
+  ['Day high', '1.08800'],
+  ['Day low', '1.08100'],
+])('the preset %s sets the price to %s', async (name, expectedPrice) => {
+  const today = { t: '2027-01-07T22:00:00Z', o: 1.085, h: 1.088, l: 1.081, c: 1.084 };
+  server.onGet('/candles').reply(200, createPage([today]));
+  await renderAlerts();
+  await openNewAlert();
+  await advanceTime();
+
+  await press(name);
+
+  expect(screen.getByLabelText('Alert price')).toHaveDisplayValue(expectedPrice);
 });
 
 test.each([
@@ -68,7 +84,7 @@ test('the first live quote replaces the stored bid, and later ones do not', asyn
   await sendBid(1.091);
   await sendBid(1.092);
 
-  expect(screen.getByLabelText('Alert price')).toHaveDisplayValue('1.09100');
+  expect(screen.getByLabelText('Alert price')).toHaveDisplayValue('1.09200');
 });
 
 test('a chosen condition stays when the price is on the other side of the bid', async () => {
