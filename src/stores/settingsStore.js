@@ -9,6 +9,7 @@ export const useSettingsStore = create(
       language: null,
       theme: 'system',
       pushEnabled: true,
+      lastReminder: { leadMinutes: 15, sendsFigure: false },
       onboardingDone: false,
       tutorialDone: false,
       pathAfterReload: null,

@@ -8,8 +8,10 @@ import { useAppForm } from '../../hooks/common/useAppForm';
 import { useNow } from '../../hooks/common/useClock';
 import { formatDate } from '../../i18n/dates';
 import { getErrorMessage } from '../../i18n/errors';
+import { useSettingsStore } from '../../stores/settingsStore';
 import {
   canSetReminder,
+  fitTiming,
   isFigureAhead,
   LEAD_MINUTES,
   listAvailableLeads,
@@ -26,14 +28,13 @@ import { Switch } from '../common/Switch';
 import { Text } from '../common/Text';
 import { DeleteAlertButton } from './DeleteAlertDialog';
 
-const DEFAULT_LEAD_MINUTES = 15;
-
 function ReminderForm({ alert, fixedValues, leads, hasFigure, onClose }) {
   const { t } = useTranslation();
+  const lastReminder = useSettingsStore((state) => state.lastReminder);
   const { values, setValue } = useAppForm({
     defaultValues: {
-      leadMinutes: alert?.leadMinutes ?? DEFAULT_LEAD_MINUTES,
-      sendsFigure: alert?.sendsFigure ?? false,
+      leadMinutes: alert?.leadMinutes ?? lastReminder.leadMinutes,
+      sendsFigure: alert?.sendsFigure ?? lastReminder.sendsFigure,
     },
   });
   const action = useSaveAlert({
@@ -42,8 +43,13 @@ function ReminderForm({ alert, fixedValues, leads, hasFigure, onClose }) {
     successMessage: t('alerts.reminderSaved'),
     onClose,
   });
-  const leadMinutes = leads.findLast((minutes) => minutes <= values.leadMinutes) ?? null;
-  const sendsFigure = leadMinutes === null || (hasFigure && values.sendsFigure);
+  const { leadMinutes, sendsFigure } = fitTiming(values, leads, hasFigure);
+
+  function saveReminder() {
+    const preferredTiming = { leadMinutes: values.leadMinutes, sendsFigure: values.sendsFigure };
+    useSettingsStore.setState({ lastReminder: preferredTiming });
+    action.submitAlert({ leadMinutes, sendsFigure });
+  }
 
   return (
     <>
@@ -83,7 +89,7 @@ function ReminderForm({ alert, fixedValues, leads, hasFigure, onClose }) {
         label={alert ? t('common.save') : t('alerts.setReminder')}
         loading={action.isPending}
         disabled={action.isBlocked}
-        onPress={() => action.submitAlert({ leadMinutes, sendsFigure })}
+        onPress={saveReminder}
       />
     </>
   );

@@ -6,16 +6,36 @@ import { requestPushPermission } from '../../services/session/pushRegistration';
 import { requireSignIn } from '../../services/session/signInPrompt';
 import { acknowledgeSubmission, submitOnce } from '../../services/session/submissions';
 import { showError, showSuccess } from '../../services/shell/feedback';
+import { findEventReminder } from '../../utils/alerts/reminders';
 import { useAction } from '../common/useAction';
 import { useSubmission } from '../common/useSubmission';
 import { useIsSignedIn, useUserQuery } from '../session/useSession';
 
+// Rows mount while a list scrolls; the socket's `changed` event keeps them current.
+const ROW_STALE_TIME_MS = 5 * 60_000;
+
 const selectItems = (page) => page.items;
 const refetchAlerts = () => refetchUserResources('alerts');
+const ALERTS_QUERY = { queryKey: ['alerts'], queryFn: fetchAlerts };
+
+/** An alert that is already gone counts as deleted. */
+async function ensureDeleted({ id }) {
+  try {
+    await deleteAlert(id);
+  } catch (error) {
+    if (error.reason !== 'not_found') throw error;
+  }
+}
 
 /** The query of the user's alerts; `data` is the array, newest first. */
 export function useAlerts() {
-  return useUserQuery({ queryKey: ['alerts'], queryFn: fetchAlerts, select: selectItems });
+  return useUserQuery({ ...ALERTS_QUERY, select: selectItems });
+}
+
+/** Returns the reminder that covers an event, and re-renders only when that one changes. */
+export function useEventReminder(eventId) {
+  const select = ({ items }) => findEventReminder(items, eventId);
+  return useUserQuery({ ...ALERTS_QUERY, staleTime: ROW_STALE_TIME_MS, select }).data;
 }
 
 /** Returns the prices of the active alerts of `symbol`. */
@@ -93,13 +113,33 @@ export function useAlertSwitch(alert, onError) {
   return { value: isPending ? variables : alert.active, onValueChange: (active) => mutate(active) };
 }
 
-/** Returns the action that deletes an alert. One that is already gone counts as deleted. */
-export function useDeleteAlert(onDeleted) {
-  function ignoreNotFound(error) {
-    if (error.reason !== 'not_found') throw error;
+/**
+ * A one-tap control for a type of alert that the server keeps once for each event, so that a
+ * repeated request is harmless. `toggleAlert(values)` deletes an active `alert`, or creates one.
+ */
+export function useAlertToggle(alert, getSuccessMessage) {
+  const creation = useAction((values) => createAlert(values), {
+    leadsToPush: true,
+    onSuccess: async (_, values) => {
+      await refetchAlerts();
+      showSuccess(getSuccessMessage(values));
+    },
+    onError: showError,
+  });
+  const deletion = useAction(ensureDeleted, { onSuccess: refetchAlerts, onError: showError });
+
+  function toggleAlert(values) {
+    if (creation.isPending || deletion.isPending) return;
+    if (alert?.active) deletion.mutate(alert);
+    else requireSignIn(() => creation.mutate(values));
   }
 
-  return useAction(({ id }) => deleteAlert(id).catch(ignoreNotFound), {
+  const isOn = creation.isPending || (Boolean(alert?.active) && !deletion.isPending);
+  return { isOn, toggleAlert };
+}
+
+export function useDeleteAlert(onDeleted) {
+  return useAction(ensureDeleted, {
     onSuccess: async () => {
       await refetchAlerts();
       onDeleted();

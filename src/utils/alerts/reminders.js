@@ -18,3 +18,26 @@ export function isFigureAhead(event, now) {
 export function canSetReminder(event, now) {
   return listAvailableLeads(event, now).length > 0 || isFigureAhead(event, now);
 }
+
+/** Returns the timing nearest to the preferred one, given the available `leads` and figure. */
+export function fitTiming({ leadMinutes, sendsFigure }, leads, hasFigure) {
+  const fittedLead = leads.findLast((minutes) => minutes <= leadMinutes) ?? null;
+  return {
+    leadMinutes: fittedLead,
+    sendsFigure: fittedLead === null || (hasFigure && sendsFigure),
+  };
+}
+
+export function fitTimingToEvent(timing, event, now) {
+  return fitTiming(timing, listAvailableLeads(event, now), isFigureAhead(event, now));
+}
+
+/** Returns the event's own reminder or the one that repeats for its series, an active one first. */
+export function findEventReminder(alerts, eventId) {
+  const reminders = alerts.filter(
+    (alert) =>
+      alert.type === 'event' &&
+      (alert.eventId === eventId || alert.upcomingEvents?.some(({ id }) => id === eventId)),
+  );
+  return reminders.find(({ active }) => active) ?? reminders[0];
+}
