@@ -3,10 +3,8 @@ import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { describeSurprise, FIGURE_NAMES, formatFigure } from '../../i18n/events';
-import { Card } from '../common/Card';
+import { FIGURE_NAMES, formatFigure } from '../../i18n/events';
 import { Icon } from '../common/Icon';
-import { Pill } from '../common/Pill';
 import { Text } from '../common/Text';
 
 const OUTCOME_TONES = { better: 'positive', worse: 'negative' };
@@ -50,29 +48,5 @@ export function FigureLine({ event }) {
         </View>
       ))}
     </View>
-  );
-}
-
-export function SurprisePill({ surprise, className }) {
-  const tint = OUTCOME_TONES[surprise.outcome] ?? 'neutral';
-  return <Pill label={describeSurprise(surprise)} tint={tint} className={className} />;
-}
-
-export function FiguresCard({ event }) {
-  const { t } = useTranslation();
-  return (
-    <Card aria-live="polite" className="gap-3 px-2 py-3.5">
-      <View className="flex-row gap-1">
-        {FIGURE_NAMES.map((name) => (
-          <View key={name} accessible testID={`figure:${name}`} className="flex-1 items-center">
-            <Text variant="caption" tone="textSecondary" align="center">
-              {t(`event.figures.${name}`)}
-            </Text>
-            <EventFigure large event={event} name={name} />
-          </View>
-        ))}
-      </View>
-      {event.surprise && <SurprisePill surprise={event.surprise} className="self-center" />}
-    </Card>
   );
 }

@@ -11,9 +11,9 @@ import { Text } from './Text';
 
 /**
  * The frame of every screen: safe area, header and offline banner. A `tab` screen has a large
- * title and no back button. `leading` precedes the title; `actions` end the header.
+ * title and no back button. `leading` precedes the title and `subtitle`; `actions` end the header.
  */
-export function Screen({ title, tab = false, leading, actions, children }) {
+export function Screen({ title, subtitle, tab = false, leading, actions, children }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   return (
@@ -34,16 +34,27 @@ export function Screen({ title, tab = false, leading, actions, children }) {
           />
         )}
         {leading}
-        <Text
-          role="heading"
-          variant={tab ? 'title' : 'heading'}
-          numberOfLines={1}
-          adjustsFontSizeToFit
-          maxFontSizeMultiplier={MAX_CONTROL_SCALE}
-          className="flex-1"
-        >
-          {title}
-        </Text>
+        <View className="flex-1">
+          <Text
+            role="heading"
+            variant={tab ? 'title' : 'heading'}
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            maxFontSizeMultiplier={MAX_CONTROL_SCALE}
+          >
+            {title}
+          </Text>
+          {Boolean(subtitle) && (
+            <Text
+              variant="caption"
+              tone="textSecondary"
+              numberOfLines={1}
+              maxFontSizeMultiplier={MAX_CONTROL_SCALE}
+            >
+              {subtitle}
+            </Text>
+          )}
+        </View>
         {actions}
       </View>
       <OfflineBanner />

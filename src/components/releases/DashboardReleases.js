@@ -9,12 +9,8 @@ import {
   useLiveReleases,
 } from '../../hooks/releases/useReleases';
 import { formatDate } from '../../i18n/dates';
-import { formatFigure } from '../../i18n/events';
-import { isolateLeftToRight } from '../../i18n/numbers';
-import { EventFigure, hasFigures } from '../calendar/EventFigures';
-import { VolatilityBars } from '../calendar/VolatilityBars';
+import { hasFigures } from '../calendar/EventFigures';
 import { ListCard } from '../common/Card';
-import { Flag } from '../common/Flag';
 import { Notice } from '../common/Notice';
 import { Pill } from '../common/Pill';
 import { ListSkeleton } from '../common/Skeleton';
@@ -22,55 +18,33 @@ import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
 import { Countdown } from './Countdown';
 import { MoveSinceRelease } from './MoveSinceRelease';
+import { ReleaseFigures } from './ReleaseFigures';
+import { ReleaseHeading } from './ReleaseHeading';
 
-function ReleaseStatus({ event, isReleased }) {
+function ReleaseStatus({ lead }) {
   const { t } = useTranslation();
-  if (!isReleased) return <Countdown time={event.time} />;
-  if (event.actual) return <EventFigure large event={event} name="actual" />;
-  return <Pill tint="accent" label={hasFigures(event) ? t('releases.due') : t('releases.now')} />;
+  const isReleased = useElapsedCount(lead.time, [0]) > 0;
+  if (!isReleased) return <Countdown time={lead.time} />;
+  if (lead.actual) return null;
+  return <Pill tint="accent" label={hasFigures(lead) ? t('releases.due') : t('releases.now')} />;
 }
 
-function ReleaseRow({ event, otherCount }) {
-  const { t } = useTranslation();
-  const [instrument] = useEventPairs(event);
-  const isReleased = useElapsedCount(event.time, [0]) > 0;
-  const figures = ['forecast', 'previous']
-    .filter((name) => event[name])
-    .map((name) => t(`releases.${name}`, { value: isolateLeftToRight(formatFigure(event[name])) }));
-
+function ReleaseRow({ release }) {
+  const { lead, time, events } = release;
+  const [instrument] = useEventPairs(lead);
   return (
     <Touchable
       testID="liveRelease"
-      onPress={() => router.push(`/event/${event.id}`)}
-      className="gap-1.5 py-3"
+      onPress={() => router.push(`/event/${lead.id}`)}
+      className="gap-1 py-2.5"
     >
-      <View className="flex-row items-center gap-3">
-        <View className="items-center gap-1">
-          <Flag country={event.country} size={28} />
-          <VolatilityBars impact={event.impact} />
-        </View>
-        <View className="flex-1">
-          <Text variant="label" weight="semibold" numberOfLines={2}>
-            {event.title}
-          </Text>
-          <Text variant="caption" tone="textSecondary">
-            {figures.join(' · ') || formatDate(event.time, 'weekdayTime')}
-          </Text>
-          {otherCount > 0 && (
-            <Text variant="caption" tone="textSecondary">
-              {t('releases.otherEvents', { count: otherCount })}
-            </Text>
-          )}
-        </View>
-        <View className="max-w-[40%]">
-          <ReleaseStatus event={event} isReleased={isReleased} />
-        </View>
-      </View>
-      {isReleased && instrument && (
-        <View className="ps-10">
-          <MoveSinceRelease event={event} instrument={instrument} />
-        </View>
-      )}
+      <ReleaseHeading
+        release={release}
+        detail={formatDate(time, 'time')}
+        status={<ReleaseStatus lead={lead} />}
+      />
+      <ReleaseFigures events={events} />
+      {instrument && <MoveSinceRelease time={time} instrument={instrument} />}
     </Touchable>
   );
 }
@@ -86,7 +60,7 @@ function ReleaseCard({ symbols }) {
     <ListCard>
       {query.data === undefined && <ListSkeleton rowCount={1} />}
       {releases.map((release) => (
-        <ReleaseRow key={release.event.id} {...release} />
+        <ReleaseRow key={release.key} release={release} />
       ))}
       {query.data !== undefined && releases.length === 0 && (
         <Text variant="secondary" tone="textSecondary" className="py-4">

@@ -2,22 +2,25 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useQuoteSubscription } from '../../hooks/market/useQuotes';
-import { useBasePrices } from '../../hooks/releases/useReleases';
+import { useBasePrices, useElapsedCount } from '../../hooks/releases/useReleases';
 import { isolateLeftToRight } from '../../i18n/numbers';
 import { Text } from '../common/Text';
 import { PipMove } from './PipMove';
 
-export function MoveSinceRelease({ event, instrument, variant }) {
+/** Shows nothing before `time`, but is mounted by then to receive the base price. */
+export function MoveSinceRelease({ time, instrument }) {
   const { t } = useTranslation();
   const { symbol } = instrument;
-  const { data: basePrices } = useBasePrices([symbol], event.time);
-  useQuoteSubscription([symbol]);
+  const isReleased = useElapsedCount(time, [0]) > 0;
+  const basePrice = useBasePrices([symbol], time).data?.[symbol];
+  useQuoteSubscription(isReleased ? [symbol] : []);
+  if (!isReleased || basePrice === undefined) return null;
   return (
     <View accessible className="flex-row items-center justify-between gap-3">
       <Text variant="secondary" tone="textSecondary" className="shrink">
         {t('releases.sinceRelease', { symbol: isolateLeftToRight(symbol) })}
       </Text>
-      <PipMove instrument={instrument} basePrice={basePrices?.[symbol]} variant={variant} />
+      <PipMove instrument={instrument} basePrice={basePrice} />
     </View>
   );
 }

@@ -6,12 +6,14 @@ import { convertToPips, getChangeTone, NO_VALUE } from '../../utils/market/price
 import { Text } from '../common/Text';
 
 /** The live move of the bid from `basePrice`, in pips; a dash while either is unknown. */
-export function PipMove({ instrument, basePrice, variant = 'label' }) {
+export function PipMove({ instrument, basePrice, variant = 'label', hasUnit = true }) {
   const { t } = useTranslation();
   const quote = useQuote(instrument.symbol);
   const isStale = useIsStale(quote);
   const isKnown = quote !== undefined && basePrice !== undefined;
   const pips = isKnown ? Number(convertToPips(quote.bid - basePrice, instrument).toFixed(1)) : 0;
+  const number = isolateLeftToRight(formatSigned(pips, 1));
+  const text = hasUnit ? t('releases.pips', { pips: number }) : number;
   return (
     <Text
       testID="pipMove"
@@ -20,7 +22,7 @@ export function PipMove({ instrument, basePrice, variant = 'label' }) {
       tone={isStale ? 'textSecondary' : getChangeTone(pips)}
       style={{ fontVariant: ['tabular-nums'] }}
     >
-      {isKnown ? t('releases.pips', { pips: isolateLeftToRight(formatSigned(pips, 1)) }) : NO_VALUE}
+      {isKnown ? text : NO_VALUE}
     </Text>
   );
 }

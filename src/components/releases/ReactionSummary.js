@@ -1,23 +1,14 @@
-import { router } from 'expo-router';
-import ArrowDown from 'lucide-react-native/icons/arrow-down';
-import ArrowUp from 'lucide-react-native/icons/arrow-up';
-import Calculator from 'lucide-react-native/icons/calculator';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { formatPips, isolateLeftToRight } from '../../i18n/numbers';
 import { playSelectionHaptic } from '../../services/shell/feedback';
 import { WINDOW_MINUTES } from '../../utils/releases/releases';
-import { Button } from '../common/Button';
 import { Card } from '../common/Card';
 import { Icon } from '../common/Icon';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
-import { MoveBars } from './MoveBars';
-
-const DEFAULT_MINUTES = 15;
-const COMPARISON_ICONS = { above: ArrowUp, below: ArrowDown };
+import { COMPARISON_ICONS, MoveBars } from './MoveBars';
 
 function WindowTab({ minutes, summary, isSelected, onPress }) {
   const { t } = useTranslation();
@@ -65,15 +56,13 @@ function DirectionLine({ comparison, counts, symbol, minutes }) {
 }
 
 /** The medians of each window, and the moves and directions of the selected one. */
-export function ReactionSummary({ history, symbol }) {
+export function ReactionSummary({ history, symbol, minutes, onSelectMinutes }) {
   const { t } = useTranslation();
-  const [minutes, setMinutes] = useState(DEFAULT_MINUTES);
-  const { aboveForecast, belowForecast, medianRangePips } = history.windows[minutes];
-  const stopPips = medianRangePips?.toFixed(1);
+  const { aboveForecast, belowForecast } = history.windows[minutes];
 
   function selectWindow(selectedMinutes) {
     playSelectionHaptic();
-    setMinutes(selectedMinutes);
+    onSelectMinutes(selectedMinutes);
   }
 
   return (
@@ -95,14 +84,6 @@ export function ReactionSummary({ history, symbol }) {
       <MoveBars reactions={history.items} minutes={minutes} />
       <DirectionLine comparison="above" counts={aboveForecast} symbol={symbol} minutes={minutes} />
       <DirectionLine comparison="below" counts={belowForecast} symbol={symbol} minutes={minutes} />
-      {medianRangePips > 0 && (
-        <Button
-          variant="secondary"
-          icon={Calculator}
-          label={t('reactions.sizePosition', { pips: formatPips(medianRangePips) })}
-          onPress={() => router.push({ pathname: '/calculators', params: { symbol, stopPips } })}
-        />
-      )}
     </Card>
   );
 }

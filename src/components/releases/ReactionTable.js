@@ -14,7 +14,6 @@ import { ListCard } from '../common/Card';
 import { Icon } from '../common/Icon';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
-import { SimultaneousEvents } from './SimultaneousEvents';
 
 const COLUMN_CLASS_NAME = 'w-[19%] items-end';
 
@@ -93,7 +92,6 @@ function ReactionRow({ reaction, symbol }) {
           <Icon icon={ChevronRight} size={16} tone="textSecondary" directional />
         </View>
       </View>
-      <SimultaneousEvents events={reaction.simultaneousEvents} variant="micro" />
     </Touchable>
   );
 }

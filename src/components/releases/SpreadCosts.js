@@ -62,24 +62,23 @@ function LiveCostRow({ instrument }) {
 }
 
 /** The spread now, usually and at past releases, in pips and money per lot. */
-export function SpreadCosts({ instrument, spread }) {
+export function SpreadCosts({ instrument, spread, showsLiveSpread }) {
   const { t } = useTranslation();
   const sample = t('reactions.sampleSize', { count: spread.sampleSize });
   const rows = [
     { label: t('spreads.usual'), pips: spread.usualPips },
     { label: t('spreads.medianPeak'), detail: sample, pips: spread.medianPeakPips },
     { label: t('spreads.maxPeak'), detail: sample, pips: spread.maxPeakPips },
-  ];
+  ].filter(({ pips }) => pips !== null);
+  if (rows.length === 0 && !showsLiveSpread) return null;
   return (
     <View testID="spreadCosts">
       <SectionHeader title={t('spreads.title')} detail={t('spreads.perLot')} />
       <ListCard>
-        <LiveCostRow instrument={instrument} />
-        {rows
-          .filter(({ pips }) => pips !== null)
-          .map((row) => (
-            <CostRow key={row.label} instrument={instrument} {...row} />
-          ))}
+        {showsLiveSpread && <LiveCostRow instrument={instrument} />}
+        {rows.map((row) => (
+          <CostRow key={row.label} instrument={instrument} {...row} />
+        ))}
       </ListCard>
     </View>
   );

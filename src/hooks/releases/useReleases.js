@@ -1,26 +1,30 @@
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { skipToken, useQuery } from '@tanstack/react-query';
 import { useShallow } from 'zustand/react/shallow';
 
 import { MINUTE_MS } from '../../constants/time';
-import { fetchBasePrices, fetchReactions } from '../../services/api/reactions';
+import { fetchBasePrices } from '../../services/api/reactions';
+import { queryClient } from '../../services/cache/queryClient';
 import { useClockStore } from '../../stores/clockStore';
 import { FRAME_DURATIONS } from '../../utils/chart/frames';
+import { groupReleases } from '../../utils/releases/grouping';
 import {
+  getMinuteStart,
   HIGH_IMPACT,
   listCurrencyPairs,
   listEventCurrencies,
   RECENT_RELEASE_MS,
-  selectLiveEvents,
-  WINDOW_MINUTES,
+  selectLiveReleases,
+  STORAGE_DELAY_MS,
 } from '../../utils/releases/releases';
 import { useEvents } from '../calendar/useEvents';
 import { useNow } from '../common/useClock';
+import { useSocketEvent } from '../common/useSocket';
 import { useInstruments } from '../market/useInstruments';
 import { useMajorSymbols, usePortfolios } from '../portfolios/usePortfolios';
 
-/** The server has stored a candle's close this long after the candle ends. */
-const STORAGE_DELAY_MS = 4000;
-const UPCOMING_EVENT_COUNT = 40;
+const UPCOMING_EVENT_COUNT = 100;
+const PHASES = ['upcoming', 'live', 'past'];
+const PHASE_STARTS_MS = [-15 * MINUTE_MS, 60 * MINUTE_MS];
 
 /** Returns how many of `delaysMs` have passed since `time`, re-rendering only when that changes. */
 export function useElapsedCount(time, delaysMs) {
@@ -41,49 +45,61 @@ export function useEventPairs(event) {
   return listCurrencyPairs(instruments, event.currency, useFollowedSymbols());
 }
 
-/**
- * The `query` of high-volatility events for `symbols`, and the latest and next `releases`, each as
- * `{ event, otherCount }` with the number of other events at its time.
- */
-export function useLiveReleases(symbols) {
-  const hourStart = useNow(FRAME_DURATIONS.H1);
-  const query = useEvents({
-    from: new Date(hourStart - RECENT_RELEASE_MS).toISOString(),
-    currency: listEventCurrencies(symbols, useInstruments().data),
-    impact: [HIGH_IMPACT],
-    limit: UPCOMING_EVENT_COUNT,
-  });
-  const events = query.data ?? [];
-  const liveEvents = useClockStore(useShallow(({ now }) => selectLiveEvents(events, now)));
-  const releases = liveEvents.map((event) => ({
-    event,
-    otherCount: events.filter(({ time }) => time === event.time).length - 1,
-  }));
-  return { query, releases };
+/** 'live' lasts from 15 minutes before the event to 60 after. Holidays, among others, are 'untimed'. */
+export function useEventPhase({ time, allDay, cancelled, category }) {
+  const phase = PHASES[useElapsedCount(time, PHASE_STARTS_MS)];
+  return allDay || cancelled || category === 'holiday' ? 'untimed' : phase;
 }
 
-/** The query of an event's reaction history, which is refetched as each of its windows closes. */
-export function useReactions(event, symbol) {
-  const delaysMs = [0, ...WINDOW_MINUTES].map((minutes) => minutes * MINUTE_MS + STORAGE_DELAY_MS);
-  const closedWindowCount = useElapsedCount(event.time, delaysMs);
-  return useQuery({
-    queryKey: ['reactions', symbol, event.id, event.time, event.actual, closedWindowCount],
-    queryFn: () => fetchReactions(event.id, symbol),
-    placeholderData: (data, query) => (query?.queryKey[1] === symbol ? data : undefined),
+/** The live `release` of `event`, and the `otherReleases` of its minute. */
+export function useEventRelease(event) {
+  const start = getMinuteStart(event.time);
+  const { data = [] } = useEvents({
+    from: new Date(start).toISOString(),
+    to: new Date(start + MINUTE_MS).toISOString(),
   });
+  const others = data.filter(({ id, allDay }) => id !== event.id && !allDay && !event.allDay);
+  const releases = groupReleases([event, ...others]);
+  const release = releases.find(({ events }) => events.includes(event));
+  return { release, otherReleases: releases.filter((other) => other !== release) };
+}
+
+/** The `query` of high-volatility releases, and the latest and next `releases` for `symbols`. */
+export function useLiveReleases(symbols) {
+  // The parameters change only daily, since many releases fall on the hour.
+  const query = useEvents({
+    from: new Date(useNow(FRAME_DURATIONS.D1) - RECENT_RELEASE_MS).toISOString(),
+    releaseImpact: HIGH_IMPACT,
+    limit: UPCOMING_EVENT_COUNT,
+  });
+  const currencies = listEventCurrencies(symbols, useInstruments().data);
+  const allReleases = groupReleases(query.data ?? []);
+  const releases = useClockStore(
+    useShallow(({ now }) => selectLiveReleases(allReleases, currencies, now)),
+  );
+  return { query, releases };
 }
 
 const indexPrices = ({ items }) =>
   Object.fromEntries(items.map((item) => [item.symbol, item.price]));
 
-/** The query of the bids from which a move since `time` is measured; `data` has them by symbol. */
+/**
+ * The query of the bids from which a move since `time` is measured; `data` has them by symbol.
+ * In the `calendar` room they arrive as that minute starts, and no request is made.
+ */
 export function useBasePrices(symbols, time) {
-  const isStored = useElapsedCount(time, [STORAGE_DELAY_MS]) > 0;
-  return useQuery({
-    queryKey: ['basePrices', symbols, time, isStored],
+  const start = getMinuteStart(time);
+  const queryKey = ['basePrices', start];
+  useSocketEvent('basePrices', (prices) => {
+    if (Date.parse(prices.time) === start) queryClient.setQueryData(queryKey, prices);
+  });
+  const pushedQuery = useQuery({ queryKey, queryFn: skipToken, select: indexPrices });
+  const isStored = useClockStore(({ now }) => now >= start + STORAGE_DELAY_MS);
+  const storedQuery = useQuery({
+    queryKey: [...queryKey, symbols],
     queryFn: () => fetchBasePrices(symbols, time),
     select: indexPrices,
-    placeholderData: keepPreviousData,
-    enabled: symbols.length > 0,
+    enabled: symbols.length > 0 && isStored && !pushedQuery.data,
   });
+  return pushedQuery.data ? pushedQuery : storedQuery;
 }

@@ -13,3 +13,7 @@ export const fetchEventCountries = () => api.get('/events/countries');
 /** @returns {Promise<Schemas['HistoryItemPage']>} */
 export const fetchEventHistory = (id, limit) =>
   api.get(`/events/${encodeURIComponent(id)}/history`, { params: { limit } });
+
+/** @returns {Promise<Schemas['Description']>} */
+export const fetchEventDescription = (id, language) =>
+  api.get(`/events/${encodeURIComponent(id)}/description`, { params: { language } });

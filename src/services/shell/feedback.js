@@ -52,6 +52,10 @@ export function playSelectionHaptic() {
   Haptics.selectionAsync();
 }
 
+export function playAttentionHaptic() {
+  Haptics.notificationAsync(Haptics.NotificationFeedbackType.Warning);
+}
+
 export function hideToast() {
   useToastStore.setState({ notifications: [] });
   Toast.hide();

@@ -1,0 +1,48 @@
+import { router } from 'expo-router';
+import Calculator from 'lucide-react-native/icons/calculator';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useClockStore } from '../../stores/clockStore';
+import { canSetReminder } from '../../utils/alerts/reminders';
+import { DEFAULT_WINDOW_MINUTES } from '../../utils/releases/releases';
+import { ReminderButton } from '../alerts/ReminderButton';
+import { Button } from '../common/Button';
+
+/** Opens the calculator for `symbol`, with the typical range `rangePips` as the stop. */
+export function PositionSizeButton({ symbol, rangePips, label, className }) {
+  const params = { symbol, ...(rangePips > 0 && { stopPips: rangePips.toFixed(1) }) };
+  return (
+    <Button
+      variant="secondary"
+      icon={Calculator}
+      label={label}
+      onPress={() => router.push({ pathname: '/calculators', params })}
+      className={className}
+    />
+  );
+}
+
+export function EventActions({ event, instrument, summary }) {
+  const { t } = useTranslation();
+  const hasReminder = useClockStore(({ now }) => canSetReminder(event, now));
+  return (
+    <View className="flex-row gap-2.5">
+      {instrument && (
+        <View className="flex-1">
+          <PositionSizeButton
+            symbol={instrument.symbol}
+            rangePips={summary?.windows[DEFAULT_WINDOW_MINUTES].medianRangePips}
+            label={t('event.positionSize')}
+            className="grow"
+          />
+        </View>
+      )}
+      {hasReminder && (
+        <View className="flex-1">
+          <ReminderButton event={event} />
+        </View>
+      )}
+    </View>
+  );
+}
