@@ -8,7 +8,7 @@ from tests.funds.support import STAFF_EMAIL
 from tests.stack.deployment import wait_for
 from tests.stack.proxy import Fault
 from tests.stack.trader import Trader
-from tickwire.funds.review import claim_bank_transfer, fail_bank_transfer
+from tickwire.funds.bank_transfers import claim_bank_transfer, fail_bank_transfer
 
 pytestmark = SHARED_DEPLOYMENT
 
@@ -40,10 +40,10 @@ class Interruption:
     def hold_steps(self):
         credit, debit, refund, credit_back = self.traders.values()
         checks = [
-            self._add_hold(credit, "platform", credit.transaction_id, "completed"),
-            self._add_hold(debit, "platform", debit.transaction_id, "paying_out"),
+            self._add_hold(credit, "platform", credit.operations_path, "completed"),
+            self._add_hold(debit, "platform", debit.operations_path, "paying_out"),
             self._add_hold(refund, "payments", refund.deposit_id, "completed"),
-            self._add_hold(credit_back, "platform", credit_back.transaction_id, "failed"),
+            self._add_hold(credit_back, "platform", credit_back.operations_path, "failed"),
         ]
         credit.pay_checkout(credit.transaction_id)
         debit.approve_withdrawal(debit.transaction_id)

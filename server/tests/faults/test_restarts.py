@@ -32,7 +32,9 @@ def run_workload(deployment):
 def test_postgresql_restart_loses_no_work_in_progress(deployment, holds, trader):
     trader.create_alert()
     deposit_id = get_id(trader.request_deposit())
-    is_credit_held = deployment.stand_ins.proxies["platform"].add_fault(Fault.SLOW, deposit_id)
+    is_credit_held = deployment.stand_ins.proxies["platform"].add_fault(
+        Fault.SLOW, trader.operations_path
+    )
     is_alert_held = holds.add_hold(CommitPhase.BEFORE_COMMIT, trader, "fired")
     previous_bid = deployment.stand_ins.bid
     deployment.stand_ins.raise_bid()

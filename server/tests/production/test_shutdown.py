@@ -33,7 +33,7 @@ def test_stopping_api_drops_sockets_but_answers_the_request_in_progress(deployme
 
 def test_stopping_worker_finishes_the_task_in_progress(deployment, trader):
     deposit_id = trader.start_deposit(50)
-    is_held = deployment.stand_ins.proxies["platform"].add_fault(Fault.SLOW, deposit_id)
+    is_held = deployment.stand_ins.proxies["platform"].add_fault(Fault.SLOW, trader.operations_path)
     trader.pay_checkout(deposit_id)
     wait_for(is_held)
 

@@ -44,6 +44,7 @@ class Trader(FundedClient):
         )
         db.session.close()
         self.url = deployment.url
+        self.operations_path = f"{self.account_id}/operations"
         self.stand_ins = deployment.stand_ins
         self.device_token = uuid.uuid4().hex
         self.post("/devices", json={"token": self.device_token, "platform": "android"})

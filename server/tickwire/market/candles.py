@@ -113,10 +113,10 @@ def fetch_candle_values(
         try:
             with get_driver_connection(connection).cursor(binary=True) as cursor:
                 return cursor.execute(SELECT_CANDLE_VALUES, parameters).fetchall()
-        except psycopg.OperationalError as error:
+        except psycopg.OperationalError:
             # As SQLAlchemy does when one of its own statements loses the connection.
             connection.invalidate()
-            raise sa.exc.OperationalError(SELECT_CANDLE_VALUES, None, error) from error
+            raise
 
 
 def get_driver_connection(connection: sa.Connection) -> psycopg.Connection:

@@ -5,6 +5,7 @@ from http import HTTPStatus
 from itertools import islice
 from typing import Any
 
+import psycopg
 from flask import Flask
 from marshmallow import Schema, fields
 from redis import RedisError
@@ -22,6 +23,13 @@ MAX_MESSAGE_LENGTH = 1000
 
 ErrorResponse = tuple[dict[str, Any], int]
 
+OUTAGE_ERRORS = (
+    GatewayUnavailableError,
+    OperationalError,
+    PoolTimeoutError,
+    psycopg.OperationalError,
+    RedisError,
+)
 REASONS_BY_STATUS = {
     HTTPStatus.NOT_FOUND: "not_found",
     HTTPStatus.REQUEST_ENTITY_TOO_LARGE: "too_large",
@@ -79,5 +87,5 @@ def render_outage(error: Exception) -> ErrorResponse:
 def register_error_handlers(app: Flask) -> None:
     app.register_error_handler(RefusalError, render_refusal)
     app.register_error_handler(HTTPException, render_http_error)
-    for error_type in (GatewayUnavailableError, OperationalError, PoolTimeoutError, RedisError):
+    for error_type in OUTAGE_ERRORS:
         app.register_error_handler(error_type, render_outage)
