@@ -2,6 +2,7 @@
 const { callApi, createFundedSession, createSession, sendJson } = require('../../e2e/support/app');
 const { STAND_IN_URL } = require('../../e2e/support/stack');
 
+const RECENT_MS = 10 * 60 * 1000;
 const WEEK_MS = 7 * 24 * 60 * 60 * 1000;
 
 async function findFirstId(session, path) {
@@ -21,6 +22,10 @@ async function findPublicIds() {
   return {
     article: await findFirstId(null, '/news?kind=analysis'),
     payrolls: await findFirstId(null, `/events?q=Non-Farm&from=${new Date().toISOString()}`),
+    liveEvent: await findFirstId(
+      null,
+      `/events?impact=3&from=${new Date(Date.now() - RECENT_MS).toISOString()}`,
+    ),
     pastEvent: await findHighImpactEventId(Date.now() - WEEK_MS),
     nextEvent: await findHighImpactEventId(Date.now() + WEEK_MS / 7),
   };

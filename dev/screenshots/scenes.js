@@ -133,7 +133,9 @@ const FUNDED_CLIENT_SCENES = {
 const RELEASE_SCENES = {
   countdown: ['/', (page) => page.getByRole('timer').first().waitFor()],
   reactions: ['/event/:payrolls'],
-  history: [null, scrollToEnd],
+  about: [null, scrollToEnd],
+  live: ['/event/:liveEvent'],
+  pair: ['/event/:payrolls', (page) => page.getByTestId('pairRank').first().click()],
   chart: [null, (page) => page.getByTestId('reactionRow').first().click()],
   marker: [null, press('markers.label')],
 };

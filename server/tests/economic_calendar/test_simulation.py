@@ -19,11 +19,9 @@ def test_releases_do_not_depend_on_the_requested_period(list_releases):
 
 def test_previous_is_the_actual_of_the_release_before():
     releases = list_regular_releases(NOW, NOW + timedelta(days=120))
-    payrolls = [release for release in releases if release.title.startswith("Non-Farm")]
+    rates = [release for release in releases if release.title.startswith("Unemployment Rate")]
 
-    assert [release.previous for release in payrolls[1:]] == [
-        release.actual for release in payrolls[:-1]
-    ]
+    assert [release.previous for release in rates[1:]] == [release.actual for release in rates[:-1]]
 
 
 def test_frequent_releases_do_not_accumulate(clock):

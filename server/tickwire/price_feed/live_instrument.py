@@ -38,6 +38,7 @@ class LiveInstrument:
         self._open_candles: dict[Frame, LiveCandle] = {}
         self._minute: OpenMinute | None = None
         self._ended_updates: list[MinuteUpdate] = []
+        self._previous_minute_tick: Tick | None = None
         self._previous_close: float | None = None
         self._earliest_tick_time = last_tick.time if last_tick else DISTANT_PAST
         self._unpublished_candles: dict[tuple[Frame, datetime], LiveCandle] = {}
@@ -111,6 +112,11 @@ class LiveInstrument:
             ts=time.isoformat(timespec="milliseconds").replace("+00:00", "Z"),
         )
 
+    def find_tick_before(self, minute_start: datetime) -> Tick | None:
+        """Return the last tick before `minute_start`, which must be the current minute's start."""
+        ticks = (self.last_tick, self._previous_minute_tick)
+        return next((tick for tick in ticks if tick and tick.time < minute_start), None)
+
     def pop_events(self) -> list[RoomEvent]:
         """Return the changed candles, and then the quote if a tick arrived."""
         room = get_quotes_room(self.symbol)
@@ -146,6 +152,7 @@ class LiveInstrument:
                 self._mark_unpublished(candle)
 
     def _start_minute(self, tick: Tick) -> OpenMinute:
+        self._previous_minute_tick = self.last_tick
         for frame in Frame:
             start = get_candle_start(tick.time, frame)
             if frame not in self._open_candles or self._open_candles[frame].t != start:

@@ -11,6 +11,7 @@ from tickwire.core.heartbeats import store_heartbeat
 from tickwire.gateways.quote_source import Rejection, RejectionCause, Tick, TickBatch
 from tickwire.market.quote_cache import mark_feed_alive, store_quotes
 from tickwire.market.trading_clock import is_trading_week
+from tickwire.price_feed.base_prices import BasePricePublisher
 from tickwire.price_feed.live_instrument import LiveInstrument
 from tickwire.price_feed.open_minute import MinuteUpdate
 from tickwire.price_feed.rejections import RejectionCounter
@@ -30,6 +31,7 @@ class PriceFeed:
         self._instruments: dict[str, LiveInstrument] = {}
         self._unsaved_updates: list[MinuteUpdate] = []
         self._rejections = RejectionCounter()
+        self._base_prices = BasePricePublisher(get_utc_now())
         self._is_source_connected = False
         self._unavailable_symbols: frozenset[str] = frozenset()
         self._tick_applied_at = -math.inf
@@ -49,6 +51,7 @@ class PriceFeed:
         """Store every quote, which also refills an emptied Redis, then publish what changed."""
         instruments = self._instruments.values()
         events = [event for instrument in instruments for event in instrument.pop_events()]
+        events += self._base_prices.pop_events(instruments, get_utc_now())
         store_quotes([quote for instrument in instruments if (quote := instrument.get_quote())])
         if self._is_alive():
             unavailable_symbols = sorted(self._unavailable_symbols)

@@ -12,6 +12,7 @@ from tickwire_dev.economic_calendar.series import (
     FREQUENT_SERIES,
     RATE,
     SERIES,
+    THOUSANDS,
     Series,
 )
 
@@ -19,6 +20,8 @@ FREQUENT_RELEASE_INTERVAL = timedelta(minutes=5)
 EPOCH = datetime(2000, 1, 1, tzinfo=UTC)
 CYCLE_DAYS = 700
 RATE_STEP = 0.25
+# Counts of jobs are often revised, by these multiples of their series' deviation.
+REVISION_FACTORS = (-0.4, 0, 0.3)
 
 
 @dataclass(frozen=True)
@@ -79,6 +82,8 @@ def build_release(
         return Release(*identity)
     actual, forecast = simulate_values(series, release_time)
     previous, _ = simulate_values(series, previous_time)
+    if series.value_format == THOUSANDS:
+        previous += random.Random(release_id).choice(REVISION_FACTORS) * series.deviation
     return Release(
         *identity,
         actual=series.value_format.format(actual),
