@@ -51,7 +51,7 @@ def on_starting(arbiter: Arbiter) -> None:
 
 
 def post_worker_init(worker: Worker) -> None:
-    """A stopping worker waits for its connections, and a WebSocket never ends by itself."""
+    """Drop the WebSockets of a stopping worker, which would otherwise wait for them."""
     import gevent
 
     def disconnect_clients_when_stopping() -> None:

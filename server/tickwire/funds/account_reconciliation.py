@@ -43,7 +43,7 @@ def schedule_new_accounts() -> None:
 
 
 def compare_reading(account: TradingAccount, reading: AccountReading) -> Difference | None:
-    """Trading changes the balance, so another balance is a difference only at no later version."""
+    """Compare with `reading`. Trades move the balance, so a later version is no difference."""
     reported = f"The platform reports {reading.balance} {account.currency}"
     if account.status == AccountStatus.CLOSED:
         return AccountIncidentKind.OPEN_ON_PLATFORM, f"{reported}."

@@ -44,7 +44,7 @@ class JsonClient:
     def send_request(
         self, method: str, path: str, reply_type: type[Reply], body: Payload | None = None
     ) -> Reply:
-        """Only a well-formed 422 is a refusal; every other failure leaves the outcome unknown."""
+        """Send a request. Only a well-formed 422 is a refusal; other failures are unknown."""
         try:
             response = requests.request(
                 method,

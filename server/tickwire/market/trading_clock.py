@@ -61,5 +61,5 @@ def get_candle_start(instant: datetime, frame: Frame) -> datetime:
 
 
 def is_trading_week(instant: datetime) -> bool:
-    """The week runs from server Monday 00:00 to server Saturday 00:00."""
+    """Return whether it is between Monday 00:00 and Saturday 00:00, server time."""
     return convert_to_server_time(instant).weekday() < SATURDAY

@@ -32,6 +32,6 @@ class ClientSocketMiddleware:
             self._clients.remove(client)
 
     def abort_all(self) -> None:
-        """Clients treat this as a lost transport, and reconnect to another process."""
+        """Abort every connection, so that its client reconnects to another process."""
         for client in list(self._clients):
             client.abort()

@@ -8,10 +8,10 @@ import { useColorScheme, View } from 'react-native';
 import { DefaultTheme as PaperTheme, PaperProvider } from 'react-native-paper';
 
 import palettes from '../../constants/colors';
-import { ThemeContext } from '../../hooks/common/useTheme';
 import { findLanguage } from '../../i18n/languages';
 import { services } from '../../services/providedServices';
 import { useSettingsStore } from '../../stores/settingsStore';
+import { ThemeContext } from '../../stores/themeContext';
 
 function createLibraryThemes(colors, navigationBase) {
   const shared = { primary: colors.accent, background: colors.background };

@@ -1,6 +1,6 @@
-import { createContext, useContext } from 'react';
+import { useContext } from 'react';
 
-export const ThemeContext = createContext(null);
+import { ThemeContext } from '../../stores/themeContext';
 
 /** @returns {{colors: Record<string, string>, scheme: 'dark' | 'light', script: string, isRightToLeft: boolean}} */
 export function useTheme() {
