@@ -29,6 +29,7 @@ def test_item_is_stored_with_its_tags(guest):
         "symbols": ["EUR/USD"],
         "currencies": ["EUR"],
         "publishedAt": "2026-03-02T09:00:00Z",
+        "basePrices": {},
         "source": "Wire",
         "authorRole": None,
         "url": "https://wire.example/1",

@@ -2,6 +2,7 @@
 
 from collections.abc import Iterable
 
+from tickwire.news.base_prices import load_base_prices
 from tickwire.news.models import Article, ArticleStatus
 from tickwire.news.schemas import NewsItemSchema
 from tickwire.realtime.bus import NEWS_ROOM, RoomEvent, publish_after_commit
@@ -16,7 +17,9 @@ def announce_articles(articles: Iterable[Article]) -> None:
     """
     published = [article for article in articles if article.status == ArticleStatus.PUBLISHED]
     published.sort(key=lambda article: (article.published_at, article.id))
-    payloads = NewsItemSchema(many=True).dump(published[-MAX_EVENTS_PER_COMMIT:])
+    newest = published[-MAX_EVENTS_PER_COMMIT:]
+    load_base_prices(newest)
+    payloads = NewsItemSchema(many=True).dump(newest)
     events = [RoomEvent(NEWS_ROOM, "news", payload) for payload in payloads]
     if len(published) > MAX_EVENTS_PER_COMMIT:
         events.append(RoomEvent(NEWS_ROOM, "newsTruncated", {}))

@@ -46,6 +46,7 @@ class Article(Model):
     """An item of a feed, or an article of the broker's own editors. All text is plain text."""
 
     __tablename__ = "articles"
+    __allow_unmapped__ = True
     __table_args__ = (
         sa.CheckConstraint("(status = 'draft') = (published_at IS NULL)", name="published_at"),
         sa.Index(
@@ -89,6 +90,8 @@ class Article(Model):
     created_at: Mapped[CreatedAt]
     identity_keys: Mapped[list[int]] = mapped_column(ARRAY(sa.BigInteger), default=list)
     search_vector: Mapped[str] = mapped_column(TSVECTOR, default="", deferred=True)
+    # Not stored: `load_base_prices` sets it.
+    base_prices: dict[str, float] | None = None
 
     @property
     def paragraphs(self) -> list[str]:

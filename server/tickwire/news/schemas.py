@@ -25,6 +25,12 @@ class NewsSummarySchema(ApiSchema):
         fields.String(), required=True, metadata={"description": "What the article is about."}
     )
     published_at = TimeField(required=True)
+    base_prices = fields.Dict(
+        fields.String(),
+        fields.Float(),
+        required=True,
+        metadata={"description": "The bid at publication of each of `symbols` that has candles."},
+    )
     source = fields.String(required=True)
     author_role = fields.String(required=True, allow_none=True)
 

@@ -12,6 +12,7 @@ from tickwire.core.api.pagination import Page, fetch_page
 from tickwire.core.database import atomic, db
 from tickwire.core.errors import NotFoundError
 from tickwire.market.instruments import get_instrument, list_instruments
+from tickwire.news.base_prices import load_base_prices
 from tickwire.news.models import Article, FeedPreferences
 from tickwire.news.search import IS_PUBLISHED, ArticleFilter, build_conditions
 from tickwire.realtime.bus import publish_user_change
@@ -28,13 +29,16 @@ def list_articles(
         .options(defer(Article.body), defer(Article.identity_keys))
         .where(*build_conditions(article_filter))
     )
-    return fetch_page(statement, SORT_COLUMNS, limit=limit, cursor=cursor, descending=True)
+    page = fetch_page(statement, SORT_COLUMNS, limit=limit, cursor=cursor, descending=True)
+    load_base_prices(page.items)
+    return page
 
 
 def get_published_article(article_id: uuid.UUID) -> Article:
     article = db.session.scalar(sa.select(Article).where(Article.id == article_id, IS_PUBLISHED))
     if article is None:
         raise NotFoundError("Article", article_id)
+    load_base_prices([article])
     return article
 
 

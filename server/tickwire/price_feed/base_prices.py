@@ -3,8 +3,9 @@
 from collections.abc import Iterable
 from datetime import datetime
 
+from tickwire.market.base_prices import MAX_CLOSE_AGE
 from tickwire.price_feed.live_instrument import LiveInstrument
-from tickwire.reactions.measurement import MAX_CLOSE_AGE, get_minute_start
+from tickwire.reactions.measurement import get_minute_start
 from tickwire.realtime.bus import CALENDAR_ROOM, RoomEvent
 
 

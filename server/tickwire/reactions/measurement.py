@@ -9,16 +9,14 @@ from typing import Any, NamedTuple
 import sqlalchemy as sa
 
 from tickwire.core.database import db, get_utc_now
+from tickwire.market.base_prices import find_base_prices
 from tickwire.market.models import Instrument
-from tickwire.market.trading_clock import Frame, get_candle_start, is_trading_week
+from tickwire.market.trading_clock import Frame, get_candle_start
 
 WINDOW_MINUTES = (5, 15, 60)
-# An older close does not stand for the price at an instant: the history has a gap there.
-MAX_CLOSE_AGE = timedelta(minutes=30)
 MAX_BASE_AGE = timedelta(minutes=5)
 # One minute can pass without a tick; more in a row are a gap in the history.
 MAX_MISSING_MINUTES = 1
-WEEKEND_LENGTH = timedelta(days=2)
 SPREAD_LEAD = timedelta(minutes=1)
 SPREAD_WINDOW = timedelta(minutes=5)
 
@@ -54,16 +52,6 @@ SELECT_WINDOWS = sa.text("""
             ) AS minutes
         ) AS following (candles)
     WHERE following.candles IS NOT NULL
-""")
-
-SELECT_BASE_PRICES = sa.text("""
-    SELECT symbols.symbol, base.c
-    FROM unnest(CAST(:symbols AS text[])) AS symbols (symbol),
-        LATERAL (
-            SELECT c FROM candles
-            WHERE symbol = symbols.symbol AND frame = 'M1' AND t < :start AND t >= :oldest_time
-            ORDER BY t DESC LIMIT 1
-        ) AS base
 """)
 
 
@@ -155,7 +143,5 @@ def measure_windows(
 
 def list_base_prices(symbols: Sequence[str], instant: datetime) -> list[BasePrice]:
     """Return each symbol's last M1 close before the minute of `instant`; on a weekend, Friday's."""
-    start = get_minute_start(instant)
-    max_age = MAX_CLOSE_AGE if is_trading_week(start) else MAX_CLOSE_AGE + WEEKEND_LENGTH
-    parameters = {"symbols": list(symbols), "start": start, "oldest_time": start - max_age}
-    return [BasePrice(*row) for row in db.session.execute(SELECT_BASE_PRICES, parameters)]
+    prices = find_base_prices([(symbol, instant) for symbol in symbols])
+    return [BasePrice(symbol, price) for (symbol, _), price in prices.items()]
