@@ -1,4 +1,5 @@
 const { randomUUID } = require('node:crypto');
+const { readFileSync } = require('node:fs');
 
 const { createSession, expect, openApp, sendJson, test } = require('./support/app');
 const { STAND_IN_URL } = require('./support/stack');
@@ -31,7 +32,7 @@ test('a reader who has scrolled is not moved by a new item', async ({ page }) =>
   await page.mouse.wheel(0, 600);
   const readCenterRow = () =>
     page.evaluate(() => document.elementFromPoint(200, 500).closest('[role=link]').textContent);
-  const getHeadline = async () => (await readCenterRow()).replace(/[+−]?[\d.]+%/g, '');
+  const getHeadline = async () => (await readCenterRow()).replace(/[+−]?[\d.]+$/, '');
   await expect.poll(() => list.evaluate((element) => element.scrollTop)).toBe(600);
   const rowBefore = await getHeadline();
 
@@ -42,6 +43,20 @@ test('a reader who has scrolled is not moved by a new item', async ({ page }) =>
   expect(await getHeadline()).toBe(rowBefore);
   await pill.click();
   await expect(page.getByRole('link', { name: headline })).toBeVisible();
+});
+
+test('Share produces a PNG of the story', async ({ page }) => {
+  await openApp(page, '/stream');
+  const { headline } = await publishStory('Euro firms');
+  await page.getByRole('link', { name: headline }).click();
+  await page.getByRole('button', { name: 'Share', exact: true }).click();
+
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    page.getByRole('button', { name: 'Share picture' }).click(),
+  ]);
+
+  expect(readFileSync(await download.path()).toString('ascii', 1, 4)).toBe('PNG');
 });
 
 test('search finds a story by the start of a word', async ({ page }) => {

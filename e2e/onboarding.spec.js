@@ -44,7 +44,7 @@ test('the tutorial spotlights a control of each screen and saves tutorialDone', 
   await clickButton(page, 'Next');
   await expectSpotlight(page, 'frames', getText('M15'));
   await clickButton(page, 'Next');
-  await expectSpotlight(page, 'calendarRanges', getText('Tomorrow'));
+  await expectSpotlight(page, 'calendarRanges', getText('Wed'));
   await clickButton(page, 'Next');
   await expectSpotlight(page, 'accounts', getText('Open Demo'));
   await clickButton(page, 'Done');

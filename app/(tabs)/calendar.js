@@ -2,37 +2,57 @@ import Funnel from 'lucide-react-native/icons/funnel';
 import Search from 'lucide-react-native/icons/search';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import X from 'lucide-react-native/icons/x';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CalendarEmptyState } from '../../src/components/calendar/CalendarEmptyState';
 import { CalendarList } from '../../src/components/calendar/CalendarList';
+import { DayStrip } from '../../src/components/calendar/DayStrip';
 import { FilterSheet } from '../../src/components/calendar/FilterSheet';
-import { RangeChips } from '../../src/components/calendar/RangeChips';
+import { QuickFilters } from '../../src/components/calendar/QuickFilters';
+import { Chip } from '../../src/components/common/Chip';
 import { IconButton } from '../../src/components/common/IconButton';
 import { Notice } from '../../src/components/common/Notice';
-import { QueryBoundary } from '../../src/components/common/QueryBoundary';
 import { Screen } from '../../src/components/common/Screen';
 import { SearchField } from '../../src/components/common/SearchField';
 import { TutorialTarget } from '../../src/components/onboarding/TutorialTarget';
 import { useCalendar } from '../../src/hooks/calendar/useCalendar';
-import { clearCalendarFilter, updateCalendarFilter } from '../../src/stores/calendarFilterStore';
-import { countActiveFilters } from '../../src/utils/calendar/calendarFilter';
+import {
+  clearCalendarFilter,
+  showCalendarWeek,
+  updateCalendarFilter,
+} from '../../src/stores/calendarFilterStore';
+import { countActiveFilters, hasSheetOnlyFilter } from '../../src/utils/calendar/calendarFilter';
 
 export default function CalendarScreen() {
   const { t } = useTranslation();
   const { filter, days, params, eventsQuery } = useCalendar();
+  const listRef = useRef(null);
+  const [topDay, setTopDay] = useState(null);
   const [isSearchOpen, setIsSearchOpen] = useState(false);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const filterCount = countActiveFilters(filter);
+  const listKey = JSON.stringify(params);
+  if (topDay && topDay.listKey !== listKey) setTopDay(null);
+
+  function selectDay(day) {
+    if (day !== topDay?.day) setTopDay({ day, listKey });
+  }
 
   function toggleSearch() {
     if (isSearchOpen) updateCalendarFilter({ keyword: '' });
     setIsSearchOpen(!isSearchOpen);
   }
 
+  function scrollToDay(day) {
+    selectDay(day);
+    listRef.current?.scrollToDay(day);
+  }
+
   const actions = (
     <>
+      {(filter.weekOffset !== 0 || filter.customDays) && (
+        <Chip role="button" label={t('calendar.today')} onPress={() => showCalendarWeek(0)} />
+      )}
       <IconButton
         icon={isSearchOpen ? X : Search}
         label={isSearchOpen ? t('calendar.closeSearch') : t('calendar.search')}
@@ -40,7 +60,6 @@ export default function CalendarScreen() {
       />
       <IconButton
         icon={SlidersHorizontal}
-        tone="accentText"
         label={t('calendar.filters')}
         badgeCount={filterCount}
         onPress={() => setIsSheetOpen(true)}
@@ -60,31 +79,34 @@ export default function CalendarScreen() {
         />
       )}
       <TutorialTarget name="calendarRanges">
-        <RangeChips
-          range={filter.range}
-          days={days}
-          onEditCustomRange={() => setIsSheetOpen(true)}
-        />
+        {!filter.customDays && (
+          <DayStrip
+            days={days}
+            events={eventsQuery.data}
+            selectedDay={topDay?.day}
+            onSelectDay={scrollToDay}
+            onShiftWeek={(weekCount) => showCalendarWeek(filter.weekOffset + weekCount)}
+          />
+        )}
+        <QuickFilters filter={filter} days={days} onEditDays={() => setIsSheetOpen(true)} />
       </TutorialTarget>
-      {filterCount > 0 && (
+      {hasSheetOnlyFilter(filter) && (
         <Notice
           tint="neutral"
           icon={Funnel}
           message={t('calendar.filterCount', { count: filterCount })}
           action={{ label: t('calendar.clear'), onPress: clearCalendarFilter }}
-          className="mx-4 mt-1.5"
+          className="mx-4 mb-2"
         />
       )}
-      <QueryBoundary query={eventsQuery} errorTitle={t('calendar.loadError')}>
-        {() => (
-          <CalendarList
-            key={JSON.stringify(params)}
-            query={eventsQuery}
-            days={days}
-            emptyState={<CalendarEmptyState filter={filter} />}
-          />
-        )}
-      </QueryBoundary>
+      <CalendarList
+        key={listKey}
+        ref={listRef}
+        query={eventsQuery}
+        filter={filter}
+        days={days}
+        onTopDayChange={selectDay}
+      />
       <FilterSheet
         visible={isSheetOpen}
         filter={filter}

@@ -1,5 +1,4 @@
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -14,30 +13,20 @@ import { NewsList } from '../../src/components/news/NewsList';
 import { NewsRow } from '../../src/components/news/NewsRow';
 import { TopicChips } from '../../src/components/news/TopicChips';
 import { useDebouncedValue } from '../../src/hooks/common/useDebouncedValue';
-import { useIsSignedIn } from '../../src/hooks/session/useSession';
-import { requireSignIn } from '../../src/services/session/signInPrompt';
-import { useNewsStore } from '../../src/stores/newsStore';
+import { useMyFeedSwitch } from '../../src/hooks/news/useMyFeedSwitch';
+import { resetNewsFilter, useNewsStore } from '../../src/stores/newsStore';
 
-function switchMyFeed(isOn) {
-  if (isOn) requireSignIn(() => useNewsStore.setState({ isMyFeedOn: true }));
-  else useNewsStore.setState({ isMyFeedOn: false });
-}
+const setSearchText = (searchText) => useNewsStore.setState({ searchText });
+const setTopic = (topic) => useNewsStore.setState({ topic });
+const showAllNews = () => resetNewsFilter({ isMyFeedOn: false });
 
 export default function NewsScreen() {
   const { t } = useTranslation();
-  const [searchText, setSearchText] = useState('');
-  const [topic, setTopic] = useState({});
+  const { searchText, topic } = useNewsStore();
   const query = useDebouncedValue(searchText.trim());
-  const isSignedIn = useIsSignedIn();
-  const isMyFeedOn = useNewsStore((state) => state.isMyFeedOn) && isSignedIn;
+  const { isMyFeedOn, switchMyFeed } = useMyFeedSwitch();
   const isFiltered = Boolean(query || topic.category || topic.kind || isMyFeedOn);
   const List = isMyFeedOn ? MyFeedList : NewsList;
-
-  function showAllNews() {
-    setSearchText('');
-    setTopic({});
-    switchMyFeed(false);
-  }
 
   const noMatches = (
     <EmptyState

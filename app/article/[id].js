@@ -1,30 +1,22 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import FileX from 'lucide-react-native/icons/file-x';
-import Share2 from 'lucide-react-native/icons/share-2';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '../../src/components/common/EmptyState';
-import { IconButton } from '../../src/components/common/IconButton';
 import { QueryBoundary } from '../../src/components/common/QueryBoundary';
 import { Screen } from '../../src/components/common/Screen';
 import { ArticleView } from '../../src/components/news/ArticleView';
 import { NewsSkeleton } from '../../src/components/news/NewsListStates';
+import { ShareArticleButton } from '../../src/components/sharing/ShareArticleButton';
 import { useArticle } from '../../src/hooks/news/useNews';
 import { findCachedSummary } from '../../src/services/cache/newsCache';
-import { shareArticle } from '../../src/services/news/articleActions';
 
 export default function ArticleScreen() {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams();
   const query = useArticle(id);
   const article = query.data === undefined ? findCachedSummary(id) : query.data;
-  const shareButton = query.data && (
-    <IconButton
-      icon={Share2}
-      label={t('news.article.share')}
-      onPress={() => shareArticle(query.data)}
-    />
-  );
+  const shareButton = query.data && <ShareArticleButton article={query.data} />;
 
   return (
     <Screen title={t('news.article.title')} actions={shareButton}>

@@ -1,9 +1,11 @@
-/** A browser has no share sheet for files, so it downloads the file that a phone would share. */
+import { captureRef } from 'react-native-view-shot';
+
+/** A browser has no share sheet for files, so it downloads the picture that a phone would share. */
 export const sharing = {
-  async shareText({ fileName, text }) {
+  async shareView(viewRef) {
     const link = document.createElement('a');
-    link.href = `data:text/plain;charset=utf-8,${encodeURIComponent(text)}`;
-    link.download = fileName;
+    link.href = await captureRef(viewRef, { format: 'png', result: 'data-uri' });
+    link.download = 'tickwire.png';
     link.click();
   },
 };

@@ -26,6 +26,14 @@ export function formatDay(day, now) {
   return formatDate(date, isSameYear(date, now) ? 'weekday' : 'full');
 }
 
+/** Both days have their year unless both are in the year of `now`. */
+export function formatDayRange(days, now) {
+  const dates = [days.firstDay, days.lastDay].map((day) => parseISO(day));
+  const style = dates.every((date) => isSameYear(date, now)) ? 'dayMonth' : 'full';
+  const [firstDay, lastDay] = dates.map((date) => formatDate(date, style));
+  return i18n.t('calendar.customRange', { firstDay, lastDay });
+}
+
 export function formatEventTime(event) {
   return event.allDay ? i18n.t('calendar.allDay') : formatDate(event.time, 'time');
 }

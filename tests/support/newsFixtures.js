@@ -11,6 +11,7 @@ export function createSummary(id, ageMinutes, overrides = {}) {
     symbols: [],
     currencies: [],
     publishedAt: new Date(NOW - ageMinutes * 60_000).toISOString(),
+    basePrices: {},
     source: 'Wire',
     authorRole: null,
     ...overrides,

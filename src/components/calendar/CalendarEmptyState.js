@@ -2,7 +2,7 @@ import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useTranslation } from 'react-i18next';
 
-import { clearCalendarFilter, updateCalendarFilter } from '../../stores/calendarFilterStore';
+import { clearCalendarFilter, showCalendarWeek } from '../../stores/calendarFilterStore';
 import { countActiveFilters } from '../../utils/calendar/calendarFilter';
 import { EmptyState } from '../common/EmptyState';
 
@@ -17,15 +17,13 @@ export function CalendarEmptyState({ filter }) {
       />
     );
   }
-  const [range, label] =
-    filter.range === 'thisWeek'
-      ? ['nextWeek', t('calendar.showNextWeek')]
-      : ['thisWeek', t('calendar.showThisWeek')];
+  const [weekOffset, label] =
+    filter.weekOffset === 0 ? [1, t('calendar.showNextWeek')] : [0, t('calendar.showThisWeek')];
   return (
     <EmptyState
       icon={CalendarOff}
       title={t('calendar.empty')}
-      action={{ label, onPress: () => updateCalendarFilter({ range }) }}
+      action={{ label, onPress: () => showCalendarWeek(weekOffset) }}
     />
   );
 }

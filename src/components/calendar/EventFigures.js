@@ -10,6 +10,9 @@ import { Text } from '../common/Text';
 const OUTCOME_TONES = { better: 'positive', worse: 'negative' };
 const ARROWS = { above: ArrowUp, below: ArrowDown };
 
+/** The style of a previous figure that was revised. */
+export const REVISED_STYLE = { textDecorationLine: 'underline', textDecorationStyle: 'dotted' };
+
 export const hasFigures = (event) => FIGURE_NAMES.some((name) => event[name]);
 
 /** One of an event's figures. The actual's arrow says above or below; its colour, better or worse. */
@@ -38,7 +41,7 @@ export function EventFigure({ event, name, large = false, variant = 'caption' })
 export function FigureLine({ event }) {
   const { t } = useTranslation();
   return (
-    <View className="flex-row gap-1">
+    <View className="flex-1 flex-row gap-1">
       {FIGURE_NAMES.map((name) => (
         <View key={name} className="flex-1 flex-row flex-wrap items-center gap-x-1">
           <Text variant="caption" tone="textSecondary">

@@ -1,60 +1,76 @@
 import { router } from 'expo-router';
-import BellRing from 'lucide-react-native/icons/bell-ring';
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { MAX_CONTROL_SCALE } from '../../constants/typography';
 import { describeEvent, formatEventTime } from '../../i18n/events';
 import { Flag } from '../common/Flag';
-import { Icon } from '../common/Icon';
-import { Pill } from '../common/Pill';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
 import { FigureLine, hasFigures } from './EventFigures';
 import { VolatilityBars } from './VolatilityBars';
 
-export const EventRow = memo(function EventRow({ event, hasReminder = false }) {
+const TITLE_STYLES = {
+  1: { variant: 'secondary', tone: 'textSecondary' },
+  2: { variant: 'secondary', weight: 'semibold' },
+  3: { variant: 'label', weight: 'bold' },
+};
+
+/** A link to `event`. Its second line holds `note` and `children`: by default, labelled figures. */
+export function EventRow({
+  event,
+  showsTime = true,
+  note,
+  children = hasFigures(event) && <FigureLine event={event} />,
+}) {
   const { t } = useTranslation();
   const isHoliday = event.category === 'holiday';
-  const description = describeEvent(event);
   return (
     <Touchable
       testID="eventRow"
-      label={hasReminder ? `${description}, ${t('calendar.reminderSet')}` : description}
+      label={[describeEvent(event), note].filter(Boolean).join(', ')}
       onPress={() => router.push(`/event/${event.id}`)}
-      className="min-h-11 flex-row gap-2 py-3"
+      className="min-h-11 flex-row items-center gap-1 py-1.5"
     >
-      <View className="w-[50px] gap-2">
-        {event.allDay ? (
-          <Text variant="caption" weight="semibold" tone="textSecondary" className="pt-0.5">
-            {formatEventTime(event)}
-          </Text>
-        ) : (
-          <Text numeric variant="label" weight="semibold">
+      <View className="w-[42px] items-start">
+        {showsTime && (
+          <Text
+            numeric={!event.allDay}
+            variant={event.allDay ? 'micro' : 'caption'}
+            weight="semibold"
+            maxFontSizeMultiplier={MAX_CONTROL_SCALE}
+          >
             {formatEventTime(event)}
           </Text>
         )}
-        {!isHoliday && <VolatilityBars impact={event.impact} />}
       </View>
-      <View className="flex-1 gap-1.5">
-        <View className="flex-row items-start gap-2">
-          <Flag country={event.country} />
-          <Text variant="label" weight="semibold" numberOfLines={3} className="flex-1">
+      <View className="flex-1 gap-0.5">
+        <View className="flex-row items-center gap-1.5">
+          <Flag country={event.country} size={16} />
+          <Text numeric variant="micro" weight="semibold" tone="textSecondary" className="min-w-7">
+            {event.currency}
+          </Text>
+          {!isHoliday && <VolatilityBars impact={event.impact} />}
+          <Text {...TITLE_STYLES[event.impact]} numberOfLines={3} className="flex-1">
             {event.title}
           </Text>
-          {isHoliday && <Pill label={t('calendar.holiday')} className="-my-0.5" />}
-          {hasReminder && <Icon icon={BellRing} size={18} tone="accentText" />}
-        </View>
-        {hasFigures(event) ? (
-          <FigureLine event={event} />
-        ) : (
-          !isHoliday && (
-            <Text variant="caption" tone="textSecondary">
-              {t(`calendar.categories.${event.category}`)}
+          {isHoliday && (
+            <Text variant="micro" tone="accentText">
+              {t('calendar.holiday')}
             </Text>
-          )
+          )}
+        </View>
+        {Boolean(note || children) && (
+          <View className="flex-row items-center">
+            {Boolean(note) && (
+              <Text variant="micro" weight="regular" tone="textSecondary" className="flex-1">
+                {note}
+              </Text>
+            )}
+            {children}
+          </View>
         )}
       </View>
     </Touchable>
   );
-});
+}

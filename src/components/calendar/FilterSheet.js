@@ -9,12 +9,7 @@ import {
   toggleCalendarFilterValue,
   updateCalendarFilter,
 } from '../../stores/calendarFilterStore';
-import {
-  countActiveFilters,
-  CUSTOM_RANGE,
-  EVENT_CATEGORIES,
-  IMPACTS,
-} from '../../utils/calendar/calendarFilter';
+import { countActiveFilters, EVENT_CATEGORIES, IMPACTS } from '../../utils/calendar/calendarFilter';
 import { Button } from '../common/Button';
 import { Chip, ChipGroup } from '../common/Chip';
 import { DateField } from '../common/DateField';
@@ -59,7 +54,7 @@ function FilterChips({ filter, field, values, getLabel, renderLeading }) {
 function DateRangeFields({ days: { firstDay, lastDay } }) {
   const { t } = useTranslation();
   const limits = { minimumDate: MIN_DATE, maximumDate: MAX_DATE };
-  const setDays = (customDays) => updateCalendarFilter({ range: CUSTOM_RANGE, customDays });
+  const setDays = (customDays) => updateCalendarFilter({ customDays });
   return (
     <View className="gap-3">
       <DateField

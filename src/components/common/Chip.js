@@ -4,8 +4,16 @@ import { playSelectionHaptic } from '../../services/shell/feedback';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-/** `role` is `radio` for one choice out of several, `checkbox` for many. */
-export function Chip({ label, selected = false, leading, numeric, role = 'radio', onPress }) {
+/** `role` is `radio` for one choice out of several, `checkbox` for many, or `switch` or `button`. */
+export function Chip({
+  label,
+  selected = false,
+  leading,
+  trailing,
+  numeric,
+  role = 'radio',
+  onPress,
+}) {
   function handlePress() {
     playSelectionHaptic();
     onPress();
@@ -15,7 +23,7 @@ export function Chip({ label, selected = false, leading, numeric, role = 'radio'
     <Touchable
       role={role}
       label={label}
-      aria-checked={selected}
+      aria-checked={role === 'button' ? undefined : selected}
       onPress={handlePress}
       className="min-h-11 justify-center"
     >
@@ -31,6 +39,7 @@ export function Chip({ label, selected = false, leading, numeric, role = 'radio'
         >
           {label}
         </Text>
+        {trailing}
       </View>
     </Touchable>
   );

@@ -12,10 +12,9 @@ function WakeLock() {
   return null;
 }
 
-/** A toggle, off at first, that keeps the screen awake while its own screen is the visible one. */
-export function KeepAwakeButton() {
+/** While `isOn`, keeps the screen awake while its own screen is the visible one. */
+export function KeepAwakeToggle({ isOn, onChange }) {
   const { t } = useTranslation();
-  const [isOn, setIsOn] = useState(false);
   const isFocused = useIsFocused();
   return (
     <>
@@ -26,10 +25,16 @@ export function KeepAwakeButton() {
         icon={Sun}
         tone={isOn ? 'accentText' : 'text'}
         label={t('news.stream.keepAwake')}
-        onPress={() => setIsOn(!isOn)}
+        onPress={() => onChange(!isOn)}
         className={isOn ? 'bg-accentContainer' : 'bg-inset'}
       />
       {isOn && isFocused && <WakeLock />}
     </>
   );
+}
+
+/** A KeepAwakeToggle that is off whenever its screen opens. */
+export function KeepAwakeButton() {
+  const [isOn, setIsOn] = useState(false);
+  return <KeepAwakeToggle isOn={isOn} onChange={setIsOn} />;
 }

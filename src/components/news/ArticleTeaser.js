@@ -1,28 +1,37 @@
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useArticleMoves } from '../../hooks/news/useArticleMoves';
+import { INSET_CLASS_NAME } from '../common/Card';
 import { Text } from '../common/Text';
-import { DayChange } from '../market/Change';
+import { PipMove } from '../releases/PipMove';
 
-const MAX_SYMBOL_COUNT = 2;
-
-export function getTeaserSymbols(article) {
-  return article.symbols.slice(0, MAX_SYMBOL_COUNT);
-}
-
-function SymbolTag({ symbol }) {
+function MoveTags({ article }) {
+  const { t } = useTranslation();
+  const moves = useArticleMoves(article);
+  if (moves.length === 0) return null;
   return (
-    <View className="flex-row items-center gap-2 rounded-lg border border-insetBorder bg-inset px-2 py-1">
-      <Text numeric variant="caption" weight="semibold">
-        {symbol}
+    <View className="mt-1 flex-row flex-wrap items-center gap-1.5">
+      {moves.map((move) => (
+        <View
+          key={move.instrument.symbol}
+          className={`flex-row items-center gap-1.5 rounded-lg px-2 py-1 ${INSET_CLASS_NAME}`}
+        >
+          <Text numeric variant="caption" weight="semibold">
+            {move.instrument.symbol}
+          </Text>
+          <PipMove {...move} variant="caption" hasUnit={false} />
+        </View>
+      ))}
+      <Text variant="micro" weight="regular" tone="textSecondary">
+        {t('news.moveSince')}
       </Text>
-      <DayChange symbol={symbol} />
     </View>
   );
 }
 
-/** A list row's headline, summary and first instruments with their live change. */
+/** A list row's headline, summary and first instruments with their move since publication. */
 export function ArticleTeaser({ article }) {
-  const symbols = getTeaserSymbols(article);
   return (
     <View className="gap-1">
       <Text variant="section" numberOfLines={4}>
@@ -33,13 +42,7 @@ export function ArticleTeaser({ article }) {
           {article.summary}
         </Text>
       )}
-      {symbols.length > 0 && (
-        <View className="mt-1 flex-row flex-wrap gap-1.5">
-          {symbols.map((symbol) => (
-            <SymbolTag key={symbol} symbol={symbol} />
-          ))}
-        </View>
-      )}
+      <MoveTags article={article} />
     </View>
   );
 }

@@ -1,15 +1,16 @@
+import { openURL } from 'expo-linking';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { formatDate } from '../../i18n/dates';
-import { openArticleSource } from '../../services/news/articleActions';
+import { showError } from '../../services/shell/feedback';
 import { Button } from '../common/Button';
 import { QueryBoundary } from '../common/QueryBoundary';
 import { ScrollBody } from '../common/ScrollBody';
 import { Skeleton, SkeletonBlock } from '../common/Skeleton';
 import { Text } from '../common/Text';
-import { KindPill } from './KindPill';
+import { KindTag } from './KindTag';
 import { RelatedInstruments } from './RelatedInstruments';
 
 const PARAGRAPH_STYLE = { lineHeight: 26 };
@@ -19,7 +20,7 @@ function ArticleHeader({ article }) {
   return (
     <View className="gap-3 border-b border-border pb-4">
       <View className="flex-row items-center gap-2">
-        <KindPill kind={article.kind} />
+        <KindTag kind={article.kind} />
         <Text variant="caption" weight="medium" tone="textSecondary" className="flex-1">
           {t(`news.categories.${article.category}`)}
         </Text>
@@ -80,12 +81,12 @@ export function ArticleView({ article, query }) {
               role="link"
               icon={ExternalLink}
               label={t('news.article.openSource', { source: article.source })}
-              onPress={() => openArticleSource(article)}
+              onPress={() => openURL(url).catch(showError)}
             />
           )
         }
       </QueryBoundary>
-      <RelatedInstruments symbols={article.symbols} publishedAt={article.publishedAt} />
+      <RelatedInstruments symbols={article.symbols} basePrices={article.basePrices} />
     </ScrollBody>
   );
 }

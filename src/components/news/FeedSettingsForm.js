@@ -10,7 +10,7 @@ import { useFeedPreferencesEditor } from '../../hooks/news/useFeedPreferences';
 import { getErrorMessage } from '../../i18n/errors';
 import { getInstrumentName } from '../../i18n/names';
 import { showNotification } from '../../services/shell/feedback';
-import { useNewsStore } from '../../stores/newsStore';
+import { resetNewsFilter } from '../../stores/newsStore';
 import { Button } from '../common/Button';
 import { ListCard } from '../common/Card';
 import { Chip, ChipGroup } from '../common/Chip';
@@ -95,7 +95,7 @@ function InstrumentChoices({ symbols, onToggle }) {
 }
 
 function showMyFeed() {
-  useNewsStore.setState({ isMyFeedOn: true });
+  resetNewsFilter({ isMyFeedOn: true });
   router.dismissTo('/news');
 }
 

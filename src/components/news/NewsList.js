@@ -10,13 +10,13 @@ import { useQuoteSubscription } from '../../hooks/market/useQuotes';
 import { useNewsList } from '../../hooks/news/useNews';
 import { useShownArticles } from '../../hooks/news/useShownArticles';
 import { loadNextPage } from '../../services/cache/paging';
+import { listMoveSymbols, mergeReleaseItems } from '../../utils/news/newsLists';
 import { Icon } from '../common/Icon';
 import { NextPageFooter } from '../common/NextPageFooter';
 import { PullToRefresh } from '../common/PullToRefresh';
 import { QueryBoundary } from '../common/QueryBoundary';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
-import { getTeaserSymbols } from './ArticleTeaser';
 import { NewsSkeleton, NoNews } from './NewsListStates';
 
 const SCROLLED_OFFSET = 24;
@@ -39,15 +39,12 @@ function NewArticlesPill({ count, onPress }) {
   );
 }
 
-function ArticleRows({ query, Row }) {
+function ArticleRows({ query, items, Row }) {
   const listRef = useRef(null);
   const [firstVisibleIndex, setFirstVisibleIndex] = useState(null);
-  const { shownArticles, deferredCount, enteringIds } = useShownArticles(
-    query.data,
-    firstVisibleIndex,
-  );
+  const { shownArticles, deferredCount, enteringIds } = useShownArticles(items, firstVisibleIndex);
   useScrollToTop(listRef);
-  useQuoteSubscription(shownArticles.flatMap(getTeaserSymbols).sort());
+  useQuoteSubscription(shownArticles.flatMap(listMoveSymbols).sort());
 
   function handleScroll({ nativeEvent }) {
     const isScrolled = nativeEvent.contentOffset.y > SCROLLED_OFFSET;
@@ -71,6 +68,7 @@ function ArticleRows({ query, Row }) {
         testID="news-list"
         data={shownArticles}
         keyExtractor={({ id }) => id}
+        getItemType={({ release }) => (release ? 'release' : 'article')}
         renderItem={renderRow}
         maintainVisibleContentPosition={{ disabled: true }}
         onScroll={handleScroll}
@@ -91,19 +89,20 @@ function ArticleRows({ query, Row }) {
   );
 }
 
-/** The paged live list of the articles that match `filter`, each drawn by `Row`. */
-export function NewsList({ filter, Row, emptyState }) {
+/** The paged live list of the articles and `releaseItems` that match `filter`, drawn by `Row`. */
+export function NewsList({ filter, releaseItems = [], Row, emptyState }) {
   const { t } = useTranslation();
   const query = useNewsList(filter);
+
+  function renderList(articles) {
+    const items = mergeReleaseItems(articles, releaseItems, filter, query.hasNextPage);
+    if (items.length === 0) return emptyState ?? <NoNews query={query} />;
+    return <ArticleRows key={JSON.stringify(filter)} query={query} items={items} Row={Row} />;
+  }
+
   return (
     <QueryBoundary query={query} errorTitle={t('news.loadError')} skeleton={<NewsSkeleton />}>
-      {(articles) =>
-        articles.length > 0 ? (
-          <ArticleRows key={JSON.stringify(filter)} query={query} Row={Row} />
-        ) : (
-          (emptyState ?? <NoNews query={query} />)
-        )
-      }
+      {renderList}
     </QueryBoundary>
   );
 }

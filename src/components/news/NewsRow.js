@@ -6,13 +6,13 @@ import { formatArticleAge } from '../../i18n/articleTimes';
 import { Text } from '../common/Text';
 import { ArticleLink } from './ArticleLink';
 import { ArticleTeaser } from './ArticleTeaser';
-import { KindPill } from './KindPill';
+import { KindTag } from './KindTag';
 
 function Byline({ article }) {
   const { now } = useArticleAge(article);
   return (
     <View className="flex-row items-center gap-2">
-      <KindPill kind={article.kind} />
+      <KindTag kind={article.kind} />
       <Text variant="caption" tone="textSecondary" numberOfLines={1} className="shrink">
         {article.authorRole ?? article.source}
       </Text>

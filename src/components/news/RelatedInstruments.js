@@ -4,7 +4,6 @@ import { View } from 'react-native';
 
 import { useInstruments } from '../../hooks/market/useInstruments';
 import { useQuoteSubscription } from '../../hooks/market/useQuotes';
-import { useBasePrices } from '../../hooks/releases/useReleases';
 import { selectInstruments } from '../../utils/market/symbols';
 import { ListCard } from '../common/Card';
 import { Icon } from '../common/Icon';
@@ -36,12 +35,11 @@ function InstrumentRow({ instrument, basePrice }) {
   );
 }
 
-/** Live rows of the `symbols` that are still in the catalogue, with their move since `publishedAt`. */
-export function RelatedInstruments({ symbols, publishedAt }) {
+/** Live rows of the `symbols` that are still in the catalogue, with their move from `basePrices`. */
+export function RelatedInstruments({ symbols, basePrices }) {
   const { t } = useTranslation();
   const { data: catalogue = [] } = useInstruments();
   const instruments = selectInstruments(catalogue, symbols);
-  const { data: basePrices } = useBasePrices(symbols, publishedAt);
   useQuoteSubscription(instruments.map(({ symbol }) => symbol));
   if (instruments.length === 0) return null;
 

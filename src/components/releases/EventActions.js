@@ -23,7 +23,7 @@ export function PositionSizeButton({ symbol, rangePips, label, className }) {
   );
 }
 
-export function EventActions({ event, instrument, summary }) {
+export function EventActions({ event, instrument, summary, children }) {
   const { t } = useTranslation();
   const hasReminder = useClockStore(({ now }) => canSetReminder(event, now));
   return (
@@ -43,6 +43,7 @@ export function EventActions({ event, instrument, summary }) {
           <ReminderButton event={event} />
         </View>
       )}
+      {children}
     </View>
   );
 }

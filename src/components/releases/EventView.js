@@ -14,6 +14,7 @@ import { KeepAwakeButton } from '../common/KeepAwakeButton';
 import { Notice } from '../common/Notice';
 import { Screen } from '../common/Screen';
 import { ScrollBody } from '../common/ScrollBody';
+import { ShareReleaseButton } from '../sharing/ShareReleaseButton';
 import { ReleaseClock } from './Countdown';
 import { EventAbout } from './EventAbout';
 import { EventActions } from './EventActions';
@@ -53,7 +54,7 @@ export function EventView({ event }) {
   const actions = (
     <>
       {(isLive || phase === 'upcoming') && <ReleaseClock time={event.time} />}
-      {isLive && <KeepAwakeButton />}
+      {isLive ? <KeepAwakeButton /> : <ShareReleaseButton release={release} />}
     </>
   );
   return (
@@ -67,7 +68,9 @@ export function EventView({ event }) {
         className="gap-2.5 px-4"
         onRefresh={() => queryClient.invalidateQueries()}
         footer={
-          <EventActions event={event} instrument={hasMarket && instrument} summary={summary} />
+          <EventActions event={event} instrument={hasMarket && instrument} summary={summary}>
+            {isLive && <ShareReleaseButton release={release} className="ms-auto self-center" />}
+          </EventActions>
         }
       >
         {event.cancelled && (

@@ -5,7 +5,7 @@ import { MINUTE_MS } from '../../constants/time';
 import { useElapsedCount } from '../../hooks/releases/useReleases';
 import { describeEvent, formatFigure } from '../../i18n/events';
 import { isolateLeftToRight } from '../../i18n/numbers';
-import { EventFigure, hasFigures } from '../calendar/EventFigures';
+import { EventFigure, hasFigures, REVISED_STYLE } from '../calendar/EventFigures';
 import { Card } from '../common/Card';
 import { Pill } from '../common/Pill';
 import { Text } from '../common/Text';
@@ -14,7 +14,6 @@ import { VerdictPill } from './ReleaseFigures';
 /** A missing figure counts as due for as long as the server polls fast for it. */
 const DUE_MS = 10 * MINUTE_MS;
 const COLUMN_CLASS_NAME = 'w-[50px]';
-const REVISED_STYLE = { textDecorationLine: 'underline', textDecorationStyle: 'dotted' };
 
 function Heading({ label, className }) {
   return (

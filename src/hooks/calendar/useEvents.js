@@ -5,6 +5,7 @@ import {
   applyEventChanges,
   getEventKey,
   getEventListKey,
+  isEventListCached,
   listCachedEvents,
   refetchEvents,
 } from '../../services/cache/eventCache';
@@ -30,9 +31,9 @@ function useEventUpdates() {
 /**
  * The live, paged query of the events that match `params`, the parameters of GET /events; `data`
  * is the array of events. Offline, a list that was never fetched is built from the other lists,
- * unless it has a keyword.
+ * unless it has a keyword. Without `allowsPartialCache`, one of them must hold all of it.
  */
-export function useEvents(params) {
+export function useEvents(params, { allowsPartialCache = true } = {}) {
   useEventUpdates();
   const isOffline = useIsOffline();
   const query = usePagedQuery({
@@ -45,7 +46,8 @@ export function useEvents(params) {
   const cachedEvents = listCachedEvents()
     .filter((event) => matchesEventParams(event, params))
     .sort((first, second) => Date.parse(first.time) - Date.parse(second.time));
-  return cachedEvents.length > 0 ? { ...query, data: cachedEvents } : query;
+  const isUsable = isEventListCached(params) || (allowsPartialCache && cachedEvents.length > 0);
+  return isUsable ? { ...query, data: cachedEvents } : query;
 }
 
 /** The live query of one event. An event that a list holds shows at once, also offline. */

@@ -1,5 +1,5 @@
 /** Keeps the cached event lists and details in step with the `calendar` room. */
-import { matchesEventParams } from '../../utils/calendar/calendarFilter';
+import { coversEventParams, matchesEventParams } from '../../utils/calendar/calendarFilter';
 import { queryClient } from './queryClient';
 
 const EVENTS_KEY = ['events'];
@@ -25,6 +25,16 @@ export function listCachedEvents() {
     .map((query) => query.state)
     .sort((first, second) => first.dataUpdatedAt - second.dataUpdatedAt);
   return dedupeEvents(states.flatMap((state) => flattenEventPages(state.data)));
+}
+
+/** Whether a completely loaded list holds every event of the list for `params`. */
+export function isEventListCached(params) {
+  return queryClient
+    .getQueriesData({ queryKey: LISTS_KEY })
+    .some(
+      ([queryKey, data]) =>
+        data?.pages.at(-1).nextCursor === null && coversEventParams(queryKey.at(-1), params),
+    );
 }
 
 /** Refetches, after cancelling any request in flight, which may predate the change. */

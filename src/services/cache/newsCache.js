@@ -1,6 +1,11 @@
 /** Applies the events of the `news` room to the cached lists and articles. */
 import { flattenPages } from '../../utils/common/pages';
-import { matchesFilter, removeArticle, upsertArticle } from '../../utils/news/newsLists';
+import {
+  compareArticles,
+  matchesFilter,
+  removeArticle,
+  upsertArticle,
+} from '../../utils/news/newsLists';
 import { addSocketListener, joinRooms } from '../realtime/socket';
 import { queryClient } from './queryClient';
 
@@ -81,4 +86,14 @@ export function findCachedSummary(id) {
     .getQueriesData({ queryKey: ['news'] })
     .map(([, data]) => findArticle(data, id))
     .find(Boolean);
+}
+
+/** Returns the articles of all cached lists that match `filter`, newest first. */
+export function listCachedSummaries(filter) {
+  const pages = queryClient
+    .getQueriesData({ queryKey: ['news'] })
+    .flatMap(([, data]) => data?.pages ?? []);
+  return flattenPages({ pages })
+    .filter((article) => matchesFilter(article, filter))
+    .sort(compareArticles);
 }

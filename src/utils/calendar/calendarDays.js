@@ -3,6 +3,9 @@ import { addDays } from 'date-fns/addDays';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
 
+import { groupReleases } from '../releases/grouping';
+import { HIGH_IMPACT } from '../releases/releases';
+
 /** The rows left above the "now" line when the list opens, so that the latest figures show. */
 const LEADING_ROW_COUNT = 5;
 
@@ -14,25 +17,34 @@ export function getEventDay(event) {
   return event.allDay ? event.time.slice(0, 10) : getDay(Date.parse(event.time));
 }
 
+/** Returns the number of high-volatility events by day. */
+export function countHighImpactEvents(events) {
+  const counts = {};
+  for (const event of events.filter(({ impact }) => impact === HIGH_IMPACT)) {
+    const day = getEventDay(event);
+    counts[day] = (counts[day] ?? 0) + 1;
+  }
+  return counts;
+}
+
+/** All-day events come first, then each release from its lead. A time is shown once. */
 function buildDayRows(day, events, now) {
   const allDayEvents = events.filter((event) => event.allDay);
-  const timedEvents = events.filter((event) => !event.allDay);
-  const rows = [...allDayEvents, ...timedEvents].map((event) => ({
+  const releases = groupReleases(events.filter((event) => !event.allDay));
+  const timedEvents = releases.flatMap((release) => release.events);
+  const rows = [...allDayEvents, ...timedEvents].map((event, index, sortedEvents) => ({
     type: 'event',
     key: event.id,
+    day,
     event,
+    isLead: releases.some(({ lead }) => lead === event),
+    showsTime: index <= allDayEvents.length || event.time !== sortedEvents[index - 1].time,
   }));
   if (day === getDay(now)) {
     const pastCount = timedEvents.filter((event) => Date.parse(event.time) <= now).length;
-    rows.splice(allDayEvents.length + pastCount, 0, { type: 'now', key: 'now' });
+    rows.splice(allDayEvents.length + pastCount, 0, { type: 'now', key: 'now', day });
   }
-  const cardRows = rows.map((row, index) => ({
-    ...row,
-    isFirst: index === 0,
-    isLast: index === rows.length - 1,
-    hasDivider: row.type === 'event' && rows[index - 1]?.type === 'event',
-  }));
-  return [{ type: 'day', key: day, day }, ...cardRows];
+  return [{ type: 'day', key: day, day }, ...rows];
 }
 
 /** Returns the `day`, `event` and `now` rows for `events`, sorted by time, within the given days. */
@@ -53,4 +65,10 @@ export function findInitialRowIndex(rows, now) {
   const dayIndex = rows.findIndex((row) => row.type === 'day' && row.day >= today);
   const nowIndex = rows.findIndex((row) => row.type === 'now');
   return Math.max(dayIndex, nowIndex - LEADING_ROW_COUNT, 0);
+}
+
+/** The index of the header of `day` or of the next day with events, or else of the last row. */
+export function findDayRowIndex(rows, day) {
+  const index = rows.findIndex((row) => row.day >= day);
+  return index === -1 ? rows.length - 1 : index;
 }

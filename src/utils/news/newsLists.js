@@ -1,7 +1,9 @@
 /** Pure updates of article lists. A list is ordered newest first, as the server sends it. */
 
+const MAX_MOVE_COUNT = 2;
+
 /** Negative when `a` precedes `b` in a list. */
-function compareArticles(a, b) {
+export function compareArticles(a, b) {
   return Date.parse(b.publishedAt) - Date.parse(a.publishedAt) || b.id.localeCompare(a.id, 'en');
 }
 
@@ -25,6 +27,32 @@ export function matchesFilter(article, { kind, category, feedCategory = [], feed
     (!kind || article.kind === kind) &&
     (!category || article.category === category)
   );
+}
+
+/** The first symbols with a price at publication. An earlier version stored no `basePrices`. */
+export function listMoveSymbols({ symbols, basePrices = {} }) {
+  return symbols.filter((symbol) => symbol in basePrices).slice(0, MAX_MOVE_COUNT);
+}
+
+/** Gives `release` the fields by which articles are sorted and filtered. */
+export function createReleaseItem(release) {
+  return {
+    id: release.key,
+    publishedAt: release.time,
+    kind: 'news',
+    category: release.lead.category === 'central_bank' ? 'central_banks' : 'economy',
+    symbols: [],
+    currencies: [release.currency],
+    release,
+  };
+}
+
+/** Inserts the `releaseItems` that match `filter`, except those of a page not loaded yet. */
+export function mergeReleaseItems(articles, releaseItems, filter, hasNextPage) {
+  const items = releaseItems.filter(
+    (item) => matchesFilter(item, filter) && !(hasNextPage && isPastEnd(item, articles)),
+  );
+  return items.length > 0 ? [...articles, ...items].sort(compareArticles) : articles;
 }
 
 export function removeArticle(data, id) {

@@ -76,7 +76,12 @@ test('Markets flags a spread once it is unusually wide', async () => {
 });
 
 test('an article shows the move of its instrument since publication', async () => {
-  server.onGet('/news/story').reply(200, createArticle('story', 30, { symbols: ['EUR/USD'] }));
+  server
+    .onGet('/news/story')
+    .reply(
+      200,
+      createArticle('story', 30, { symbols: ['EUR/USD'], basePrices: { 'EUR/USD': 1.085 } }),
+    );
 
   await renderApp('/article/story');
   await advanceTime();

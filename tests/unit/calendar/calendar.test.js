@@ -1,7 +1,11 @@
-import { formatFigure } from '../../../src/i18n/events';
-import { buildCalendarRows, findInitialRowIndex } from '../../../src/utils/calendar/calendarDays';
-import { getFilterDays } from '../../../src/utils/calendar/calendarFilter';
-import { createEvent } from '../../support/eventFixtures';
+import { formatDayRange, formatFigure } from '../../../src/i18n/events';
+import {
+  buildCalendarRows,
+  findDayRowIndex,
+  findInitialRowIndex,
+} from '../../../src/utils/calendar/calendarDays';
+import { coversEventParams, getFilterDays } from '../../../src/utils/calendar/calendarFilter';
+import { createEvent, createRelease } from '../../support/eventFixtures';
 import { NOW } from '../../support/fixtures';
 
 const WEEK = { firstDay: '2027-01-03', lastDay: '2027-01-09' };
@@ -12,13 +16,51 @@ function createRows(...times) {
 }
 
 test.each([
-  ['today', '2026-12-31', '2026-12-31'],
-  ['tomorrow', '2027-01-01', '2027-01-01'],
-  ['thisWeek', '2026-12-27', '2027-01-02'],
-  ['nextWeek', '2027-01-03', '2027-01-09'],
-  ['lastWeek', '2026-12-20', '2026-12-26'],
-])('on 31 December the range %s is %s to %s', (range, firstDay, lastDay) => {
-  expect(getFilterDays({ range }, '2026-12-31')).toEqual({ firstDay, lastDay });
+  [0, '2026-12-27', '2027-01-02'],
+  [1, '2027-01-03', '2027-01-09'],
+  [-1, '2026-12-20', '2026-12-26'],
+])('on 31 December the week at offset %d is %s to %s', (weekOffset, firstDay, lastDay) => {
+  expect(getFilterDays({ weekOffset }, '2026-12-31')).toEqual({ firstDay, lastDay });
+});
+
+test.each([
+  ['2027-01-04', '2027-02-01', '4 Jan – 1 Feb'],
+  ['2026-01-04', '2027-01-04', '4 Jan 2026 – 4 Jan 2027'],
+])('the range from %s to %s is shown as %s', (firstDay, lastDay, expectedText) => {
+  expect(formatDayRange({ firstDay, lastDay }, NOW)).toBe(expectedText);
+});
+
+test.each([
+  [{}, { impact: [3] }, true],
+  [{ impact: [3, 2] }, { impact: [3] }, true],
+  [{ impact: [3] }, { impact: [] }, false],
+  [{ releaseImpact: 3 }, {}, false],
+  [{ q: 'cpi' }, {}, false],
+  [{ from: '2027-01-04' }, {}, false],
+  [{ to: '2027-01-09' }, {}, false],
+])('a week with %j covers the week with %j: %s', (outer, inner, expected) => {
+  const week = { from: '2027-01-03', to: '2027-01-10' };
+
+  expect(coversEventParams({ ...week, ...outer }, { ...week, ...inner })).toBe(expected);
+});
+
+test('a release starts with its lead, which alone shows the time', () => {
+  const events = createRelease([{ id: 'payrolls' }, { id: 'unemployment' }]).reverse();
+
+  expect(buildCalendarRows(events, WEEK, NOW).slice(1, 3)).toMatchObject([
+    { key: 'payrolls', isLead: true, showsTime: true },
+    { key: 'unemployment', isLead: false, showsTime: false },
+  ]);
+});
+
+test.each([
+  ['2027-01-05', '2027-01-05'],
+  ['2027-01-06', '2027-01-07'],
+  ['2027-01-09', '07T09'],
+])('selecting %s scrolls to the row %s', (day, expectedKey) => {
+  const rows = createRows('04T09', '05T09', '07T09');
+
+  expect(rows[findDayRowIndex(rows, day)].key).toBe(expectedKey);
 });
 
 test('the now line is between the past and the coming events of today', () => {

@@ -1,5 +1,10 @@
 import { flattenPages } from '../../../src/utils/common/pages';
-import { deferNewArticles, matchesFilter, upsertArticle } from '../../../src/utils/news/newsLists';
+import {
+  deferNewArticles,
+  matchesFilter,
+  mergeReleaseItems,
+  upsertArticle,
+} from '../../../src/utils/news/newsLists';
 import { createPage } from '../../support/fixtures';
 import { createSummary } from '../../support/newsFixtures';
 
@@ -58,4 +63,13 @@ test('a correction of a visible row is applied', () => {
   const corrected = { ...B, headline: 'Corrected' };
 
   expect(deferNewArticles([A, B], [A, corrected], 1)).toEqual([A, corrected]);
+});
+
+test.each([
+  [false, 'axby'],
+  [true, 'axb'],
+])('with hasNextPage %s, releases are merged by time into %s', (hasNextPage, expectedIds) => {
+  const releaseItems = [createSummary('y', 50), createSummary('x', 15)];
+
+  expect(joinIds(mergeReleaseItems([A, B], releaseItems, {}, hasNextPage))).toBe(expectedIds);
 });
