@@ -85,3 +85,24 @@ def test_entry_of_a_restore_states_the_restored_values(console, event, submit_fo
 @pytest.mark.parametrize("day", ["2026-03-05", "2026-03-07"])
 def test_list_omits_the_events_of_other_days(console, event, day):
     assert "No events found" in get_text(console.get("/events/", date=day))
+
+
+def get_description(guest, event, language):
+    return guest.get(f"/events/{event.id}/description?language={language}").json["text"]
+
+
+def test_description_replaces_the_standard_text_in_its_language_only(guest, console, event):
+    console.open_form(f"/events/{event.id}/description?language=fr").submit(text="Les ventes.")
+
+    assert get_description(guest, event, "fr") == "Les ventes."
+    assert get_description(guest, event, "it").startswith("La variazione delle vendite")
+    assert list_staff_notes() == ["French: standard → Les ventes."]
+
+
+def test_empty_description_restores_the_standard_text(guest, console, event):
+    form = console.open_form(f"/events/{event.id}/description")
+    form.submit(text="Shop sales.")
+
+    form.submit(text="")
+
+    assert get_description(guest, event, "en").startswith("The change in what shops sold.")

@@ -17,6 +17,7 @@ PUBLIC_ROUTES = {
     "GET /events",
     "GET /events/countries",
     "GET /events/{event_id}",
+    "GET /events/{event_id}/description",
     "GET /events/{event_id}/history",
     "GET /events/{event_id}/pairs",
     "GET /events/{event_id}/reactions",

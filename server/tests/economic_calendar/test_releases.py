@@ -1,6 +1,8 @@
 import pytest
 
-from tests.economic_calendar.support import build_item, import_items
+from tests.economic_calendar.support import build_item, import_event, import_items
+from tickwire.economic_calendar.indicator_texts import TEXTS_BY_INDICATOR
+from tickwire.economic_calendar.indicators import INDICATORS
 from tickwire.economic_calendar.releases import group_releases
 
 BETTER = {"actual": "2", "forecast": "1"}
@@ -106,6 +108,16 @@ def test_history_of_a_later_page_keeps_its_revisions(guest):
     [item] = guest.get(f"{path}&cursor={cursor}").json["items"]
 
     assert (item["actual"], item["revisedActual"]) == ("3K", "5K")
+
+
+def test_every_indicator_has_a_description():
+    assert list(TEXTS_BY_INDICATOR) == INDICATORS
+
+
+def test_unknown_indicator_has_no_description(guest):
+    event = import_event(title="Wholesale Stocks")
+
+    assert guest.get(f"/events/{event.id}/description").json == {"text": None}
 
 
 def test_real_jobs_reports_of_2022(guest, run_import, sample_directory):

@@ -40,6 +40,7 @@ class AuditAction(StrEnum):
     DRAFT_DELETED = "draft_deleted"
     EVENT_CORRECTED = "event_corrected"
     EVENT_RESTORED = "event_restored"
+    EVENT_DESCRIBED = "event_described"
     CANDLE_CORRECTED = "candle_corrected"
     SEMINAR_CREATED = "seminar_created"
     SEMINAR_CHANGED = "seminar_changed"

@@ -6,6 +6,7 @@ from sqlalchemy.dialects.postgresql import JSONB, TSVECTOR
 from sqlalchemy.orm import Mapped, mapped_column, validates
 
 from tickwire.core.database import Model, UuidPrimaryKey
+from tickwire.core.languages import Language
 from tickwire.core.text_search import tokenize_document
 from tickwire.economic_calendar.surprise import Surprise, compute_surprise
 from tickwire.economic_calendar.titles import EventCategory as EventCategory
@@ -13,6 +14,7 @@ from tickwire.economic_calendar.titles import EventCategory as EventCategory
 LOW_IMPACT, MEDIUM_IMPACT, HIGH_IMPACT = 1, 2, 3
 MAX_TITLE_LENGTH = 200
 MAX_VALUE_LENGTH = 40
+MAX_DESCRIPTION_LENGTH = 300
 FILE_SOURCE = "file"
 
 
@@ -70,3 +72,13 @@ class EconomicEvent(Model):
     @property
     def surprise(self) -> Surprise | None:
         return compute_surprise(self.title, self.actual, self.forecast)
+
+
+class SeriesDescription(Model):
+    """An editor's description of a series, which replaces the built-in one in its language."""
+
+    __tablename__ = "series_descriptions"
+
+    base_key: Mapped[str] = mapped_column(primary_key=True)
+    language: Mapped[Language] = mapped_column(primary_key=True)
+    text: Mapped[str]

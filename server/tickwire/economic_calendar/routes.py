@@ -3,10 +3,14 @@ from typing import Any
 
 from tickwire.core.api.blueprint import Blueprint
 from tickwire.core.api.pagination import Page, PageQuerySchema
+from tickwire.core.languages import Language
 from tickwire.economic_calendar import service
+from tickwire.economic_calendar.descriptions import find_description
 from tickwire.economic_calendar.details import EventDetails, load_details
 from tickwire.economic_calendar.history import HistoryItem, list_history
 from tickwire.economic_calendar.schemas import (
+    DescriptionQuerySchema,
+    DescriptionSchema,
     EventCountryPageSchema,
     EventPageSchema,
     EventQuerySchema,
@@ -45,3 +49,11 @@ def get_event(event_id: uuid.UUID) -> EventDetails:
 def list_event_history(event_id: uuid.UUID, limit: int, cursor: str | None) -> Page[HistoryItem]:
     """List the figures of the event's series up to and including the event, newest first."""
     return list_history(event_id, limit, cursor)
+
+
+@blueprint.get("/events/<uuid:event_id>/description")
+@blueprint.arguments(DescriptionQuerySchema, location="query", as_kwargs=True)
+@blueprint.response(200, DescriptionSchema)
+def get_event_description(event_id: uuid.UUID, language: Language) -> dict[str, str | None]:
+    """Get what the event's indicator measures; `text` is null if that is not known."""
+    return {"text": find_description(service.get_event(event_id), language)}

@@ -4,6 +4,7 @@ from marshmallow import ValidationError, fields, validate, validates_schema
 
 from tickwire.core.api.pagination import PageQuerySchema, create_page_schema
 from tickwire.core.api.schemas import ApiSchema, TimeField
+from tickwire.core.languages import Language
 from tickwire.economic_calendar.models import HIGH_IMPACT, LOW_IMPACT, EventCategory
 from tickwire.economic_calendar.releases import Verdict
 from tickwire.economic_calendar.surprise import Comparison, Outcome
@@ -103,6 +104,14 @@ class EventQuerySchema(PageQuerySchema):
     def check_period(self, data: dict[str, Any], **kwargs: Any) -> None:
         if "start_time" in data and "end_time" in data and data["end_time"] < data["start_time"]:
             raise ValidationError("Must not be before `from`.", "to")
+
+
+class DescriptionQuerySchema(ApiSchema):
+    language = fields.Enum(Language, by_value=True, load_default=Language.ENGLISH)
+
+
+class DescriptionSchema(ApiSchema):
+    text = fields.String(required=True, allow_none=True)
 
 
 class EventCountrySchema(ApiSchema):

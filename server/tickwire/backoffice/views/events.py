@@ -6,20 +6,22 @@ import sqlalchemy as sa
 from flask import request, url_for
 from flask.typing import ResponseReturnValue
 from flask_admin import expose
-from wtforms import BooleanField, SelectField, StringField
+from wtforms import BooleanField, SelectField, StringField, TextAreaField
 from wtforms.validators import DataRequired, InputRequired, Length
 
 from tickwire.backoffice.edit_forms import EditForm
-from tickwire.backoffice.formatting import format_country, format_label
-from tickwire.backoffice.forms import ZonedDateTimeField, build_choices
+from tickwire.backoffice.formatting import format_country, format_label, format_language
+from tickwire.backoffice.forms import ConsoleForm, ZonedDateTimeField, build_choices
 from tickwire.backoffice.models import AuditAction
 from tickwire.backoffice.views.editor import EditorView
 from tickwire.core.api.pagination import DEFAULT_PAGE_SIZE, fetch_page
 from tickwire.core.api.schemas import MAX_TIME, MIN_TIME
 from tickwire.core.database import atomic, get_utc_now
-from tickwire.economic_calendar import corrections
+from tickwire.core.languages import Language
+from tickwire.economic_calendar import corrections, descriptions
 from tickwire.economic_calendar.countries import COUNTRY_NAMES
 from tickwire.economic_calendar.models import (
+    MAX_DESCRIPTION_LENGTH,
     MAX_TITLE_LENGTH,
     MAX_VALUE_LENGTH,
     EconomicEvent,
@@ -45,6 +47,14 @@ class EventForm(EditForm):
         "Volatility", choices=build_choices(IMPACT_LABELS, IMPACT_LABELS.__getitem__), coerce=int
     )
     cancelled = BooleanField("Cancelled", description="Hides the event and ends its reminders.")
+
+
+class DescriptionForm(ConsoleForm):
+    text = TextAreaField(
+        "Your description",
+        [Length(max=MAX_DESCRIPTION_LENGTH)],
+        description="Applies to every release of this series. Leave empty for the standard text.",
+    )
 
 
 def parse_day(text: str) -> date:
@@ -99,6 +109,30 @@ class EventView(EditorView):
         event = get_event(event_id)
         form = EventForm(event)
         return self.handle_form(form) or self.render_page("event", form=form, event=event)
+
+    @expose("/<uuid:event_id>/description", methods=("GET", "POST"))
+    def describe_event(self, event_id: uuid.UUID) -> ResponseReturnValue:
+        event = get_event(event_id)
+        language = request.args.get("language", Language.ENGLISH, type=Language)
+        overrides = {each.language: each.text for each in descriptions.list_overrides(event)}
+        form = DescriptionForm(data={"text": overrides.get(language)})
+        if form.validate_on_submit():
+            old_text, new_text = (
+                text or "standard" for text in (overrides.get(language), form.text.data)
+            )
+            with atomic():
+                descriptions.set_override(event, language, form.text.data)
+                note = f"{format_language(language)}: {old_text} → {new_text}"
+                self.add_entry(event, AuditAction.EVENT_DESCRIBED, note)
+            url = url_for(".describe_event", event_id=event_id, language=language)
+            return self.confirm_change("The description is live in the app.", url)
+        return self.render_page(
+            "event_description",
+            form=form,
+            event=event,
+            language=language,
+            texts={each: descriptions.find_description(event, each) for each in Language},
+        )
 
     @expose("/<uuid:event_id>/restore", methods=("POST",))
     @atomic()

@@ -11,7 +11,7 @@
     <div class="field-row">{{ ui.field(form.time) }}{{ ui.field(form.country) }}</div>
     <div class="field-row">{{ ui.field(form.category) }}{{ ui.field(form.impact) }}</div>
     <div class="field-row">{{ ui.field(form.all_day) }}{{ ui.field(form.cancelled) }}</div>
-    <div class="actions"><button class="button primary">Save correction</button></div>
+    <div class="actions"><button class="button primary">Save correction</button><a class="button" href="{{ url_for('.describe_event', event_id=event.id) }}">Edit description</a></div>
   </form>
   {% if event.source_values %}
   <form class="card stack" method="post" action="{{ url_for('.restore_event', event_id=event.id) }}">
