@@ -10,13 +10,13 @@ import { buildTextScaleCss } from './textScale';
 const PREVIEW_CSS = `
   input:focus, textarea:focus { outline: none; }
   * { scrollbar-width: none; }
-  div:has(> [role='switch']) { width: 46px !important; height: 28px !important; }
-  div:has(> [role='switch']) > div:nth-child(1) { height: 100% !important; border-radius: 14px !important; }
-  div:has(> [role='switch']) > div:nth-child(2) {
+  div:has(> input[role='switch']) { width: 46px !important; height: 28px !important; }
+  div:has(> input[role='switch']) > div:nth-child(1) { height: 100% !important; border-radius: 14px !important; }
+  div:has(> input[role='switch']) > div:nth-child(2) {
     width: 24px !important; height: 24px !important; margin: auto 0 !important; left: auto !important; right: auto !important;
     inset-inline-start: 2px !important; background: white !important; box-shadow: none !important;
   }
-  div:has(> [role='switch']:checked) > div:nth-child(2) { inset-inline-start: 20px !important; }
+  div:has(> input[role='switch']:checked) > div:nth-child(2) { inset-inline-start: 20px !important; }
   [dir='rtl'] .text-left { text-align: right; }
   [dir='rtl'] .text-right { text-align: left; }
 `;

@@ -23,9 +23,9 @@ HYPHENATED_WORD = re.compile(r"\b[^\W\d_]+(?:[-\u2010][^\W\d_]+)+")
 # A document that matches a pattern is also indexed under each of its spellings.
 SPELLINGS_BY_PATTERN = {
     re.compile(r"\b(?:non\W?farm|nfps?\b)"): "non farm nonfarm nfp",
-    re.compile(r"\(mom\)|\bmom$"): "m/m",
-    re.compile(r"\bqoq\b"): "q/q",
-    re.compile(r"\byoy\b"): "y/y",
+    re.compile(r"\bm/m\b|\bmom(?:$|\)| \(| (?:prel|flash|final|adv))"): "m/m mom",
+    re.compile(r"\b(?:q/q|qoq)\b"): "q/q qoq",
+    re.compile(r"\b(?:y/y|yoy)\b"): "y/y yoy",
 }
 
 

@@ -1,6 +1,5 @@
 """Reads the calendar."""
 
-import re
 import uuid
 from collections.abc import Sequence
 from dataclasses import dataclass
@@ -19,11 +18,6 @@ from tickwire.economic_calendar.models import EconomicEvent, EventCategory
 from tickwire.economic_calendar.releases import MINUTE
 
 SORT_COLUMNS = [EconomicEvent.time, EconomicEvent.id]
-# Each pattern holds the spellings of one term, in the syntax that Python and PostgreSQL share.
-SYNONYM_PATTERNS = [
-    rf"(?<![a-z0-9/])(?:{spellings})(?![a-z0-9/])"
-    for spellings in ["nfp|non[- ]?farm", "m/m|mom", "q/q|qoq", "y/y|yoy"]
-]
 
 
 @dataclass(frozen=True)
@@ -40,17 +34,13 @@ class EventFilter:
     release_impact: int | None = None
 
 
-def list_keyword_conditions(keyword: str) -> list[sa.ColumnElement[bool]]:
-    """Require each synonym and word prefix of `keyword`. Punctuation alone matches no event."""
-    conditions: list[sa.ColumnElement[bool]] = []
-    for pattern in SYNONYM_PATTERNS:
-        keyword, match_count = re.subn(pattern, " ", keyword, flags=re.IGNORECASE)
-        if match_count:
-            conditions.append(EconomicEvent.title.regexp_match(pattern, flags="i"))
-    if tokens := tokenize_query(keyword):
-        query = sa.cast(" & ".join(f"'{token}':*" for token in tokens), TSQUERY)
-        conditions.append(EconomicEvent.search_vector.bool_op("@@")(query))
-    return conditions or [sa.false()]
+def build_keyword_condition(keyword: str) -> sa.ColumnElement[bool]:
+    """Require each word prefix of `keyword`. Punctuation alone matches no event."""
+    tokens = tokenize_query(keyword)
+    if not tokens:
+        return sa.false()
+    query = sa.cast(" & ".join(f"'{token}':*" for token in tokens), TSQUERY)
+    return EconomicEvent.search_vector.bool_op("@@")(query)
 
 
 def build_release_impact_condition(min_impact: int) -> sa.ColumnElement[bool]:
@@ -87,7 +77,7 @@ def select_events(event_filter: EventFilter) -> sa.Select[EconomicEvent]:
     if event_filter.release_impact:
         statement = statement.where(build_release_impact_condition(event_filter.release_impact))
     if event_filter.keyword.strip():
-        statement = statement.where(*list_keyword_conditions(event_filter.keyword))
+        statement = statement.where(build_keyword_condition(event_filter.keyword))
     return statement
 
 

@@ -6,7 +6,8 @@ import { useNow } from '../../hooks/common/useClock';
 import { useFigureHaptic } from '../../hooks/releases/useFigureHaptic';
 import { usePairSummaries } from '../../hooks/releases/useReactions';
 import { useEventPairs, useEventPhase, useEventRelease } from '../../hooks/releases/useReleases';
-import { formatEventDate, formatEventTime } from '../../i18n/events';
+import { formatDate } from '../../i18n/dates';
+import { formatEventDate } from '../../i18n/events';
 import { queryClient } from '../../services/cache/queryClient';
 import { hasFigures } from '../calendar/EventFigures';
 import { Flag } from '../common/Flag';
@@ -26,11 +27,14 @@ import { PairRanking } from './PairRanking';
 import { RelatedHeadlines } from './RelatedHeadlines';
 
 const LIVE_PAIR_COUNT = 3;
+/** The phases whose header also has the clock. */
+const SHORT_DATE_STYLES = { upcoming: 'weekdayTime', live: 'time' };
 
-function useSubtitle(event, release, isLive) {
+function useSubtitle(event, release, phase) {
   const { t } = useTranslation();
   const now = useNow();
-  const date = isLive ? formatEventTime(event) : formatEventDate(event, now);
+  const shortStyle = SHORT_DATE_STYLES[phase];
+  const date = shortStyle ? formatDate(event.time, shortStyle) : formatEventDate(event, now);
   const count = release.events.length - 1;
   return count > 0 ? `${date} · ${t('releases.moreFigures', { count })}` : date;
 }
@@ -47,20 +51,21 @@ export function EventView({ event }) {
   const pairQuery = usePairSummaries(event, hasMarket);
   const summary = pairQuery.data?.find((pair) => pair.symbol === instrument?.symbol);
   const isLive = phase === 'live';
+  const hasClock = isLive || phase === 'upcoming';
   const hasTable = phase !== 'upcoming' && release.events.some(hasFigures);
   const others = <OtherReleases releases={otherReleases} />;
   useFigureHaptic(release.events);
 
   const actions = (
     <>
-      {(isLive || phase === 'upcoming') && <ReleaseClock time={event.time} />}
-      {isLive ? <KeepAwakeButton /> : <ShareReleaseButton release={release} />}
+      {hasClock ? <ReleaseClock time={event.time} /> : <ShareReleaseButton release={release} />}
+      {isLive && <KeepAwakeButton />}
     </>
   );
   return (
     <Screen
       title={event.title}
-      subtitle={useSubtitle(event, release, isLive)}
+      subtitle={useSubtitle(event, release, phase)}
       leading={<Flag country={event.country} size={28} />}
       actions={actions}
     >
@@ -69,7 +74,7 @@ export function EventView({ event }) {
         onRefresh={() => queryClient.invalidateQueries()}
         footer={
           <EventActions event={event} instrument={hasMarket && instrument} summary={summary}>
-            {isLive && <ShareReleaseButton release={release} className="ms-auto self-center" />}
+            {hasClock && <ShareReleaseButton release={release} className="ms-auto self-center" />}
           </EventActions>
         }
       >

@@ -11,7 +11,7 @@ import { Notice } from '../common/Notice';
 import { Skeleton, SkeletonBlock } from '../common/Skeleton';
 import { Text } from '../common/Text';
 import { BarChart } from './BarChart';
-import { RevisionNotes } from './FigureTable';
+import { RevisionNote } from './FigureTable';
 import { ReleaseFigures } from './ReleaseFigures';
 
 const OUTCOME_TONES = { better: 'positive', worse: 'negative' };
@@ -80,6 +80,7 @@ export function FigureHistory({ event, release, showsExpectations }) {
           </Text>
         )}
       </View>
+      {showsExpectations && <RevisionNote event={event} />}
       {hasBars && <FigureBars items={items} />}
       {query.isLoading && (
         <Skeleton>
@@ -98,7 +99,6 @@ export function FigureHistory({ event, release, showsExpectations }) {
           <ReleaseFigures events={otherEvents} />
         </View>
       )}
-      {showsExpectations && <RevisionNotes events={release.events} />}
     </Card>
   );
 }

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { MINUTE_MS } from '../../constants/time';
 import { useElapsedCount } from '../../hooks/releases/useReleases';
 import { describeEvent, formatFigure } from '../../i18n/events';
+import { i18n } from '../../i18n/index';
 import { isolateLeftToRight } from '../../i18n/numbers';
 import { EventFigure, hasFigures, REVISED_STYLE } from '../calendar/EventFigures';
 import { Card } from '../common/Card';
@@ -14,6 +15,12 @@ import { VerdictPill } from './ReleaseFigures';
 /** A missing figure counts as due for as long as the server polls fast for it. */
 const DUE_MS = 10 * MINUTE_MS;
 const COLUMN_CLASS_NAME = 'w-[50px]';
+const REPLACED_STYLE = { textDecorationLine: 'line-through' };
+
+function describeRevision({ revisedFrom, previous }) {
+  const [from, to] = [revisedFrom, previous].map(formatFigure).map(isolateLeftToRight);
+  return i18n.t('releases.revision', { from, to });
+}
 
 function Heading({ label, className }) {
   return (
@@ -44,8 +51,10 @@ function FigureRow({ event, isLead }) {
     <View
       accessible
       testID="releaseFigure"
-      aria-label={describeEvent(event)}
-      className="min-h-7 flex-row items-center gap-1"
+      aria-label={[describeEvent(event), event.revisedFrom && describeRevision(event)]
+        .filter(Boolean)
+        .join(', ')}
+      className="min-h-7 flex-row items-center gap-1 py-0.5"
     >
       <Text
         variant={isLead ? 'label' : 'secondary'}
@@ -59,30 +68,35 @@ function FigureRow({ event, isLead }) {
         <>
           <EventFigure event={event} name="actual" variant="label" large={isLead} />
           <FigureCell figure={event.forecast} />
-          <FigureCell
-            figure={event.previous}
-            tone="textSecondary"
-            style={event.revisedFrom ? REVISED_STYLE : undefined}
-          />
+          <View>
+            <FigureCell
+              figure={event.previous}
+              tone="textSecondary"
+              style={event.revisedFrom ? REVISED_STYLE : undefined}
+            />
+            {Boolean(event.revisedFrom) && !isLead && (
+              <FigureCell
+                figure={event.revisedFrom}
+                variant="micro"
+                tone="textSecondary"
+                style={REPLACED_STYLE}
+              />
+            )}
+          </View>
         </>
       )}
     </View>
   );
 }
 
-/** Names both numbers of each revised figure among `events`. */
-export function RevisionNotes({ events }) {
-  const { t } = useTranslation();
-  return events
-    .filter(({ revisedFrom }) => revisedFrom)
-    .map(({ id, title, revisedFrom, previous }) => {
-      const [from, to] = [revisedFrom, previous].map(formatFigure).map(isolateLeftToRight);
-      return (
-        <Text key={id} variant="caption" tone="textSecondary">
-          {t('releases.revision', { title, from, to })}
-        </Text>
-      );
-    });
+/** Names both numbers of the event's previous figure, if it was revised. */
+export function RevisionNote({ event }) {
+  if (!event.revisedFrom) return null;
+  return (
+    <Text variant="caption" tone="textSecondary">
+      {describeRevision(event)}
+    </Text>
+  );
 }
 
 /** Every figure of a release under its verdict. */
@@ -106,7 +120,7 @@ export function FigureTable({ release }) {
       {events.map((event) => (
         <FigureRow key={event.id} event={event} isLead={event === lead} />
       ))}
-      <RevisionNotes events={events} />
+      <RevisionNote event={lead} />
     </Card>
   );
 }

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { MINUTE_MS } from '../../constants/time';
 import { LEFT_TO_RIGHT, MAX_CONTROL_SCALE } from '../../constants/typography';
 import { useCandleHistory, useCandleSeries } from '../../hooks/chart/useCandles';
+import { formatDate } from '../../i18n/dates';
 import { formatDecimal, isolateLeftToRight } from '../../i18n/numbers';
 import { createGeometry } from '../../utils/chart/chartGeometry';
 import { LATEST_VIEWPORT } from '../../utils/chart/chartViewport';
@@ -20,6 +21,8 @@ import { PipMove } from './PipMove';
 
 const FRAME = 'M1';
 const PLOT_HEIGHT = 176;
+/** Wide enough to cover an axis label that is near it. */
+const TIME_LABEL_WIDTH = 64;
 const CANDLE_COUNT = 100;
 const MINUTES_BEFORE_RELEASE = 25;
 const EMPTY_CANDLE_COUNT = 5;
@@ -98,6 +101,20 @@ function Plot({ instrument, history, width, start, basePrice, summary }) {
       </View>
       {basePrice !== undefined && (
         <PriceLine {...layerProps} testID="basePrice" price={basePrice} tone="textSecondary" />
+      )}
+      {releaseX < width && (
+        <View
+          className="absolute items-center bg-background"
+          style={{
+            left: releaseX - TIME_LABEL_WIDTH / 2,
+            top: PLOT_HEIGHT + 4,
+            width: TIME_LABEL_WIDTH,
+          }}
+        >
+          <Text numeric variant="micro" weight="bold" tone="accentText" allowFontScaling={false}>
+            {formatDate(start, 'time')}
+          </Text>
+        </View>
       )}
       <BidLine {...layerProps} openPrice={basePrice ?? lastCandle.o} />
       <Caption

@@ -63,7 +63,7 @@ export function ReleaseFigures({ events, showsFlags = false }) {
           className="flex-row items-center gap-2"
         >
           {showsFlags && <Flag country={event.country} size={14} />}
-          <Text variant="label" weight="regular" numberOfLines={1} className="flex-1">
+          <Text variant="secondary" numberOfLines={2} className="flex-1">
             {event.title}
           </Text>
           {event.actual ? <Result event={event} /> : <Expectation event={event} />}

@@ -1,8 +1,8 @@
 /** The value axis of the bar charts of figures and moves. */
 const MULTIPLIERS = { K: 1e3, M: 1e6, B: 1e9, T: 1e12 };
 const FIGURE_PATTERN = /^[^\d.−-]*([−-]?)[^\d.]*(\d*\.?\d+) ?([KMBT%]?)$/;
-const STEP_FACTORS = [1, 2, 5, 10];
-const TICK_INTERVAL_COUNT = 3;
+const STEP_FACTORS = [1, 2, 2.5, 5, 10];
+const TICK_INTERVAL_COUNT = 4;
 /** Values that differ by less than this share of their size would draw equal bars from zero. */
 const MIN_RELATIVE_RANGE = 0.25;
 

@@ -60,7 +60,7 @@ describe('live', () => {
 
     expect(screen.getAllByTestId('releaseFigure')[0]).toHaveTextContent('Payrolls428K160K212K');
     expect(screen.getByText('Mixed for USD')).toBeOnTheScreen();
-    expect(screen.getByText('Payrolls: previous revised from 227K to 212K')).toBeOnTheScreen();
+    expect(screen.getByText('Previous revised from 227K to 212K')).toBeOnTheScreen();
     expect(screen.getByText('−25.0 pips')).toBeOnTheScreen();
     expect(server.history.get.map(({ url }) => url)).toEqual([]);
   });

@@ -58,10 +58,11 @@ test.each([
 });
 
 test.each([
-  [[199, 678], { baseline: 0, ticks: [0, 500] }],
+  [[199, 678], { baseline: 0, ticks: [0, 200, 400, 600] }],
   [[-30, 25], { baseline: 0, ticks: [-20, 0, 20] }],
-  [[52, 58], { baseline: 50, ticks: [50, 55] }],
-  [[0, 0], { baseline: 0, ticks: [0, 0.5] }],
+  [[-45, 48], { baseline: 0, ticks: [-25, 0, 25] }],
+  [[52, 58], { baseline: 50, ticks: [50, 52, 54, 56, 58] }],
+  [[0, 0], { baseline: 0, ticks: [0, 0.25] }],
 ])('createBarScale(%j)', (values, expected) => {
   expect(createBarScale(values)).toMatchObject(expected);
 });
