@@ -1,6 +1,7 @@
 import pytest
 
 from tests.economic_calendar.support import build_item, import_event, import_items
+from tests.support import capture_room_events
 from tickwire.economic_calendar.indicator_texts import TEXTS_BY_INDICATOR
 from tickwire.economic_calendar.indicators import INDICATORS
 from tickwire.economic_calendar.releases import group_releases
@@ -72,6 +73,16 @@ def test_filtered_event_has_the_verdict_of_its_whole_release(guest):
         "impact": 3,
         "verdict": "mixed",
     }
+
+
+def test_new_figure_publishes_the_new_verdict_on_every_event_of_its_release(app):
+    import_release({"GDP": BETTER, "Retail Sales": {"forecast": "2"}})
+
+    with capture_room_events() as events:
+        import_items(build_item(title="GDP", **BETTER), build_item(title="Retail Sales", **WORSE))
+
+    [(_, _, payload)] = events
+    assert [item["release"]["verdict"] for item in payload["items"]] == ["mixed", "mixed"]
 
 
 def test_release_impact_lists_every_figure_of_a_high_release(guest):
