@@ -72,5 +72,8 @@ module.exports = defineConfig([
     files: ['*.js', 'dev/**', 'e2e/**', 'tests/**', 'benchmarks/**'],
     languageOptions: { globals: globals.node },
   },
-  { files: ['tests/**', 'benchmarks/render/**'], languageOptions: { globals: globals.jest } },
+  {
+    files: ['tests/**', 'benchmarks/{chart,render}/**'],
+    languageOptions: { globals: globals.jest },
+  },
 ]);

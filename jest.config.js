@@ -12,6 +12,7 @@ const ES_MODULE_PACKAGES = [
   'lucide-react-native',
   'nativewind',
   'standard-navigation',
+  'trading-signals',
 ];
 
 function createProject(platform, testMatch) {

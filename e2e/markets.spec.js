@@ -6,17 +6,22 @@ async function getCenterX(locator) {
   return x + width / 2;
 }
 
+async function selectStyle(page, name) {
+  await page.getByRole('button', { name: 'Chart style' }).click();
+  await page.getByRole('radio', { name }).click();
+}
+
 test('Acceptance 3: candles redraw for the new frame', async ({ page }) => {
   await openApp(page, '/markets');
   await page.getByRole('button', { name: /^EUR\/USD, bid/ }).click();
-  await page.getByRole('tab', { name: 'Line' }).click();
-  await expect(page.getByRole('img', { name: 'EUR/USD chart, H1, Line' })).toBeVisible();
+  await selectStyle(page, 'Line');
+  await expect(page.getByRole('slider', { name: 'EUR/USD chart, H1, Line' })).toBeVisible();
 
-  await page.getByRole('tab', { name: 'Candlesticks' }).click();
+  await selectStyle(page, 'Candlesticks');
   const hourlyPath = await page.getByTestId('candlestick:positive').getAttribute('d');
   await page.getByRole('tab', { name: 'D1' }).click();
 
-  await expect(page.getByRole('img', { name: 'EUR/USD chart, D1, Candlesticks' })).toBeVisible();
+  await expect(page.getByRole('slider', { name: 'EUR/USD chart, D1, Candlesticks' })).toBeVisible();
   await expect(page.getByTestId('candlestick:positive')).not.toHaveAttribute('d', hourlyPath);
   await expect(page.getByTestId('timeLabel').filter({ hasText: ':' })).toHaveCount(0);
 });
@@ -31,7 +36,7 @@ test('rates on the Dashboard move', async ({ page }) => {
 
 test('the line ends at the price tag', async ({ page }) => {
   await openApp(page, '/chart/EURUSD');
-  await page.getByRole('tab', { name: 'Line' }).click();
+  await selectStyle(page, 'Line');
   const line = page.getByTestId('line').locator('path[fill="none"]').first();
 
   const measureDistance = () =>

@@ -41,5 +41,5 @@ test('a past release on the Event screen opens the chart at its marker', async (
   await page.getByTestId('reactionRow').nth(5).click();
   await page.getByRole('button', { name: /Events: [2-9]/ }).click();
 
-  await expect(page.getByTestId('eventRow').filter({ hasText: 'Non-Farm' })).toBeVisible();
+  await expect(page.getByTestId('releaseRow').filter({ hasText: 'Non-Farm' })).toBeVisible();
 });

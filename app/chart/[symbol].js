@@ -44,9 +44,8 @@ export default function ChartScreen() {
       {/* On iOS a swipe from anywhere would go back instead of panning the chart. */}
       <Stack.Screen options={{ fullScreenGestureEnabled: false }} />
       <InstrumentChart
-        key={instrument.symbol}
         instrument={instrument}
-        moment={Date.parse(at) || null}
+        focusTime={Date.parse(at) || null}
         linkedFrame={Object.hasOwn(FRAME_DURATIONS, frame) ? frame : undefined}
       />
     </>

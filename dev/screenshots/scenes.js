@@ -6,6 +6,7 @@
  */
 const { ACCOUNT_SCENE_GROUPS } = require('./accountScenes');
 const { fill, press, pressNamed, scrollToEnd } = require('./actions');
+const { CHART_GROUP } = require('./chartScenes');
 const {
   createFundedClient,
   createGuest,
@@ -31,9 +32,6 @@ const GUEST_SCENES = {
   markets: ['/markets'],
   'markets-metals': [null, press('markets.groups.metal', 'tab')],
   'markets-no-match': [null, fill('markets.search', NO_MATCH, 'searchbox')],
-  'chart-line': ['/chart/EURUSD', press('chart.styles.line', 'tab')],
-  'chart-bars': [null, press('chart.styles.bar', 'tab')],
-  'chart-candlesticks': [null, press('chart.styles.candlestick', 'tab')],
   'chart-unknown': ['/chart/ABCDEF'],
   calendar: ['/calendar', press('calendar.previousWeek')],
   'calendar-today': [null, press('calendar.today')],
@@ -167,6 +165,7 @@ const SCENE_GROUPS = [
   { name: 'guest', createUser: createGuest, scenes: GUEST_SCENES },
   { name: 'new', createUser: createNewClient, scenes: NEW_CLIENT_SCENES },
   { name: 'funded', createUser: createFundedClient, scenes: FUNDED_CLIENT_SCENES },
+  CHART_GROUP,
   TRANSACTION_GROUP,
   ...ACCOUNT_SCENE_GROUPS,
   { name: 'release', createUser: createGuestBeforeRelease, scenes: RELEASE_SCENES },

@@ -26,6 +26,9 @@ const dark = {
   positiveContainer: '#10302a',
   negative: '#f6606a',
   negativeContainer: '#35202a',
+  seriesBlue: '#5aa9ff',
+  seriesPurple: '#c58af9',
+  seriesOrange: '#ff9f43',
 };
 
 const light = {
@@ -44,6 +47,9 @@ const light = {
   positiveContainer: '#deede5',
   negative: '#c22836',
   negativeContainer: '#fae6e6',
+  seriesBlue: '#1560bd',
+  seriesPurple: '#7b3fc4',
+  seriesOrange: '#a34e00',
 };
 
 module.exports = { dark, light };

@@ -1,82 +1,76 @@
 import { memo } from 'react';
 import { View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
 
 import { useTheme } from '../../hooks/common/useTheme';
 import { formatDate } from '../../i18n/dates';
-import { listPriceTicks, listTimeTicks } from '../../utils/chart/chartTicks';
+import { listGridPrices, listTimeTicks } from '../../utils/chart/chartTicks';
 import { formatPrice } from '../../utils/market/prices';
-import { Text } from '../common/Text';
+import { Anchor } from './Anchor';
+import { ChartText } from './ChartText';
 
 export const PRICE_AXIS_WIDTH = 66;
 export const TIME_AXIS_HEIGHT = 24;
-const LABEL_HEIGHT = 15;
+const LABEL_HEIGHT = 16;
 const TAG_CLEARANCE = 17;
 const TIME_LABEL_WIDTH = 64;
 
-const AxisLabel = memo(function AxisLabel({ text, numeric }) {
+function useGridStyle() {
+  return { backgroundColor: useTheme().colors.border, opacity: 0.55 };
+}
+
+const PriceTick = memo(function PriceTick({ price, text, width }) {
+  const style = { top: -LABEL_HEIGHT / 2, height: LABEL_HEIGHT, flexDirection: 'row' };
   return (
-    <Text
-      numeric={numeric}
-      variant="micro"
-      weight="regular"
-      tone="textSecondary"
-      align="center"
-      allowFontScaling={false}
-    >
-      {text}
-    </Text>
+    <Anchor testID="priceTick" price={price} style={{ ...style, alignItems: 'center' }}>
+      <View cssInterop={false} style={{ ...useGridStyle(), width, height: 1 }} />
+      <ChartText numeric align="center" style={{ width: PRICE_AXIS_WIDTH }}>
+        {text}
+      </ChartText>
+    </Anchor>
   );
 });
 
-/** The grid and the labels of both axes. A label gives way to the tag of any of `taggedPrices`. */
-export function Axes({ geometry, instrument, frame, taggedPrices }) {
-  const { colors } = useTheme();
-  const { width, height } = geometry;
-  const priceTicks = listPriceTicks(geometry, instrument.digits).filter(
-    ({ y }) => y > LABEL_HEIGHT / 2 && y < height - LABEL_HEIGHT / 2,
+const TimeTick = memo(function TimeTick({ offset, text, height }) {
+  const style = { left: -TIME_LABEL_WIDTH / 2, width: TIME_LABEL_WIDTH, gap: 4 };
+  return (
+    <Anchor testID="timeLabel" offset={offset} style={{ ...style, alignItems: 'center' }}>
+      <View cssInterop={false} style={{ ...useGridStyle(), width: 1, height }} />
+      <ChartText>{text}</ChartText>
+    </Anchor>
   );
-  const timeTicks = listTimeTicks(geometry, frame).filter(
-    ({ x }) => x > TIME_LABEL_WIDTH / 3 && x < width,
-  );
-  const isUncovered = ({ y }) =>
-    taggedPrices.every((price) => Math.abs(geometry.getY(price) - y) > TAG_CLEARANCE);
-  const gridPath = [
-    ...priceTicks.map(({ y }) => `M0 ${y}h${width}`),
-    ...timeTicks.map(({ x }) => `M${x} 0v${height}`),
-  ].join('');
+});
+
+/**
+ * The grid and the labels of both axes; the time axis is below `height`. A label gives way to the
+ * tag of any of `taggedPrices`.
+ */
+export function Axes({ geometry, instrument, frame, taggedPrices, height = geometry.height }) {
+  const { width, getY } = geometry;
+  const isCovered = (price) =>
+    taggedPrices.some((tagged) => Math.abs(getY(tagged) - getY(price)) <= TAG_CLEARANCE);
 
   return (
-    <View className="absolute inset-0">
-      <Svg width={width} height={height}>
-        <Path d={gridPath} stroke={colors.border} strokeOpacity={0.6} />
-      </Svg>
-      {priceTicks.filter(isUncovered).map(({ price, y }) => (
-        <View
+    <View cssInterop={false} aria-hidden style={{ position: 'absolute', left: 0, top: 0 }}>
+      <View
+        cssInterop={false}
+        style={{ width, height: height + TIME_AXIS_HEIGHT, overflow: 'hidden' }}
+      >
+        {listTimeTicks(geometry, frame).map(({ date, style, offset }) => (
+          <TimeTick
+            key={date.getTime()}
+            offset={offset}
+            text={formatDate(date, style)}
+            height={height}
+          />
+        ))}
+      </View>
+      {listGridPrices(geometry, instrument.digits).map((price) => (
+        <PriceTick
           key={price}
-          style={{
-            position: 'absolute',
-            left: width,
-            top: y - LABEL_HEIGHT / 2,
-            width: PRICE_AXIS_WIDTH,
-          }}
-        >
-          <AxisLabel numeric text={formatPrice(price, instrument)} />
-        </View>
-      ))}
-      {timeTicks.map(({ date, style, x }) => (
-        <View
-          key={date.getTime()}
-          testID="timeLabel"
-          style={{
-            position: 'absolute',
-            left: x - TIME_LABEL_WIDTH / 2,
-            top: height + 4,
-            width: TIME_LABEL_WIDTH,
-          }}
-        >
-          <AxisLabel text={formatDate(date, style)} />
-        </View>
+          price={price}
+          text={isCovered(price) ? '' : formatPrice(price, instrument)}
+          width={width}
+        />
       ))}
     </View>
   );

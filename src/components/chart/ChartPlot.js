@@ -1,118 +1,219 @@
 import ChevronsRight from 'lucide-react-native/icons/chevrons-right';
-import { useEffect } from 'react';
+import { memo, useEffect, useImperativeHandle, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
+import { scheduleOnUI } from 'react-native-worklets';
 
+import { CameraContext, useCamera } from '../../hooks/chart/useCamera';
 import { useChartGestures } from '../../hooks/chart/useChartGestures';
+import { useChartView } from '../../hooks/chart/useChartView';
+import { useIndicators } from '../../hooks/chart/useIndicators';
+import { useChartStore } from '../../stores/chartStore';
+import { findCandleIndex } from '../../utils/chart/candleSeries';
 import { createGeometry } from '../../utils/chart/chartGeometry';
+import { OVERSCAN_RATIO, REDRAW_DISTANCE_RATIO } from '../../utils/chart/chartViewport';
+import { createInitialPoints, findDrawing, getDrawingPrice } from '../../utils/chart/drawings';
+import { getCandleEnd } from '../../utils/chart/timeScale';
+import { clamp } from '../../utils/common/clamp';
 import { IconButton } from '../common/IconButton';
 import { Axes, PRICE_AXIS_WIDTH, TIME_AXIS_HEIGHT } from './Axes';
 import { BidLine } from './BidLine';
 import { CandleSeries } from './CandleSeries';
 import { Crosshair } from './Crosshair';
+import { DrawingHandles } from './DrawingHandles';
+import { DrawingLabels, DrawingPaths } from './Drawings';
+import { FocusCallout } from './FocusCallout';
+import { OverlayPaths, Pane } from './Indicators';
+import { Canvas, Layer } from './Layer';
+import { getLegendHeight, Legend } from './Legend';
+import { Levels } from './Levels';
 import { LineSeries } from './LineSeries';
 import { Markers } from './Markers';
-import { MomentLine } from './MomentLine';
-import { OhlcReadout, READOUT_HEIGHT } from './OhlcReadout';
-import { PriceLine } from './PriceLine';
+import { PlotSurface } from './PlotSurface';
+import { PriceScale } from './PriceScale';
 
-/** Older history is requested when fewer candles than this remain left of the plot. */
-const PREFETCH_CANDLE_COUNT = 100;
+const PANE_HEIGHT_RATIO = 0.17;
+const LEGEND_MARGIN = 16;
 
-/** Draws a non-empty `series` in `size`. With a `moment` the series ends in the past. */
+const LatestButton = memo(function LatestButton({ left, top, controls, onLeaveFocus }) {
+  const { t } = useTranslation();
+  return (
+    <View style={{ position: 'absolute', left, top }}>
+      <IconButton
+        icon={ChevronsRight}
+        label={t('chart.showLatest')}
+        onPress={onLeaveFocus ?? (() => scheduleOnUI(controls.showLatest))}
+        className="border border-border"
+      />
+    </View>
+  );
+});
+
+/**
+ * Draws a non-empty `series` in `size`, counting candles from the one at `originTime`. `editor` is
+ * the result of useDrawings. `ref` gets `getCursorPrice()` and `addDrawing(kind)`.
+ */
 export function ChartPlot({
+  ref,
   instrument,
   frame,
-  style,
   series,
+  history,
+  isComplete,
+  originTime,
   size,
   levels,
-  moment,
-  hasMarkers,
+  editor,
+  focusTime,
   onSelectCluster,
   onNearOldest,
-  onLeaveMoment,
+  onLeaveFocus,
 }) {
-  const { t } = useTranslation();
+  const { style, hasMarkers, hasAskLine } = useChartStore();
+  const [crosshair, setCrosshair] = useState(null);
+  const [priceScale, setPriceScale] = useState(1);
+  const [draft, setDraft] = useState(null);
+  const originIndex = findCandleIndex(series, originTime);
+  const { overlays, panes, lookbackCount } = useIndicators({ history, originIndex, isComplete });
+
   const width = size.width - PRICE_AXIS_WIDTH;
-  const height = size.height - READOUT_HEIGHT - TIME_AXIS_HEIGHT;
-  const { viewport, crosshair, gesture, showLatest } = useChartGestures({
+  const totalHeight = size.height - TIME_AXIS_HEIGHT;
+  const paneHeight = Math.round(totalHeight * PANE_HEIGHT_RATIO);
+  const height = totalHeight - panes.length * paneHeight;
+  const legendHeight = getLegendHeight(overlays);
+  const { view, drawnView, controls, isAtLatest } = useChartView({
     series,
+    originIndex,
+    focusTime,
     width,
-    initialTime: moment,
   });
   const geometry = createGeometry({
     series,
-    viewport,
+    frame,
+    viewport: { ...drawnView, anchorTime: originTime },
     width,
     height,
     pipSize: Number(instrument.pipSize),
+    overscan: Math.round(width * OVERSCAN_RATIO),
+    // In motion the range also fits the candles that arrive before the next redraw.
+    fitMargin: drawnView.isMoving ? width * REDRAW_DISTANCE_RATIO : 0,
+    topPadding: legendHeight + LEGEND_MARGIN,
+    priceScale,
   });
-  const readoutCandle = crosshair ? geometry.getCandleAt(crosshair.x) : geometry.candles.at(-1);
-  const { o, h, l, c } = readoutCandle;
-  const lastCandle = series.getCandle(series.length - 1);
-  const layerProps = { geometry, instrument };
+  const camera = useCamera(geometry, view, priceScale === 1);
 
+  const drawings = editor.drawings.map((drawing) => (drawing.id === draft?.id ? draft : drawing));
+  const candle = geometry.getCandleAt(crosshair ? clamp(crosshair.x, 0, width) : width);
+  const lastCandle = series.getCandle(series.length - 1);
+  const crosshairPrice = crosshair && geometry.getPrice(clamp(crosshair.y, 1, height - 1));
+  const layerProps = { geometry, instrument };
+  const taggedPrices = [
+    ...levels.map(({ price }) => price),
+    ...drawings.filter(({ kind }) => kind === 'horizontal').map(({ points }) => points[0].price),
+    // The bid's tag has a second line.
+    ...(focusTime ? [] : [lastCandle.c, geometry.getPrice(geometry.getY(lastCandle.c) + 12)]),
+  ];
+
+  function selectDrawing(id) {
+    setCrosshair(null);
+    if (id || editor.isEditing) editor.select(id);
+  }
+
+  const gesture = useChartGestures({
+    controls,
+    onCrosshairChange: setCrosshair,
+    onTap: (position) => selectDrawing(findDrawing(drawings, position, geometry)?.id ?? null),
+  });
+
+  useImperativeHandle(ref, () => ({
+    getCursorPrice: () =>
+      crosshairPrice ?? (editor.selected && getDrawingPrice(editor.selected, geometry)),
+    addDrawing(kind) {
+      editor.add(kind, createInitialPoints(kind, geometry, crosshairPrice));
+      setCrosshair(null);
+    },
+  }));
+
+  const needsHistory = geometry.firstIndex < lookbackCount;
   useEffect(() => {
-    if (geometry.firstIndex < PREFETCH_CANDLE_COUNT) onNearOldest();
-  }, [geometry.firstIndex, onNearOldest]);
+    if (needsHistory) onNearOldest();
+  }, [needsHistory, onNearOldest]);
 
   return (
-    <View className="absolute inset-0">
-      <OhlcReadout o={o} h={h} l={l} c={c} instrument={instrument} />
-      <View className="flex-1">
-        <Axes
-          {...layerProps}
-          frame={frame}
-          taggedPrices={moment ? levels : [...levels, lastCandle.c]}
-        />
-        {Boolean(moment) && <MomentLine moment={moment} frame={frame} geometry={geometry} />}
-        <View className="overflow-hidden" style={{ width, height }}>
-          {style === 'line' ? (
-            <LineSeries geometry={geometry} />
-          ) : (
-            <CandleSeries geometry={geometry} style={style} />
-          )}
-        </View>
-        {[...new Set(levels)].map((price) => (
-          <PriceLine
-            key={price}
-            {...layerProps}
-            testID="alertLevel"
-            price={price}
-            tone="accentText"
-          />
-        ))}
-        {!moment && <BidLine {...layerProps} openPrice={lastCandle.o} />}
-        {crosshair && (
-          <Crosshair {...layerProps} candle={readoutCandle} y={crosshair.y} frame={frame} />
-        )}
-        <GestureDetector gesture={gesture}>
-          <View
-            accessible
-            role="img"
-            aria-label={t('chart.label', {
-              symbol: instrument.symbol,
-              frame,
-              style: t(`chart.styles.${style}`),
-            })}
-            collapsable={false}
-            className="absolute inset-0"
-          />
-        </GestureDetector>
-        {hasMarkers && <Markers {...layerProps} frame={frame} onSelectCluster={onSelectCluster} />}
-        {(Boolean(moment) || viewport.anchorTime !== null) && (
-          <View style={{ position: 'absolute', left: width - 52, top: height - 96 }}>
-            <IconButton
-              icon={ChevronsRight}
-              label={t('chart.showLatest')}
-              onPress={moment ? onLeaveMoment : showLatest}
-              className="border border-border"
+    <CameraContext value={camera}>
+      <GestureDetector gesture={gesture}>
+        <View cssInterop={false} collapsable={false} style={StyleSheet.absoluteFill}>
+          <Axes {...layerProps} frame={frame} height={totalHeight} taggedPrices={taggedPrices} />
+          <Layer followsPrice geometry={geometry}>
+            {style === 'line' && <LineSeries geometry={geometry} />}
+            <Canvas geometry={geometry}>
+              {style !== 'line' && <CandleSeries geometry={geometry} style={style} />}
+              <OverlayPaths overlays={overlays} geometry={geometry} />
+              <DrawingPaths drawings={drawings} geometry={geometry} />
+            </Canvas>
+          </Layer>
+          {panes.map((indicator, paneIndex) => (
+            <Pane
+              key={indicator.id}
+              {...layerProps}
+              indicator={indicator}
+              top={height + paneIndex * paneHeight}
+              height={paneHeight}
+              index={candle.index}
             />
-          </View>
-        )}
-      </View>
-    </View>
+          ))}
+          <PlotSurface
+            {...layerProps}
+            candle={candle}
+            style={style}
+            controls={controls}
+            onCrosshairChange={setCrosshair}
+          />
+          <PriceScale left={width} height={height} setScale={setPriceScale} />
+          <DrawingLabels {...layerProps} drawings={drawings} />
+          <Levels {...layerProps} levels={levels} />
+          {focusTime ? (
+            <FocusCallout {...layerProps} time={focusTime} top={legendHeight} />
+          ) : (
+            <BidLine
+              {...layerProps}
+              openPrice={lastCandle.o}
+              candleEnd={getCandleEnd(lastCandle.time, frame)}
+              hasAskLine={hasAskLine}
+            />
+          )}
+          {crosshair && (
+            <Crosshair
+              {...layerProps}
+              candle={candle}
+              price={crosshairPrice}
+              height={totalHeight}
+            />
+          )}
+          <Legend candle={candle} overlays={overlays} series={series} instrument={instrument} />
+        </View>
+      </GestureDetector>
+      {hasMarkers && (
+        <Markers {...layerProps} hasUpcoming={!focusTime} onSelectCluster={onSelectCluster} />
+      )}
+      {editor.selected && (
+        <DrawingHandles
+          {...layerProps}
+          drawing={editor.selected}
+          draft={draft}
+          onDraft={setDraft}
+          onSave={editor.update}
+        />
+      )}
+      {(Boolean(focusTime) || !isAtLatest) && (
+        <LatestButton
+          left={width - 52}
+          top={height - 96}
+          controls={controls}
+          onLeaveFocus={focusTime ? onLeaveFocus : undefined}
+        />
+      )}
+    </CameraContext>
   );
 }

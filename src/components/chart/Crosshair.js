@@ -1,48 +1,53 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
 
 import { useTheme } from '../../hooks/common/useTheme';
 import { formatCandleTime } from '../../i18n/candleTimes';
-import { clamp } from '../../utils/common/clamp';
-import { Text } from '../common/Text';
+import { Anchor } from './Anchor';
+import { ChartText } from './ChartText';
 import { PriceLine } from './PriceLine';
 
 const TIME_TAG_WIDTH = 132;
 
-/** Lines through `candle` and through the price at `y`, each tagged on its axis. */
-export function Crosshair({ candle, y, geometry, instrument, frame }) {
+export const TimeLine = memo(function TimeLine({ offset, height, tone }) {
   const { colors } = useTheme();
-  const { width, height } = geometry;
+  return (
+    <Anchor offset={offset} style={{ left: -1 }}>
+      <Svg width={2} height={height}>
+        <Line x1={1} x2={1} y1={0} y2={height} stroke={colors[tone]} strokeDasharray="4 4" />
+      </Svg>
+    </Anchor>
+  );
+});
+
+/** Lines through `candle` and through `price`, each tagged on its axis. */
+export function Crosshair({ candle, price, height, geometry, instrument }) {
+  const { width, frame } = geometry;
   return (
     <>
-      <Svg width={2} height={height} style={{ position: 'absolute', left: candle.x - 1, top: 0 }}>
-        <Line x1={1} x2={1} y1={0} y2={height} stroke={colors.text} strokeDasharray="4 4" />
-      </Svg>
+      <TimeLine offset={candle.offset} height={height} tone="text" />
       <PriceLine
-        price={geometry.getPrice(clamp(y, 1, height - 1))}
+        filled
+        testID="crosshairPrice"
+        price={price}
         geometry={geometry}
         instrument={instrument}
         tone="text"
       />
-      <View
+      <Anchor
         testID="crosshairTime"
-        className="absolute h-5 justify-center rounded-md bg-text"
-        style={{
-          left: clamp(candle.x - TIME_TAG_WIDTH / 2, 2, width - TIME_TAG_WIDTH),
-          top: height + 2,
-          width: TIME_TAG_WIDTH,
-        }}
+        offset={candle.offset}
+        minX={TIME_TAG_WIDTH / 2}
+        maxX={width - TIME_TAG_WIDTH / 2}
+        style={{ left: -TIME_TAG_WIDTH / 2, top: height + 2, width: TIME_TAG_WIDTH }}
       >
-        <Text
-          variant="micro"
-          weight="bold"
-          tone="background"
-          align="center"
-          allowFontScaling={false}
-        >
-          {formatCandleTime(candle.time, frame)}
-        </Text>
-      </View>
+        <View className="h-5 justify-center rounded-md bg-text">
+          <ChartText weight="bold" tone="background" align="center">
+            {formatCandleTime(candle.time, frame)}
+          </ChartText>
+        </View>
+      </Anchor>
     </>
   );
 }

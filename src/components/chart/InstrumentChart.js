@@ -1,99 +1,145 @@
 import { router } from 'expo-router';
-import BellPlus from 'lucide-react-native/icons/bell-plus';
 import Maximize2 from 'lucide-react-native/icons/maximize-2';
-import { useState } from 'react';
+import Minimize2 from 'lucide-react-native/icons/minimize-2';
+import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useAlertLevels } from '../../hooks/alerts/useAlerts';
+import { useChartLevels } from '../../hooks/chart/useChartLevels';
+import { useDrawings } from '../../hooks/chart/useDrawings';
 import { useLandscape } from '../../hooks/chart/useLandscape';
 import { useQuoteSubscription } from '../../hooks/market/useQuotes';
+import { useFollowedSymbols } from '../../hooks/releases/useReleases';
 import { useChartStore } from '../../stores/chartStore';
+import { compactSymbol } from '../../utils/market/symbols';
 import { PriceAlertSheet } from '../alerts/PriceAlertSheet';
-import { Button } from '../common/Button';
 import { IconButton } from '../common/IconButton';
 import { Screen } from '../common/Screen';
-import { InstrumentIcon } from '../market/InstrumentIcon';
+import { InstrumentSheet } from '../market/InstrumentSheet';
 import { PortfolioStar } from '../portfolios/PortfolioStar';
-import { FrameControl, MarkerToggle, StyleControl } from './ChartControls';
-import { ChartSummary } from './ChartSummary';
+import { ChartHeader } from './ChartHeader';
+import { ChartStyleSheet } from './ChartStyleSheet';
+import { ChartToolbar, FrameTabs } from './ChartToolbar';
+import { DrawingSheet } from './DrawingSheet';
 import { FullScreenChart } from './FullScreenChart';
+import { IndicatorSheet } from './IndicatorSheet';
+import { PairPanel } from './PairPanel';
 import { PriceChart } from './PriceChart';
+import { NextReleaseStrip, PastReleaseStrip } from './ReleaseStrip';
+
+function PairSheet({ symbol, onClose }) {
+  const { t } = useTranslation();
+  return (
+    <InstrumentSheet
+      visible
+      title={t('chart.changePair')}
+      firstSymbols={useFollowedSymbols()}
+      selectedValues={[symbol]}
+      onSelect={(value) => router.setParams({ symbol: compactSymbol(value) })}
+      onClose={onClose}
+    />
+  );
+}
 
 /** The Chart screen of a known instrument. A link's `linkedFrame` applies until another is chosen. */
-export function InstrumentChart({ instrument, moment, linkedFrame }) {
+export function InstrumentChart({ instrument, focusTime, linkedFrame }) {
   const { t } = useTranslation();
   const { symbol } = instrument;
-  const { frame: savedFrame, style, hasMarkers } = useChartStore();
+  const savedFrame = useChartStore((state) => state.frame);
   const frame = linkedFrame ?? savedFrame;
-  const levels = useAlertLevels(symbol);
+  const levels = useChartLevels(instrument, focusTime);
+  const editor = useDrawings(symbol);
+  const plotRef = useRef(null);
   const [isFullScreen, setIsFullScreen] = useLandscape();
-  const [isAlertSheetOpen, setIsAlertSheetOpen] = useState(false);
+  const [sheet, setSheet] = useState(null);
+  const closeSheet = useCallback(() => setSheet(null), []);
   useQuoteSubscription([symbol]);
+
+  function openSheet(name) {
+    const plot = plotRef.current;
+    setSheet({ name, hasPlot: Boolean(plot), cursorPrice: plot?.getCursorPrice() });
+  }
 
   function selectFrame(selectedFrame) {
     useChartStore.setState({ frame: selectedFrame });
     if (linkedFrame) router.setParams({ frame: undefined });
   }
 
-  const frameControl = <FrameControl value={frame} onChange={selectFrame} />;
-  const chart = (
-    <PriceChart
-      key={`${frame} ${moment}`}
+  const header = (
+    <ChartHeader
       instrument={instrument}
-      frame={frame}
-      style={style}
-      hasMarkers={hasMarkers}
-      levels={levels}
-      moment={moment}
-      onLeaveMoment={() => router.setParams({ at: undefined })}
+      focusTime={focusTime}
+      onChangePair={() => openSheet('pair')}
     />
   );
-
-  if (isFullScreen) {
-    return (
-      <FullScreenChart
-        instrument={instrument}
-        frameControl={frameControl}
-        onExit={() => setIsFullScreen(false)}
-      >
-        {chart}
-      </FullScreenChart>
-    );
-  }
-
-  const actions = (
-    <>
-      <PortfolioStar symbol={symbol} plain={false} />
-      <IconButton
-        icon={Maximize2}
-        label={t('chart.fullScreen')}
-        onPress={() => setIsFullScreen(true)}
-      />
-    </>
+  const strip = focusTime ? (
+    <PastReleaseStrip symbol={symbol} time={focusTime} />
+  ) : (
+    <NextReleaseStrip symbol={symbol} />
   );
-  return (
-    <Screen title={symbol} leading={<InstrumentIcon symbol={symbol} size={32} />} actions={actions}>
-      <ChartSummary instrument={instrument} />
-      {chart}
-      <View className="gap-2.5 px-4 pb-3 pt-1">
-        {frameControl}
-        <View className="flex-row gap-2.5">
-          <StyleControl className="min-w-[140px] flex-1" />
-          <MarkerToggle />
-          <Button
-            icon={BellPlus}
-            label={t('chart.alert')}
-            onPress={() => setIsAlertSheetOpen(true)}
-            className="flex-1"
-          />
-        </View>
+  const chart = (
+    <PriceChart
+      key={`${symbol} ${frame} ${focusTime}`}
+      ref={plotRef}
+      instrument={instrument}
+      frame={frame}
+      levels={levels}
+      editor={editor}
+      focusTime={focusTime}
+      onLeaveFocus={() => router.setParams({ at: undefined })}
+    />
+  );
+  const frames = (
+    <View className="flex-row">
+      <View className="flex-1">
+        <FrameTabs value={frame} onChange={selectFrame} />
       </View>
+      <IconButton
+        plain
+        icon={isFullScreen ? Minimize2 : Maximize2}
+        size={17}
+        tone="textSecondary"
+        label={isFullScreen ? t('chart.exitFullScreen') : t('chart.fullScreen')}
+        onPress={() => setIsFullScreen(!isFullScreen)}
+      />
+    </View>
+  );
+  const toolbar = <ChartToolbar editor={editor} onOpen={openSheet} />;
+
+  return (
+    <>
+      {isFullScreen ? (
+        <FullScreenChart header={header} strip={strip} frames={frames} toolbar={toolbar}>
+          {chart}
+        </FullScreenChart>
+      ) : (
+        <Screen heading={header} actions={<PortfolioStar symbol={symbol} plain={false} />}>
+          <View className="-mt-1.5 px-4">{strip}</View>
+          {chart}
+          <View className="gap-0.5 px-3 pb-2">
+            {frames}
+            {toolbar}
+          </View>
+        </Screen>
+      )}
+      {sheet?.name === 'pair' && <PairSheet symbol={symbol} onClose={closeSheet} />}
+      {sheet?.name === 'style' && <ChartStyleSheet onClose={closeSheet} />}
+      {sheet?.name === 'indicators' && <IndicatorSheet onClose={closeSheet} />}
+      {sheet?.name === 'panel' && <PairPanel symbol={symbol} onClose={closeSheet} />}
+      {sheet?.name === 'drawings' && (
+        <DrawingSheet
+          editor={editor}
+          instrument={instrument}
+          onAdd={sheet.hasPlot ? (kind) => plotRef.current?.addDrawing(kind) : undefined}
+          onClose={closeSheet}
+        />
+      )}
       <PriceAlertSheet
         instrument={instrument}
-        visible={isAlertSheetOpen}
-        onClose={() => setIsAlertSheetOpen(false)}
+        initialPrice={sheet?.cursorPrice}
+        visible={sheet?.name === 'alert'}
+        onClose={closeSheet}
       />
-    </Screen>
+    </>
   );
 }

@@ -4,53 +4,57 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useClusterItems } from '../../hooks/chart/useChartMarkers';
-import { formatDate } from '../../i18n/dates';
-import { EventRow } from '../calendar/EventRow';
+import { useReactions } from '../../hooks/releases/useReactions';
+import { formatSigned, isolateLeftToRight } from '../../i18n/numbers';
+import { getChangeTone } from '../../utils/market/prices';
+import { groupReleases } from '../../utils/releases/grouping';
 import { QueryBoundary } from '../common/QueryBoundary';
+import { SectionHeader } from '../common/SectionHeader';
 import { Sheet } from '../common/Sheet';
 import { ListSkeleton } from '../common/Skeleton';
 import { Text } from '../common/Text';
-import { ArticleLink } from '../news/ArticleLink';
+import { HeadlineRow, ReleaseRow } from './ChartRows';
 
-function HeadlineRow({ article }) {
+/** Each move takes a request, so only the leading releases have one. */
+const MEASURED_RELEASE_COUNT = 3;
+const PREFERRED_WINDOW_MINUTES = [15, 5];
+
+function ReleaseMove({ event, symbol }) {
+  const { t } = useTranslation();
+  const { data } = useReactions(event, symbol);
+  const movePips = data?.items.find(({ eventId }) => eventId === event.id)?.movePips;
+  const minutes = PREFERRED_WINDOW_MINUTES.find((value) => Number.isFinite(movePips?.[value]));
+  if (!minutes) return null;
   return (
-    <ArticleLink article={article} className="min-h-11 flex-row gap-2 py-3">
-      <Text numeric variant="label" weight="semibold" className="w-[50px]">
-        {formatDate(article.publishedAt, 'time')}
+    <View className="flex-row items-center justify-between gap-3">
+      <Text variant="secondary" tone="textSecondary" className="shrink">
+        {t('chart.moveAfter', { symbol: isolateLeftToRight(symbol), minutes })}
       </Text>
-      <View className="flex-1">
-        <Text variant="label" numberOfLines={3}>
-          {article.headline}
-        </Text>
-        <Text variant="caption" tone="textSecondary">
-          {article.source}
-        </Text>
-      </View>
-    </ArticleLink>
+      <Text variant="section" weight="bold" tone={getChangeTone(movePips[minutes])}>
+        {t('releases.pips', { pips: isolateLeftToRight(formatSigned(movePips[minutes], 1)) })}
+      </Text>
+    </View>
   );
 }
 
-/** Events and headlines in the order in which they happened, under their dates. */
-function Timeline({ events, articles, isTruncated }) {
+/** The releases, most volatile first, and then the headlines. */
+function ClusterItems({ symbol, events, articles, isTruncated }) {
   const { t } = useTranslation();
-  const entries = [
-    ...events.map((event) => ({ id: event.id, time: event.time, event })),
-    ...articles.map((article) => ({ id: article.id, time: article.publishedAt, article })),
-  ]
-    .map((entry) => ({ ...entry, date: formatDate(entry.time, 'full') }))
-    .sort((first, second) => Date.parse(first.time) - Date.parse(second.time));
-
+  const releases = groupReleases(events).sort(
+    (first, second) => second.lead.impact - first.lead.impact,
+  );
   return (
     <View>
-      {entries.map(({ id, date, event, article }, index) => (
-        <View key={id} className="border-b border-border">
-          {date !== entries[index - 1]?.date && (
-            <Text variant="caption" weight="semibold" tone="textSecondary" className="pt-2">
-              {date}
-            </Text>
-          )}
-          {event ? <EventRow event={event} /> : <HeadlineRow article={article} />}
-        </View>
+      {releases.map((release, index) => (
+        <ReleaseRow key={release.key} release={release}>
+          {index < MEASURED_RELEASE_COUNT && <ReleaseMove event={release.lead} symbol={symbol} />}
+        </ReleaseRow>
+      ))}
+      {releases.length > 0 && articles.length > 0 && (
+        <SectionHeader title={t('chart.panel.headlines')} className="mt-2" />
+      )}
+      {articles.map((article) => (
+        <HeadlineRow key={article.id} article={article} />
       ))}
       {isTruncated && (
         <Text variant="caption" tone="textSecondary" className="pt-3">
@@ -74,7 +78,7 @@ export function MarkerSheet({ symbol, frame, cluster, onClose }) {
         errorTitle={t('markers.loadError')}
         skeleton={<ListSkeleton rowCount={2} />}
       >
-        {(items) => <Timeline {...items} />}
+        {(items) => <ClusterItems symbol={symbol} {...items} />}
       </QueryBoundary>
     </Sheet>
   );

@@ -1,70 +1,88 @@
+import { router } from 'expo-router';
 import Newspaper from 'lucide-react-native/icons/newspaper';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useMarkerClusters } from '../../hooks/chart/useChartMarkers';
+import { usePairReleases } from '../../hooks/chart/useChartReleases';
 import { formatCandleTime } from '../../i18n/candleTimes';
-import { MARKER_SPACING } from '../../utils/chart/chartMarkers';
+import { formatDate } from '../../i18n/dates';
+import { MARKER_SPACING, placeUpcomingReleases } from '../../utils/chart/chartMarkers';
 import { HIGH_IMPACT } from '../../utils/releases/releases';
 import { Flag } from '../common/Flag';
 import { Icon } from '../common/Icon';
-import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
+import { Anchor } from './Anchor';
 
-const MAX_BADGE_COUNT = 99;
-
-/** The flag of the most volatile event, ringed if that is high, or a newspaper for headlines. */
-const MarkerIcon = memo(function MarkerIcon({ country, impact, count }) {
-  const ringClassName = impact === HIGH_IMPACT ? 'border-negative' : 'border-border';
+function MarkerButton({ offset, children, ...props }) {
   return (
-    <View
-      className={`h-7 w-7 items-center justify-center rounded-full border-[1.5px] bg-card ${ringClassName}`}
+    <Anchor offset={offset} pointerEvents="auto" style={{ left: -MARKER_SPACING / 2 }}>
+      <Touchable className="h-11 w-11 items-center justify-center pt-2" {...props}>
+        {children}
+      </Touchable>
+    </Anchor>
+  );
+}
+
+/** The flag of the most volatile event, large if that is high, or a quiet mark for headlines. */
+const PastMarker = memo(function PastMarker({ frame, offset, onSelect, ...cluster }) {
+  const { t } = useTranslation();
+  const { time, country, impact, eventCount, headlineCount } = cluster;
+  const counts = { eventCount, headlineCount };
+  return (
+    <MarkerButton
+      testID="marker"
+      offset={offset}
+      label={t('markers.label', { time: formatCandleTime(time, frame), ...counts })}
+      onPress={() => onSelect(cluster)}
     >
       {country ? (
-        <Flag country={country} size={21} />
+        <Flag country={country} size={impact === HIGH_IMPACT ? 20 : 14} />
       ) : (
-        <Icon icon={Newspaper} size={14} tone="textSecondary" />
+        <Icon icon={Newspaper} size={12} tone="textSecondary" />
       )}
-      {count > 1 && (
-        <View className="absolute -top-2.5 min-w-4 translate-x-3 items-center rounded-full bg-accent px-1">
-          <Text
-            numeric
-            variant="micro"
-            weight="bold"
-            tone="onAccent"
-            numberOfLines={1}
-            allowFontScaling={false}
-          >
-            {Math.min(count, MAX_BADGE_COUNT)}
-          </Text>
-        </View>
-      )}
-    </View>
+    </MarkerButton>
   );
 });
 
-/** Events and headlines along the bottom of the plot. */
-export function Markers({ instrument, frame, geometry, onSelectCluster }) {
-  const { t } = useTranslation();
-  const clusters = useMarkerClusters({ symbol: instrument.symbol, frame, geometry });
-  return clusters.map((cluster) => {
-    const { time, x, country, impact, eventCount, headlineCount } = cluster;
-    return (
-      <Touchable
-        key={time}
-        testID="marker"
-        label={t('markers.label', {
-          time: formatCandleTime(time, frame),
-          eventCount,
-          headlineCount,
-        })}
-        onPress={() => onSelectCluster(cluster)}
-        className="absolute h-11 w-11 items-center justify-end pb-0.5"
-        style={{ left: x - MARKER_SPACING / 2, top: geometry.height - MARKER_SPACING }}
-      >
-        <MarkerIcon country={country} impact={impact} count={eventCount + headlineCount} />
-      </Touchable>
-    );
-  });
+const UpcomingMarker = memo(function UpcomingMarker({ event, offset }) {
+  return (
+    <MarkerButton
+      testID="upcomingMarker"
+      offset={offset}
+      label={`${event.title}, ${formatDate(event.time, 'weekdayTime')}`}
+      onPress={() => router.push(`/event/${event.id}`)}
+    >
+      <View className="rounded-full border border-dashed border-accentText p-0.5">
+        <Flag country={event.country} size={18} />
+      </View>
+    </MarkerButton>
+  );
+});
+
+function UpcomingMarkers({ symbol, geometry }) {
+  const { upcoming } = usePairReleases(symbol);
+  return placeUpcomingReleases(upcoming, geometry).map(({ release, offset }) => (
+    <UpcomingMarker key={release.key} event={release.lead} offset={offset} />
+  ));
+}
+
+/** Events and headlines along the bottom of the plot, and the next releases after the last candle. */
+export function Markers({ instrument: { symbol }, geometry, hasUpcoming, onSelectCluster }) {
+  const { frame, width, height } = geometry;
+  const clusters = useMarkerClusters({ symbol, frame, geometry });
+  const size = { width, height: MARKER_SPACING };
+  return (
+    <View
+      cssInterop={false}
+      pointerEvents="box-none"
+      style={{ ...size, position: 'absolute', top: height - MARKER_SPACING, overflow: 'hidden' }}
+    >
+      {clusters.map(({ x, ...cluster }) => (
+        <PastMarker key={cluster.time} {...cluster} frame={frame} onSelect={onSelectCluster} />
+      ))}
+      {hasUpcoming && <UpcomingMarkers symbol={symbol} geometry={geometry} />}
+    </View>
+  );
 }

@@ -1,62 +1,105 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
 
 import { useTheme } from '../../hooks/common/useTheme';
 import { clamp } from '../../utils/common/clamp';
 import { formatPrice } from '../../utils/market/prices';
-import { Text } from '../common/Text';
+import { Anchor } from './Anchor';
 import { PRICE_AXIS_WIDTH } from './Axes';
+import { ChartText } from './ChartText';
 
-const TAG_HEIGHT = 20;
+const ROW_HEIGHT = 44;
+export const TAG_HEIGHT = 20;
+const CONTAINER_TONES = {
+  accentText: 'accentContainer',
+  positive: 'positiveContainer',
+  negative: 'negativeContainer',
+};
+
+function Tag({ text, tone, filled, detail, tagRise = 0, testID }) {
+  const { colors } = useTheme();
+  const textTone = tone === 'textSecondary' ? 'text' : tone;
+  return (
+    <View
+      cssInterop={false}
+      style={{
+        alignSelf: 'flex-start',
+        alignItems: 'center',
+        width: PRICE_AXIS_WIDTH - 4,
+        marginTop: (ROW_HEIGHT - TAG_HEIGHT) / 2 - tagRise,
+        marginHorizontal: 2,
+        borderRadius: 6,
+        backgroundColor: colors[filled ? tone : (CONTAINER_TONES[tone] ?? 'inset')],
+      }}
+    >
+      <ChartText
+        numeric
+        testID={testID}
+        weight="bold"
+        tone={filled ? 'background' : textTone}
+        style={{ lineHeight: TAG_HEIGHT }}
+      >
+        {text}
+      </ChartText>
+      {detail}
+    </View>
+  );
+}
+
+const LineRow = memo(function LineRow({ price, width, hasLine, dash, label, name, ...tagProps }) {
+  const { colors } = useTheme();
+  const { text, tone } = tagProps;
+  return (
+    <Anchor
+      price={price}
+      accessible={Boolean(name)}
+      aria-label={name && `${name}, ${text}`}
+      style={{
+        top: -ROW_HEIGHT / 2,
+        height: ROW_HEIGHT,
+        flexDirection: 'row',
+        alignItems: 'center',
+      }}
+    >
+      <Svg width={width} height={2}>
+        {hasLine && (
+          <Line x1={0} x2={width} y1={1} y2={1} stroke={colors[tone]} strokeDasharray={dash} />
+        )}
+      </Svg>
+      <Tag {...tagProps} />
+      {Boolean(label) && (
+        <View className="absolute left-3 min-h-5 flex-row items-center gap-1 rounded-md border border-border bg-inset px-1.5">
+          {typeof label === 'string' ? (
+            <ChartText weight="semibold" tone={tone}>
+              {label}
+            </ChartText>
+          ) : (
+            label
+          )}
+        </View>
+      )}
+    </Anchor>
+  );
+});
 
 /**
- * A dashed level with its tag on the price axis. Outside the visible range it is hidden, unless
- * `pinned`, which keeps the tag at the nearest edge.
+ * A level with its tag on the price axis, a `label` at its left end, and `detail` under the tag's
+ * price. Outside the visible range it is hidden, unless `pinned`, which keeps the tag at the edge.
  */
-export function PriceLine({
-  price,
-  geometry,
-  instrument,
-  tone,
-  dash = '4 4',
-  pinned = false,
-  testID,
-}) {
-  const { colors } = useTheme();
-  const { width, height } = geometry;
-  const y = geometry.getY(price);
+export function PriceLine({ price, geometry, instrument, dash = '4 4', pinned = false, ...props }) {
+  const { width, height, getY, getPrice } = geometry;
+  const y = getY(price);
   const isInRange = y >= 0 && y <= height;
   if (!isInRange && !pinned) return null;
-
   return (
-    <>
-      {isInRange && (
-        <Svg width={width} height={2} style={{ position: 'absolute', left: 0, top: y - 1 }}>
-          <Line x1={0} x2={width} y1={1} y2={1} stroke={colors[tone]} strokeDasharray={dash} />
-        </Svg>
-      )}
-      <View
-        testID={testID}
-        className="absolute justify-center rounded-md"
-        style={{
-          left: width + 2,
-          top: clamp(y - TAG_HEIGHT / 2, 0, height - TAG_HEIGHT),
-          width: PRICE_AXIS_WIDTH - 4,
-          height: TAG_HEIGHT,
-          backgroundColor: colors[tone],
-        }}
-      >
-        <Text
-          numeric
-          variant="micro"
-          weight="bold"
-          tone="background"
-          align="center"
-          allowFontScaling={false}
-        >
-          {formatPrice(price, instrument)}
-        </Text>
-      </View>
-    </>
+    <LineRow
+      {...props}
+      price={isInRange ? price : getPrice(clamp(y, TAG_HEIGHT / 2, height - TAG_HEIGHT))}
+      text={formatPrice(price, instrument)}
+      width={width}
+      hasLine={isInRange}
+      dash={dash}
+    />
   );
 }

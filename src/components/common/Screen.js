@@ -12,8 +12,9 @@ import { Text } from './Text';
 /**
  * The frame of every screen: safe area, header and offline banner. A `tab` screen has a large
  * title and no back button. `leading` precedes the title and `subtitle`; `actions` end the header.
+ * A `heading` element replaces the title.
  */
-export function Screen({ title, subtitle, tab = false, leading, actions, children }) {
+export function Screen({ title, subtitle, tab = false, leading, heading, actions, children }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   return (
@@ -34,27 +35,29 @@ export function Screen({ title, subtitle, tab = false, leading, actions, childre
           />
         )}
         {leading}
-        <View className="flex-1">
-          <Text
-            role="heading"
-            variant={tab ? 'title' : 'heading'}
-            numberOfLines={1}
-            adjustsFontSizeToFit
-            maxFontSizeMultiplier={MAX_CONTROL_SCALE}
-          >
-            {title}
-          </Text>
-          {Boolean(subtitle) && (
+        {heading ?? (
+          <View className="flex-1">
             <Text
-              variant="caption"
-              tone="textSecondary"
+              role="heading"
+              variant={tab ? 'title' : 'heading'}
               numberOfLines={1}
+              adjustsFontSizeToFit
               maxFontSizeMultiplier={MAX_CONTROL_SCALE}
             >
-              {subtitle}
+              {title}
             </Text>
-          )}
-        </View>
+            {Boolean(subtitle) && (
+              <Text
+                variant="caption"
+                tone="textSecondary"
+                numberOfLines={1}
+                maxFontSizeMultiplier={MAX_CONTROL_SCALE}
+              >
+                {subtitle}
+              </Text>
+            )}
+          </View>
+        )}
         {actions}
       </View>
       <OfflineBanner />

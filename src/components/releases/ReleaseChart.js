@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { MINUTE_MS } from '../../constants/time';
 import { LEFT_TO_RIGHT, MAX_CONTROL_SCALE } from '../../constants/typography';
+import { CameraContext, useCamera } from '../../hooks/chart/useCamera';
 import { useCandleHistory, useCandleSeries } from '../../hooks/chart/useCandles';
 import { formatDate } from '../../i18n/dates';
 import { formatDecimal, isolateLeftToRight } from '../../i18n/numbers';
@@ -13,6 +14,7 @@ import { getMinuteStart, WINDOW_MINUTES } from '../../utils/releases/releases';
 import { Axes, PRICE_AXIS_WIDTH, TIME_AXIS_HEIGHT } from '../chart/Axes';
 import { BidLine } from '../chart/BidLine';
 import { CandleSeries } from '../chart/CandleSeries';
+import { Canvas } from '../chart/Layer';
 import { PriceLine } from '../chart/PriceLine';
 import { Notice } from '../common/Notice';
 import { Skeleton, SkeletonBlock } from '../common/Skeleton';
@@ -46,17 +48,9 @@ function Caption({ instrument, basePrice, summary, elapsedMinutes }) {
   );
 }
 
-function Plot({ instrument, history, width, start, basePrice, summary }) {
+function Plot({ instrument, series, width, start, basePrice, summary }) {
   const { t } = useTranslation();
   const { symbol } = instrument;
-  const series = useCandleSeries({ symbol, frame: FRAME, history });
-  if (series.length === 0) {
-    return (
-      <Text variant="secondary" tone="textSecondary" align="center" className="px-4">
-        {t('chart.empty', { frame: FRAME })}
-      </Text>
-    );
-  }
   const lastCandle = series.getCandle(series.length - 1);
   const elapsedMinutes = Math.max(0, (lastCandle.time - start) / MINUTE_MS);
   // The candles narrow as time passes, so that the release stays in view.
@@ -71,60 +65,82 @@ function Plot({ instrument, history, width, start, basePrice, summary }) {
   const releaseX =
     geometry.candles.find(({ time }) => time >= start)?.x ??
     geometry.candles.at(-1).x + ((start - lastCandle.time) / MINUTE_MS) * candleWidth;
+  const camera = useCamera(geometry);
   const layerProps = { geometry, instrument };
 
   return (
-    <View className="absolute inset-0">
-      {releaseX < width && (
-        <View
-          className="absolute border-l border-accent bg-accentContainer opacity-40"
-          style={{ left: releaseX - candleWidth / 2, right: PRICE_AXIS_WIDTH, height: PLOT_HEIGHT }}
+    <CameraContext value={camera}>
+      <View className="absolute inset-0">
+        {releaseX < width && (
+          <View
+            className="absolute border-l border-accent bg-accentContainer opacity-40"
+            style={{
+              left: releaseX - candleWidth / 2,
+              right: PRICE_AXIS_WIDTH,
+              height: PLOT_HEIGHT,
+            }}
+          />
+        )}
+        <Axes
+          {...layerProps}
+          frame={FRAME}
+          taggedPrices={[lastCandle.c, basePrice ?? lastCandle.c]}
         />
-      )}
-      <Axes
-        {...layerProps}
-        frame={FRAME}
-        taggedPrices={[lastCandle.c, basePrice ?? lastCandle.c]}
-      />
-      <View
-        accessible
-        role="img"
-        aria-label={t('chart.label', {
-          symbol,
-          frame: FRAME,
-          style: t('chart.styles.candlestick'),
-        })}
-        className="overflow-hidden"
-        style={{ width, height: PLOT_HEIGHT }}
-      >
-        <CandleSeries geometry={geometry} style="candlestick" />
-      </View>
-      {basePrice !== undefined && (
-        <PriceLine {...layerProps} testID="basePrice" price={basePrice} tone="textSecondary" />
-      )}
-      {releaseX < width && (
         <View
-          className="absolute items-center bg-background"
-          style={{
-            left: releaseX - TIME_LABEL_WIDTH / 2,
-            top: PLOT_HEIGHT + 4,
-            width: TIME_LABEL_WIDTH,
-          }}
+          accessible
+          role="img"
+          aria-label={t('chart.label', {
+            symbol,
+            frame: FRAME,
+            style: t('chart.styles.candlestick'),
+          })}
+          className="overflow-hidden"
+          style={{ width, height: PLOT_HEIGHT }}
         >
-          <Text numeric variant="micro" weight="bold" tone="accentText" allowFontScaling={false}>
-            {formatDate(start, 'time')}
-          </Text>
+          <Canvas geometry={geometry}>
+            <CandleSeries geometry={geometry} style="candlestick" />
+          </Canvas>
         </View>
-      )}
-      <BidLine {...layerProps} openPrice={basePrice ?? lastCandle.o} />
-      <Caption
-        instrument={instrument}
-        basePrice={basePrice}
-        summary={summary}
-        elapsedMinutes={elapsedMinutes}
-      />
-    </View>
+        {basePrice !== undefined && (
+          <PriceLine {...layerProps} testID="basePrice" price={basePrice} tone="textSecondary" />
+        )}
+        {releaseX < width && (
+          <View
+            className="absolute items-center bg-background"
+            style={{
+              left: releaseX - TIME_LABEL_WIDTH / 2,
+              top: PLOT_HEIGHT + 4,
+              width: TIME_LABEL_WIDTH,
+            }}
+          >
+            <Text numeric variant="micro" weight="bold" tone="accentText" allowFontScaling={false}>
+              {formatDate(start, 'time')}
+            </Text>
+          </View>
+        )}
+        <BidLine {...layerProps} openPrice={basePrice ?? lastCandle.o} />
+        <Caption
+          instrument={instrument}
+          basePrice={basePrice}
+          summary={summary}
+          elapsedMinutes={elapsedMinutes}
+        />
+      </View>
+    </CameraContext>
   );
+}
+
+function LivePlot({ history, ...props }) {
+  const { t } = useTranslation();
+  const series = useCandleSeries({ symbol: props.instrument.symbol, frame: FRAME, history });
+  if (series.length === 0) {
+    return (
+      <Text variant="secondary" tone="textSecondary" align="center" className="px-4">
+        {t('chart.empty', { frame: FRAME })}
+      </Text>
+    );
+  }
+  return <Plot series={series} {...props} />;
 }
 
 /** The live M1 chart around the release at `time`, with the move from `basePrice`. Key it by symbol. */
@@ -144,7 +160,7 @@ export function ReleaseChart({ instrument, time, basePrice, summary }) {
       onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width)}
     >
       {query.data && width > 0 ? (
-        <Plot
+        <LivePlot
           instrument={instrument}
           history={query.data}
           width={width - PRICE_AXIS_WIDTH}

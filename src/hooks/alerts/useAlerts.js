@@ -38,18 +38,6 @@ export function useEventReminder(eventId) {
   return useUserQuery({ ...ALERTS_QUERY, staleTime: ROW_STALE_TIME_MS, select }).data;
 }
 
-/** Returns the prices of the active alerts of `symbol`. */
-export function useAlertLevels(symbol) {
-  const { data: alerts } = useAlerts();
-  return useMemo(
-    () =>
-      (alerts ?? [])
-        .filter((alert) => alert.active && alert.symbol === symbol)
-        .map((alert) => alert.price),
-    [alerts, symbol],
-  );
-}
-
 /** Returns the Set of the ids of events that have an active reminder of their own. */
 export function useRemindedEventIds() {
   const { data: alerts } = useAlerts();

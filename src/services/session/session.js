@@ -1,5 +1,6 @@
 /** Signing in and out, and keeping the session in secure storage. */
 import { useCalendarFilterStore } from '../../stores/calendarFilterStore';
+import { deleteDrawings } from '../../stores/drawingStore';
 import { useNewsStore } from '../../stores/newsStore';
 import { getUserId, useSessionStore } from '../../stores/sessionStore';
 import { useSubmissionStore } from '../../stores/submissionStore';
@@ -71,6 +72,7 @@ export async function clearDeletedSession() {
   const userId = getUserId();
   await clearSession();
   await deleteSubmissions(userId);
+  await deleteDrawings(userId);
   await services.googleSignIn.signOut();
 }
 

@@ -1,49 +1,79 @@
-/** Maps the visible candles to points. Every chart style, both axes and the crosshair use it. */
+/** Maps the drawn candles to points. Every chart style, both axes and the crosshair use it. */
 import { clamp } from '../common/clamp';
-import { getEndIndex } from './chartViewport';
+import { findCandleIndex } from './candleSeries';
 
 const TOP_PADDING = 14;
 const BOTTOM_PADDING = 36;
 const MIN_RANGE_PIPS = 2;
 
-function getPriceRange(candles, pipSize) {
+function getPriceRange(candles, pipSize, priceScale) {
   const high = Math.max(...candles.map(({ h }) => h));
   const low = Math.min(...candles.map(({ l }) => l));
-  const margin = Math.max(0, MIN_RANGE_PIPS * pipSize - (high - low)) / 2;
+  const margin = (Math.max(high - low, MIN_RANGE_PIPS * pipSize) * priceScale - (high - low)) / 2;
   return { high: high + margin, low: low - margin };
 }
 
-/** `series` must not be empty. The cost depends on `width`, not on the series' length. */
-export function createGeometry({ series, viewport, width, height, pipSize }) {
-  const { candleWidth } = viewport;
-  const endIndex = getEndIndex(viewport, series);
-  const lastIndex = clamp(Math.ceil(endIndex), 0, series.length - 1);
-  const firstIndex = clamp(Math.floor(endIndex - width / candleWidth), 0, lastIndex);
-  const candles = Array.from({ length: lastIndex - firstIndex + 1 }, (_, position) => ({
-    ...series.getCandle(firstIndex + position),
-    x: width - (endIndex - firstIndex - position) * candleWidth,
-  }));
-  // The outermost candles can be off the plot, where they only continue the line.
-  const candlesOnPlot = candles.filter(
-    ({ x }) => Math.abs(x - width / 2) < (width + candleWidth) / 2,
+/**
+ * `series` must not be empty. `candles` extend `overscan` points past each side of the plot. The
+ * price range fits those within `fitMargin` points of it, times `priceScale`. The cost depends on
+ * `width`, not on the series' length.
+ */
+export function createGeometry({
+  series,
+  frame,
+  viewport: { anchorTime, offset, candleWidth },
+  width,
+  height,
+  pipSize,
+  overscan = 0,
+  fitMargin = 0,
+  topPadding = TOP_PADDING,
+  priceScale = 1,
+}) {
+  const originIndex = anchorTime === null ? series.length - 1 : findCandleIndex(series, anchorTime);
+  const getX = (index) => width - (originIndex + offset - index) * candleWidth;
+  const getIndex = (x) => originIndex + offset - (width - x) / candleWidth;
+  const lastIndex = clamp(Math.ceil(getIndex(width + overscan)), 0, series.length - 1);
+  const firstIndex = clamp(Math.floor(getIndex(-overscan)), 0, lastIndex);
+  const candles = Array.from({ length: lastIndex - firstIndex + 1 }, (_, position) => {
+    const index = firstIndex + position;
+    return { ...series.getCandle(index), index, offset: index - originIndex, x: getX(index) };
+  });
+  const fittedCandles = candles.filter(
+    ({ x }) => Math.abs(x - width / 2) < (width + candleWidth) / 2 + fitMargin,
   );
-  const { high, low } = getPriceRange(candlesOnPlot.length > 0 ? candlesOnPlot : candles, pipSize);
-  const pointsPerPrice = Math.max(height - TOP_PADDING - BOTTOM_PADDING, 1) / (high - low);
+  const { high, low } = getPriceRange(
+    fittedCandles.length > 0 ? fittedCandles : candles,
+    pipSize,
+    priceScale,
+  );
+  const pointsPerPrice = Math.max(height - topPadding - BOTTOM_PADDING, 1) / (high - low);
+  const getPrice = (y) => high - (y - topPadding) / pointsPerPrice;
 
   return {
+    series,
+    frame,
     width,
     height,
+    overscan,
     candleWidth,
+    originIndex,
     firstIndex,
     candles,
-    getY: (price) => TOP_PADDING + (high - price) * pointsPerPrice,
-    getPrice: (y) => high - (y - TOP_PADDING) / pointsPerPrice,
-    getCandleAt: (x) =>
-      candles[clamp(Math.round((x - candles[0].x) / candleWidth), 0, candles.length - 1)],
+    projection: { offset, candleWidth, topPrice: getPrice(0), bottomPrice: getPrice(height) },
+    getX,
+    getIndex,
+    getY: (price) => topPadding + (high - price) * pointsPerPrice,
+    getPrice,
+    getCandleAt: (x) => candles[clamp(Math.round(getIndex(x)), firstIndex, lastIndex) - firstIndex],
   };
 }
 
 const formatPoint = (x, y) => `${x.toFixed(1)} ${y.toFixed(1)}`;
+
+export function buildLinePath(points) {
+  return points.map(({ x, y }, index) => `${index === 0 ? 'M' : 'L'}${formatPoint(x, y)}`).join('');
+}
 
 function drawVertical(x, fromY, toY) {
   return `M${formatPoint(x, fromY)}V${toY.toFixed(1)}`;

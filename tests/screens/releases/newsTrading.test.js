@@ -1,4 +1,4 @@
-import { act, screen, within } from 'expo-router/testing-library';
+import { act, fireEvent, screen, within } from 'expo-router/testing-library';
 
 import { useChartStore } from '../../../src/stores/chartStore';
 import { setServerTime } from '../../../src/stores/clockStore';
@@ -102,11 +102,12 @@ describe('chart markers', () => {
     await press(/Events: 1/);
     await advanceTime();
 
-    expect(within(screen.getByTestId('eventRow')).getByText('Payrolls')).toBeOnTheScreen();
+    expect(within(screen.getByTestId('releaseRow')).getByText('Payrolls')).toBeOnTheScreen();
   });
 
   test('the toggle hides them', async () => {
-    await press('Events and headlines', 'checkbox');
+    await press('Chart style');
+    fireEvent(screen.getByRole('switch', { name: 'Events and headlines' }), 'valueChange', false);
 
     expect(screen.queryByTestId('marker')).toBeNull();
   });

@@ -1,11 +1,12 @@
 import { createSeries, parseCandle } from '../../../src/utils/chart/candleSeries';
 import { createGeometry } from '../../../src/utils/chart/chartGeometry';
-import { listPriceTicks, listTimeTicks } from '../../../src/utils/chart/chartTicks';
+import { listGridPrices, listPriceTicks, listTimeTicks } from '../../../src/utils/chart/chartTicks';
 import {
-  centerViewport,
+  getCenteredView,
+  getLayerTransform,
   LATEST_VIEWPORT,
-  panViewport,
-  zoomViewport,
+  panView,
+  zoomView,
 } from '../../../src/utils/chart/chartViewport';
 import { getLabelDate } from '../../../src/utils/chart/frames';
 import { createCandles, MINUTE_MS } from '../../support/candles';
@@ -28,7 +29,7 @@ describe('series', () => {
     expect(series.getCandle(2)).toMatchObject({ h: 1.09, c: 1.09 });
   });
 
-  test('a quote after a gap leaves the last candle alone', () => {
+  test('a quote after a gap does not change the last candle', () => {
     const series = buildSeries(3, { quote: { bid: 1.09, time: NOW + 5 * MINUTE_MS } });
 
     expect(series.getCandle(2)).toEqual(buildSeries(3).getCandle(2));
@@ -42,47 +43,58 @@ describe('series', () => {
 });
 
 describe('viewport', () => {
-  const pannedViewport = panViewport(LATEST_VIEWPORT, 400, buildSeries(300), WIDTH);
-  const pannedTimes = listVisibleTimes(buildSeries(300), pannedViewport);
+  const BOUNDS = { firstOffset: -299, lastOffset: 0, width: WIDTH };
+  const series = buildSeries(300);
+  const createViewport = (view) => ({ ...view, anchorTime: NOW });
+  const pannedViewport = createViewport(panView(LATEST_VIEWPORT, 400, BOUNDS));
+  const pannedTimes = listVisibleTimes(series, pannedViewport);
 
   test('stays still when older history loads', () => {
     expect(listVisibleTimes(buildSeries(600), pannedViewport)).toEqual(pannedTimes);
   });
 
   test('stays still when a candle opens', () => {
-    const series = buildSeries(300, { liveCandles: [createLiveCandle(NOW + MINUTE_MS)] });
+    const liveSeries = buildSeries(300, { liveCandles: [createLiveCandle(NOW + MINUTE_MS)] });
 
-    expect(listVisibleTimes(series, pannedViewport)).toEqual(pannedTimes);
+    expect(listVisibleTimes(liveSeries, pannedViewport)).toEqual(pannedTimes);
   });
 
-  test('follows the latest candle after panning back to it', () => {
-    expect(panViewport(pannedViewport, -5000, buildSeries(300), WIDTH).anchorTime).toBeNull();
+  test('stops with the last candle in the middle', () => {
+    const viewport = createViewport(panView(pannedViewport, -5000, BOUNDS));
+
+    expect(buildGeometry(series, viewport).candles.at(-1).x).toBe(WIDTH / 2);
   });
 
   test('stops at the oldest candles', () => {
-    const series = buildSeries(300);
+    const viewport = createViewport(panView(LATEST_VIEWPORT, 1e6, BOUNDS));
 
-    expect(listVisibleTimes(series, panViewport(LATEST_VIEWPORT, 1e6, series, WIDTH))).toHaveLength(
-      6,
-    );
+    expect(listVisibleTimes(series, viewport)).toHaveLength(6);
   });
 
   test('zooming keeps the candle under the fingers', () => {
-    const series = buildSeries(300);
-    const zoomedViewport = zoomViewport(pannedViewport, 2, 100, series, WIDTH);
+    const zoomedViewport = createViewport(zoomView(pannedViewport, 2, 96, BOUNDS));
 
-    expect(buildGeometry(series, zoomedViewport).getCandleAt(100).time).toBe(
-      buildGeometry(series, pannedViewport).getCandleAt(100).time,
+    expect(buildGeometry(series, zoomedViewport).getCandleAt(96).time).toBe(
+      buildGeometry(series, pannedViewport).getCandleAt(96).time,
     );
   });
 
-  test('can centre on a moment', () => {
-    const series = buildSeries(300);
-    const moment = NOW - 150 * MINUTE_MS;
+  test('can centre on a candle', () => {
+    const geometry = buildGeometry(series, createViewport(getCenteredView(-150, BOUNDS)));
 
-    expect(
-      buildGeometry(series, centerViewport(moment, series, WIDTH)).getCandleAt(WIDTH / 2).time,
-    ).toBe(moment);
+    expect(geometry.getCandleAt(WIDTH / 2).time).toBe(NOW - 150 * MINUTE_MS);
+  });
+
+  test('a transformed layer has a point where a redraw would put it', () => {
+    const drawn = buildGeometry(series, pannedViewport);
+    const redrawn = buildGeometry(series, createViewport({ offset: -60, candleWidth: 30 }));
+
+    const { translateX, translateY, scaleX, scaleY } = Object.assign(
+      ...getLayerTransform(drawn.projection, redrawn.projection, WIDTH, 400),
+    );
+
+    expect(160 + translateX + (drawn.getX(235) - 160) * scaleX).toBeCloseTo(redrawn.getX(235));
+    expect(200 + translateY + (drawn.getY(1.084) - 200) * scaleY).toBeCloseTo(redrawn.getY(1.084));
   });
 });
 
@@ -115,6 +127,15 @@ describe('geometry', () => {
     );
 
     expect(prices).toEqual(['1.0825', '1.0830', '1.0835', '1.0840', '1.0845', '1.0850']);
+  });
+
+  test('the grid has five to eight lines for any range', () => {
+    const counts = Array.from({ length: 500 }, (_, index) => {
+      const history = [{ time: NOW, o: 1.08, h: 1.0802 + index * 0.00013, l: 1.08, c: 1.08 }];
+      return listGridPrices(buildGeometry(createSeries({ history, frame: 'M1' })), 5).length;
+    });
+
+    expect([Math.min(...counts), Math.max(...counts)]).toEqual([5, 8]);
   });
 
   test('time ticks are round times', () => {
