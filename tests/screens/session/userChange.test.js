@@ -94,6 +94,15 @@ test('no mounted route shows the previous user’s data', async () => {
   expect(listShownPrivateTexts()).toEqual([]);
 });
 
+test('a public screen forgets what the previous user typed', async () => {
+  await renderApp('/news', { signedIn: true });
+  await type('Search news', TYPED_TEXT);
+
+  await replaceUserAfterExpiry();
+
+  expect(screen.getByLabelText('Search news')).toHaveDisplayValue('');
+});
+
 test('the phone’s storage keeps nothing of the previous user', async () => {
   await renderApp('/portfolios', { signedIn: true });
   await advanceTime(2 * PERSIST_INTERVAL_MS);
