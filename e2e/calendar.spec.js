@@ -79,11 +79,9 @@ test('an actual arrives on the open Event screen', async ({ page }) => {
   const event = await scheduleRelease(30);
   await page.goto(`/event/${event.id}`);
 
-  await expect(page.getByTestId('releaseFigure').filter({ hasText: event.title })).toContainText(
-    '–',
-  );
+  await expect(page.getByTestId('figureRow').filter({ hasText: event.title })).toContainText('–');
 
-  await expect(page.getByTestId('releaseFigure').filter({ hasText: event.title })).toContainText(
+  await expect(page.getByTestId('figureRow').filter({ hasText: event.title })).toContainText(
     '256K',
     { timeout: 50_000 },
   );

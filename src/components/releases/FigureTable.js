@@ -50,7 +50,7 @@ function FigureRow({ event, isLead }) {
   return (
     <View
       accessible
-      testID="releaseFigure"
+      testID="figureRow"
       aria-label={[describeEvent(event), event.revisedFrom && describeRevision(event)]
         .filter(Boolean)
         .join(', ')}

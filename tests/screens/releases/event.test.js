@@ -58,7 +58,7 @@ describe('live', () => {
     await advanceTime(6000);
     await sendSocketEvent('quote', createQuote('EUR/USD', 1.0875, 1.0876));
 
-    expect(screen.getAllByTestId('releaseFigure')[0]).toHaveTextContent('Payrolls428K160K212K');
+    expect(screen.getAllByTestId('figureRow')[0]).toHaveTextContent('Payrolls428K160K212K');
     expect(screen.getByText('Mixed for USD')).toBeOnTheScreen();
     expect(screen.getByText('Previous revised from 227K to 212K')).toBeOnTheScreen();
     expect(screen.getByText('−25.0 pips')).toBeOnTheScreen();
