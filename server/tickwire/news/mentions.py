@@ -26,8 +26,9 @@ def match_terms(text: str, vocabulary: Vocabulary) -> list[Mention]:
     """Return the matches in text order. Of two that overlap, the longer one is kept."""
     matches = [
         Mention(*match.span(), group.kind, group.value)
+        for term_start in vocabulary.term_start.finditer(text)
         for group in vocabulary.term_groups
-        for match in group.pattern.finditer(text)
+        if (match := group.pattern.match(text, term_start.start()))
     ]
     kept: list[Mention] = []
     for match in sorted(matches, key=lambda match: (match.start - match.end, match.kind.value)):

@@ -73,6 +73,8 @@ class TermGroup(NamedTuple):
 class Vocabulary:
     home_currency: str | None
     term_groups: list[TermGroup]
+    # Matches the empty string where a term of any group starts.
+    term_start: re.Pattern[str]
     market_word: re.Pattern[str]
     # Matches at the end of the text that precedes the currency of an amount.
     amount: re.Pattern[str]
@@ -157,9 +159,12 @@ def load_vocabulary(language: Language) -> Vocabulary:
     amount, conjunction = join_terms(own.amount), join_terms(own.conjunctions)
     magnitude = join_terms(term for term in own.amount if term not in own.function_words)
     against = WORD_START + join_terms(own.against + common.against) + WORD_END
+    term_groups = build_term_groups(language)
+    any_term = "|".join(group.pattern.pattern.removeprefix(WORD_START) for group in term_groups)
     return Vocabulary(
         home_currency=own.home_currency,
-        term_groups=build_term_groups(language),
+        term_groups=term_groups,
+        term_start=re.compile(f"{WORD_START}(?={any_term})", re.I),
         market_word=compile_terms(own.market_words + common.market_words, own.word_prefix),
         amount=re.compile(rf"(?:\d|{WORD_START}{magnitude})(?:[ -]?{amount})*[ -]?$", re.I),
         against=re.compile(rf"^[/-]$|{against}\s*(?:\w+[\s’]+){{0,2}}$", re.I),
