@@ -1,6 +1,5 @@
 """Finds the terms of a vocabulary in a text, and the currency that each one refers to."""
 
-import re
 from typing import NamedTuple
 
 from tickwire.news.cldr import METALS
@@ -8,11 +7,13 @@ from tickwire.news.vocabulary import TermKind, Vocabulary
 
 NAME_KINDS = (TermKind.NAME, TermKind.AMBIGUOUS_NAME)
 MARKET_KINDS = (*NAME_KINDS, TermKind.PAIR, TermKind.CENTRAL_BANK, TermKind.RELEASE)
+REGION_KINDS = (TermKind.REGION, TermKind.CENTRAL_BANK, TermKind.RELEASE)
 MAX_AMOUNT_LENGTH = 40
 MAX_REGION_DISTANCE = 90
-# The length of a leading article, such as "Le ".
-MAX_OPENING_OFFSET = 3
-PERCENTAGE = re.compile(r"\d ?%|\bproc(?:ent|\b)")
+# The length of a preposition, as in "récession dans la zone euro".
+MAX_ADJACENT_DISTANCE = 9
+MAX_FIGURE_DISTANCE_BEFORE = 16
+MAX_FIGURE_DISTANCE_AFTER = 60
 
 
 class Mention(NamedTuple):
@@ -25,10 +26,10 @@ class Mention(NamedTuple):
 def match_terms(text: str, vocabulary: Vocabulary) -> list[Mention]:
     """Return the matches in text order. Of two that overlap, the longer one is kept."""
     matches = [
-        Mention(*match.span(), group.kind, group.value)
+        Mention(*term.span(), group.kind, group.value)
         for term_start in vocabulary.term_start.finditer(text)
         for group in vocabulary.term_groups
-        if (match := group.pattern.match(text, term_start.start()))
+        if (term := group.pattern.match(text, term_start.start()))
     ]
     kept: list[Mention] = []
     for match in sorted(matches, key=lambda match: (match.start - match.end, match.kind.value)):
@@ -47,13 +48,16 @@ def is_amount(mention: Mention, text: str, vocabulary: Vocabulary) -> bool:
 def find_mentions(text: str, vocabulary: Vocabulary) -> list[Mention]:
     """Return the terms of `text` without exclusions, amounts and unconfirmed ambiguous names.
 
-    An ambiguous name is confirmed by opening the text, by a market word or by another currency.
+    An ambiguous name is confirmed by opening the text, by a market word or by another currency,
+    unless the text has a non-market word.
     """
     mentions = [
         mention
         for mention in match_terms(text, vocabulary)
         if mention.kind != TermKind.EXCLUSION and not is_amount(mention, text, vocabulary)
     ]
+    if vocabulary.non_market_word.search(text):
+        return [mention for mention in mentions if mention.kind != TermKind.AMBIGUOUS_NAME]
     currencies = {mention.value for mention in mentions if mention.kind in MARKET_KINDS}
     if len(currencies) > 1 or vocabulary.market_word.search(text):
         return mentions
@@ -64,23 +68,39 @@ def find_mentions(text: str, vocabulary: Vocabulary) -> list[Mention]:
     ]
 
 
+def get_distance(first: Mention, second: Mention) -> int:
+    return max(first.start - second.end, second.start - first.end)
+
+
+def has_figure(indicator: Mention, text: str, vocabulary: Vocabulary) -> bool:
+    return any(
+        indicator.start - MAX_FIGURE_DISTANCE_BEFORE <= match.end()
+        and match.start() <= indicator.end + MAX_FIGURE_DISTANCE_AFTER
+        for match in vocabulary.figure_word.finditer(text)
+    )
+
+
 def find_indicator_currency(
     indicator: Mention, mentions: list[Mention], text: str, vocabulary: Vocabulary
 ) -> str | None:
-    """Return the currency of the nearest region. A figure without a region is a domestic one."""
-    distances = {
-        mention: max(mention.start - indicator.end, indicator.start - mention.end)
-        for mention in mentions
-        if mention.kind in (TermKind.REGION, TermKind.CENTRAL_BANK, TermKind.RELEASE)
-    }
-    if distances:
-        region = min(distances, key=distances.__getitem__)
-        return region.value if distances[region] <= MAX_REGION_DISTANCE else None
-    has_name = any(mention.kind in MARKET_KINDS for mention in mentions)
-    opens_text = indicator.start <= MAX_OPENING_OFFSET
-    has_movement = vocabulary.market_word.search(text, indicator.end)
-    is_figure = (opens_text and has_movement) or PERCENTAGE.search(text, indicator.end)
-    return vocabulary.home_currency if is_figure and not has_name else None
+    """Return the currency of the nearest region, else the home currency.
+
+    Domestic news often names an indicator in passing, so the home currency requires a figure word
+    or an adjacent region.
+    """
+    region = min(
+        (mention for mention in mentions if mention.kind in REGION_KINDS),
+        key=lambda mention: get_distance(mention, indicator),
+        default=None,
+    )
+    if region is None:
+        if any(mention.kind in MARKET_KINDS for mention in mentions):
+            return None
+    elif (distance := get_distance(region, indicator)) > MAX_REGION_DISTANCE:
+        return None
+    elif region.value != vocabulary.home_currency or distance <= MAX_ADJACENT_DISTANCE:
+        return region.value
+    return vocabulary.home_currency if has_figure(indicator, text, vocabulary) else None
 
 
 def get_mention_currency(

@@ -51,15 +51,28 @@ def find_crosses(text: str, mentions: list[Mention], vocabulary: Vocabulary) -> 
         gap = text[left.end : right.start]
         if not (base and vocabulary.conjunction.fullmatch(gap)):
             is_against = len(gap) <= MAX_AGAINST_DISTANCE and vocabulary.against.search(gap)
-            base = left.value if is_against else None
+            base = (base or left.value) if is_against else None
         if base:
             crosses.append((base, right.value))
     return crosses
 
 
+def find_home_crosses(text: str, mentions: list[Mention], vocabulary: Vocabulary) -> list[Subject]:
+    """Return the pairs with the home currency if `text` quotes a rate, as in "euro at 4,30 zł"."""
+    home_currency = vocabulary.home_currency
+    if not home_currency or not vocabulary.home_rate.search(text):
+        return []
+    return [
+        (mention.value, home_currency)
+        for mention in mentions
+        if mention.kind in NAME_KINDS and mention.value not in (home_currency, OTHER, *METALS)
+    ]
+
+
 def find_subjects(text: str, mentions: list[Mention], vocabulary: Vocabulary) -> list[Subject]:
     """Return the currencies and pairs of `text` in order of mention."""
     crosses = find_crosses(text, mentions, vocabulary)
+    crosses += find_home_crosses(text, mentions, vocabulary)
     # The dollar beside a currency that is not tagged is only that currency's unit of price.
     has_other_currency = any(m.kind == TermKind.NAME and m.value == OTHER for m in mentions)
     subjects: list[Subject] = []

@@ -16,10 +16,10 @@ from tickwire.core.text_search import remove_diacritics
 from tickwire.news.cldr import CURRENCIES, METALS, OTHER, list_country_terms, list_currency_terms
 from tickwire.news.models import Category
 
-# A term cannot start or end inside a Latin or Arabic word. A Korean word may take a particle, and
-# Chinese and Thai have no word boundaries.
-WORD_START = r"(?=\S)(?:(?<![a-zء-ي가-힣])|(?![a-zء-ي가-힣]))"
-WORD_END = r"(?:(?<![a-zء-ي])|(?![a-zء-ي]))"
+# A term cannot start or end inside a Latin or Arabic word, or between a Thai consonant and its
+# vowel or tone mark. A Korean word may take a particle, and Chinese has no word boundaries.
+WORD_START = r"(?=\S)(?<![\u0e40-\u0e44])(?:(?<![a-zء-ي가-힣])|(?![a-zء-ي가-힣]))"
+WORD_END = r"(?![\u0e30-\u0e3a\u0e47-\u0e4e])(?:(?<![a-zء-ي])|(?![a-zء-ي]))"
 CODE = "(?:" + "|".join([*CURRENCIES, *METALS, "CNY"]).lower() + ")"
 CHARACTER_FOLDING = str.maketrans({"'": "’", "Ł": "L", "–": "-", "\u2010": "-", "ㆍ": "·"})
 MAX_DETECTION_LENGTH = 150
@@ -52,6 +52,9 @@ class VocabularyFile(BaseModel):
     against: list[str] = []
     conjunctions: list[str] = []
     market_words: list[str] = []
+    non_market_words: list[str] = []
+    figure_words: list[str] = []
+    home_rates: list[str] = []
     exclusions: list[str] = []
     other_currencies: list[str] = []
     currencies: TermsByKey = {}
@@ -76,6 +79,9 @@ class Vocabulary:
     # Matches the empty string where a term of any group starts.
     term_start: re.Pattern[str]
     market_word: re.Pattern[str]
+    non_market_word: re.Pattern[str]
+    figure_word: re.Pattern[str]
+    home_rate: re.Pattern[str]
     # Matches at the end of the text that precedes the currency of an amount.
     amount: re.Pattern[str]
     # These two match the text between two names.
@@ -166,6 +172,9 @@ def load_vocabulary(language: Language) -> Vocabulary:
         term_groups=term_groups,
         term_start=re.compile(f"{WORD_START}(?={any_term})", re.I),
         market_word=compile_terms(own.market_words + common.market_words, own.word_prefix),
+        non_market_word=compile_terms(own.non_market_words, own.word_prefix),
+        figure_word=compile_terms(own.figure_words, own.word_prefix),
+        home_rate=compile_terms(own.home_rates),
         amount=re.compile(rf"(?:\d|{WORD_START}{magnitude})(?:[ -]?{amount})*[ -]?$", re.I),
         against=re.compile(rf"^[/-]$|{against}\s*(?:\w+[\s’]+){{0,2}}$", re.I),
         conjunction=re.compile(rf"(?:[\s,]|{conjunction})*", re.I),
