@@ -163,12 +163,12 @@ def tag_article(
     headline_mentions = find_mentions(headline, vocabulary)
     subjects = find_subjects(headline, headline_mentions, vocabulary)
     subjects += find_subjects(summary, find_mentions(summary, vocabulary), vocabulary)
-    category = find_category(headline, headline_mentions)
-    if not subjects and category in (Category.CENTRAL_BANKS, Category.ECONOMY):
+    if not subjects and any(mention.kind == TermKind.INDICATOR for mention in headline_mentions):
         subjects = find_source_subjects(source, vocabulary)
     body_pairs = [parse_pair(pair) for pair in PAIR_PATTERN.findall(body)]
     return Tags(
         currencies=list_currencies(subjects),
         symbols=list_symbols(subjects + body_pairs, catalogue),
-        category=category or find_category(tag_text, find_mentions(tag_text, vocabulary)),
+        category=find_category(headline, headline_mentions)
+        or find_category(tag_text, find_mentions(tag_text, vocabulary)),
     )
