@@ -53,7 +53,7 @@ function Handle({ label, savedPoint, point, isLevel, geometry, instrument, onDra
       <GestureDetector gesture={gesture}>
         <View
           accessible
-          role="slider"
+          accessibilityRole="adjustable"
           aria-label={label}
           aria-valuetext={isLevel ? price : `${price}, ${formatDate(point.time, 'weekdayTime')}`}
           accessibilityActions={[

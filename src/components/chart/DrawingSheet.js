@@ -55,6 +55,7 @@ export function DrawingSheet({ editor, instrument, onAdd, onClose }) {
           <ListRow
             key={id}
             testID="drawingRow"
+            label={`${t(`drawings.kinds.${kind}`)}, ${describePoints(points)}`}
             leading={<Icon icon={KIND_ICONS[kind]} tone="textSecondary" />}
             title={t(`drawings.kinds.${kind}`)}
             subtitle={describePoints(points)}

@@ -39,7 +39,7 @@ export function PlotSurface({ geometry, candle, style, instrument, controls, onC
     <View
       cssInterop={false}
       accessible
-      role="slider"
+      accessibilityRole="adjustable"
       aria-label={t('chart.label', { symbol, frame, style: t(`chart.styles.${style}`) })}
       aria-valuetext={`${formatCandleTime(candle.time, frame)}, ${formatPrice(candle.c, instrument)}`}
       accessibilityActions={[

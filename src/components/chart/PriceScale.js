@@ -35,7 +35,7 @@ export const PriceScale = memo(function PriceScale({ left, height, setScale }) {
     <GestureDetector gesture={gesture}>
       <View
         accessible
-        role="slider"
+        accessibilityRole="adjustable"
         aria-label={t('chart.priceScale')}
         accessibilityActions={[
           { name: 'increment' },

@@ -55,7 +55,7 @@ test("a marker's sheet leads with the release and its move", async () => {
   await press(/Events: 1/);
   await advanceTime();
 
-  const texts = screen.getAllByText(/−28\.1. pips|^Headlines$/).map(({ props }) => props.children);
+  const texts = screen.getAllByText(/−28\.1 pips|^Headlines$/).map(({ props }) => props.children);
   expect(texts).toEqual([expect.stringContaining('28.1'), 'Headlines']);
 });
 

@@ -121,7 +121,7 @@ describe('drawings', () => {
 
     await addDrawing('Ruler');
 
-    expect(getText('rulerLabel')).toMatch(/[+−]2\d\.\d. pips · .[+−]0\.2\d%. · 1\d min/);
+    expect(getText('rulerLabel')).toMatch(/[+−]2\d\.\d pips · [+−]0\.2\d% · 1\d min/);
   });
 
   test('undo takes back a drag', async () => {
@@ -143,7 +143,7 @@ describe('drawings', () => {
     saveDrawings('guest', 'EUR/USD', [LINE]);
     await renderChart();
     await press('Drawings');
-    await press(/Horizontal line.*1\.08450/);
+    await press('Horizontal line, 1.08450');
 
     await performAction('Horizontal line, point 1', 'increment');
     expect(getText('drawing:horizontal')).toBe('1.08460');
