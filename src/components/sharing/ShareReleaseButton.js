@@ -1,7 +1,9 @@
+import { parseISO } from 'date-fns/parseISO';
 import { createURL } from 'expo-linking';
 
 import { formatDate } from '../../i18n/dates';
 import { formatTimeZone } from '../../i18n/events';
+import { getEventDay } from '../../utils/calendar/calendarDays';
 import { Text } from '../common/Text';
 import { ReleaseFigures } from '../releases/ReleaseFigures';
 import { ReleaseHeading } from '../releases/ReleaseHeading';
@@ -18,7 +20,7 @@ export function ShareReleaseButton({ release, className }) {
       <ReleaseHeading release={release} />
       <ReleaseFigures events={events} />
       <Text variant="caption" tone="textSecondary">
-        {`${formatDate(time, 'fullTime')} ${formatTimeZone(time)}`}
+        {lead.allDay ? formatDate(parseISO(getEventDay(lead)), 'full') : `${formatDate(time, 'fullTime')} ${formatTimeZone(time)}`}
       </Text>
     </ShareButton>
   );

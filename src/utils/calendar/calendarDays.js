@@ -64,7 +64,11 @@ export function findInitialRowIndex(rows, now) {
   const today = getDay(now);
   const dayIndex = rows.findIndex((row) => row.type === 'day' && row.day >= today);
   const nowIndex = rows.findIndex((row) => row.type === 'now');
-  return Math.max(dayIndex, nowIndex - LEADING_ROW_COUNT, 0);
+  // The sticky header covers the list's first row, so the row after it must show its time.
+  const timeIndex = rows.findLastIndex(
+    (row, index) => row.showsTime && index <= nowIndex - LEADING_ROW_COUNT + 1,
+  );
+  return Math.max(dayIndex, timeIndex - 1, 0);
 }
 
 /** The index of the header of `day` or of the next day with events, or else of the last row. */

@@ -100,6 +100,14 @@ test.each([
   expect(rows[findInitialRowIndex(rows, NOW)].key).toBe(expectedKey);
 });
 
+test('a list opens above the first event of a minute, not among its events', () => {
+  const earlyEvents = ['01', '02'].map((hour) => createEvent({ id: hour, time: `2027-01-08T${hour}:00:00Z` }));
+  const release = createRelease([...'abcdefgh'].map((id) => ({ id })));
+  const rows = buildCalendarRows([...earlyEvents, ...release], WEEK, NOW);
+
+  expect(rows[findInitialRowIndex(rows, NOW)].key).toBe('02');
+});
+
 test.each([
   ['-0.4%', '−0.4%'],
   ['¥-12B', '¥−12B'],
