@@ -20,7 +20,9 @@ export function ShareReleaseButton({ release, className }) {
       <ReleaseHeading release={release} />
       <ReleaseFigures events={events} />
       <Text variant="caption" tone="textSecondary">
-        {lead.allDay ? formatDate(parseISO(getEventDay(lead)), 'full') : `${formatDate(time, 'fullTime')} ${formatTimeZone(time)}`}
+        {lead.allDay
+          ? formatDate(parseISO(getEventDay(lead)), 'full')
+          : `${formatDate(time, 'fullTime')} ${formatTimeZone(time)}`}
       </Text>
     </ShareButton>
   );

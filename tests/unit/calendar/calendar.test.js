@@ -101,7 +101,9 @@ test.each([
 });
 
 test('a list opens above the first event of a minute, not among its events', () => {
-  const earlyEvents = ['01', '02'].map((hour) => createEvent({ id: hour, time: `2027-01-08T${hour}:00:00Z` }));
+  const earlyEvents = ['01', '02'].map((hour) =>
+    createEvent({ id: hour, time: `2027-01-08T${hour}:00:00Z` }),
+  );
   const release = createRelease([...'abcdefgh'].map((id) => ({ id })));
   const rows = buildCalendarRows([...earlyEvents, ...release], WEEK, NOW);
 
