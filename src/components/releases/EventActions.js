@@ -10,15 +10,14 @@ import { ReminderButton } from '../alerts/ReminderButton';
 import { Button } from '../common/Button';
 
 /** Opens the calculator for `symbol`, with the typical range `rangePips` as the stop. */
-export function PositionSizeButton({ symbol, rangePips, label, className }) {
+export function PositionSizeButton({ symbol, rangePips, ...props }) {
   const params = { symbol, ...(rangePips > 0 && { stopPips: rangePips.toFixed(1) }) };
   return (
     <Button
       variant="secondary"
       icon={Calculator}
-      label={label}
       onPress={() => router.push({ pathname: '/calculators', params })}
-      className={className}
+      {...props}
     />
   );
 }
@@ -34,6 +33,8 @@ export function EventActions({ event, instrument, summary, children }) {
             symbol={instrument.symbol}
             rangePips={summary?.windows[DEFAULT_WINDOW_MINUTES].medianRangePips}
             label={t('event.positionSize')}
+            // Beside two more controls, the label needs the icon's width.
+            icon={hasReminder ? undefined : Calculator}
             className="grow"
           />
         </View>
