@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 
+import { MAX_CONTROL_SCALE } from '../../constants/typography';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
 import { InstrumentIcon } from '../market/InstrumentIcon';
@@ -19,6 +20,7 @@ export function PairHeadings({ title, columns }) {
           tone="textSecondary"
           align="end"
           numberOfLines={1}
+          maxFontSizeMultiplier={MAX_CONTROL_SCALE}
           className={className}
         >
           {label}

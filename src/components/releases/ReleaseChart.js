@@ -37,7 +37,9 @@ function Caption({ instrument, basePrice, summary, elapsedMinutes }) {
   return (
     <View accessible className="absolute items-start px-4" style={{ bottom: TIME_AXIS_HEIGHT }}>
       {basePrice !== undefined && (
-        <PipMove instrument={instrument} basePrice={basePrice} variant="headline" />
+        <View className="bg-background">
+          <PipMove instrument={instrument} basePrice={basePrice} variant="headline" />
+        </View>
       )}
       <Text variant="caption" tone="textSecondary" maxFontSizeMultiplier={MAX_CONTROL_SCALE}>
         {Number.isFinite(pips)
