@@ -10,6 +10,8 @@ import { buildTextScaleCss } from './textScale';
 const PREVIEW_CSS = `
   input:focus, textarea:focus { outline: none; }
   * { scrollbar-width: none; }
+  /* html2canvas finds the text baseline with an inline image, which Tailwind makes a block. */
+  body > div > img { display: inline; }
   div:has(> input[role='switch']) { width: 46px !important; height: 28px !important; }
   div:has(> input[role='switch']) > div:nth-child(1) { height: 100% !important; border-radius: 14px !important; }
   div:has(> input[role='switch']) > div:nth-child(2) {

@@ -17,7 +17,7 @@ export function ShareArticleButton({ article }) {
         </Text>
       )}
       <Text variant="caption" tone="textSecondary">
-        {`${formatDate(publishedAt, 'fullTime')} ${formatTimeZone(publishedAt)} · ${source}`}
+        {`${source}\n${formatDate(publishedAt, 'fullTime')} ${formatTimeZone(publishedAt)}`}
       </Text>
     </ShareButton>
   );

@@ -7,7 +7,7 @@ import { groupReleases } from '../releases/grouping';
 import { HIGH_IMPACT } from '../releases/releases';
 
 /** The rows left above the "now" line when the list opens, so that the latest figures show. */
-const LEADING_ROW_COUNT = 5;
+const LEADING_ROW_COUNT = 3;
 
 export const getDay = (time) => lightFormat(time, 'yyyy-MM-dd');
 export const shiftDay = (day, dayCount) => getDay(addDays(parseISO(day), dayCount));

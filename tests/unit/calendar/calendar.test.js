@@ -92,7 +92,7 @@ test('an event after the last day is excluded', () => {
 test.each([
   [['07T09', '08T13'], '2027-01-08'],
   [['07T09', '09T09'], '2027-01-09'],
-  [['08T01', '08T02', '08T03', '08T04', '08T05', '08T06'], '08T02'],
+  [['08T01', '08T02', '08T03', '08T04', '08T05', '08T06'], '08T04'],
   [['04T09', '05T09'], '2027-01-04'],
 ])('a list of %j opens at %s', (times, expectedKey) => {
   const rows = createRows(...times);
