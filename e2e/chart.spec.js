@@ -1,4 +1,4 @@
-const { expect, openApp, test } = require('./support/app');
+const { callApi, createSession, expect, openApp, test } = require('./support/app');
 
 const pressButton = (page, name) => page.getByRole('button', { name, exact: true }).click();
 
@@ -88,4 +88,41 @@ test('in Arabic the page is no wider than the screen', async ({ page }) => {
   expect(await page.evaluate('document.documentElement.scrollWidth')).toBe(
     page.viewportSize().width,
   );
+});
+
+test("dragging an alert's line edits the alert", async ({ page }) => {
+  const session = await createSession();
+  const getAlert = async () => (await callApi(session, 'GET', '/alerts')).items[0];
+  await openChart(page, { session });
+  const bidY = (await getCenter(page.getByTestId('bidTag'))).y;
+  const [alertY, deltaY] = bidY > 350 ? [bidY - 120, -40] : [bidY + 120, 40];
+  await page.mouse.move(100, alertY);
+  await page.mouse.down();
+  await expect(page.getByTestId('crosshairPrice')).toBeVisible();
+  await page.mouse.up();
+  await pressButton(page, 'Alert');
+  await pressButton(page, 'Create alert');
+  await expect(page.getByLabel('Alert price')).toBeHidden();
+  const { price } = await getAlert();
+
+  const { y } = await getCenter(page.getByTestId('alertLevel'));
+  await page.mouse.click(100, bidY);
+  await startDrag(page, { x: 100, y }, 0, deltaY);
+  await page.mouse.up();
+
+  await expect
+    .poll(async () => Math.sign(price - (await getAlert()).price))
+    .toBe(Math.sign(deltaY));
+});
+
+test('a tap on a line selects it', async ({ page }) => {
+  await openChart(page);
+  await pressButton(page, 'Drawings');
+  await pressButton(page, 'Horizontal line');
+  await pressButton(page, 'Done');
+  const { y } = await getCenter(page.getByTestId('drawing:horizontal'));
+
+  await page.mouse.click(60, y + 10);
+
+  await expect(page.getByRole('slider', { name: 'Horizontal line, point 1' })).toBeVisible();
 });

@@ -27,6 +27,7 @@ const CHART_GROUP = {
       toggleNamed('MACD'),
       close,
     ],
+    'full-screen': [null, press('chart.fullScreen')],
   },
 };
 

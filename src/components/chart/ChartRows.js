@@ -36,9 +36,20 @@ export function HeadlineRow({ article }) {
       <Text variant="label" numberOfLines={3}>
         {article.headline}
       </Text>
-      <Text variant="caption" tone="textSecondary">
-        {`${article.source} · ${formatDate(article.publishedAt, 'dayMonthTime')}`}
-      </Text>
+      <View className="flex-row gap-2">
+        <Text
+          variant="caption"
+          weight="medium"
+          tone="textSecondary"
+          numberOfLines={1}
+          className="shrink"
+        >
+          {article.source}
+        </Text>
+        <Text variant="caption" tone="textSecondary">
+          {formatDate(article.publishedAt, 'dayMonthTime')}
+        </Text>
+      </View>
     </ArticleLink>
   );
 }

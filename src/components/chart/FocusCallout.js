@@ -11,11 +11,12 @@ import { ChartText } from './ChartText';
 import { TimeLine } from './Crosshair';
 
 const CALLOUT_WIDTH = 150;
+const CALLOUT_BOTTOM_DISTANCE = 90;
 
 const Callout = memo(function Callout({ symbol, time, offset, top }) {
   const actual = useReleaseAt(symbol, time)?.lead.actual;
   // It ends at the line, because the move that followed is on the other side.
-  const style = { left: -CALLOUT_WIDTH - 6, top: top + 6, width: CALLOUT_WIDTH };
+  const style = { left: -CALLOUT_WIDTH - 6, top, width: CALLOUT_WIDTH };
   return (
     <Anchor testID="focusCallout" offset={offset} style={style}>
       <View accessible className="items-end self-end rounded-lg bg-accentContainer px-2 py-1">
@@ -39,10 +40,13 @@ export function FocusCallout({ time, top, geometry, instrument }) {
   const elapsed = time - series.getCandle(index).time;
   if (elapsed < 0 || elapsed >= FRAME_DURATIONS[frame]) return null;
   const offset = index - originIndex;
+  // The callout takes the half of the plot that the earlier candles leave empty.
+  const isOpenHigh = geometry.getY(series.getCandle(index).o) < height / 2;
+  const calloutTop = isOpenHigh ? height - CALLOUT_BOTTOM_DISTANCE : top + 6;
   return (
     <View pointerEvents="none" className="absolute overflow-hidden" style={{ width, height }}>
       <TimeLine offset={offset} height={height} tone="accentText" />
-      <Callout symbol={instrument.symbol} time={time} offset={offset} top={top} />
+      <Callout symbol={instrument.symbol} time={time} offset={offset} top={calloutTop} />
     </View>
   );
 }

@@ -9,9 +9,9 @@ export function FullScreenChart({ header, strip, frames, toolbar, children }) {
   return (
     <SafeAreaView style={{ flex: 1 }}>
       <StatusBar hidden />
-      <View className="flex-row items-center gap-4 px-4 pt-1">
-        {header}
-        <View className="flex-1">{strip}</View>
+      <View className="flex-row flex-wrap items-center gap-x-4 px-4 pt-1">
+        <View className="min-w-[280px] flex-1 flex-row">{header}</View>
+        <View className="min-w-[280px] flex-1">{strip}</View>
       </View>
       <OfflineBanner />
       {children}

@@ -32,7 +32,12 @@ function TimeLeft({ time }) {
   const { t } = useTranslation();
   const milliseconds = Date.parse(time) - useNow(SECOND_MS);
   return (
-    <StripText weight="bold" tone="accentText" style={{ fontVariant: ['tabular-nums'] }}>
+    <StripText
+      weight="bold"
+      tone="accentText"
+      className="shrink-0"
+      style={{ fontVariant: ['tabular-nums'] }}
+    >
       {milliseconds > 0 ? formatTimeLeft(milliseconds) : t('releases.due')}
     </StripText>
   );
@@ -50,7 +55,7 @@ function Strip({ event, detail, children }) {
         <StripText weight="semibold" className="shrink">
           {event.title}
         </StripText>
-        <StripText tone="textSecondary" className="grow">
+        <StripText tone="textSecondary" className="shrink-0 grow">
           {detail}
         </StripText>
         {children}
@@ -67,7 +72,9 @@ function ResultStrip({ event }) {
     <Strip event={event}>
       {Boolean(event.actual) && <EventFigure event={event} name="actual" variant="caption" />}
       {Boolean(event.actual && forecast) && (
-        <StripText tone="textSecondary">{t('reactions.versus', { forecast })}</StripText>
+        <StripText tone="textSecondary" className="shrink-0">
+          {t('reactions.versus', { forecast })}
+        </StripText>
       )}
     </Strip>
   );
