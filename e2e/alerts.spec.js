@@ -118,3 +118,27 @@ test('a swipe deletes an alert', async ({ page }) => {
 
   await expect(page.getByText('No alerts yet')).toBeVisible();
 });
+
+test('a move alert with a note reaches the inbox of a user without push', async ({ page }) => {
+  const session = await createSession();
+  await openApp(page, '/alerts', { session });
+  await page.getByRole('button', { name: 'New price alert' }).click();
+  await page.getByRole('radio', { name: 'NZD/USD' }).click();
+  await page.getByRole('tab', { name: 'Sharp move' }).click();
+  await page.getByLabel('Move in pips, up or down').fill('30');
+  await page.getByRole('tab', { name: '1 min', exact: true }).click();
+  await page.getByLabel('Note (optional)').fill('Close half');
+  await page.getByRole('button', { name: 'Create alert' }).click();
+  await expect(page.getByText('Moves 30 pips within 1 min')).toBeVisible();
+
+  await sendJson(`${STAND_IN_URL}/market/move`, { body: { symbol: 'NZD/USD', pips: 45 } });
+
+  await expect(page.getByText(/^Triggered/)).toBeVisible();
+  await openApp(page, '/inbox', { session });
+  await expect(
+    page.getByRole('button', { name: /^New, NZD\/USD rose .*Close half/s }),
+  ).toBeVisible();
+  await expect
+    .poll(async () => (await callApi(session, 'GET', '/notifications')).unreadCount)
+    .toBe(0);
+});

@@ -1,8 +1,17 @@
+from contextlib import closing
 from datetime import timedelta
 
 import pytest
 
+from tickwire.alerts.monitor import PriceAlertMonitor
 from tickwire.alerts.reminders import deactivate_past_reminders, send_due_reminders
+
+
+@pytest.fixture
+def monitor(app):
+    with closing(PriceAlertMonitor()) as monitor:
+        monitor.synchronize_alerts()
+        yield monitor
 
 
 @pytest.fixture

@@ -18,6 +18,11 @@ def post_price_alert(client, condition="above", price=1.1, symbol="EUR/USD", **o
     return client.post("/alerts", json=body, **options)
 
 
+def post_move_alert(client, **fields):
+    body = {"type": "move", "symbol": "EUR/USD", "pips": 20, "windowMinutes": 5, **fields}
+    return client.post("/alerts", json=body)
+
+
 def post_reminder(client, event, **fields):
     body = {"type": "event", "eventId": str(event.id), "leadMinutes": 15, **fields}
     return client.post("/alerts", json=body)

@@ -23,13 +23,6 @@ TICK_TIME = datetime(2026, 3, 6, 13, 30, tzinfo=UTC)
 OUTAGE = sa.exc.OperationalError("INSERT", None, ConnectionError())
 
 
-@pytest.fixture
-def monitor(app):
-    with closing(PriceAlertMonitor()) as monitor:
-        monitor.synchronize_alerts()
-        yield monitor
-
-
 def check_bids(monitor, *bids):
     for bid in bids:
         monitor.check_tick(Tick("EUR/USD", TICK_TIME, bid, bid + 0.0002))
@@ -88,7 +81,10 @@ def test_firing_is_published_to_the_users_room(client, monitor):
     with capture_room_events() as events:
         replay_bids(monitor, 1.2)
 
-    assert events == [(f"user:{client.user.id}", "changed", {"resource": "alerts"})]
+    assert events == [
+        (f"user:{client.user.id}", "changed", {"resource": resource})
+        for resource in ("notifications", "alerts")
+    ]
 
 
 def test_new_monitor_rebuilds_the_index(client):

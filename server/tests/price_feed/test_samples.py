@@ -6,6 +6,7 @@ from datetime import UTC, datetime
 import pytest
 import sqlalchemy as sa
 
+from tests.alerts.support import list_alerts, post_move_alert
 from tests.price_feed.support import add_alert, get_cached_quote, list_candles, open_fix_stream
 from tickwire.core.context import get_redis
 from tickwire.core.database import db
@@ -70,6 +71,20 @@ def test_brexit_night_loses_no_tick_and_fires_an_alert_once(replay_sample, clien
     assert [candle[2:4] for candle in list_candles("D1", "USD/JPY")] == [(104.85, 98.955)]
     assert alert.fired_at == datetime(2016, 6, 24, 2, 43, 48, 375_000, tzinfo=UTC)
     assert db.session.scalar(sa.select(sa.func.count()).select_from(Notification)) == 1
+
+
+def test_brexit_night_fires_the_move_alerts_at_their_ticks(replay_sample, client):
+    for pips, minutes in [(100, 5), (100, 1), (600, 60)]:
+        post_move_alert(client, symbol="USD/JPY", pips=pips, windowMinutes=minutes)
+
+    replay_sample("USDJPY_2016-06-24.csv", "USD/JPY")
+
+    assert {alert["windowMinutes"]: alert["firedAt"] for alert in list_alerts(client)} == {
+        5: "2016-06-24T02:41:54.007000Z",
+        1: "2016-06-24T02:42:53.419000Z",
+        60: None,
+    }
+    assert db.session.scalar(sa.select(sa.func.count()).select_from(Notification)) == 2
 
 
 def test_zero_spreads_and_repeated_times_are_accepted(replay_sample):

@@ -1,4 +1,4 @@
-"""Receives the ids of created, edited and deleted price alerts from PostgreSQL.
+"""Receives the ids of created, edited and deleted alerts on a symbol from PostgreSQL.
 
 A trigger on `alerts` sends them with NOTIFY when the change commits, so cascading deletes are
 reported too and nothing depends on Redis.

@@ -6,7 +6,7 @@ from datetime import datetime, timedelta
 
 import sqlalchemy as sa
 
-from tickwire.alerts.models import FIGURE_LEAD_MINUTES, Alert, SentReminder
+from tickwire.alerts.models import FIGURE_LEAD_MINUTES, Alert, AlertType, SentReminder
 from tickwire.alerts.reminder_messages import NoticeKind
 from tickwire.alerts.rules import FIGURE_TIMEOUT
 from tickwire.core.database import db
@@ -28,6 +28,7 @@ def select_outdated_alerts(now: datetime) -> sa.Select[Alert]:
         sa.select(Alert)
         .join(Alert.event)
         .where(
+            Alert.type == AlertType.EVENT,
             Alert.event_time > now - MAX_POSTPONEMENT_DELAY,
             (Alert.event_time != EconomicEvent.time)
             | (Alert.suspended != HAS_NO_TIME)

@@ -1,19 +1,19 @@
-"""Checks every tick against the active price alerts, in the feed process."""
+"""Checks every tick against the active price, move and spread alerts, in the feed process."""
 
 import logging
 import threading
 import uuid
-from collections.abc import Collection
+from collections import defaultdict
 
 import psycopg
 import sqlalchemy as sa
-from sqlalchemy.dialects.postgresql import ARRAY
 
 from tickwire.alerts.change_listener import ChangeListener
 from tickwire.alerts.firing import Firing, commit_firings
-from tickwire.alerts.level_index import Level, LevelIndex
-from tickwire.alerts.models import Alert, AlertType
-from tickwire.core.database import db
+from tickwire.alerts.level_index import LevelIndex
+from tickwire.alerts.move_index import BidHistory, MoveIndex
+from tickwire.alerts.spread_index import SpreadIndex
+from tickwire.alerts.triggers import load_bid_histories, load_triggers
 from tickwire.gateways.quote_source import Tick
 
 logger = logging.getLogger(__name__)
@@ -22,40 +22,38 @@ logger = logging.getLogger(__name__)
 MAX_FIRINGS_PER_COMMIT = 1000
 
 
-def load_levels(alert_ids: Collection[uuid.UUID] | None = None) -> list[Level]:
-    """Return the active levels among `alert_ids`, or all of them."""
-    statement = sa.select(
-        Alert.id, Alert.revision, Alert.symbol, Alert.condition, Alert.price.cast(sa.Double)
-    ).where(Alert.type == AlertType.PRICE, Alert.active)
-    if alert_ids is not None:
-        id_array = sa.literal(list(alert_ids), ARRAY(sa.Uuid))
-        statement = statement.where(Alert.id == sa.any_(id_array))
-    with db.engine.connect() as connection:
-        return [Level._make(row) for row in connection.execute(statement)]
-
-
 class PriceAlertMonitor:
-    """Fires price alerts. `check_tick` and `synchronize_alerts` may run on different threads.
+    """Fires alerts. `check_tick` and `synchronize_alerts` may run on different threads.
 
-    The first `synchronize_alerts` loads the index, so call it before the first tick.
+    The first `synchronize_alerts` loads the indexes, so call it before the first tick.
     """
 
     def __init__(self) -> None:
-        self._index = LevelIndex()
+        self._levels = LevelIndex()
+        self._moves = MoveIndex()
+        self._spreads = SpreadIndex()
+        self._histories: defaultdict[str, BidHistory] = defaultdict(BidHistory)
         self._firings: list[Firing] = []
         self._lock = threading.Lock()
         self._listener: ChangeListener | None = None
 
     @property
     def level_count(self) -> int:
-        return len(self._index)
+        return len(self._levels)
 
     def check_tick(self, tick: Tick) -> None:
         """Record the alerts that `tick` fires, without any I/O."""
-        if self._index.has_reached_level(tick.symbol, tick.bid):
-            with self._lock:
-                levels = self._index.pop_reached_levels(tick.symbol, tick.bid)
-                self._firings.extend(Firing(level, tick) for level in levels)
+        symbol, time, bid = tick.symbol, tick.time, tick.bid
+        with self._lock:
+            if self._levels.has_reached_level(symbol, bid):
+                for level in self._levels.pop_reached_levels(symbol, bid):
+                    self._firings.append(Firing(level.alert_id, level.revision, tick))
+            history = self._histories[symbol]
+            history.add_range(time, bid, bid)
+            for trigger, move in self._moves.pop_reached_triggers(tick, history):
+                self._firings.append(Firing(trigger.alert_id, trigger.revision, tick, move))
+            for spread in self._spreads.pop_reached_triggers(tick):
+                self._firings.append(Firing(spread.alert_id, spread.revision, tick))
 
     def synchronize_alerts(self) -> None:
         """Commit fired alerts and apply users' changes. The next call retries a failure."""
@@ -87,13 +85,28 @@ class PriceAlertMonitor:
         if self._listener is None:
             # Listening starts before the load, so that no change falls between the two.
             self._listener = ChangeListener()
-            index = LevelIndex(load_levels())
-            with self._lock:
-                self._index = index
+            self._reload_indexes()
         elif alert_ids := self._listener.read_changed_ids():
-            levels = load_levels(alert_ids)
-            with self._lock:
-                for alert_id in alert_ids:
-                    self._index.discard_alert(alert_id)
-                for level in levels:
-                    self._index.add_level(level)
+            self._update_indexes(alert_ids)
+
+    def _reload_indexes(self) -> None:
+        levels, moves, spreads = load_triggers()
+        indexes = LevelIndex(levels), MoveIndex(moves), SpreadIndex(spreads)
+        stored_histories = load_bid_histories()
+        with self._lock:
+            self._levels, self._moves, self._spreads = indexes
+            for symbol, history in stored_histories.items():
+                self._histories.setdefault(symbol, history)
+
+    def _update_indexes(self, alert_ids: set[uuid.UUID]) -> None:
+        levels, moves, spreads = load_triggers(alert_ids)
+        with self._lock:
+            for alert_id in alert_ids:
+                for index in (self._levels, self._moves, self._spreads):
+                    index.discard_alert(alert_id)
+            for level in levels:
+                self._levels.add_level(level)
+            for move in moves:
+                self._moves.add_trigger(move)
+            for spread in spreads:
+                self._spreads.add_trigger(spread)

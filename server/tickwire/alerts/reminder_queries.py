@@ -31,7 +31,17 @@ def select_reminders(lead_minutes: sa.SQLColumnExpression[Any]) -> Statement:
 
 
 def filter_event_reminders(statement: Statement) -> Statement:
-    return statement.where(Alert.event_id == EconomicEvent.id)
+    return statement.where(Alert.event_id == EconomicEvent.id, ~Alert.repeats)
+
+
+def filter_series_reminders(statement: Statement) -> Statement:
+    first_event = aliased(EconomicEvent)
+    return statement.where(
+        Alert.repeats,
+        Alert.event_id == first_event.id,
+        EconomicEvent.series_key == first_event.series_key,
+        EconomicEvent.time >= Alert.activated_at,
+    )
 
 
 def filter_standing_reminders(statement: Statement) -> Statement:
@@ -57,6 +67,7 @@ def select_lead_reminders(now: datetime) -> list[Statement]:
     )
     return [
         filter_event_reminders(statement).where(Alert.fired_at.is_(None)),
+        filter_series_reminders(statement),
         filter_standing_reminders(statement),
     ]
 
@@ -79,6 +90,7 @@ def select_figure_reminders(now: datetime) -> list[Statement]:
     )
     return [
         filter_event_reminders(statement),
+        filter_series_reminders(statement),
         filter_standing_reminders(statement).where(~other_figure_is_pending),
     ]
 

@@ -76,7 +76,7 @@ def create_notice_messages(notices: Notices) -> list[Message]:
 
 
 def record_reminders(reminders: DueReminders, now: datetime) -> None:
-    """Mark `reminders` as sent. An event's alert stays active only while it awaits the figure."""
+    """Mark `reminders` as sent. A one-time alert stays active only while it awaits the figure."""
     key_names = SentReminder.__table__.columns.keys()
     keys = {tuple(getattr(reminder, name) for name in key_names) for reminder in reminders}
     rows = [dict(zip(key_names, key, strict=True)) for key in keys]
@@ -85,10 +85,11 @@ def record_reminders(reminders: DueReminders, now: datetime) -> None:
         reminder.alert_id for reminder in reminders if reminder.lead_minutes == FIGURE_LEAD_MINUTES
     }
     awaits_figure = Alert.sends_figure & Alert.id.not_in(figure_alert_ids)
+    is_recurring = (Alert.type == AlertType.PORTFOLIO) | Alert.repeats
     db.session.execute(
         sa.update(Alert)
         .where(Alert.id.in_({reminder.alert_id for reminder in reminders}))
-        .values(fired_at=now, active=(Alert.type == AlertType.PORTFOLIO) | awaits_figure)
+        .values(fired_at=now, active=is_recurring | awaits_figure)
         .execution_options(synchronize_session=False)
     )
 
@@ -129,6 +130,7 @@ def deactivate_past_reminders() -> None:
     past_alert_ids = (
         sa.select(Alert.id)
         .join(Alert.event)
+        .where(Alert.type == AlertType.EVENT, ~Alert.repeats)
         .where(Alert.active, EconomicEvent.time < last_useful_time)
         .with_for_update(of=Alert, skip_locked=True)
     )

@@ -22,7 +22,7 @@ blueprint = PrivateBlueprint("alerts", __name__)
 @blueprint.arguments(PageQuerySchema, location="query", as_kwargs=True)
 @blueprint.response(200, AlertPageSchema)
 def list_alerts(limit: int, cursor: str | None) -> Page[Alert]:
-    """List the user's price alerts and reminders, newest first."""
+    """List the user's alerts and reminders, newest first."""
     return service.list_alerts(get_current_user().id, limit, cursor)
 
 
@@ -31,7 +31,7 @@ def list_alerts(limit: int, cursor: str | None) -> Page[Alert]:
 @blueprint.arguments(AlertCreationHeadersSchema, location="headers", as_kwargs=True)
 @blueprint.response(201, AlertSchema)
 def create_alert(**values: Any) -> Alert:
-    """Create a price alert or the standing reminder, or set an event's one reminder."""
+    """Create an alert. An event's reminder, or its spread alert on that symbol, is replaced."""
     return service.create_alert(get_current_user().id, **values)
 
 

@@ -11,6 +11,7 @@ from tickwire.alerts.models import Alert
 from tickwire.alerts.reminder_messages import create_lead_message
 from tickwire.alerts.reminder_queries import (
     filter_event_reminders,
+    filter_series_reminders,
     filter_standing_reminders,
     select_reminders,
 )
@@ -52,6 +53,7 @@ def list_schedule(user: User) -> list[ScheduledReminder]:
     )
     reminders = sa.union_all(
         filter_event_reminders(leads).where(Alert.event_time.is_not(None)),
+        filter_series_reminders(leads).where(Alert.active),
         filter_standing_reminders(leads).where(Alert.active),
     ).subquery()
     statement = (

@@ -1,20 +1,37 @@
 from decimal import Decimal
 from typing import Any
 
-from marshmallow import fields, validate
+from marshmallow import ValidationError, fields, validate, validates
 
-from tickwire.alerts.models import LEAD_MINUTES, AlertType, Condition
+from tickwire.alerts.models import LEAD_MINUTES, WINDOW_MINUTES, AlertType, Condition
 from tickwire.core.api.pagination import create_page_schema
 from tickwire.core.api.schemas import IDEMPOTENCY_KEY_LENGTH, ApiSchema, TimeField
+from tickwire.core.text_search import tokenize_query
 
 MAX_PRICE = 1_000_000_000
+MAX_PIPS = 1_000_000
+MAX_NOTE_LENGTH = 100
+MAX_KEYWORD_LENGTH = 50
+MAX_NEWS_SYMBOLS = 30
 
 
-class PriceField(fields.Float):
+class DecimalNumberField(fields.Float):
     """Loads a JSON number as the Decimal of its digits."""
 
     def _deserialize(self, *args: Any, **kwargs: Any) -> Any:
         return Decimal(str(super()._deserialize(*args, **kwargs)))
+
+
+class OptionalLineField(fields.String):
+    """Loads text as one line with single spaces, and blank text as None."""
+
+    def __init__(self, max_length: int) -> None:
+        super().__init__(allow_none=True, metadata={"maxLength": max_length})
+        self._validate_length = validate.Length(max=max_length)
+
+    def _deserialize(self, *args: Any, **kwargs: Any) -> Any:
+        line = " ".join(super()._deserialize(*args, **kwargs).split())
+        return self._validate_length(line) or None
 
 
 class AlertEventSchema(ApiSchema):
@@ -37,6 +54,13 @@ class AlertSchema(ApiSchema):
     symbol = fields.String(required=True, allow_none=True)
     condition = fields.Enum(Condition, by_value=True, required=True, allow_none=True)
     price = fields.Float(required=True, allow_none=True)
+    pips = fields.Float(required=True, allow_none=True)
+    window_minutes = fields.Integer(required=True, allow_none=True)
+    note = fields.String(required=True, allow_none=True)
+    symbols = fields.List(fields.String(), required=True)
+    keyword = fields.String(required=True, allow_none=True)
+    repeats = fields.Boolean(required=True)
+    upcoming_events = fields.List(fields.Nested(AlertEventSchema), required=True)
     event_id = fields.UUID(required=True, allow_none=True)
     event = fields.Nested(AlertEventSchema, required=True, allow_none=True)
     lead_minutes = fields.Integer(required=True, allow_none=True)
@@ -51,11 +75,22 @@ AlertPageSchema = create_page_schema(AlertSchema)
 
 class EditableAlertFieldsSchema(ApiSchema):
     condition = fields.Enum(Condition, by_value=True)
-    price = PriceField(validate=validate.Range(min=0, max=MAX_PRICE, min_inclusive=False))
+    price = DecimalNumberField(validate=validate.Range(min=0, max=MAX_PRICE, min_inclusive=False))
     lead_minutes = fields.Integer(
         strict=True, allow_none=True, validate=validate.OneOf(LEAD_MINUTES)
     )
     sends_figure = fields.Boolean()
+    repeats = fields.Boolean()
+    pips = DecimalNumberField(validate=validate.Range(min=1, max=MAX_PIPS))
+    window_minutes = fields.Integer(strict=True, validate=validate.OneOf(WINDOW_MINUTES))
+    note = OptionalLineField(MAX_NOTE_LENGTH)
+    symbols = fields.List(fields.String(), validate=validate.Length(max=MAX_NEWS_SYMBOLS))
+    keyword = OptionalLineField(MAX_KEYWORD_LENGTH)
+
+    @validates("keyword")
+    def validate_keyword(self, keyword: str | None, **_: Any) -> None:
+        if keyword and not tokenize_query(keyword):
+            raise ValidationError("keyword must contain a letter or a digit.")
 
 
 class AlertCreationSchema(EditableAlertFieldsSchema):

@@ -1,4 +1,4 @@
-"""Lists, creates, edits and deletes a user's price alerts and reminders."""
+"""Lists, creates, edits and deletes a user's alerts and reminders."""
 
 import uuid
 from collections.abc import Collection
@@ -9,24 +9,30 @@ from typing import Any
 import sqlalchemy as sa
 
 from tickwire.alerts.models import Alert, AlertType
-from tickwire.alerts.rules import check_alert, round_price
+from tickwire.alerts.rules import check_alert, get_wide_pips, round_price
 from tickwire.auth.models import SubmittedResource
 from tickwire.auth.service import lock_user
 from tickwire.auth.submissions import create_once
 from tickwire.core.api.pagination import Page, fetch_page
 from tickwire.core.database import atomic, db, get_utc_now
 from tickwire.core.errors import NotFoundError, RefusalError
+from tickwire.core.text_search import tokenize_query
 from tickwire.economic_calendar.models import EconomicEvent
+from tickwire.news.service import validate_symbols
 from tickwire.realtime.bus import create_user_change, publish_after_commit
 
 MAX_ALERT_COUNT = 50
 
 FIELDS_BY_TYPE = {
-    AlertType.PRICE: {"symbol", "condition", "price"},
-    AlertType.EVENT: {"event_id", "lead_minutes", "sends_figure"},
+    AlertType.PRICE: {"symbol", "condition", "price", "note"},
+    AlertType.MOVE: {"symbol", "pips", "window_minutes", "note"},
+    AlertType.NEWS: {"symbols", "keyword"},
+    AlertType.SPREAD: {"symbol", "event_id"},
+    AlertType.EVENT: {"event_id", "lead_minutes", "sends_figure", "repeats"},
     AlertType.PORTFOLIO: {"lead_minutes", "sends_figure"},
 }
-OPTIONAL_FIELDS = {"lead_minutes", "sends_figure"}
+OPTIONAL_FIELDS = {"lead_minutes", "sends_figure", "repeats", "note", "symbols", "keyword"}
+REMINDER_DEFAULTS: dict[str, Any] = {"lead_minutes": None, "sends_figure": False, "repeats": False}
 
 
 def list_alerts(user_id: uuid.UUID, limit: int, cursor: str | None) -> Page[Alert]:
@@ -58,6 +64,23 @@ def set_fields(alert: Alert, values: dict[str, Any]) -> None:
         setattr(alert, name, value)
     if "price" in values and alert.symbol is not None:
         alert.price = round_price(alert.symbol, values["price"])
+    if "symbols" in values:
+        alert.symbols = validate_symbols(values["symbols"])
+    if "keyword" in values:
+        alert.keyword_tokens = tokenize_query(alert.keyword) if alert.keyword else None
+    if alert.type is AlertType.SPREAD and alert.symbol and alert.active:
+        alert.wide_pips = get_wide_pips(alert.symbol)
+
+
+def end_repetition(alert: Alert) -> None:
+    """Move a repeating reminder to the next event of its series that has no other reminder."""
+    other_event_ids = db.session.scalars(
+        sa.select(Alert.event_id)
+        .filter_by(user_id=alert.user_id, type=AlertType.EVENT)
+        .where(Alert.id != alert.id)
+    ).all()
+    if events := [event for event in alert.upcoming_events if event.id not in other_event_ids]:
+        alert.event_id, alert.event = events[0].id, events[0]
 
 
 def check_limits(user_id: uuid.UUID, alert_type: AlertType) -> None:
@@ -77,22 +100,27 @@ def check_limits(user_id: uuid.UUID, alert_type: AlertType) -> None:
 
 
 def follow_event(alert: Alert) -> None:
-    """Record the event's current time in an active reminder, and clear it in an inactive one."""
+    """Record the event's current time in an active one-time alert, and clear it in any other."""
     alert.suspended, alert.notice_due_at, alert.event_time = False, None, None
-    if alert.active and alert.event_id:
+    if alert.active and alert.event_id and not alert.repeats:
         alert.event_time = db.session.get_one(EconomicEvent, alert.event_id).time
 
 
 def save_new_alert(user_id: uuid.UUID, alert_type: AlertType, values: dict[str, Any]) -> uuid.UUID:
-    """Insert the alert and return its id. An event's existing reminder is replaced in place."""
+    """Insert the alert and return its id. An event's existing one is replaced in place."""
     if missing_fields := FIELDS_BY_TYPE[alert_type] - OPTIONAL_FIELDS - values.keys():
         message = f"An alert of type {alert_type} needs {', '.join(sorted(missing_fields))}."
         raise RefusalError("invalid_input", message)
     lock_user(user_id)
-    if alert_type is AlertType.EVENT:
-        statement = sa.select(Alert.id).filter_by(user_id=user_id, event_id=values["event_id"])
+    if "event_id" in FIELDS_BY_TYPE[alert_type]:
+        statement = sa.select(Alert.id).filter_by(
+            user_id=user_id,
+            type=alert_type,
+            event_id=values["event_id"],
+            symbol=values.get("symbol"),
+        )
         if alert_id := db.session.scalar(statement):
-            defaults: dict[str, Any] = {"lead_minutes": None, "sends_figure": False}
+            defaults = REMINDER_DEFAULTS if alert_type is AlertType.EVENT else {}
             return update_alert(user_id, alert_id, **defaults | values).id
     alert = Alert(user_id=user_id, type=alert_type, active=True)
     set_fields(alert, values)
@@ -126,8 +154,10 @@ def update_alert(
     alert = lock_alert(user_id, alert_id)
     if values or active not in (None, alert.active):
         with db.session.no_autoflush:
+            if values.get("repeats") is False and "event_id" not in values:
+                end_repetition(alert)
+            alert.active, alert.held_article_ids = active is not False, None
             set_fields(alert, values)
-            alert.active = active is not False
             check_alert(alert)
         alert.revision += 1
         if alert.active:

@@ -13,7 +13,7 @@ from tickwire.auth.models import Submission, User, UserSession
 from tickwire.core.database import db
 from tickwire.funds.models import Transaction
 from tickwire.news.models import FeedPreferences
-from tickwire.notifications.models import Notification
+from tickwire.notifications.models import InboxEntry, Notification
 from tickwire.portfolios.models import Portfolio
 from tickwire.seminars.service import delete_user_registrations
 from tickwire.strategies.models import Follow
@@ -28,6 +28,7 @@ NEVER_RETAINED_MODELS = (
     FeedPreferences,
     UserSession,
     Notification,
+    InboxEntry,
     Submission,
 )
 

@@ -106,7 +106,7 @@ def mark_next_closed_or_erase(user: User) -> TradingAccount | None:
     else:
         erase_records(user.id)
     # The user's open apps refetch these, and so learn that the user is deleted.
-    publish_user_change(user.id, "accounts", "alerts", "portfolios")
+    publish_user_change(user.id, "accounts", "alerts", "notifications", "portfolios")
     return None
 
 

@@ -16,11 +16,14 @@ from tickwire.news.identity import (
     match_articles,
     remove_repeated_items,
 )
-from tickwire.news.models import Article, ArticleKind, ArticleStatus, Category
+from tickwire.news.models import MAX_BREAKING_AGE, Article, ArticleKind, ArticleStatus, Category
 from tickwire.news.parsing import FeedItem, parse_feed
 from tickwire.news.search import build_search_vector
 from tickwire.news.settings import NewsSource
 from tickwire.news.tagging import tag_article
+
+# A poll with more new items than this is a bulk import, such as a source's backlog.
+MAX_BREAKING_COUNT = 20
 
 
 class ImportResult(NamedTuple):
@@ -101,26 +104,39 @@ def list_date_warnings(items: Sequence[FeedItem]) -> list[str]:
     ]
 
 
+def is_breaking(item: FeedItem, has_known_items: bool) -> bool:
+    """Return whether a new item is recent. An undated one is if the feed was read before."""
+    if item.published_at is None:
+        return has_known_items
+    return item.published_at > get_utc_now() - MAX_BREAKING_AGE
+
+
 @atomic()
-def import_feed(content: bytes, news_source: NewsSource) -> ImportResult:
-    """Import all items of `content`. A retracted article stays retracted."""
+def import_feed(content: bytes, news_source: NewsSource, *, is_poll: bool = False) -> ImportResult:
+    """Import all items of `content`. A retracted article stays retracted.
+
+    Only a poll's new and recent items fire news alerts.
+    """
     items = remove_repeated_items(parse_feed(content, news_source.time_zone))
     keys_by_item = build_identity_keys(news_source.source, items)
     catalogue = list_symbols()
     lock_source(news_source.source)
     matches = match_articles(keys_by_item, lock_candidates(keys_by_item))
+    created_count = len(items) - len(matches)
+    is_live = is_poll and created_count <= MAX_BREAKING_COUNT
     changed_articles = []
     for index, item in enumerate(items):
         article = matches.get(index) or Article(
             source=news_source.source, status=ArticleStatus.PUBLISHED
         )
+        if is_live and index not in matches and is_breaking(item, bool(matches)):
+            article.breaking_at = get_utc_now()
         article.identity_keys = keys_by_item[index]
         if apply_item(article, item, news_source, catalogue):
             changed_articles.append(article)
     db.session.add_all(changed_articles)
     db.session.flush()
     announce_articles(changed_articles)
-    created_count = len(items) - len(matches)
     return ImportResult(
         created=created_count,
         updated=len(changed_articles) - created_count,

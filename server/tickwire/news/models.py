@@ -1,5 +1,5 @@
 import uuid
-from datetime import datetime
+from datetime import datetime, timedelta
 from enum import StrEnum
 
 import sqlalchemy as sa
@@ -15,6 +15,8 @@ MAX_BODY_LENGTH = 30_000
 MAX_AUTHOR_ROLE_LENGTH = 60
 MAX_SOURCE_LENGTH = 60
 MAX_ARTICLE_SYMBOLS = 6
+# An article that arrives later than this after its publication is not breaking news.
+MAX_BREAKING_AGE = timedelta(minutes=15)
 PARAGRAPH_SEPARATOR = "\n\n"
 
 
@@ -61,6 +63,7 @@ class Article(Model):
             postgresql_where=sa.text("status = 'scheduled'"),
         ),
         sa.Index("ix_articles_editorial", "created_at", postgresql_where=sa.text("editorial")),
+        sa.Index(None, "breaking_at", postgresql_where=sa.text("breaking_at IS NOT NULL")),
         *(sa.Index(None, column) for column in ("category", "kind", "source")),
         # Without fastupdate there is no pending list, which every read would have to scan.
         *(
@@ -88,6 +91,8 @@ class Article(Model):
     # For a scheduled article, the time at which it is due.
     published_at: Mapped[datetime | None]
     created_at: Mapped[CreatedAt]
+    # When a live article first arrived. Cleared once the news alerts have been matched with it.
+    breaking_at: Mapped[datetime | None]
     identity_keys: Mapped[list[int]] = mapped_column(ARRAY(sa.BigInteger), default=list)
     search_vector: Mapped[str] = mapped_column(TSVECTOR, default="", deferred=True)
     # Not stored: `load_base_prices` sets it.

@@ -132,6 +132,8 @@ def update_article(article_id: uuid.UUID, content: ArticleContent) -> Article:
 def publish_article(article_id: uuid.UUID) -> Article:
     """Publish an article now, or restore a feed's retracted item at its original time."""
     article = lock_article(article_id, UNPUBLISHED_STATUSES)
+    if article.status != ArticleStatus.RETRACTED:
+        article.breaking_at = get_utc_now()
     article.status = ArticleStatus.PUBLISHED
     if article.editorial:
         article.published_at = get_utc_now()
@@ -177,5 +179,5 @@ def publish_due_articles() -> None:
     )
     articles = db.session.scalars(statement, execution_options={"populate_existing": True}).all()
     for article in articles:
-        article.status = ArticleStatus.PUBLISHED
+        article.status, article.breaking_at = ArticleStatus.PUBLISHED, get_utc_now()
     index_and_announce_articles(*articles)

@@ -12,7 +12,7 @@ DISPATCH_SECONDS = 2
 
 
 def import_reply(content: bytes, news_source: NewsSource) -> None:
-    warnings = import_feed(content, news_source).warnings
+    warnings = import_feed(content, news_source, is_poll=True).warnings
     record_row_errors(SourceKind.NEWS, news_source.source, warnings)
 
 

@@ -38,6 +38,21 @@ class Notification(SweptModel):
     created_at: Mapped[CreatedAt]
 
 
+class InboxEntry(Model):
+    """The copy of a push that the app lists."""
+
+    __tablename__ = "inbox_entries"
+    __table_args__ = (sa.Index(None, "user_id", "created_at", "id"),)
+
+    id: Mapped[UuidPrimaryKey]
+    user_id: Mapped[uuid.UUID] = mapped_column(sa.ForeignKey("users.id", ondelete="CASCADE"))
+    title: Mapped[str]
+    body: Mapped[str]
+    link: Mapped[str]
+    read: Mapped[bool] = mapped_column(server_default=sa.false())
+    created_at: Mapped[CreatedAt] = mapped_column(index=True)
+
+
 class Device(Model):
     """A push token. It belongs to a session, so sign-out and expiry unregister it."""
 

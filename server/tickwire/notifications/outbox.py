@@ -11,7 +11,9 @@ from flask_babel import LazyString, force_locale
 from tickwire.auth.models import User
 from tickwire.core.database import db, get_utc_now
 from tickwire.core.tasks import enqueue_after_commit
-from tickwire.notifications.models import Channel, Notification
+from tickwire.notifications.inbox import INBOX_RESOURCE
+from tickwire.notifications.models import Channel, InboxEntry, Notification
+from tickwire.realtime.bus import create_user_change, publish_after_commit
 
 DELIVERY_TASKS = {
     Channel.PUSH: "deliver_pushes",
@@ -33,14 +35,14 @@ class Message:
 
 
 def queue_messages(messages: Sequence[Message], channels: Sequence[Channel]) -> None:
-    """Add one outbox row for each message and channel."""
+    """Add one outbox row for each message and channel, and an inbox entry for each push."""
     if not messages:
         return
     user_ids = {message.user_id for message in messages}
     statement = sa.select(User.id, User.language).where(User.id.in_(user_ids))
     languages = dict(db.session.execute(statement).all())
     default_expiry = get_utc_now() + DEFAULT_TIME_TO_LIVE
-    rows = []
+    contents, rows = [], []
     for message in messages:
         with force_locale(languages[message.user_id]):
             content = {
@@ -48,10 +50,16 @@ def queue_messages(messages: Sequence[Message], channels: Sequence[Channel]) -> 
                 "title": str(message.title),
                 "body": str(message.body),
                 "link": message.link,
-                "calendar_attachment": message.calendar_attachment,
-                "expires_at": message.expires_at or default_expiry,
             }
-        rows += [{**content, "channel": channel} for channel in channels]
+        delivery = {
+            "calendar_attachment": message.calendar_attachment,
+            "expires_at": message.expires_at or default_expiry,
+        }
+        contents.append(content)
+        rows += [{**content, **delivery, "channel": channel} for channel in channels]
     db.session.execute(sa.insert(Notification), rows)
+    if Channel.PUSH in channels:
+        db.session.execute(sa.insert(InboxEntry), contents)
+        publish_after_commit([create_user_change(user_id, INBOX_RESOURCE) for user_id in user_ids])
     for channel in channels:
         enqueue_after_commit(DELIVERY_TASKS[channel])

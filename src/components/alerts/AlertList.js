@@ -1,5 +1,4 @@
 import Bell from 'lucide-react-native/icons/bell';
-import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -13,25 +12,32 @@ import { ScrollBody } from '../common/ScrollBody';
 import { SectionHeader } from '../common/SectionHeader';
 import { Text } from '../common/Text';
 import { InstrumentSheet } from '../market/InstrumentSheet';
+import { NewsAlertRow } from './NewsAlertRow';
+import { NewsAlertSheet } from './NewsAlertSheet';
 import { PriceAlertRow } from './PriceAlertRow';
 import { PriceAlertSheet } from './PriceAlertSheet';
 import { PushNotice } from './PushNotice';
 import { ReminderRow, StandingReminderOffer } from './ReminderRow';
 import { ReminderSheet } from './ReminderSheet';
+import { SpreadAlertRow } from './SpreadAlertRow';
 
 const MAX_ALERT_COUNT = 50;
 
-function PriceAlertSection({ alerts }) {
-  const { t } = useTranslation();
-  useQuoteSubscription(alerts.filter(({ active }) => active).map(({ symbol }) => symbol));
-  if (alerts.length === 0) return null;
+const PRICE_ROWS = { price: PriceAlertRow, move: PriceAlertRow, spread: SpreadAlertRow };
+const NEWS_ROWS = { news: NewsAlertRow };
+
+/** Lists those of `alerts` whose type has a component in `rowsByType`. */
+function AlertSection({ title, alerts, rowsByType }) {
+  const listedAlerts = alerts.filter(({ type }) => type in rowsByType);
+  if (listedAlerts.length === 0) return null;
   return (
     <View>
-      <SectionHeader title={t('alerts.priceAlerts')} />
+      <SectionHeader title={title} />
       <ListCard className="overflow-hidden">
-        {alerts.map((alert) => (
-          <PriceAlertRow key={alert.id} alert={alert} />
-        ))}
+        {listedAlerts.map((alert) => {
+          const Row = rowsByType[alert.type];
+          return <Row key={alert.id} alert={alert} />;
+        })}
       </ListCard>
     </View>
   );
@@ -65,27 +71,40 @@ export function AlertList({ alerts, onRefresh }) {
   const { t } = useTranslation();
   const [isChoosingInstrument, setIsChoosingInstrument] = useState(false);
   const [newSymbol, setNewSymbol] = useState(null);
+  const [isCreatingNewsAlert, setIsCreatingNewsAlert] = useState(false);
   const newInstrument = useInstrument(newSymbol);
   const hasAlerts = alerts.length > 0;
-  const newAlertAction = {
-    icon: Plus,
-    label: t('alerts.newAlert'),
-    onPress: () => setIsChoosingInstrument(true),
-  };
+  const levelAlerts = alerts.filter(({ type, active }) => type === 'price' && active);
+  useQuoteSubscription(levelAlerts.map(({ symbol }) => symbol));
+  const footer = (
+    <View className="flex-row gap-2">
+      <Button
+        variant="secondary"
+        label={t('alerts.news.title')}
+        onPress={() => setIsCreatingNewsAlert(true)}
+        className="flex-1"
+      />
+      <Button
+        label={t('alerts.newAlert')}
+        onPress={() => setIsChoosingInstrument(true)}
+        className="flex-1"
+      />
+    </View>
+  );
 
   return (
     <>
-      <ScrollBody onRefresh={onRefresh} footer={hasAlerts && <Button {...newAlertAction} />}>
+      <ScrollBody onRefresh={onRefresh} footer={footer}>
         <PushNotice hasAlerts={hasAlerts} />
         {!hasAlerts && (
           <EmptyState
             icon={Bell}
             title={t('alerts.emptyTitle')}
             message={t('alerts.emptyMessage')}
-            action={newAlertAction}
           />
         )}
-        <PriceAlertSection alerts={alerts.filter(({ type }) => type === 'price')} />
+        <AlertSection title={t('alerts.priceAlerts')} alerts={alerts} rowsByType={PRICE_ROWS} />
+        <AlertSection title={t('alerts.news.section')} alerts={alerts} rowsByType={NEWS_ROWS} />
         <ReminderSection alerts={alerts} />
         {hasAlerts && (
           <Text variant="caption" tone="textSecondary" align="center">
@@ -100,6 +119,7 @@ export function AlertList({ alerts, onRefresh }) {
         onSelect={setNewSymbol}
         onClose={() => setIsChoosingInstrument(false)}
       />
+      <NewsAlertSheet visible={isCreatingNewsAlert} onClose={() => setIsCreatingNewsAlert(false)} />
       <PriceAlertSheet
         instrument={newInstrument}
         visible={Boolean(newInstrument)}

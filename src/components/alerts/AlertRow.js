@@ -89,30 +89,41 @@ export function AlertRow({
           >
             <View className={alert.active ? 'opacity-100' : 'opacity-50'}>{leading}</View>
             <View className="flex-1 gap-0.5">
-              <Text weight="semibold" tone={alert.active ? 'text' : 'textSecondary'}>
+              <Text
+                weight="semibold"
+                numberOfLines={3}
+                tone={alert.active ? 'text' : 'textSecondary'}
+              >
                 {title}
               </Text>
               <Text variant="secondary" tone={alert.active ? 'text' : 'textSecondary'}>
                 {subtitle}
               </Text>
               {children}
+              {Boolean(alert.note) && (
+                <Text variant="caption" tone="textSecondary" numberOfLines={2}>
+                  {alert.note}
+                </Text>
+              )}
               {Boolean(firedTime) && (
                 <Text variant="caption" weight="semibold" tone="accentText">
-                  {alert.type === 'price'
+                  {alert.symbol
                     ? t('alerts.firedAt', { time: firedTime })
                     : t('alerts.sentAt', { time: firedTime })}
                 </Text>
               )}
             </View>
           </Touchable>
-          <IconButton
-            plain
-            icon={Pencil}
-            size={18}
-            tone="textSecondary"
-            label={t('alerts.editLabel', { name })}
-            onPress={onEdit}
-          />
+          {onEdit && (
+            <IconButton
+              plain
+              icon={Pencil}
+              size={18}
+              tone="textSecondary"
+              label={t('alerts.editLabel', { name })}
+              onPress={onEdit}
+            />
+          )}
           <Switch label={name} {...switchProps} />
         </View>
       </Swipeable>

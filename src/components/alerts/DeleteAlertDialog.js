@@ -6,6 +6,7 @@ import { useDeleteAlert } from '../../hooks/alerts/useAlerts';
 import { getErrorMessage } from '../../i18n/errors';
 import { Button } from '../common/Button';
 import { ConfirmDialog } from '../common/ConfirmDialog';
+import { isReminder } from './alertText';
 
 export function DeleteAlertDialog({ alert, onCancel, onDeleted }) {
   const { t } = useTranslation();
@@ -14,9 +15,7 @@ export function DeleteAlertDialog({ alert, onCancel, onDeleted }) {
     <ConfirmDialog
       visible
       destructive
-      title={
-        alert.type === 'price' ? t('alerts.deleteAlertTitle') : t('alerts.deleteReminderTitle')
-      }
+      title={isReminder(alert) ? t('alerts.deleteReminderTitle') : t('alerts.deleteAlertTitle')}
       message={t('alerts.deleteMessage')}
       error={error && getErrorMessage(error)}
       confirmLabel={t('common.delete')}
@@ -36,7 +35,7 @@ export function DeleteAlertButton({ alert, onDeleted }) {
       <Button
         variant="danger"
         icon={Trash2}
-        label={alert.type === 'price' ? t('alerts.deleteAlert') : t('alerts.deleteReminder')}
+        label={isReminder(alert) ? t('alerts.deleteReminder') : t('alerts.deleteAlert')}
         onPress={() => setIsConfirming(true)}
       />
       {isConfirming && (

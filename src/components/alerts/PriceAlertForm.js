@@ -1,4 +1,3 @@
-import BellPlus from 'lucide-react-native/icons/bell-plus';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
@@ -9,21 +8,14 @@ import { useSaveAlert } from '../../hooks/alerts/useAlerts';
 import { useAppForm } from '../../hooks/common/useAppForm';
 import { usePricePrefill } from '../../hooks/market/usePricePrefill';
 import { getErrorMessage } from '../../i18n/errors';
-import { getInstrumentName } from '../../i18n/names';
 import { useQuoteStore } from '../../stores/quoteStore';
 import { getPipStep } from '../../utils/alerts/pipPresets';
 import { formatPrice } from '../../utils/market/prices';
-import { Button } from '../common/Button';
 import { FieldError } from '../common/Field';
 import { IconButton } from '../common/IconButton';
-import { ListRow } from '../common/ListRow';
 import { NumberField } from '../common/NumberField';
 import { SegmentedControl } from '../common/SegmentedControl';
-import { SubmissionNotice } from '../common/SubmissionNotice';
-import { Text } from '../common/Text';
-import { InstrumentIcon } from '../market/InstrumentIcon';
-import { Price } from '../market/Price';
-import { DeleteAlertButton } from './DeleteAlertDialog';
+import { AlertFormActions, getNoteChange, InstrumentSummary, NoteField } from './AlertFormParts';
 import { LevelDistance } from './LevelDistance';
 import { LevelPresets } from './LevelPresets';
 
@@ -32,25 +24,6 @@ const CONDITIONS = ['above', 'below'];
 /** Reads the bid without subscribing, so that a tick does not re-render the form. */
 function getBid(symbol) {
   return useQuoteStore.getState().quotes[symbol]?.bid;
-}
-
-function InstrumentSummary({ instrument }) {
-  const { t } = useTranslation();
-  return (
-    <ListRow
-      leading={<InstrumentIcon symbol={instrument.symbol} />}
-      title={instrument.symbol}
-      subtitle={getInstrumentName(instrument.symbol)}
-      trailing={
-        <View className="items-end">
-          <Text variant="micro" tone="textSecondary">
-            {t('markets.bid')}
-          </Text>
-          <Price instrument={instrument} size={16} />
-        </View>
-      }
-    />
-  );
 }
 
 function StepButton({ icon, label, onPress, className }) {
@@ -80,6 +53,7 @@ export function PriceAlertForm({ instrument, alert, initialPrice, initialError, 
     defaultValues: {
       price: givenPrice ? formatPrice(givenPrice, instrument) : '',
       chosenCondition: alert?.condition ?? null,
+      note: alert?.note ?? '',
     },
   });
   const [filledBid, setFilledBid] = useState(() => getBid(symbol));
@@ -112,6 +86,9 @@ export function PriceAlertForm({ instrument, alert, initialPrice, initialError, 
   }
 
   const stepPrice = (pips) => changePrice((price ?? getBid(symbol)) + pips * Number(pipSize));
+  const submitForm = form.handleSubmit(() =>
+    action.submitAlert({ condition, price, ...getNoteChange(form.values, alert) }),
+  );
 
   return (
     <>
@@ -151,17 +128,8 @@ export function PriceAlertForm({ instrument, alert, initialPrice, initialError, 
         )}
         <LevelPresets instrument={instrument} onSelect={changePrice} />
       </View>
-      <SubmissionNotice mutation={action} />
-      <View className="gap-2">
-        <Button
-          icon={alert ? undefined : BellPlus}
-          label={alert ? t('common.save') : t('alerts.createAlert')}
-          loading={action.isPending}
-          disabled={action.isBlocked}
-          onPress={form.handleSubmit(() => action.submitAlert({ condition, price }))}
-        />
-        {alert && <DeleteAlertButton alert={alert} onDeleted={onClose} />}
-      </View>
+      <NoteField form={form} />
+      <AlertFormActions action={action} alert={alert} onSubmit={submitForm} onClose={onClose} />
     </>
   );
 }

@@ -7,16 +7,28 @@ import { formatPrice } from '../../utils/market/prices';
 import { getChartPath } from '../../utils/market/symbols';
 import { InstrumentIcon } from '../market/InstrumentIcon';
 import { AlertRow } from './AlertRow';
+import { formatAlertPips } from './alertText';
 import { LevelDistance } from './LevelDistance';
 import { PriceAlertSheet } from './PriceAlertSheet';
 
+const EDITABLE_REFUSALS = ['level_already_passed', 'move_already_reached'];
+
+/** The row of a level alert or a move alert. */
 export function PriceAlertRow({ alert }) {
   const { t } = useTranslation();
   const { symbol } = alert;
   // An instrument that has left the catalogue is undefined; its alert can only be deleted.
   const instrument = useInstrument(symbol);
   const [editor, setEditor] = useState(null);
-  const price = instrument ? formatPrice(alert.price, instrument) : alert.price;
+
+  function describeTrigger() {
+    if (alert.type === 'move') {
+      const pips = formatAlertPips(alert.pips);
+      return t('alerts.move.summary', { pips, minutes: alert.windowMinutes });
+    }
+    const price = instrument ? formatPrice(alert.price, instrument) : alert.price;
+    return t(`alerts.levels.${alert.condition}`, { price });
+  }
 
   function openEditor(initialError) {
     if (instrument) setEditor({ initialError });
@@ -24,7 +36,7 @@ export function PriceAlertRow({ alert }) {
   }
 
   function handleSwitchError(error) {
-    if (error.reason === 'level_already_passed') openEditor(error);
+    if (EDITABLE_REFUSALS.includes(error.reason)) openEditor(error);
     else showError(error);
   }
 
@@ -34,12 +46,12 @@ export function PriceAlertRow({ alert }) {
         alert={alert}
         leading={<InstrumentIcon symbol={symbol} />}
         title={symbol}
-        subtitle={t(`alerts.levels.${alert.condition}`, { price })}
+        subtitle={describeTrigger()}
         link={getChartPath(symbol)}
         onEdit={() => openEditor()}
         onSwitchError={handleSwitchError}
       >
-        {alert.active && instrument && (
+        {alert.type === 'price' && alert.active && instrument && (
           <LevelDistance instrument={instrument} price={alert.price} />
         )}
       </AlertRow>

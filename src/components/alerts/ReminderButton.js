@@ -3,7 +3,7 @@ import BellRing from 'lucide-react-native/icons/bell-ring';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useAlerts } from '../../hooks/alerts/useAlerts';
+import { useEventReminder } from '../../hooks/alerts/useAlerts';
 import { useClockStore } from '../../stores/clockStore';
 import { canSetReminder } from '../../utils/alerts/reminders';
 import { Button } from '../common/Button';
@@ -15,7 +15,7 @@ export function ReminderButton({ event }) {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   const isAvailable = useClockStore(({ now }) => canSetReminder(event, now));
-  const alert = useAlerts().data?.find(({ eventId }) => eventId === event.id);
+  const alert = useEventReminder(event.id);
   const buttonProps = alert?.active
     ? {
         variant: 'secondary',

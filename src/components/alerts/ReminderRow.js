@@ -1,23 +1,33 @@
 import Briefcase from 'lucide-react-native/icons/briefcase';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { usePortfolios } from '../../hooks/portfolios/usePortfolios';
 import { formatDate } from '../../i18n/dates';
 import { Flag } from '../common/Flag';
-import { Icon } from '../common/Icon';
 import { ListRow } from '../common/ListRow';
 import { Text } from '../common/Text';
+import { AlertIcon } from './AlertIcon';
 import { AlertRow } from './AlertRow';
 import { describeTiming } from './alertText';
 import { ReminderSheet } from './ReminderSheet';
 
-function StandingReminderIcon() {
+function EventTiming({ alert, event }) {
+  const { t } = useTranslation();
+  const time = formatDate(event.time, 'weekdayTime');
+  const isCancelled = event.cancelled && !alert.repeats;
+
+  function describeDate() {
+    if (!alert.repeats) return isCancelled ? t('alerts.cancelled') : time;
+    return alert.upcomingEvents.length > 0
+      ? t('alerts.repeat.next', { time })
+      : t('alerts.repeat.summary');
+  }
+
   return (
-    <View className="h-[34px] w-[34px] items-center justify-center rounded-full bg-accentContainer">
-      <Icon icon={Briefcase} size={18} tone="accentText" />
-    </View>
+    <Text variant="caption" tone={isCancelled ? 'negative' : 'textSecondary'}>
+      {describeDate()}
+    </Text>
   );
 }
 
@@ -36,24 +46,20 @@ function EmptyPortfoliosHint() {
 export function ReminderRow({ alert }) {
   const { t } = useTranslation();
   const [isEditing, setIsEditing] = useState(false);
-  const { event } = alert;
+  const event = alert.upcomingEvents?.[0] ?? alert.event;
   return (
     <>
       <AlertRow
         alert={alert}
-        leading={event ? <Flag country={event.country} size={34} /> : <StandingReminderIcon />}
+        leading={
+          event ? <Flag country={event.country} size={34} /> : <AlertIcon icon={Briefcase} />
+        }
         title={event ? event.title : t('alerts.standing.title')}
         subtitle={describeTiming(alert)}
         link={event ? `/event/${event.id}` : '/portfolios'}
         onEdit={() => setIsEditing(true)}
       >
-        {event ? (
-          <Text variant="caption" tone={event.cancelled ? 'negative' : 'textSecondary'}>
-            {event.cancelled ? t('alerts.cancelled') : formatDate(event.time, 'weekdayTime')}
-          </Text>
-        ) : (
-          <EmptyPortfoliosHint />
-        )}
+        {event ? <EventTiming alert={alert} event={event} /> : <EmptyPortfoliosHint />}
       </AlertRow>
       <ReminderSheet
         event={event}
@@ -70,7 +76,7 @@ export function StandingReminderOffer({ onPress }) {
   const { t } = useTranslation();
   return (
     <ListRow
-      leading={<StandingReminderIcon />}
+      leading={<AlertIcon icon={Briefcase} />}
       title={t('alerts.standing.title')}
       subtitle={t('alerts.standing.offer')}
       onPress={onPress}

@@ -35,6 +35,7 @@ function ReminderForm({ alert, fixedValues, leads, hasFigure, onClose }) {
     defaultValues: {
       leadMinutes: alert?.leadMinutes ?? lastReminder.leadMinutes,
       sendsFigure: alert?.sendsFigure ?? lastReminder.sendsFigure,
+      repeats: Boolean(alert?.repeats),
     },
   });
   const action = useSaveAlert({
@@ -48,7 +49,9 @@ function ReminderForm({ alert, fixedValues, leads, hasFigure, onClose }) {
   function saveReminder() {
     const preferredTiming = { leadMinutes: values.leadMinutes, sendsFigure: values.sendsFigure };
     useSettingsStore.setState({ lastReminder: preferredTiming });
-    action.submitAlert({ leadMinutes, sendsFigure });
+    const repeatsChange =
+      values.repeats === Boolean(alert?.repeats) ? {} : { repeats: values.repeats };
+    action.submitAlert({ leadMinutes, sendsFigure, ...repeatsChange });
   }
 
   return (
@@ -82,6 +85,19 @@ function ReminderForm({ alert, fixedValues, leads, hasFigure, onClose }) {
           }
         />
       )}
+      {fixedValues.type === 'event' && (
+        <ListRow
+          title={t('alerts.repeat.label')}
+          subtitle={t('alerts.repeat.hint')}
+          trailing={
+            <Switch
+              label={t('alerts.repeat.label')}
+              value={values.repeats}
+              onValueChange={(isOn) => setValue('repeats', isOn)}
+            />
+          }
+        />
+      )}
       {action.error && <FieldError message={getErrorMessage(action.error)} />}
       <SubmissionNotice mutation={action} />
       <Button
@@ -98,6 +114,7 @@ function ReminderForm({ alert, fixedValues, leads, hasFigure, onClose }) {
 function EventReminderFields({ event, ...formProps }) {
   const { t } = useTranslation();
   const now = useNow(SECOND_MS);
+  const repeats = formProps.alert?.repeats;
   return (
     <>
       <ListRow
@@ -105,12 +122,12 @@ function EventReminderFields({ event, ...formProps }) {
         title={event.title}
         subtitle={formatDate(event.time, 'weekdayTime')}
       />
-      {canSetReminder(event, now) ? (
+      {repeats || canSetReminder(event, now) ? (
         <ReminderForm
           {...formProps}
           fixedValues={{ type: 'event', eventId: event.id }}
-          leads={listAvailableLeads(event, now)}
-          hasFigure={isFigureAhead(event, now)}
+          leads={repeats ? LEAD_MINUTES : listAvailableLeads(event, now)}
+          hasFigure={repeats || isFigureAhead(event, now)}
         />
       ) : (
         <Notice message={event.cancelled ? t('refusals.event_cancelled') : t('alerts.tooLate')} />

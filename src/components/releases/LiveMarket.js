@@ -6,6 +6,7 @@ import { useQuoteSubscription } from '../../hooks/market/useQuotes';
 import { useLiveSpread } from '../../hooks/market/useSpreads';
 import { useBasePrices, useElapsedCount } from '../../hooks/releases/useReleases';
 import { formatPips } from '../../i18n/numbers';
+import { SpreadAlertButton } from '../alerts/SpreadAlertButton';
 import { Icon } from '../common/Icon';
 import { Pill } from '../common/Pill';
 import { Text } from '../common/Text';
@@ -31,19 +32,25 @@ function LiveSpread({ instrument }) {
   );
 }
 
-function SpreadRecovery({ spread }) {
+function SpreadRecovery({ event, symbol, spread }) {
   const { t } = useTranslation();
   const minutes = spread?.recoveryMinutes;
-  if (typeof minutes !== 'number') return null;
   return (
     <View className="min-h-11 flex-row items-center gap-2 rounded-xl bg-inset px-3 py-1">
       <Icon icon={Timer} size={16} tone="accentText" />
-      <Text variant="secondary" className="flex-1">
-        {minutes > 0 ? t('spreads.recovery', { minutes }) : t('spreads.staysNormal')}
-        <Text variant="caption" tone="textSecondary">
-          {` · ${t('reactions.sampleSize', { count: spread.recoverySampleSize })}`}
+      {typeof minutes === 'number' ? (
+        <Text variant="secondary" className="flex-1">
+          {minutes > 0 ? t('spreads.recovery', { minutes }) : t('spreads.staysNormal')}
+          <Text variant="caption" tone="textSecondary">
+            {` · ${t('reactions.sampleSize', { count: spread.recoverySampleSize })}`}
+          </Text>
         </Text>
-      </Text>
+      ) : (
+        <Text variant="secondary" className="flex-1">
+          {t('alerts.spread.summary')}
+        </Text>
+      )}
+      <SpreadAlertButton key={symbol} event={event} symbol={symbol} />
     </View>
   );
 }
@@ -96,7 +103,7 @@ export function LiveMarket({ event, pairs, instrument, summary, onSelectSymbol }
           </PairRow>
         ))}
       </View>
-      <SpreadRecovery spread={summary?.spread} />
+      <SpreadRecovery event={event} symbol={instrument.symbol} spread={summary?.spread} />
     </View>
   );
 }

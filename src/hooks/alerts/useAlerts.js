@@ -1,7 +1,5 @@
-import { useMemo } from 'react';
-
 import { createAlert, deleteAlert, fetchAlerts, updateAlert } from '../../services/api/alerts';
-import { refetchUserResources } from '../../services/cache/queryClient';
+import { PERSISTED, refetchUserResources } from '../../services/cache/queryClient';
 import { requestPushPermission } from '../../services/session/pushRegistration';
 import { requireSignIn } from '../../services/session/signInPrompt';
 import { acknowledgeSubmission, submitOnce } from '../../services/session/submissions';
@@ -16,7 +14,7 @@ const ROW_STALE_TIME_MS = 5 * 60_000;
 
 const selectItems = (page) => page.items;
 const refetchAlerts = () => refetchUserResources('alerts');
-const ALERTS_QUERY = { queryKey: ['alerts'], queryFn: fetchAlerts };
+const ALERTS_QUERY = { queryKey: ['alerts'], queryFn: fetchAlerts, ...PERSISTED };
 
 /** An alert that is already gone counts as deleted. */
 async function ensureDeleted({ id }) {
@@ -36,20 +34,6 @@ export function useAlerts() {
 export function useEventReminder(eventId) {
   const select = ({ items }) => findEventReminder(items, eventId);
   return useUserQuery({ ...ALERTS_QUERY, staleTime: ROW_STALE_TIME_MS, select }).data;
-}
-
-/** Returns the Set of the ids of events that have an active reminder of their own. */
-export function useRemindedEventIds() {
-  const { data: alerts } = useAlerts();
-  return useMemo(
-    () =>
-      new Set(
-        (alerts ?? [])
-          .filter((alert) => alert.active && alert.eventId)
-          .map((alert) => alert.eventId),
-      ),
-    [alerts],
-  );
 }
 
 /**
