@@ -91,6 +91,7 @@ class PopulatedClient(FundedClient):
             "account_id": str(self.account_id),
             "transaction_id": str(withdrawal_id),
             "follow_id": follow_id,
+            "notification_id": self.get("/notifications").json["items"][0]["id"],
         }
 
     def add_background_records(self):

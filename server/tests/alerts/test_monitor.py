@@ -83,7 +83,7 @@ def test_firing_is_published_to_the_users_room(client, monitor):
 
     assert events == [
         (f"user:{client.user.id}", "changed", {"resource": resource})
-        for resource in ("notifications", "alerts")
+        for resource in ("alerts", "notifications")
     ]
 
 

@@ -81,5 +81,5 @@ def commit_firings(firings: Sequence[Firing]) -> None:
     }
     alerts = db.session.execute(DEACTIVATE_STATEMENT, parameters).all()
     messages = [create_message(firings[alert.position - 1], alert) for alert in alerts]
-    queue_messages(messages, [Channel.PUSH])
     publish_alert_changes({alert.user_id for alert in alerts})
+    queue_messages(messages, [Channel.PUSH])

@@ -151,7 +151,9 @@ class MoveIndex:
         if trigger := self._triggers_by_alert_id.pop(alert_id, None):
             self._triggers_by_symbol[trigger.symbol].remove_trigger(trigger)
 
-    def pop_reached_triggers(self, tick: Tick, history: BidHistory) -> list[tuple[MoveTrigger, float]]:
+    def pop_reached_triggers(
+        self, tick: Tick, history: BidHistory
+    ) -> list[tuple[MoveTrigger, float]]:
         """Call this for every tick, once `history` holds it."""
         triggers = self._triggers_by_symbol.get(tick.symbol)
         if triggers is None or triggers.apply_bid(tick.bid):

@@ -14,30 +14,23 @@ import { Text } from '../common/Text';
 import { InstrumentSheet } from '../market/InstrumentSheet';
 import { NewsAlertRow } from './NewsAlertRow';
 import { NewsAlertSheet } from './NewsAlertSheet';
-import { PriceAlertRow } from './PriceAlertRow';
 import { PriceAlertSheet } from './PriceAlertSheet';
 import { PushNotice } from './PushNotice';
 import { ReminderRow, StandingReminderOffer } from './ReminderRow';
 import { ReminderSheet } from './ReminderSheet';
-import { SpreadAlertRow } from './SpreadAlertRow';
+import { SymbolAlertRow } from './SymbolAlertRow';
 
 const MAX_ALERT_COUNT = 50;
 
-const PRICE_ROWS = { price: PriceAlertRow, move: PriceAlertRow, spread: SpreadAlertRow };
-const NEWS_ROWS = { news: NewsAlertRow };
-
-/** Lists those of `alerts` whose type has a component in `rowsByType`. */
-function AlertSection({ title, alerts, rowsByType }) {
-  const listedAlerts = alerts.filter(({ type }) => type in rowsByType);
-  if (listedAlerts.length === 0) return null;
+function AlertSection({ title, alerts, Row }) {
+  if (alerts.length === 0) return null;
   return (
     <View>
       <SectionHeader title={title} />
       <ListCard className="overflow-hidden">
-        {listedAlerts.map((alert) => {
-          const Row = rowsByType[alert.type];
-          return <Row key={alert.id} alert={alert} />;
-        })}
+        {alerts.map((alert) => (
+          <Row key={alert.id} alert={alert} />
+        ))}
       </ListCard>
     </View>
   );
@@ -103,8 +96,16 @@ export function AlertList({ alerts, onRefresh }) {
             message={t('alerts.emptyMessage')}
           />
         )}
-        <AlertSection title={t('alerts.priceAlerts')} alerts={alerts} rowsByType={PRICE_ROWS} />
-        <AlertSection title={t('alerts.news.section')} alerts={alerts} rowsByType={NEWS_ROWS} />
+        <AlertSection
+          title={t('alerts.priceAlerts')}
+          alerts={alerts.filter(({ symbol }) => symbol)}
+          Row={SymbolAlertRow}
+        />
+        <AlertSection
+          title={t('alerts.news.section')}
+          alerts={alerts.filter(({ type }) => type === 'news')}
+          Row={NewsAlertRow}
+        />
         <ReminderSection alerts={alerts} />
         {hasAlerts && (
           <Text variant="caption" tone="textSecondary" align="center">

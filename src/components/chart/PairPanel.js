@@ -8,7 +8,7 @@ import { usePairReleases } from '../../hooks/chart/useChartReleases';
 import { useNewsList } from '../../hooks/news/useNews';
 import { useIsSignedIn } from '../../hooks/session/useSession';
 import { MEDIUM_IMPACT } from '../../utils/releases/releases';
-import { PriceAlertRow } from '../alerts/PriceAlertRow';
+import { SymbolAlertRow } from '../alerts/SymbolAlertRow';
 import { QueryBoundary } from '../common/QueryBoundary';
 import { SectionHeader } from '../common/SectionHeader';
 import { Sheet } from '../common/Sheet';
@@ -76,7 +76,7 @@ export function PairPanel({ symbol, onClose }) {
           rows={alertQuery.data
             ?.filter((alert) => alert.symbol === symbol)
             .map((alert) => (
-              <PriceAlertRow key={alert.id} alert={alert} />
+              <SymbolAlertRow key={alert.id} alert={alert} />
             ))}
         />
       )}
