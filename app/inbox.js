@@ -27,7 +27,7 @@ export default function InboxScreen() {
           <Button
             icon={BellRing}
             label={t('inbox.manage')}
-            onPress={() => router.push('/alerts')}
+            onPress={() => router.navigate('/alerts')}
           />
         </Footer>
       </SignInGate>

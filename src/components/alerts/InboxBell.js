@@ -15,7 +15,7 @@ export function InboxBell() {
       icon={Bell}
       label={unreadCount > 0 ? t('inbox.unreadLabel', { value: unreadCount }) : t('inbox.title')}
       badgeCount={Math.min(unreadCount, MAX_BADGE_COUNT)}
-      onPress={() => router.push('/inbox')}
+      onPress={() => router.navigate('/inbox')}
     />
   );
 }

@@ -27,7 +27,7 @@ beforeEach(() => {
 });
 
 test('the bell counts a notification as it arrives', async () => {
-  await renderApp('/', { signedIn: true });
+  await renderApp('/alerts', { signedIn: true });
 
   entries = [ENTRY];
   await sendSocketEvent('changed', { resource: 'notifications' });
