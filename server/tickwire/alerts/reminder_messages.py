@@ -9,6 +9,7 @@ from enum import Enum, auto
 from flask_babel import LazyString, lazy_gettext
 
 from tickwire.economic_calendar.models import EconomicEvent
+from tickwire.economic_calendar.releases import Release, Verdict
 from tickwire.notifications.outbox import Message
 
 
@@ -60,13 +61,30 @@ def create_lead_message(
     return Message(user_id, title, body, f"/event/{event.id}", expires_at=event.time)
 
 
-def create_figure_message(user_id: uuid.UUID, events: Sequence[EconomicEvent]) -> Message:
+def describe_verdict(release: Release) -> LazyString:
+    currency = release.lead.currency
+    titles = {
+        Verdict.BETTER: lazy_gettext("%(currency)s: better than forecast", currency=currency),
+        Verdict.WORSE: lazy_gettext("%(currency)s: worse than forecast", currency=currency),
+        Verdict.MIXED: lazy_gettext("%(currency)s: mixed figures", currency=currency),
+        Verdict.IN_LINE: lazy_gettext("%(currency)s: in line with forecast", currency=currency),
+        Verdict.ABOVE: lazy_gettext("%(currency)s: above forecast", currency=currency),
+        Verdict.BELOW: lazy_gettext("%(currency)s: below forecast", currency=currency),
+    }
+    if currency and release.verdict:
+        return titles[release.verdict]
+    return lazy_gettext("The figures are out")
+
+
+def create_figure_message(user_id: uuid.UUID, releases: Sequence[Release]) -> Message:
+    """List every published figure of `releases`, under the verdict of the first."""
+    events = [event for release in releases for event in release.events if event.actual]
     event = events[0]
     link = f"/event/{event.id}"
     if len(events) == 1:
         return Message(user_id, format_figure(event), describe_expectation(event), link)
-    title = lazy_gettext("The figures are out")
-    return Message(user_id, title, "\n".join(map(format_figure, events)), link)
+    body = "\n".join(map(format_figure, events))
+    return Message(user_id, describe_verdict(releases[0]), body, link)
 
 
 def create_notice_message(

@@ -24,6 +24,7 @@ from tickwire.alerts.service import publish_alert_changes
 from tickwire.auth.models import User
 from tickwire.core.database import atomic, db, get_utc_now
 from tickwire.economic_calendar.models import EconomicEvent
+from tickwire.economic_calendar.releases import get_lead_order, load_releases
 from tickwire.notifications.models import Channel
 from tickwire.notifications.outbox import Message, queue_messages
 
@@ -40,12 +41,9 @@ def lock_users(user_ids: Sequence[uuid.UUID]) -> Sequence[uuid.UUID]:
 
 
 def load_events(event_ids: set[uuid.UUID]) -> Sequence[EconomicEvent]:
-    return db.session.scalars(
-        sa.select(EconomicEvent)
-        .where(EconomicEvent.id.in_(event_ids))
-        .order_by(EconomicEvent.impact.desc(), EconomicEvent.title)
-        .execution_options(populate_existing=True)
-    ).all()
+    statement = sa.select(EconomicEvent).where(EconomicEvent.id.in_(event_ids))
+    events = db.session.scalars(statement, execution_options={"populate_existing": True})
+    return sorted(events, key=get_lead_order)
 
 
 def create_reminder_messages(reminders: DueReminders, now: datetime) -> list[Message]:
@@ -54,11 +52,13 @@ def create_reminder_messages(reminders: DueReminders, now: datetime) -> list[Mes
         is_figure = reminder.lead_minutes == FIGURE_LEAD_MINUTES
         event_ids_by_group[reminder.user_id, reminder.event_time, is_figure].add(reminder.event_id)
     all_events = load_events({reminder.event_id for reminder in reminders})
+    all_releases = load_releases(all_events)
     messages = []
     for (user_id, _, is_figure), event_ids in event_ids_by_group.items():
         events = [event for event in all_events if event.id in event_ids]
         if is_figure:
-            messages.append(create_figure_message(user_id, events))
+            releases = [each for each in all_releases if not set(events).isdisjoint(each.events)]
+            messages.append(create_figure_message(user_id, releases))
         else:
             messages.append(create_lead_message(user_id, events, now))
     return messages
