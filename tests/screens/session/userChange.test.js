@@ -95,12 +95,12 @@ test('no mounted route shows the previous user’s data', async () => {
 });
 
 test('a public screen forgets what the previous user typed', async () => {
-  await renderApp('/news', { signedIn: true });
-  await type('Search news', TYPED_TEXT);
+  await renderApp('/calculators', { signedIn: true });
+  await type('Lots', '7.77');
 
   await replaceUserAfterExpiry();
 
-  expect(screen.getByLabelText('Search news')).toHaveDisplayValue('');
+  expect(screen.getByLabelText('Lots')).toHaveDisplayValue('1.00');
 });
 
 test('the phone’s storage keeps nothing of the previous user', async () => {
