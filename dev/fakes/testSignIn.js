@@ -10,6 +10,7 @@ import { STAND_IN_URL } from './addresses';
 const TEST_LOGINS = {
   'new@example.test': 'Starts empty',
   'verified@example.test': 'Verified, with a live account of 100 USD',
+  'positions@example.test': 'Has a live account with three open positions',
   'staff@example.test': 'Has every back-office role',
 };
 

@@ -1,7 +1,7 @@
 openapi: 3.1.0
 info:
   title: Trading platform bridge
-  version: '1.0'
+  version: '1.1'
   description: |
     The broker supplies this service in front of its MT4 and MT5 servers and its investment
     service. Tickwire is the client, at `TRADING_PLATFORM_URL`.
@@ -31,12 +31,29 @@ paths:
         '422': { $ref: '#/components/responses/Refusal' }
     get:
       operationId: readAccount
-      summary: Read the balance and free margin
+      summary: Read the balance, equity, margin and open positions
       description: |
         Refuse a closed account with `account_closed`, and Tickwire closes it too. `freeMargin`
         below `balance` means that a position is open.
+
+        `equity`, `margin` and `positions` are optional; without them the app shows the balance
+        alone. Take all three at the same instant. Omit `positions` if there are more than 1,000.
       responses:
-        '200': { $ref: '#/components/responses/AccountReading' }
+        '200':
+          description: The account as it is now.
+          content:
+            application/json:
+              schema:
+                allOf:
+                  - $ref: '#/components/schemas/AccountReading'
+                  - type: object
+                    properties:
+                      equity: { $ref: '#/components/schemas/Amount' }
+                      margin: { $ref: '#/components/schemas/Amount' }
+                      positions:
+                        type: array
+                        maxItems: 1000
+                        items: { $ref: '#/components/schemas/Position' }
         '422': { $ref: '#/components/responses/Refusal' }
     delete:
       operationId: closeAccount
@@ -165,21 +182,7 @@ components:
       description: The account as it is now.
       content:
         application/json:
-          schema:
-            type: object
-            required: [login, server, balance, freeMargin, version]
-            properties:
-              login: { $ref: '#/components/schemas/Label' }
-              server: { $ref: '#/components/schemas/Label' }
-              balance: { $ref: '#/components/schemas/Amount' }
-              freeMargin: { $ref: '#/components/schemas/Amount' }
-              version:
-                type: integer
-                format: int64
-                minimum: 1
-                description: |
-                  Higher in a later reading whenever `balance` or `freeMargin` differs, also
-                  across restarts. Tickwire drops a reading that is not higher than its last.
+          schema: { $ref: '#/components/schemas/AccountReading' }
     Closed:
       description: It is closed, now or since earlier.
       content:
@@ -208,6 +211,44 @@ components:
       pattern: '^-?[0-9]{1,15}(\.[0-9]{1,2})?$'
       description: A decimal in the account's currency.
     Label: { type: string, minLength: 1, maxLength: 200 }
+    AccountReading:
+      type: object
+      required: [login, server, balance, freeMargin, version]
+      properties:
+        login: { $ref: '#/components/schemas/Label' }
+        server: { $ref: '#/components/schemas/Label' }
+        balance: { $ref: '#/components/schemas/Amount' }
+        freeMargin: { $ref: '#/components/schemas/Amount' }
+        version:
+          type: integer
+          format: int64
+          minimum: 1
+          description: |
+            Higher in a later reading whenever `balance` or `freeMargin` differs, also
+            across restarts. Tickwire drops a balance whose version is not higher than its last.
+    Position:
+      type: object
+      description: An MT5 position or an open MT4 market order; not a pending order.
+      required: [id, symbol, side, lots, openPrice, openedAt, swap, profit]
+      properties:
+        id: { $ref: '#/components/schemas/Label', description: The ticket. }
+        symbol:
+          $ref: '#/components/schemas/Label'
+          description: The platform's own name, such as `EURUSD.pro`.
+        side: { enum: [buy, sell] }
+        lots:
+          type: string
+          pattern: '^[0-9]{1,8}(\.[0-9]{1,8})?$'
+          description: Above zero, in lots and not in the server's integer volume units.
+        openPrice: { type: number }
+        openedAt:
+          type: string
+          format: date-time
+          description: With its offset from UTC; MetaTrader's own times are in server time.
+        stopLoss: { type: [number, 'null'], description: 0 or null if there is none. }
+        takeProfit: { type: [number, 'null'], description: 0 or null if there is none. }
+        swap: { $ref: '#/components/schemas/Amount' }
+        profit: { $ref: '#/components/schemas/Amount', description: Without swap and commission. }
     AccountRequest:
       type: object
       required: [type, platform, currency, leverage, startingBalance, holder]

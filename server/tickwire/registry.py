@@ -24,6 +24,7 @@ from tickwire.notifications import routes as notifications
 from tickwire.notifications import tasks as notifications_tasks
 from tickwire.operations import tasks as operations_tasks
 from tickwire.portfolios import routes as portfolios
+from tickwire.positions import routes as positions
 from tickwire.price_feed.commands import feed_commands
 from tickwire.reactions import routes as reactions
 from tickwire.realtime import routes as realtime
@@ -52,6 +53,7 @@ BLUEPRINTS = [
     documents.blueprint,
     accounts.public_blueprint,
     accounts.private_blueprint,
+    positions.blueprint,
     funds.public_blueprint,
     funds.private_blueprint,
     strategies.blueprint,

@@ -82,6 +82,10 @@ def build_probes(owner):
         "GET /accounts": Probe(200),
         "POST /accounts": Probe(201, {"json": DEMO_TERMS}),
         "GET /accounts/{account_id}": Probe(404),
+        "GET /accounts/{account_id}/positions": Probe(404),
+        "GET /accounts/{account_id}/exposure": Probe(
+            404, {"query_string": {"eventId": str(owner.event.id)}}
+        ),
         "DELETE /accounts/{account_id}": Probe(404),
         "GET /accounts/{account_id}/closure-preview": Probe(404),
         "POST /accounts/{account_id}/closure": Probe(404, {"json": {}}),

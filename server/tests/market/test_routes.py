@@ -48,6 +48,7 @@ def test_instruments_are_listed_in_catalogue_order(guest):
         "pipSize": "0.0001",
         "contractSize": 100_000,
         "eventCurrencies": ["EUR", "USD"],
+        "platformSymbol": "EURUSD",
         "digits": 5,
     }
 

@@ -58,6 +58,15 @@ def test_strategy_without_history_has_no_return():
     assert (performance.return_pct, performance.max_drawdown_pct, performance.curve) == (0, 0, [])
 
 
+def test_list_has_the_first_date_and_the_drawdown(client, strategy_id):
+    detail = client.get(f"/strategies/{strategy_id}").json
+
+    (item,) = [each for each in list_strategies(client)["items"] if each["id"] == detail["id"]]
+
+    assert item["firstDate"] == detail["curve"][0]["date"]
+    assert item["maxDrawdownPct"] > 0
+
+
 def test_curve_and_sparkline_end_at_the_return(client, strategy_id):
     strategy = client.get(f"/strategies/{strategy_id}").json
 

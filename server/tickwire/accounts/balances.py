@@ -1,13 +1,18 @@
 """Balance readings and reservations. Each change requires `lock_user`."""
 
 import uuid
+from datetime import timedelta
 from decimal import Decimal
 
 from tickwire.accounts.models import AccountStatus, AccountType, Reservation, TradingAccount
 from tickwire.accounts.records import get_own_record
+from tickwire.core.database import get_utc_now
 from tickwire.core.errors import RefusalError
-from tickwire.gateways.trading_platform import AccountReading
+from tickwire.gateways.trading_platform import AccountReading, AccountState
 from tickwire.realtime.bus import publish_user_change
+
+# The app shows a reading of this age as old.
+OLD_READING_AGE = timedelta(minutes=1)
 
 
 def get_active_account(user_id: uuid.UUID, account_id: uuid.UUID) -> TradingAccount:
@@ -30,10 +35,27 @@ def store_reading(account: TradingAccount, reading: AccountReading) -> None:
         return
     account.login = reading.login
     account.server = reading.server
+    if account.equity is not None:
+        account.equity += reading.balance - account.balance
     account.balance = reading.balance
     account.free_margin = reading.free_margin
     account.balance_version = reading.version
     publish_user_change(account.user_id, "accounts")
+
+
+def store_state(account: TradingAccount, state: AccountState) -> None:
+    """Store `state` unless a newer one is stored. Positions may change within one version."""
+    if state.version < account.balance_version:
+        return
+    now = get_utc_now()
+    values = (state.equity, state.margin, state.model_dump(mode="json")["positions"])
+    was_old = account.read_at is None or now - account.read_at >= OLD_READING_AGE
+    if state.version > account.balance_version:
+        store_reading(account, state)
+    elif was_old or values != (account.equity, account.margin, account.positions):
+        publish_user_change(account.user_id, "accounts")
+    account.equity, account.margin, account.positions = values
+    account.read_at = now
 
 
 def check_available_balance(account: TradingAccount, amount: Decimal) -> None:

@@ -2,8 +2,10 @@ import uuid
 from datetime import datetime
 from decimal import Decimal
 from enum import StrEnum
+from typing import Any
 
 import sqlalchemy as sa
+from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from tickwire.accounts.records import ClientRecord
@@ -50,6 +52,7 @@ class TradingAccount(ClientRecord):
 
     A closed account whose `next_attempt_at` is set is not yet closed on the platform.
     `closing_withdrawal_id` names the withdrawal of the remainder, after which it is closed.
+    `equity`, `margin` and `positions` date from `read_at`, and are None if the bridge omits them.
     """
 
     __tablename__ = "trading_accounts"
@@ -70,12 +73,20 @@ class TradingAccount(ClientRecord):
     balance: Mapped[Money] = mapped_column(default=ZERO)
     free_margin: Mapped[Money] = mapped_column(default=ZERO)
     balance_version: Mapped[int] = mapped_column(sa.BigInteger(), default=0)
+    equity: Mapped[Money | None]
+    margin: Mapped[Money | None]
+    positions: Mapped[list[dict[str, Any]] | None] = mapped_column(JSONB(none_as_null=True))
+    read_at: Mapped[datetime | None]
     viewed_at: Mapped[datetime | None]
     closing_withdrawal_id: Mapped[uuid.UUID | None] = mapped_column(index=True)
 
     reservations: Mapped[list[Reservation]] = relationship(
         lazy="selectin", cascade="all, delete-orphan"
     )
+
+    @property
+    def position_count(self) -> int:
+        return len(self.positions or [])
 
     @property
     def reserved_amount(self) -> Decimal:

@@ -24,6 +24,14 @@ class AccountSchema(AccountTermsSchema):
     server = fields.String(required=True, allow_none=True)
     balance = MoneyField(required=True)
     free_margin = MoneyField(required=True)
+    equity = MoneyField(
+        required=True,
+        allow_none=True,
+        metadata={"description": "Null until the bridge reports it."},
+    )
+    margin = MoneyField(required=True, allow_none=True)
+    position_count = fields.Integer(required=True)
+    read_at = TimeField(required=True, allow_none=True)
     reserved_amount = MoneyField(required=True)
     available_balance = MoneyField(required=True)
     closing_withdrawal_id = fields.UUID(

@@ -1,9 +1,9 @@
-"""Creates and closes accounts on the platform, and reads their balances from it."""
+"""Creates and closes accounts on the platform, and reads their balances and positions."""
 
 from datetime import timedelta
 
 from tickwire.accounts import messages
-from tickwire.accounts.balances import store_reading
+from tickwire.accounts.balances import store_reading, store_state
 from tickwire.accounts.incidents import AccountIncidentKind, open_account_incident
 from tickwire.accounts.models import ZERO, AccountStatus, AccountType, TradingAccount
 from tickwire.accounts.records import lock_record
@@ -24,6 +24,7 @@ from tickwire.verification.steps import find_profile
 SWEEP_TASK = "synchronize_accounts"
 VIEW_DURATION = timedelta(minutes=5)
 VIEWED_REFRESH_INTERVAL = timedelta(seconds=15)
+OPEN_POSITION_REFRESH_INTERVAL = timedelta(minutes=5)
 IDLE_REFRESH_INTERVAL = timedelta(days=1)
 
 
@@ -34,15 +35,18 @@ def request_synchronization(account: TradingAccount) -> None:
 
 def set_status(account: TradingAccount, status: AccountStatus) -> None:
     account.status = status
+    if status == AccountStatus.CLOSED:
+        account.equity = account.margin = account.positions = account.read_at = None
     publish_user_change(account.user_id, "accounts")
 
 
 def schedule_refresh(account: TradingAccount) -> None:
     now = get_utc_now()
-    is_viewed = account.viewed_at is not None and now - account.viewed_at < VIEW_DURATION
-    account.schedule_attempt(
-        now + (VIEWED_REFRESH_INTERVAL if is_viewed else IDLE_REFRESH_INTERVAL)
-    )
+    if account.viewed_at is not None and now - account.viewed_at < VIEW_DURATION:
+        interval = VIEWED_REFRESH_INTERVAL
+    else:
+        interval = OPEN_POSITION_REFRESH_INTERVAL if account.positions else IDLE_REFRESH_INTERVAL
+    account.schedule_attempt(now + interval)
 
 
 @atomic()
@@ -110,7 +114,7 @@ def apply_platform_closure(account: TradingAccount) -> None:
 def refresh_balance(account: TradingAccount) -> None:
     """Store a new reading, or apply the platform's closure. Raise any other refusal."""
     try:
-        reading = get_gateways().trading_platform.read_account(account.id)
+        state = get_gateways().trading_platform.read_account(account.id)
     except GatewayRefusedError as error:
         if error.reason != ACCOUNT_CLOSED:
             raise
@@ -118,7 +122,7 @@ def refresh_balance(account: TradingAccount) -> None:
         return
     with atomic():
         if lock_record(account).status == AccountStatus.ACTIVE:
-            store_reading(account, reading)
+            store_state(account, state)
             schedule_refresh(account)
 
 

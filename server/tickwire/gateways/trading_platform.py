@@ -1,10 +1,11 @@
 """The broker's MT4/MT5 bridge. docs/contracts/trading-platform.yaml is the contract."""
 
 import datetime
+from decimal import Decimal
 from typing import Annotated, Literal, Protocol
 from uuid import UUID
 
-from pydantic import BaseModel, Field, HttpUrl, SecretStr
+from pydantic import AwareDatetime, BaseModel, Field, HttpUrl, SecretStr
 
 from tickwire.gateways.json_client import TEXT_PATTERN, Amount, JsonClient, Label, Payload
 
@@ -12,6 +13,8 @@ ACCOUNT_CLOSED = "account_closed"
 INSUFFICIENT_FUNDS = "insufficient_funds"
 # MetaTrader stores a deal's comment in 32 characters, including the terminator.
 MAX_COMMENT_LENGTH = 31
+
+Price = Annotated[float, Field(ge=-1e12, le=1e12)]
 
 
 class TradingPlatformSettings(BaseModel):
@@ -43,6 +46,29 @@ class AccountReading(Payload):
     balance: Amount
     free_margin: Amount
     version: int = Field(ge=1, lt=2**63)
+
+
+class Position(Payload):
+    """An open position. `symbol` is the platform's; a stop or target that is not set is 0."""
+
+    id: Label
+    symbol: Label
+    side: Literal["buy", "sell"]
+    lots: Decimal = Field(gt=0, max_digits=16, decimal_places=8)
+    open_price: Price
+    opened_at: AwareDatetime
+    stop_loss: Price | None = None
+    take_profit: Price | None = None
+    swap: Amount
+    profit: Amount
+
+
+class AccountState(AccountReading):
+    """The reply to `read_account`. A bridge of contract 1.0 omits these fields."""
+
+    equity: Amount | None = None
+    margin: Amount | None = None
+    positions: list[Position] | None = Field(default=None, max_length=1000)
 
 
 class BalanceOperation(Payload):
@@ -94,7 +120,7 @@ class TradingPlatform(Protocol):
 
     def create_account(self, account_id: UUID, request: AccountRequest) -> AccountReading: ...
 
-    def read_account(self, account_id: UUID) -> AccountReading: ...
+    def read_account(self, account_id: UUID) -> AccountState: ...
 
     def close_account(self, account_id: UUID) -> None: ...
 
@@ -118,8 +144,8 @@ class HttpTradingPlatform:
     def create_account(self, account_id: UUID, request: AccountRequest) -> AccountReading:
         return self._client.send_request("PUT", f"/accounts/{account_id}", AccountReading, request)
 
-    def read_account(self, account_id: UUID) -> AccountReading:
-        return self._client.send_request("GET", f"/accounts/{account_id}", AccountReading)
+    def read_account(self, account_id: UUID) -> AccountState:
+        return self._client.send_request("GET", f"/accounts/{account_id}", AccountState)
 
     def close_account(self, account_id: UUID) -> None:
         self._client.send_request("DELETE", f"/accounts/{account_id}", Closed)

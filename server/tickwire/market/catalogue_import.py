@@ -24,6 +24,7 @@ COLUMN_NAMES = {
     "contract_size": ["contractsize"],
     "digits": ["digits"],
     "provider_symbol": ["providersymbol"],
+    "platform_symbol": ["platformsymbol"],
 }
 REQUIRED_FIELDS = ["symbol", "group", "pip_size", "contract_size", "digits"]
 MAX_INSTRUMENT_COUNT = MAX_PAGE_SIZE
@@ -31,7 +32,7 @@ MAX_DIGITS = 8
 MAX_CONTRACT_SIZE = 1_000_000_000
 MAX_PIP_SIZE = 1000
 # A FIX field cannot hold control characters.
-PROVIDER_SYMBOL_PATTERN = re.compile(r"[ -~]{1,64}")
+EXTERNAL_SYMBOL_PATTERN = re.compile(r"[ -~]{1,64}")
 GROUPED_INTEGER_PATTERN = re.compile(r"[1-9]\d{0,2}([.,]\d{3})+")
 
 
@@ -64,16 +65,22 @@ def parse_integer(name: str, text: str, minimum: int, maximum: int) -> int:
     return int(value)
 
 
+def parse_external_symbol(name: str, text: str) -> str:
+    if not EXTERNAL_SYMBOL_PATTERN.fullmatch(text):
+        raise ValueError(f"{name} {text!r} is not 1 to 64 ASCII characters")
+    return text
+
+
 def parse_instrument(values: dict[str, str]) -> dict[str, Any]:
     symbol = normalize_symbol(values["symbol"])
     provider_symbol = values.get("provider_symbol") or symbol
-    if not PROVIDER_SYMBOL_PATTERN.fullmatch(provider_symbol):
-        raise ValueError(f"provider symbol {provider_symbol!r} is not 1 to 64 ASCII characters")
+    platform_symbol = values.get("platform_symbol") or symbol.replace("/", "")
     digits = parse_integer("digits", values["digits"], 0, MAX_DIGITS)
     min_pip_size = Decimal(10) ** -digits
     return {
         "symbol": symbol,
-        "provider_symbol": provider_symbol,
+        "provider_symbol": parse_external_symbol("provider symbol", provider_symbol),
+        "platform_symbol": parse_external_symbol("platform symbol", platform_symbol),
         "group": parse_group(values["group"]),
         "pip_size": parse_decimal("pip size", values["pip_size"], min_pip_size, MAX_PIP_SIZE),
         "contract_size": parse_integer(
@@ -86,7 +93,7 @@ def parse_instrument(values: dict[str, str]) -> dict[str, Any]:
 def check_addition(instrument: dict[str, Any], catalogue: list[dict[str, Any]]) -> None:
     if len(catalogue) == MAX_INSTRUMENT_COUNT:
         raise ValueError(f"a catalogue holds at most {MAX_INSTRUMENT_COUNT} instruments")
-    for field in ("symbol", "provider_symbol"):
+    for field in ("symbol", "provider_symbol", "platform_symbol"):
         if any(other[field] == instrument[field] for other in catalogue):
             raise ValueError(f"{field} {instrument[field]!r} is in an earlier row too")
 

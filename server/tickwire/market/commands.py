@@ -40,7 +40,8 @@ def report_import_errors(file: Path) -> Iterator[None]:
 def import_instruments(file: Path) -> None:
     """Replace the catalogue with FILE.
 
-    Columns: symbol, group, pipSize, contractSize, digits and, optionally, providerSymbol.
+    Columns: symbol, group, pipSize, contractSize, digits; optionally providerSymbol and
+    platformSymbol.
     """
     with report_import_errors(file):
         counts = import_catalogue(read_lines(file))

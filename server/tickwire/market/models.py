@@ -26,6 +26,7 @@ class Instrument(Model):
 
     symbol: Mapped[str] = mapped_column(primary_key=True)
     provider_symbol: Mapped[str]
+    platform_symbol: Mapped[str]
     group: Mapped[InstrumentGroup]
     pip_size: Mapped[Decimal]
     contract_size: Mapped[int]

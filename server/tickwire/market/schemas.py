@@ -10,6 +10,9 @@ DEFAULT_CANDLE_COUNT = 500
 
 class InstrumentSchema(ApiSchema):
     symbol = fields.String(required=True)
+    platform_symbol = fields.String(
+        required=True, metadata={"description": "Its name in MetaTrader."}
+    )
     group = fields.Enum(InstrumentGroup, by_value=fields.String, required=True)
     pip_size = fields.Decimal(required=True, as_string=True, metadata={"type": "string"})
     contract_size = fields.Integer(required=True)

@@ -5,7 +5,7 @@ from typing import TypedDict
 
 import sqlalchemy as sa
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB
-from sqlalchemy.orm import Mapped, mapped_column, query_expression, relationship
+from sqlalchemy.orm import Mapped, column_property, mapped_column, query_expression, relationship
 
 from tickwire.accounts.models import TradingAccount
 from tickwire.accounts.records import ClientRecord
@@ -55,6 +55,9 @@ class Strategy(Model):
     curve: Mapped[list[CurvePoint]] = mapped_column(JSONB(), deferred=True)
     sparkline: Mapped[list[float]] = mapped_column(ARRAY(sa.Double()))
     is_listed: Mapped[bool]
+    first_date: Mapped[str | None] = column_property(
+        sa.func.jsonb_extract_path_text(curve, "0", "date", type_=sa.Text())
+    )
 
     # Computed by the query, for the requesting user.
     followers: Mapped[int] = query_expression()

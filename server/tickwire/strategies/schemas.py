@@ -20,6 +20,12 @@ class StrategySchema(ApiSchema):
     id = fields.UUID(required=True)
     manager_alias = fields.String(required=True)
     return_pct = fields.Float(required=True)
+    max_drawdown_pct = fields.Float(required=True)
+    first_date = fields.String(
+        required=True,
+        allow_none=True,
+        metadata={"format": "date", "description": "The day of the first daily return."},
+    )
     risk = fields.Integer(required=True)
     followers = fields.Integer(required=True)
     min_invest = MoneyField(required=True, metadata={"description": "In the account's currency."})
@@ -38,7 +44,6 @@ class CurvePointSchema(ApiSchema):
 
 class StrategyDetailSchema(StrategySchema):
     description = fields.String(required=True)
-    max_drawdown_pct = fields.Float(required=True)
     curve = fields.List(fields.Nested(CurvePointSchema), required=True)
 
 

@@ -20,6 +20,7 @@ from tickwire_dev.environment import DevEnvironment
 from tickwire_dev.google import TEST_DOMAIN
 from tickwire_dev.trading_platform.bridge import Bridge
 from tickwire_dev.trading_platform.clients import DEFAULT_BALANCE, create_funded_account
+from tickwire_dev.trading_platform.positions import Order, create_holding
 from tickwire_dev.trading_platform.strategies import generate_listings
 
 Reply = dict[str, Any]
@@ -85,6 +86,18 @@ def add_dev_routes(blueprint: Blueprint, bridge: Bridge, environment: DevEnviron
     @blueprint.put("/dev/accounts/<uuid:account_id>/free-margin")
     def set_free_margin(account_id: UUID) -> Reply:
         return render_payload(bridge.set_free_margin(account_id, read_body(AmountBody).amount))
+
+    @blueprint.post("/dev/accounts/<uuid:account_id>/positions")
+    def open_position(account_id: UUID) -> Reply:
+        order = read_body(Order)
+        with get_server_app().app_context():
+            holding = create_holding(order)
+        bridge.open_position(account_id, holding)
+        return render_payload(holding.position)
+
+    @blueprint.delete("/dev/accounts/<uuid:account_id>/positions/<position_id>")
+    def close_position(account_id: UUID, position_id: str) -> Reply:
+        return render_payload(bridge.close_position(account_id, position_id))
 
     @blueprint.post("/dev/funded-clients")
     def create_funded_client() -> Reply:
