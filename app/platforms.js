@@ -5,7 +5,8 @@ import { Screen } from '../src/components/common/Screen';
 import { ScrollBody } from '../src/components/common/ScrollBody';
 import { SectionHeader } from '../src/components/common/SectionHeader';
 import { LoginList } from '../src/components/platforms/LoginList';
-import { PlatformCard, PLATFORMS } from '../src/components/platforms/PlatformCard';
+import { PlatformCard } from '../src/components/platforms/PlatformCard';
+import { PLATFORMS } from '../src/services/platforms/metaTrader';
 
 export default function PlatformsScreen() {
   const { t } = useTranslation();

@@ -2,6 +2,7 @@
 const { callApi, createEmail, createSession, sendJson } = require('../../e2e/support/app');
 const { STAND_IN_URL } = require('../../e2e/support/stack');
 const { fill, press, scrollToEnd } = require('./actions');
+const { POSITION_SCENE_GROUPS } = require('./positionScenes');
 
 const PLATFORM_CONTROLS_URL = `${STAND_IN_URL}/trading-platform/dev`;
 
@@ -44,6 +45,7 @@ const NEGATIVE_SCENES = {
 };
 
 const ACCOUNT_SCENE_GROUPS = [
+  ...POSITION_SCENE_GROUPS,
   {
     name: 'remainder',
     createUser: () => createClientWithBalance('4.20'),

@@ -1,4 +1,4 @@
-import { createPage } from './fixtures';
+import { createPage, NOW } from './fixtures';
 import { server } from './renderApp';
 
 export const LIVE_ACCOUNT = {
@@ -12,6 +12,10 @@ export const LIVE_ACCOUNT = {
   server: 'Broker-Live',
   balance: '100.00',
   freeMargin: '100.00',
+  equity: '100.00',
+  margin: '0.00',
+  positionCount: 0,
+  readAt: new Date(NOW).toISOString(),
   reservedAmount: '0.00',
   availableBalance: '100.00',
   closingWithdrawalId: null,

@@ -1,85 +1,53 @@
 import { router } from 'expo-router';
-import ArrowDownToLine from 'lucide-react-native/icons/arrow-down-to-line';
-import ArrowUpFromLine from 'lucide-react-native/icons/arrow-up-from-line';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useIsOffline } from '../../hooks/common/useConnection';
-import { formatAmount, isolateLeftToRight } from '../../i18n/numbers';
-import { describeAccount, isFundable } from '../../utils/account/accounts';
-import { Button } from '../common/Button';
+import { formatAmount } from '../../i18n/numbers';
+import { describeAccount, getEquity } from '../../utils/account/accounts';
 import { CARD_CLASS_NAME } from '../common/Card';
 import { Figure } from '../common/Figure';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
 import { AccountStatusPill, AccountTypePill } from './AccountPills';
-import { BalanceNotice } from './BalanceNotice';
 
-export function AccountHeading({ account }) {
+/** `children` follow the account's description. */
+export function AccountHeading({ account, children }) {
   return (
     <View className="flex-row items-center gap-2">
       <AccountTypePill account={account} />
-      <Text numeric variant="secondary" tone="textSecondary" className="flex-1">
-        {`${describeAccount(account)} · 1:${account.leverage}`}
-      </Text>
+      <View className="flex-1 flex-row items-center gap-1">
+        <Text numeric variant="secondary" tone="textSecondary" className="shrink">
+          {`${describeAccount(account)} · 1:${account.leverage}`}
+        </Text>
+        {children}
+      </View>
       <AccountStatusPill account={account} />
     </View>
   );
 }
 
-function FundableAccountCard({ account }) {
+/** An account other than the selected one. A tap selects it; a pending one links to Platforms. */
+export function AccountCard({ account, onSelect }) {
   const { t } = useTranslation();
-  const isOffline = useIsOffline();
-  const openFunds = (kind) =>
-    router.push({ pathname: '/funds', params: { accountId: account.id, kind } });
-  return (
-    <View className="gap-3 rounded-2xl border border-accent bg-card p-4">
-      <AccountHeading account={account} />
-      <View className="items-start">
-        <Figure value={formatAmount(account.balance)} unit={account.currency} />
-        <Text variant="secondary" tone="textSecondary">
-          {t('accounts.available', {
-            amount: isolateLeftToRight(formatAmount(account.availableBalance)),
-          })}
-        </Text>
-      </View>
-      <BalanceNotice account={account} />
-      <View className="flex-row gap-2">
-        <Button
-          icon={ArrowDownToLine}
-          label={t('funds.kinds.deposit')}
-          disabled={isOffline}
-          onPress={() => openFunds('deposit')}
-          className="flex-1"
-        />
-        <Button
-          variant="secondary"
-          icon={ArrowUpFromLine}
-          label={t('funds.kinds.withdrawal')}
-          disabled={isOffline}
-          onPress={() => openFunds('withdrawal')}
-          className="flex-1"
-        />
-      </View>
-    </View>
-  );
-}
-
-/** An active live account has Deposit and Withdraw; any other links to Platforms. */
-export function AccountCard({ account }) {
-  const { t } = useTranslation();
-  if (isFundable(account)) return <FundableAccountCard account={account} />;
+  const isPending = account.status === 'pending';
+  const positionText =
+    account.positionCount > 0 && t('exposure.positionCount', { count: account.positionCount });
+  const detail = isPending ? t('accounts.pendingMessage') : positionText;
   return (
     <Touchable
-      onPress={() => router.push('/platforms')}
+      onPress={() => (isPending ? router.push('/platforms') : onSelect(account.id))}
       className={`${CARD_CLASS_NAME} gap-2 px-4 py-3`}
     >
       <AccountHeading account={account} />
-      <View className="flex-row items-center gap-3">
-        <Figure variant="heading" value={formatAmount(account.balance)} unit={account.currency} />
-        {account.status === 'pending' && (
-          <Text variant="secondary" tone="textSecondary" align="end" className="flex-1">
-            {t('accounts.pendingMessage')}
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+        <Figure
+          variant="heading"
+          value={formatAmount(getEquity(account))}
+          unit={account.currency}
+        />
+        {detail && (
+          <Text variant="secondary" tone="textSecondary" className="shrink">
+            {detail}
           </Text>
         )}
       </View>

@@ -4,17 +4,18 @@ import { useTranslation } from 'react-i18next';
 
 import { i18n } from '../../i18n';
 import { formatMoney, isolateLeftToRight } from '../../i18n/numbers';
-import { describeAccount } from '../../utils/account/accounts';
+import { describeAccount, getEquity } from '../../utils/account/accounts';
 import { Card } from '../common/Card';
 import { ListRow } from '../common/ListRow';
 import { OptionSheet } from '../common/OptionSheet';
 import { AccountTypePill } from './AccountPills';
 
-function createOption(account) {
+function createOption(account, showsEquity) {
+  const amount = showsEquity ? getEquity(account) : account.balance;
   const description = isolateLeftToRight(describeAccount(account));
   return {
     value: account.id,
-    label: isolateLeftToRight(formatMoney(account.balance, account.currency)),
+    label: isolateLeftToRight(formatMoney(amount, account.currency)),
     subtitle:
       account.status === 'active'
         ? description
@@ -23,11 +24,22 @@ function createOption(account) {
   };
 }
 
-/** Shows `account` with its balance, and lets the user choose another of `accounts`. */
-export function AccountField({ accounts, account, onSelect }) {
+export function AccountSheet({ accounts, account, showsEquity, ...sheetProps }) {
   const { t } = useTranslation();
+  return (
+    <OptionSheet
+      title={t('accounts.choose')}
+      options={accounts.map((each) => createOption(each, showsEquity))}
+      selectedValues={[account.id]}
+      {...sheetProps}
+    />
+  );
+}
+
+/** Shows `account` with its balance or equity, and lets the user choose another of `accounts`. */
+export function AccountField(props) {
   const [isOpen, setIsOpen] = useState(false);
-  const { label, subtitle, leading } = createOption(account);
+  const { label, subtitle, leading } = createOption(props.account, props.showsEquity);
   return (
     <Card className="px-4 py-1">
       <ListRow
@@ -35,16 +47,9 @@ export function AccountField({ accounts, account, onSelect }) {
         subtitle={subtitle}
         leading={leading}
         trailingIcon={ChevronDown}
-        onPress={accounts.length > 1 ? () => setIsOpen(true) : undefined}
+        onPress={props.accounts.length > 1 ? () => setIsOpen(true) : undefined}
       />
-      <OptionSheet
-        visible={isOpen}
-        title={t('accounts.choose')}
-        options={accounts.map(createOption)}
-        selectedValues={[account.id]}
-        onSelect={onSelect}
-        onClose={() => setIsOpen(false)}
-      />
+      <AccountSheet {...props} visible={isOpen} onClose={() => setIsOpen(false)} />
     </Card>
   );
 }

@@ -4,15 +4,16 @@ import Wallet from 'lucide-react-native/icons/wallet';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useAccounts } from '../../hooks/account/useAccounts';
+import { useSelectedAccount } from '../../hooks/account/useAccounts';
 import { useRefetchOnFocus } from '../../hooks/common/useSocket';
-import { isFundable } from '../../utils/account/accounts';
+import { selectAccount } from '../../stores/accountStore';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
 import { EmptyState } from '../common/EmptyState';
 import { QueryBoundary } from '../common/QueryBoundary';
 import { Skeleton, SkeletonBlock } from '../common/Skeleton';
 import { AccountCard } from './AccountCard';
+import { SelectedAccount } from './SelectedAccount';
 
 const skeleton = (
   <Skeleton className="gap-3">
@@ -21,13 +22,15 @@ const skeleton = (
   </Skeleton>
 );
 
-function OpenAccounts({ accounts }) {
+function OpenAccounts({ accounts, activeAccounts }) {
   const { t } = useTranslation();
-  const sortedAccounts = [...accounts].sort((a, b) => isFundable(b) - isFundable(a));
+  const [selectedAccount] = activeAccounts;
+  const otherAccounts = accounts.filter(({ id }) => id !== selectedAccount?.id);
   return (
     <>
-      {sortedAccounts.map((account) => (
-        <AccountCard key={account.id} account={account} />
+      {selectedAccount && <SelectedAccount account={selectedAccount} accounts={activeAccounts} />}
+      {otherAccounts.map((account) => (
+        <AccountCard key={account.id} account={account} onSelect={selectAccount} />
       ))}
       {accounts.length === 0 && (
         <Card>
@@ -61,12 +64,15 @@ function OpenAccounts({ accounts }) {
 
 export function AccountList() {
   const { t } = useTranslation();
-  const query = useAccounts();
+  const { activeAccounts, query } = useSelectedAccount();
   useRefetchOnFocus(query.refetch);
   return (
     <QueryBoundary compact query={query} errorTitle={t('accounts.loadError')} skeleton={skeleton}>
       {(accounts) => (
-        <OpenAccounts accounts={accounts.filter(({ status }) => status !== 'closed')} />
+        <OpenAccounts
+          activeAccounts={activeAccounts}
+          accounts={accounts.filter(({ status }) => status !== 'closed')}
+        />
       )}
     </QueryBoundary>
   );

@@ -3,35 +3,22 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useExchangeRate } from '../../hooks/calculators/useExchangeRate';
-import { useAppForm } from '../../hooks/common/useAppForm';
 import { formatAmount, isolateLeftToRight } from '../../i18n/numbers';
-import { convertAmount } from '../../utils/calculators/calculators';
+import { convertAmount, getDecimalCount } from '../../utils/calculators/calculators';
 import { IconButton } from '../common/IconButton';
 import { NumberField } from '../common/NumberField';
 import { CurrencyField } from './CurrencyField';
 import { ResultCard } from './ResultCard';
 
-const MAX_AMOUNT = 1_000_000_000;
 const RATE_SIGNIFICANT_DIGITS = 6;
-
-/** Metals, whose codes start with X, are counted in fractions of an ounce. */
-const getDecimalCount = (currency) => (currency.startsWith('X') ? 4 : 2);
-
-const createNumberRules = ({ from }) => ({
-  amount: { maxDecimals: getDecimalCount(from), allowsTinyValues: true, max: MAX_AMOUNT },
-});
 
 function formatRate({ from, to, rate }) {
   const unitValue = convertAmount(1, rate).prec(RATE_SIGNIFICANT_DIGITS);
   return isolateLeftToRight(`1 ${from} = ${unitValue.toFixed()} ${to}`);
 }
 
-export function Converter({ instruments }) {
+export function Converter({ form, instruments }) {
   const { t } = useTranslation();
-  const form = useAppForm({
-    numberRules: createNumberRules,
-    defaultValues: { amount: '100', from: 'EUR', to: 'USD' },
-  });
   const { from, to } = form.values;
   const exchange = useExchangeRate(from, to);
   const currencies = [...new Set(instruments.flatMap(({ symbol }) => symbol.split('/')))];

@@ -1,17 +1,14 @@
 import { useTranslation } from 'react-i18next';
 
-import { useAppForm } from '../../hooks/common/useAppForm';
+import { useExchangeRate } from '../../hooks/calculators/useExchangeRate';
 import { formatAmount, formatDecimal } from '../../i18n/numbers';
-import { calculatePipValue, LOT_RULES } from '../../utils/calculators/calculators';
+import { calculatePipValue } from '../../utils/calculators/calculators';
 import { ResultCard } from './ResultCard';
 import { LotsField } from './TradeFields';
 
-export function PipCalculator({ instrument, exchange, instrumentField, currencyField }) {
+export function PipCalculator({ form, instrument, currency, instrumentField, currencyField }) {
   const { t } = useTranslation();
-  const form = useAppForm({
-    numberRules: { lots: LOT_RULES },
-    defaultValues: { lots: formatDecimal(1, 2) },
-  });
+  const exchange = useExchangeRate(instrument.symbol.split('/')[1], currency);
   const result = form.numbers &&
     exchange.rate && {
       figure: formatAmount(

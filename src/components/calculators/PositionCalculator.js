@@ -1,74 +1,30 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useAppForm } from '../../hooks/common/useAppForm';
-import { formatAmount, formatDecimal, formatMoney, isolateLeftToRight } from '../../i18n/numbers';
-import {
-  calculatePipValue,
-  calculatePositionSize,
-  LOT_RULES,
-} from '../../utils/calculators/calculators';
+import { useSelectedAccount } from '../../hooks/account/useAccounts';
+import { useIsReadingOld } from '../../hooks/positions/usePositions';
+import { formatDate } from '../../i18n/dates';
+import { isolateLeftToRight } from '../../i18n/numbers';
+import { selectAccount } from '../../stores/accountStore';
+import { getEquity } from '../../utils/account/accounts';
+import { AccountField } from '../account/AccountField';
+import { ChoiceField } from '../common/ChoiceField';
+import { Field } from '../common/Field';
 import { NumberField } from '../common/NumberField';
-import { ResultCard } from './ResultCard';
+import { ListSkeleton } from '../common/Skeleton';
+import { PositionResult } from './PositionResult';
+import { SideField } from './TradeFields';
 
-const DEFAULT_STOP_PIPS = 30;
-const RULES = {
-  balance: { maxDecimals: 2, max: 1_000_000_000 },
-  riskPercent: { maxDecimals: 2, max: 100 },
-  stopPips: { maxDecimals: 1, max: 1_000_000 },
-};
-
-export function PositionCalculator({
-  instrument,
-  exchange,
-  instrumentField,
-  currencyField,
-  initialStopPips,
-}) {
+function RiskFields({ form, currency }) {
   const { t } = useTranslation();
-  const form = useAppForm({
-    numberRules: RULES,
-    defaultValues: {
-      balance: '10000',
-      riskPercent: '1',
-      stopPips: formatDecimal(
-        Number.isFinite(initialStopPips) ? initialStopPips : DEFAULT_STOP_PIPS,
-      ),
-    },
-  });
-
-  function describePosition(inputs) {
-    const uncappedLots = calculatePositionSize(inputs);
-    if (uncappedLots.lt(LOT_RULES.min)) return { detail: t('calculators.belowMinimumLot') };
-    const isCapped = uncappedLots.gt(LOT_RULES.max);
-    const lots = isCapped ? LOT_RULES.max : uncappedLots;
-    const pipValue = calculatePipValue({ ...inputs, lots });
-    const amounts = {
-      risk: isolateLeftToRight(formatMoney(pipValue.times(inputs.stopPips), exchange.to)),
-      pipValue: isolateLeftToRight(formatMoney(pipValue, exchange.to, { showsTinyValues: true })),
-    };
-    return {
-      figure: formatAmount(lots),
-      unit: t('calculators.lotsUnit'),
-      detail: isCapped
-        ? t('calculators.cappedLots', amounts)
-        : t('calculators.positionDetail', amounts),
-    };
-  }
-
-  const result =
-    form.numbers &&
-    exchange.rate &&
-    describePosition({ ...form.numbers, instrument, rate: exchange.rate });
+  const riskName = form.values.riskUnit === 'percent' ? 'riskPercent' : 'riskAmount';
   return (
     <>
-      <ResultCard title={t('calculators.positionSize')} result={result} exchange={exchange} />
-      {instrumentField}
-      <NumberField {...form.getFieldProps('balance')} label={t('calculators.balance')} />
       <View className="flex-row gap-3">
         <NumberField
-          {...form.getFieldProps('riskPercent')}
-          label={t('calculators.riskPercent')}
+          key={riskName}
+          {...form.getFieldProps(riskName)}
+          label={t(`calculators.${riskName}`, { currency })}
           className="flex-1"
         />
         <NumberField
@@ -77,7 +33,78 @@ export function PositionCalculator({
           className="flex-1"
         />
       </View>
-      {currencyField}
+      <ChoiceField
+        {...form.getFieldProps('riskUnit')}
+        numeric
+        label={t('calculators.riskUnit')}
+        options={[
+          { value: 'percent', label: '%' },
+          { value: 'amount', label: currency },
+        ]}
+      />
+    </>
+  );
+}
+
+function EquityField({ accounts, account }) {
+  const { t } = useTranslation();
+  const name = account.equity ? t('positions.equity') : t('positions.funds.balance');
+  const isOld = useIsReadingOld(account);
+  return (
+    <Field
+      label={`${name} · ${isolateLeftToRight(`1:${account.leverage}`)}`}
+      hint={isOld && t('positions.asOf', { time: formatDate(account.readAt, 'dayMonthTime') })}
+    >
+      <AccountField showsEquity accounts={accounts} account={account} onSelect={selectAccount} />
+    </Field>
+  );
+}
+
+function TypedAccountFields({ form }) {
+  const { t } = useTranslation();
+  return (
+    <View className="flex-row gap-3">
+      <NumberField
+        {...form.getFieldProps('balance')}
+        label={t('calculators.balance')}
+        className="flex-1"
+      />
+      <NumberField
+        {...form.getFieldProps('leverage')}
+        label={t('calculators.leverage')}
+        className="flex-1"
+      />
+    </View>
+  );
+}
+
+/** Sizes a trade for the selected account or, without one, for the values of `accountForm`. */
+export function PositionCalculator({
+  form,
+  accountForm,
+  instrument,
+  instrumentField,
+  currencyField,
+}) {
+  const { account, activeAccounts, query } = useSelectedAccount();
+  if (query.isLoading) return <ListSkeleton rowCount={4} />;
+
+  const { balance, leverage } = accountForm.numbers ?? {};
+  const funds = account
+    ? { ...account, equity: getEquity(account) }
+    : { currency: accountForm.values.currency, equity: balance, freeMargin: balance, leverage };
+  return (
+    <>
+      <PositionResult form={form} instrument={instrument} funds={funds} />
+      {account ? (
+        <EquityField accounts={activeAccounts} account={account} />
+      ) : (
+        <TypedAccountFields form={accountForm} />
+      )}
+      {instrumentField}
+      <SideField form={form} />
+      <RiskFields form={form} currency={funds.currency} />
+      {!account && currencyField}
     </>
   );
 }

@@ -1,17 +1,16 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useAppForm } from '../../hooks/common/useAppForm';
+import { useExchangeRate } from '../../hooks/calculators/useExchangeRate';
 import { usePricePrefill } from '../../hooks/market/usePricePrefill';
-import { useQuote } from '../../hooks/market/useQuotes';
-import { formatAmount, formatDecimal, formatMoney, isolateLeftToRight } from '../../i18n/numbers';
-import { calculatePipValue, calculateProfit, LOT_RULES } from '../../utils/calculators/calculators';
+import { formatAmount, formatMoney, isolateLeftToRight } from '../../i18n/numbers';
+import { calculatePipValue, calculateProfit } from '../../utils/calculators/calculators';
 import { formatPrice, getChangeTone } from '../../utils/market/prices';
 import { NumberField } from '../common/NumberField';
-import { SegmentedControl } from '../common/SegmentedControl';
 import { ResultCard } from './ResultCard';
-import { LotsField } from './TradeFields';
+import { LotsField, SideField } from './TradeFields';
 
+export const PRICE_NAMES = ['openPrice', 'closePrice'];
 const EXAMPLE_MOVE_PIPS = 20;
 
 function createExamplePrices(quote, instrument) {
@@ -22,16 +21,15 @@ function createExamplePrices(quote, instrument) {
   };
 }
 
-export function ProfitCalculator({ instrument, exchange, instrumentField, currencyField }) {
+export function ProfitCalculator({ form, instrument, currency, instrumentField, currencyField }) {
   const { t } = useTranslation();
-  const bid = useQuote(instrument.symbol)?.bid;
-  const priceRules = { referenceValue: bid, maxDecimals: instrument.digits, max: 1_000_000 };
-  const form = useAppForm({
-    numberRules: { openPrice: priceRules, closePrice: priceRules, lots: LOT_RULES },
-    defaultValues: { side: 'buy', openPrice: '', closePrice: '', lots: formatDecimal(1, 2) },
-  });
+  const exchange = useExchangeRate(instrument.symbol.split('/')[1], currency);
   const { side } = form.values;
-  usePricePrefill(form, instrument.symbol, (quote) => createExamplePrices(quote, instrument));
+  usePricePrefill(form, instrument.symbol, (quote) =>
+    PRICE_NAMES.some((name) => form.getFieldState(name).isDirty)
+      ? {}
+      : createExamplePrices(quote, instrument),
+  );
 
   const trade = form.numbers &&
     exchange.rate && { ...form.numbers, instrument, side, rate: exchange.rate };
@@ -47,10 +45,6 @@ export function ProfitCalculator({ instrument, exchange, instrumentField, curren
       ),
     }),
   };
-  const sides = [
-    { value: 'buy', label: t('calculators.buy') },
-    { value: 'sell', label: t('calculators.sell') },
-  ];
 
   return (
     <>
@@ -60,11 +54,7 @@ export function ProfitCalculator({ instrument, exchange, instrumentField, curren
         exchange={exchange}
       />
       {instrumentField}
-      <SegmentedControl
-        options={sides}
-        value={side}
-        onChange={(value) => form.setValue('side', value)}
-      />
+      <SideField form={form} />
       <View className="flex-row gap-3">
         <NumberField
           {...form.getFieldProps('openPrice')}

@@ -12,6 +12,7 @@ import { clamp } from '../../utils/common/clamp';
 import { ChoiceField } from '../common/ChoiceField';
 import { IconButton } from '../common/IconButton';
 import { NumberField } from '../common/NumberField';
+import { SegmentedControl } from '../common/SegmentedControl';
 import { SelectField } from '../common/SelectField';
 import { InstrumentIcon } from '../market/InstrumentIcon';
 import { InstrumentSheet } from '../market/InstrumentSheet';
@@ -86,6 +87,17 @@ export function LotsField({ form }) {
           className="-me-3"
         />
       }
+    />
+  );
+}
+
+export function SideField({ form }) {
+  const { t } = useTranslation();
+  return (
+    <SegmentedControl
+      options={['buy', 'sell'].map((value) => ({ value, label: t(`calculators.${value}`) }))}
+      value={form.values.side}
+      onChange={(side) => form.setValue('side', side)}
     />
   );
 }

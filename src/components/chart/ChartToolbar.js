@@ -17,6 +17,7 @@ import { IconButton } from '../common/IconButton';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
 import { TutorialTarget } from '../onboarding/TutorialTarget';
+import { OpenPlatformButton } from '../platforms/OpenPlatformButton';
 import { STYLE_ICONS } from './ChartStyleSheet';
 
 export function FrameTabs({ value, onChange }) {
@@ -105,7 +106,7 @@ function ChartTools({ onOpen }) {
 }
 
 /** `onOpen` gets the name of a sheet. While a drawing is edited, its tools replace the others. */
-export function ChartToolbar({ editor, onOpen }) {
+export function ChartToolbar({ symbol, editor, onOpen }) {
   const { t } = useTranslation();
   return (
     <View className="flex-row items-center gap-1.5">
@@ -114,6 +115,7 @@ export function ChartToolbar({ editor, onOpen }) {
       ) : (
         <ChartTools onOpen={onOpen} />
       )}
+      <OpenPlatformButton compact symbol={symbol} variant="secondary" icon={null} />
       <Button
         icon={BellPlus}
         label={t('chart.alert')}

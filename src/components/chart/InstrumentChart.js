@@ -17,6 +17,7 @@ import { IconButton } from '../common/IconButton';
 import { Screen } from '../common/Screen';
 import { InstrumentSheet } from '../market/InstrumentSheet';
 import { PortfolioStar } from '../portfolios/PortfolioStar';
+import { usePositionLevels } from '../positions/PositionLevels';
 import { ChartHeader } from './ChartHeader';
 import { ChartStyleSheet } from './ChartStyleSheet';
 import { ChartToolbar, FrameTabs } from './ChartToolbar';
@@ -47,7 +48,7 @@ export function InstrumentChart({ instrument, focusTime, linkedFrame }) {
   const { symbol } = instrument;
   const savedFrame = useChartStore((state) => state.frame);
   const frame = linkedFrame ?? savedFrame;
-  const levels = useChartLevels(instrument, focusTime);
+  const levels = [...useChartLevels(instrument, focusTime), ...usePositionLevels(symbol)];
   const editor = useDrawings(symbol);
   const plotRef = useRef(null);
   const [isFullScreen, setIsFullScreen] = useLandscape();
@@ -104,7 +105,7 @@ export function InstrumentChart({ instrument, focusTime, linkedFrame }) {
       />
     </View>
   );
-  const toolbar = <ChartToolbar editor={editor} onOpen={openSheet} />;
+  const toolbar = <ChartToolbar symbol={symbol} editor={editor} onOpen={openSheet} />;
 
   return (
     <>

@@ -10,6 +10,7 @@ import { ListCard } from '../common/Card';
 import { CopyRow } from '../common/CopyRow';
 import { IconButton } from '../common/IconButton';
 import { Text } from '../common/Text';
+import { OpenPlatformButton } from './OpenPlatformButton';
 import { PasswordControl } from './PasswordControl';
 
 function AccountActions({ account }) {
@@ -17,15 +18,18 @@ function AccountActions({ account }) {
   const isOffline = useIsOffline();
   const [isClosing, setIsClosing] = useState(false);
   return (
-    <View className="flex-row items-center gap-2 py-3">
-      <PasswordControl account={account} />
-      <IconButton
-        icon={Trash2}
-        tone="textSecondary"
-        label={t('platforms.closeAccount')}
-        disabled={isOffline}
-        onPress={() => setIsClosing(true)}
-      />
+    <View className="gap-2 py-3">
+      <OpenPlatformButton account={account} />
+      <View className="flex-row items-center gap-2">
+        <PasswordControl account={account} />
+        <IconButton
+          icon={Trash2}
+          tone="textSecondary"
+          label={t('platforms.closeAccount')}
+          disabled={isOffline}
+          onPress={() => setIsClosing(true)}
+        />
+      </View>
       {isClosing && <CloseAccountDialog account={account} onClose={() => setIsClosing(false)} />}
     </View>
   );

@@ -1,38 +1,20 @@
 import { openURL } from 'expo-linking';
 import Download from 'lucide-react-native/icons/download';
 import { useTranslation } from 'react-i18next';
-import { Platform, View } from 'react-native';
+import { View } from 'react-native';
 
+import { getStore, PLATFORMS } from '../../services/platforms/metaTrader';
 import { showError } from '../../services/shell/feedback';
 import { CARD_CLASS_NAME } from '../common/Card';
 import { Icon } from '../common/Icon';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
 
-export const PLATFORMS = {
-  MT4: {
-    name: 'MetaTrader 4',
-    appStoreId: 'id496212596',
-    playStoreId: 'net.metaquotes.metatrader4',
-  },
-  MT5: {
-    name: 'MetaTrader 5',
-    appStoreId: 'id413251709',
-    playStoreId: 'net.metaquotes.metatrader5',
-  },
-};
-
-function getStore({ appStoreId, playStoreId }) {
-  return Platform.OS === 'ios'
-    ? { name: 'App Store', url: `https://apps.apple.com/app/${appStoreId}` }
-    : { name: 'Google Play', url: `https://play.google.com/store/apps/details?id=${playStoreId}` };
-}
-
 /** Opens the platform's page in this phone's store. */
 export function PlatformCard({ platform }) {
   const { t } = useTranslation();
   const { name } = PLATFORMS[platform];
-  const store = getStore(PLATFORMS[platform]);
+  const store = getStore(platform);
   return (
     <Touchable
       role="link"

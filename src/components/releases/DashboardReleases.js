@@ -16,6 +16,7 @@ import { Pill } from '../common/Pill';
 import { ListSkeleton } from '../common/Skeleton';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
+import { ExposureLine } from '../positions/ExposureLine';
 import { Countdown } from './Countdown';
 import { MoveSinceRelease } from './MoveSinceRelease';
 import { ReleaseFigures } from './ReleaseFigures';
@@ -45,6 +46,7 @@ function ReleaseRow({ release }) {
       />
       <ReleaseFigures events={events} />
       {instrument && <MoveSinceRelease time={time} instrument={instrument} />}
+      <ExposureLine event={lead} />
     </Touchable>
   );
 }

@@ -8,10 +8,14 @@ import { canSetReminder } from '../../utils/alerts/reminders';
 import { DEFAULT_WINDOW_MINUTES } from '../../utils/releases/releases';
 import { ReminderButton } from '../alerts/ReminderButton';
 import { Button } from '../common/Button';
+import { OpenPlatformButton } from '../platforms/OpenPlatformButton';
 
 /** Opens the calculator for `symbol`, with the typical range `rangePips` as the stop. */
 export function PositionSizeButton({ symbol, rangePips, ...props }) {
-  const params = { symbol, ...(rangePips > 0 && { stopPips: rangePips.toFixed(1) }) };
+  const params = {
+    symbol,
+    ...(rangePips > 0 ? { stopPips: rangePips.toFixed(1) } : { tab: 'position' }),
+  };
   return (
     <Button
       variant="secondary"
@@ -22,7 +26,7 @@ export function PositionSizeButton({ symbol, rangePips, ...props }) {
   );
 }
 
-export function EventActions({ event, instrument, summary, children }) {
+export function EventActions({ event, instrument, summary, isLive, children }) {
   const { t } = useTranslation();
   const hasReminder = useClockStore(({ now }) => canSetReminder(event, now));
   return (
@@ -43,6 +47,13 @@ export function EventActions({ event, instrument, summary, children }) {
         <View className="flex-1">
           <ReminderButton event={event} />
         </View>
+      )}
+      {isLive && instrument && (
+        <OpenPlatformButton
+          compact
+          symbol={instrument.symbol}
+          variant={hasReminder ? 'secondary' : 'primary'}
+        />
       )}
       {children}
     </View>

@@ -15,6 +15,7 @@ import { KeepAwakeButton } from '../common/KeepAwakeButton';
 import { Notice } from '../common/Notice';
 import { Screen } from '../common/Screen';
 import { ScrollBody } from '../common/ScrollBody';
+import { ExposureCard } from '../positions/ExposureCard';
 import { ShareReleaseButton } from '../sharing/ShareReleaseButton';
 import { ReleaseClock } from './Countdown';
 import { EventAbout } from './EventAbout';
@@ -73,7 +74,12 @@ export function EventView({ event }) {
         className="gap-2.5 px-4"
         onRefresh={() => queryClient.invalidateQueries()}
         footer={
-          <EventActions event={event} instrument={hasMarket && instrument} summary={summary}>
+          <EventActions
+            event={event}
+            instrument={hasMarket && instrument}
+            summary={summary}
+            isLive={isLive}
+          >
             {hasClock && <ShareReleaseButton release={release} className="ms-auto self-center" />}
           </EventActions>
         }
@@ -91,8 +97,10 @@ export function EventView({ event }) {
             onSelectSymbol={setSymbol}
           />
         )}
+        {isLive && <ExposureCard event={event} />}
         {isLive && others}
         <FigureHistory event={event} release={release} showsExpectations={!hasTable} />
+        {phase === 'upcoming' && <ExposureCard event={event} />}
         {hasMarket && <PairRanking event={event} query={pairQuery} />}
         {!isLive && others}
         <EventAbout event={event} />

@@ -2,6 +2,7 @@ import ChartLine from 'lucide-react-native/icons/chart-line';
 import { useTranslation } from 'react-i18next';
 
 import { formatAmount, formatPercent } from '../../i18n/numbers';
+import { findWorstDay } from '../../utils/strategies/returnCurve';
 import { RiskWarning } from '../account/RiskWarning';
 import { Card, ListCard } from '../common/Card';
 import { EmptyState } from '../common/EmptyState';
@@ -9,11 +10,13 @@ import { ListRow } from '../common/ListRow';
 import { Notice } from '../common/Notice';
 import { ScrollBody } from '../common/ScrollBody';
 import { Text } from '../common/Text';
+import { formatDay } from './CurveCard';
 import { FollowActions } from './FollowActions';
 import { FollowSummary } from './FollowSummary';
 import { ReturnCard } from './ReturnCard';
 import { formatRisk, getRiskLevel, RiskScore } from './RiskScore';
 import { StrategyHeader } from './StrategyHeader';
+import { TrackRecord } from './TrackRecord';
 
 function StatisticRow({ value, tone, ...rowProps }) {
   const figure = (
@@ -24,9 +27,10 @@ function StatisticRow({ value, tone, ...rowProps }) {
   return <ListRow {...rowProps} trailing={figure} />;
 }
 
-function Statistics({ strategy: { risk, maxDrawdownPct, minInvest } }) {
+function Statistics({ strategy: { risk, maxDrawdownPct, minInvest, curve } }) {
   const { t } = useTranslation();
   const riskLevel = getRiskLevel(risk);
+  const worstDay = curve.length > 0 && findWorstDay(curve);
   return (
     <ListCard>
       <StatisticRow
@@ -34,6 +38,13 @@ function Statistics({ strategy: { risk, maxDrawdownPct, minInvest } }) {
         subtitle={t('strategies.maxDrawdownHint')}
         value={formatPercent(-maxDrawdownPct)}
       />
+      {worstDay && (
+        <StatisticRow
+          title={t('strategies.worstDay')}
+          subtitle={formatDay(worstDay)}
+          value={formatPercent(worstDay.returnPct)}
+        />
+      )}
       <StatisticRow
         title={t('strategies.minInvest')}
         subtitle={t('strategies.minInvestHint')}
@@ -72,6 +83,7 @@ export function StrategyDetail({ strategy, follows, onRefresh }) {
       )}
       <Notice tint="neutral" message={t('strategies.pastPerformance')} />
       <Statistics strategy={strategy} />
+      {curve.length > 0 && <TrackRecord curve={curve} />}
       <RiskWarning />
     </ScrollBody>
   );

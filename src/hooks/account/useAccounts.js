@@ -9,7 +9,8 @@ import {
   openAccount,
 } from '../../services/api/accounts';
 import { refetchUserResources } from '../../services/cache/queryClient';
-import { getBalanceState } from '../../utils/account/accounts';
+import { useAccountStore } from '../../stores/accountStore';
+import { getBalanceState, rankActiveAccounts } from '../../utils/account/accounts';
 import { useAction } from '../common/useAction';
 import { useSubmission } from '../common/useSubmission';
 import { useUserQuery } from '../session/useSession';
@@ -22,6 +23,14 @@ export function useAccounts() {
     queryKey: ['accounts'],
     queryFn: async () => (await fetchAccounts()).items,
   });
+}
+
+/** Returns the selected `account`, if any is active, and `activeAccounts`, which starts with it. */
+export function useSelectedAccount() {
+  const query = useAccounts();
+  const selectedId = useAccountStore((state) => state.selectedId);
+  const activeAccounts = rankActiveAccounts(query.data ?? [], selectedId);
+  return { account: activeAccounts[0], activeAccounts, query };
 }
 
 export function useAccountOptions() {

@@ -7,7 +7,7 @@ import { useQuoteSubscription } from '../market/useQuotes';
 
 /**
  * Returns the live `rate` from one currency to another, which is null without the quotes that it
- * needs, and `oldestQuote`, the oldest of those.
+ * needs; its `legs` and their `quotes`; and `oldestQuote`, the oldest of those.
  */
 export function useExchangeRate(from, to) {
   const catalogueSymbols = (useInstruments().data ?? []).map(({ symbol }) => symbol);
@@ -27,5 +27,5 @@ export function useExchangeRate(from, to) {
 
   if (!legs) return { from, to, rate: null };
   const [oldestQuote] = Object.values(legQuotes).sort((a, b) => a.time - b.time);
-  return { from, to, rate: calculateRate(legs, legQuotes), oldestQuote };
+  return { from, to, rate: calculateRate(legs, legQuotes), legs, quotes: legQuotes, oldestQuote };
 }

@@ -24,3 +24,10 @@ export const closeWithRemainder = ({ id, bankAccount }) =>
 
 /** @returns {Promise<Schemas['TradingPassword']>} */
 export const resetTradingPassword = (id) => api.post(`/accounts/${id}/password`);
+
+/** @returns {Promise<Schemas['PositionPage']>} */
+export const fetchPositions = (id) => api.get(`/accounts/${id}/positions`);
+
+/** @returns {Promise<Schemas['Exposure']>} */
+export const fetchExposure = (id, eventId) =>
+  api.get(`/accounts/${id}/exposure`, { params: { eventId } });

@@ -1,4 +1,6 @@
 /** Signing in and out, and keeping the session in secure storage. */
+import { useAccountStore } from '../../stores/accountStore';
+import { useCalculatorStore } from '../../stores/calculatorStore';
 import { useCalendarFilterStore } from '../../stores/calendarFilterStore';
 import { deleteDrawings } from '../../stores/drawingStore';
 import { useNewsStore } from '../../stores/newsStore';
@@ -13,7 +15,13 @@ import { deleteSubmissions, resolveSubmissions, restoreSubmissions } from './sub
 
 const SESSION_KEY = 'session';
 const UNREVOKED_TOKENS_KEY = 'unrevokedTokens';
-const USER_STORES = [useCalendarFilterStore, useNewsStore, useSubmissionStore];
+const USER_STORES = [
+  useAccountStore,
+  useCalculatorStore,
+  useCalendarFilterStore,
+  useNewsStore,
+  useSubmissionStore,
+];
 
 /** Every change of user passes through here, so nothing of the previous one outlasts it. */
 function setSession(token, user) {

@@ -24,3 +24,21 @@ export function getBalanceState({ type, status, balance, closingWithdrawalId }, 
   if (Number(balance) < 0) return 'negative';
   return Number(balance) < Number(withdrawalLimits?.minimum) ? 'remainder' : 'withdrawable';
 }
+
+/** A bridge of contract 1.0 reports no equity. */
+export function getEquity({ equity, balance }) {
+  return equity ?? balance;
+}
+
+/** Returns the active accounts: the selected one, then those with positions, then live ones. */
+export function rankActiveAccounts(accounts, selectedId) {
+  const compareBy = (predicate, a, b) => predicate(b) - predicate(a);
+  return accounts
+    .filter(({ status }) => status === 'active')
+    .sort(
+      (a, b) =>
+        compareBy(({ id }) => id === selectedId, a, b) ||
+        compareBy(({ positionCount }) => positionCount > 0, a, b) ||
+        compareBy(isFundable, a, b),
+    );
+}

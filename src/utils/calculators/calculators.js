@@ -4,6 +4,9 @@ import Big from 'big.js';
 export const LOT_RULES = { min: '0.01', max: '100', maxDecimals: 2 };
 const BRIDGE_CURRENCY = 'USD';
 
+/** Metals, whose codes start with X, are counted in fractions of an ounce. */
+export const getDecimalCount = (currency) => (currency.startsWith('X') ? 4 : 2);
+
 function findLeg(from, to, symbols) {
   if (symbols.includes(`${from}/${to}`)) return { symbol: `${from}/${to}`, isInverse: false };
   if (symbols.includes(`${to}/${from}`)) return { symbol: `${to}/${from}`, isInverse: true };
@@ -50,11 +53,26 @@ export function calculateProfit({ instrument, side, openPrice, closePrice, lots,
   };
 }
 
-/** Returns the lots, rounded down to 0.01, that lose at most `riskPercent` at the stop. */
-export function calculatePositionSize({ instrument, balance, riskPercent, stopPips, rate }) {
-  const riskAmount = new Big(balance).times(riskPercent).div(100);
+/** Returns the price of a stop `stopPips` from the entry, which is the ask for a buy. */
+export function calculateStopPrice({ instrument, quote, side, stopPips }) {
+  const distance = new Big(stopPips).times(instrument.pipSize);
+  return side === 'buy' ? new Big(quote.ask).minus(distance) : new Big(quote.bid).plus(distance);
+}
+
+/** Returns the rate of `legs` once `symbol` trades at `price`. */
+export function calculateRateAtPrice({ legs, quotes }, symbol, price) {
+  return calculateRate(legs, { ...quotes, [symbol]: { bid: price, ask: price } });
+}
+
+/** `baseRate` converts the instrument's base currency to the account's. */
+export function calculateMargin({ instrument, lots, leverage, baseRate }) {
+  return convertAmount(new Big(instrument.contractSize).times(lots), baseRate).div(leverage);
+}
+
+/** Returns the lots, rounded down to 0.01, that lose at most `riskAmount` at the stop. */
+export function calculatePositionSize({ instrument, riskAmount, stopPips, rate }) {
   const lossPerLot = new Big(instrument.pipSize).times(instrument.contractSize).times(stopPips);
-  return riskAmount
+  return new Big(riskAmount)
     .times(rate.denominator)
     .div(lossPerLot.times(rate.numerator))
     .round(2, Big.roundDown);

@@ -47,3 +47,33 @@ export function createCurveGeometry(points, width, height) {
     getIndexAt: (x) => clamp(Math.round(x / candleWidth), 0, points.length - 1),
   };
 }
+
+/** Returns the change between each point of `points` and the one before, from a start at 0. */
+function listChanges(points) {
+  return points.map(({ date, returnPct }, index) => {
+    const previousEquity = 100 + (points[index - 1]?.returnPct ?? 0);
+    const ratio = previousEquity > 0 ? (100 + returnPct) / previousEquity : 1;
+    return { date, returnPct: Number(((ratio - 1) * 100).toFixed(2)) };
+  });
+}
+
+/** Returns the return of each calendar month of `curve`, dated by its last point, newest first. */
+export function listMonthlyReturns(curve) {
+  const getMonth = (point) => point?.date.slice(0, 7);
+  const monthEnds = curve.filter((point, index) => getMonth(point) !== getMonth(curve[index + 1]));
+  return listChanges(monthEnds).reverse();
+}
+
+/** Returns the day of a non-empty `curve` with the lowest return. */
+export function findWorstDay(curve) {
+  return listChanges(curve).reduce((worst, day) => (day.returnPct < worst.returnPct ? day : worst));
+}
+
+/** Returns each day's distance below the highest earlier equity, as a percentage of at most 0. */
+export function listDrawdowns(curve) {
+  let peakEquity = 100;
+  return selectPeriodPoints(curve).map(({ date, returnPct }) => {
+    peakEquity = Math.max(peakEquity, 100 + returnPct);
+    return { date, returnPct: Number((((100 + returnPct) / peakEquity - 1) * 100).toFixed(2)) };
+  });
+}

@@ -43,7 +43,7 @@ test('a demo account is requested with the chosen terms', async () => {
 
   await press('Open demo account');
 
-  expect(JSON.parse(server.history.post.at(-1).data)).toEqual({
+  expect(JSON.parse(server.history.post.find(({ url }) => url === '/accounts').data)).toEqual({
     type: 'demo',
     platform: 'MT4',
     currency: 'USD',

@@ -112,7 +112,24 @@ test('a shorter period shows the return of that period', async () => {
 
   await press('1M', 'tab');
 
-  expect(screen.getByText('+10.00%')).toBeOnTheScreen();
+  expect(screen.getByText(/^Return since 7 Dec/)).toBeOnTheScreen();
+  expect(screen.queryByText('+21.00%')).toBeNull();
+});
+
+test('the detail shows the worst day and the return of each month', async () => {
+  await openStrategy();
+
+  expect(screen.getByText('Worst day')).toBeOnTheScreen();
+  expect(screen.getByText('Dec 2026')).toBeOnTheScreen();
+});
+
+test('the list shows the track record and the drawdown', async () => {
+  server.onGet('/strategies').reply(200, createPage([{ ...STRATEGY, firstDate: '2026-06-01' }]));
+
+  await renderApp('/strategies', { signedIn: true });
+
+  expect(screen.getByText('7 months')).toBeOnTheScreen();
+  expect(screen.getByText('−4.50%')).toBeOnTheScreen();
 });
 
 test('a strategy that is no longer listed cannot be followed', async () => {

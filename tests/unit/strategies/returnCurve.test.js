@@ -1,4 +1,10 @@
-import { createCurveGeometry, rebaseCurve } from '../../../src/utils/strategies/returnCurve';
+import {
+  findWorstDay,
+  listDrawdowns,
+  listMonthlyReturns,
+  createCurveGeometry,
+  rebaseCurve,
+} from '../../../src/utils/strategies/returnCurve';
 
 const createCurve = (returnsByDate) =>
   Object.entries(returnsByDate).map(([date, returnPct]) => ({ date, returnPct }));
@@ -31,4 +37,26 @@ test('a constant curve has finite coordinates', () => {
   const points = createCurve({ '2027-01-05': 0, '2027-01-06': 0 });
 
   expect(createCurveGeometry(points, 300, 170).getY(0)).toBe(160);
+});
+
+describe('a curve of the daily returns +10, −10, −20 and +50', () => {
+  const curve = [
+    { date: '2026-01-29', returnPct: 10 },
+    { date: '2026-01-30', returnPct: -1 },
+    { date: '2026-02-02', returnPct: -20.8 },
+    { date: '2026-02-03', returnPct: 18.8 },
+  ];
+  const listReturns = (points) => points.map(({ returnPct }) => returnPct);
+
+  test('compounds each month', () => {
+    expect(listReturns(listMonthlyReturns(curve))).toEqual([20, -1]);
+  });
+
+  test('measures each drawdown from the peak', () => {
+    expect(listReturns(listDrawdowns(curve))).toEqual([0, 0, -10, -28, 0]);
+  });
+
+  test('has its worst day', () => {
+    expect(findWorstDay(curve)).toEqual({ date: '2026-02-02', returnPct: -20 });
+  });
 });

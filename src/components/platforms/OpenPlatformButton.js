@@ -1,0 +1,60 @@
+import { router } from 'expo-router';
+import ExternalLink from 'lucide-react-native/icons/external-link';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useSelectedAccount } from '../../hooks/account/useAccounts';
+import { useInstrument } from '../../hooks/market/useInstruments';
+import { openMetaTrader } from '../../services/platforms/metaTrader';
+import { showError } from '../../services/shell/feedback';
+import { compactSymbol } from '../../utils/market/symbols';
+import { Button } from '../common/Button';
+import { ConfirmDialog } from '../common/ConfirmDialog';
+
+/**
+ * Opens MetaTrader at `account`, by default the selected one, and at the catalogue's `symbol`.
+ * Without an account it offers a demo. `compact` shortens the label to the platform's name.
+ */
+export function OpenPlatformButton({ account, symbol, compact, ...buttonProps }) {
+  const { t } = useTranslation();
+  const [isOfferingDemo, setIsOfferingDemo] = useState(false);
+  const { account: selectedAccount, query } = useSelectedAccount();
+  const targetAccount = account ?? selectedAccount;
+  // A catalogue that version 1 cached has no platformSymbol.
+  const platformSymbol = useInstrument(symbol)?.platformSymbol ?? (symbol && compactSymbol(symbol));
+  const platform = targetAccount?.platform ?? 'MT5';
+  const label = t('platforms.open', { platform });
+
+  function openPlatform() {
+    if (targetAccount) return openMetaTrader(targetAccount, platformSymbol).catch(showError);
+    if (!query.isError) return setIsOfferingDemo(true);
+    showError(query.error);
+    return query.refetch();
+  }
+
+  function openDemoForm() {
+    setIsOfferingDemo(false);
+    router.push('/open-account?type=demo');
+  }
+
+  return (
+    <>
+      <Button
+        icon={ExternalLink}
+        label={compact ? platform : label}
+        aria-label={label}
+        loading={query.isLoading}
+        onPress={openPlatform}
+        {...buttonProps}
+      />
+      <ConfirmDialog
+        visible={isOfferingDemo}
+        title={t('strategies.noAccountTitle')}
+        message={t('accounts.emptyMessage')}
+        confirmLabel={t('accounts.openDemo')}
+        onConfirm={openDemoForm}
+        onCancel={() => setIsOfferingDemo(false)}
+      />
+    </>
+  );
+}
