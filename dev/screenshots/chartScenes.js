@@ -27,7 +27,7 @@ const CHART_GROUP = {
       toggleNamed('MACD'),
       close,
     ],
-    'full-screen': [null, press('chart.fullScreen')],
+    'full-screen': ['/chart/EURUSD', press('chart.fullScreen')],
   },
 };
 

@@ -33,8 +33,10 @@ import { Markers } from './Markers';
 import { PlotSurface } from './PlotSurface';
 import { PriceScale } from './PriceScale';
 
-const PANE_HEIGHT_RATIO = 0.17;
+const PANE_HEIGHT_RATIO = 0.19;
 const LEGEND_MARGIN = 16;
+const MAX_TOP_PADDING_RATIO = 0.18;
+const BOTTOM_PADDING_RATIO = 0.09;
 
 const LatestButton = memo(function LatestButton({ left, top, controls, onLeaveFocus }) {
   const { t } = useTranslation();
@@ -98,7 +100,9 @@ export function ChartPlot({
     overscan: Math.round(width * OVERSCAN_RATIO),
     // In motion the range also fits the candles that arrive before the next redraw.
     fitMargin: drawnView.isMoving ? width * REDRAW_DISTANCE_RATIO : 0,
-    topPadding: legendHeight + LEGEND_MARGIN,
+    // A low plot, as in landscape, lets the candles run under the legend and the markers.
+    topPadding: Math.min(legendHeight + LEGEND_MARGIN, height * MAX_TOP_PADDING_RATIO),
+    bottomPadding: height * BOTTOM_PADDING_RATIO,
     priceScale,
   });
   const camera = useCamera(geometry, view, priceScale === 1);

@@ -9,7 +9,7 @@ import { ChartText } from './ChartText';
 import { Canvas, Layer } from './Layer';
 import { IndicatorReadout } from './Legend';
 
-const PANE_TOP_PADDING = 20;
+const PANE_TOP_PADDING_RATIO = 0.2;
 const PANE_BOTTOM_PADDING = 4;
 const RSI_RANGE = { high: 90, low: 10 };
 const RSI_BAND = [70, 30];
@@ -47,9 +47,10 @@ function createPaneScale(kind, points, { width }, height) {
   const visibleValues = points.flatMap(({ x, values }) => (x >= 0 && x <= width ? values : []));
   const values = kind === 'rsi' ? [...visibleValues, ...Object.values(RSI_RANGE)] : visibleValues;
   const [high, low] = values.length > 0 ? [Math.max(...values), Math.min(...values)] : [0, 0];
-  const pointsPerUnit = (height - PANE_TOP_PADDING - PANE_BOTTOM_PADDING) / (high - low || 1);
+  const topPadding = height * PANE_TOP_PADDING_RATIO;
+  const pointsPerUnit = (height - topPadding - PANE_BOTTOM_PADDING) / (high - low || 1);
   const guides = { rsi: RSI_BAND, macd: [0], atr: values.length > 0 ? [high] : [] }[kind];
-  return { guides, getY: (value) => PANE_TOP_PADDING + (high - value) * pointsPerUnit };
+  return { guides, getY: (value) => topPadding + (high - value) * pointsPerUnit };
 }
 
 const PaneAxis = memo(function PaneAxis({ text, y, left }) {

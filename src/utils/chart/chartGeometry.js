@@ -28,6 +28,7 @@ export function createGeometry({
   overscan = 0,
   fitMargin = 0,
   topPadding = TOP_PADDING,
+  bottomPadding = BOTTOM_PADDING,
   priceScale = 1,
 }) {
   const originIndex = anchorTime === null ? series.length - 1 : findCandleIndex(series, anchorTime);
@@ -47,7 +48,7 @@ export function createGeometry({
     pipSize,
     priceScale,
   );
-  const pointsPerPrice = Math.max(height - topPadding - BOTTOM_PADDING, 1) / (high - low);
+  const pointsPerPrice = Math.max(height - topPadding - bottomPadding, 1) / (high - low);
   const getPrice = (y) => high - (y - topPadding) / pointsPerPrice;
 
   return {
