@@ -23,6 +23,7 @@ from tickwire.news.commands import news_commands
 from tickwire.notifications import routes as notifications
 from tickwire.notifications import tasks as notifications_tasks
 from tickwire.operations import tasks as operations_tasks
+from tickwire.overview import routes as overview
 from tickwire.portfolios import routes as portfolios
 from tickwire.positions import routes as positions
 from tickwire.price_feed.commands import feed_commands
@@ -46,6 +47,7 @@ BLUEPRINTS = [
     news.private_blueprint,
     economic_calendar.blueprint,
     reactions.blueprint,
+    overview.blueprint,
     portfolios.blueprint,
     alerts.blueprint,
     notifications.blueprint,

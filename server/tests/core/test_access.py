@@ -14,6 +14,8 @@ PUBLIC_ROUTES = {
     "POST /auth/google",
     "GET /base-prices",
     "GET /candles",
+    "GET /currency-strength",
+    "GET /day-ranges",
     "GET /events",
     "GET /events/countries",
     "GET /events/{event_id}",
@@ -29,11 +31,13 @@ PUBLIC_ROUTES = {
     "GET /news/{article_id}",
     "POST /payments/callback",
     "GET /payments/return",
+    "GET /policy-rates",
     "GET /quotes",
     "GET /sparklines",
     "GET /spreads",
     "GET /status",
     "GET /support-contacts",
+    "GET /trading-sessions",
 }
 
 
