@@ -9,6 +9,7 @@ import { Screen } from '../../src/components/common/Screen';
 import { ScrollBody } from '../../src/components/common/ScrollBody';
 import { DashboardRates } from '../../src/components/dashboard/DashboardRates';
 import { QuickAccess } from '../../src/components/dashboard/QuickAccess';
+import { SessionLine } from '../../src/components/dashboard/SessionLine';
 import { BreakingHeadlines } from '../../src/components/news/BreakingHeadlines';
 import { DashboardReleases } from '../../src/components/releases/DashboardReleases';
 import { queryClient } from '../../src/services/cache/queryClient';
@@ -31,12 +32,12 @@ export default function DashboardScreen() {
   );
 
   return (
-    <Screen tab title={t('common.appName')} leading={<Logo />} actions={actions}>
-      <ScrollBody className="gap-2" onRefresh={() => queryClient.invalidateQueries()}>
+    <Screen tab title={t('common.appName')} subtitle={<SessionLine />} leading={<Logo />} actions={actions}>
+      <ScrollBody className="gap-1.5" onRefresh={() => queryClient.invalidateQueries()}>
         <DashboardRates />
         <DashboardReleases />
-        <BreakingHeadlines />
         <QuickAccess />
+        <BreakingHeadlines />
       </ScrollBody>
     </Screen>
   );

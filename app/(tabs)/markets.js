@@ -1,57 +1,46 @@
-import { router } from 'expo-router';
+import { router, useIsFocused } from 'expo-router';
 import Briefcase from 'lucide-react-native/icons/briefcase';
-import SearchX from 'lucide-react-native/icons/search-x';
+import Search from 'lucide-react-native/icons/search';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState } from '../../src/components/common/EmptyState';
 import { IconButton } from '../../src/components/common/IconButton';
-import { QueryBoundary } from '../../src/components/common/QueryBoundary';
 import { Screen } from '../../src/components/common/Screen';
-import { SearchField } from '../../src/components/common/SearchField';
-import { SegmentedControl } from '../../src/components/common/SegmentedControl';
-import { MarketList } from '../../src/components/market/MarketList';
+import { InstrumentBrowser } from '../../src/components/market/InstrumentBrowser';
 import { MarketStatus } from '../../src/components/market/MarketStatus';
+import { MarketTabs } from '../../src/components/market/MarketTabs';
 import { TutorialTarget } from '../../src/components/onboarding/TutorialTarget';
-import { PortfolioStar } from '../../src/components/portfolios/PortfolioStar';
+import { Overview } from '../../src/components/overview/Overview';
+import { useBackHandler } from '../../src/hooks/common/useBackHandler';
 import { useInstruments } from '../../src/hooks/market/useInstruments';
-import { getInstrumentSearchText } from '../../src/i18n/names';
-import { matchesQuery } from '../../src/utils/common/search';
-
-const GROUPS = ['major', 'minor', 'exotic', 'metal'];
-
-const renderStar = (symbol) => <PortfolioStar symbol={symbol} />;
+import { selectMarketsTab, useSettingsStore } from '../../src/stores/settingsStore';
 
 export default function MarketsScreen() {
   const { t } = useTranslation();
-  const instrumentsQuery = useInstruments();
-  const [group, setGroup] = useState(GROUPS[0]);
-  const [query, setQuery] = useState('');
-  // A search covers all groups, so no tab is selected meanwhile.
-  const isSearching = query.trim() !== '';
-  const instruments = (instrumentsQuery.data ?? []).filter((instrument) =>
-    isSearching
-      ? matchesQuery(getInstrumentSearchText(instrument.symbol), query)
-      : instrument.group === group,
-  );
+  const tab = useSettingsStore((state) => state.marketsTab);
+  // Null until a search starts. The Dashboard can change the tab, which ends the search.
+  const [search, setSearch] = useState(null);
+  const query = search?.tab === tab ? search.query : null;
+  const setQuery = (text) => setSearch({ tab, query: text });
+  const isOverviewTab = tab === 'overview';
+  const showsOverview = isOverviewTab && query === null;
+  const listTab = isOverviewTab ? 'major' : tab;
+  const selectedListTab = query?.trim() ? null : listTab;
+  const { data: instruments = [] } = useInstruments();
+  const statusInstrument = instruments.find(({ group }) => group === listTab) ?? instruments[0];
+  useBackHandler(useIsFocused() && isOverviewTab && !showsOverview, () => setSearch(null));
 
-  function selectGroup(selectedGroup) {
-    setQuery('');
-    setGroup(selectedGroup);
+  function selectTab(selectedTab) {
+    setSearch(null);
+    selectMarketsTab(selectedTab);
   }
 
-  const emptyState = isSearching
-    ? {
-        title: t('markets.noMatches', { query: query.trim() }),
-        action: { label: t('common.clearSearch'), onPress: () => setQuery('') },
-      }
-    : {
-        title: t('markets.emptyGroup'),
-        action: { label: t('markets.showMajors'), onPress: () => selectGroup(GROUPS[0]) },
-      };
   const actions = (
     <>
-      <MarketStatus symbol={instruments[0]?.symbol} />
+      <MarketStatus symbol={statusInstrument?.symbol} />
+      {showsOverview && (
+        <IconButton icon={Search} label={t('markets.search')} onPress={() => setQuery('')} />
+      )}
       <IconButton
         icon={Briefcase}
         label={t('markets.portfolios')}
@@ -62,27 +51,20 @@ export default function MarketsScreen() {
 
   return (
     <Screen tab title={t('tabs.markets')} actions={actions}>
-      <TutorialTarget name="marketFilters" className="gap-2.5 px-4">
-        <SearchField label={t('markets.search')} value={query} onChangeText={setQuery} />
-        <SegmentedControl
-          options={GROUPS.map((value) => ({ value, label: t(`markets.groups.${value}`) }))}
-          value={isSearching ? null : group}
-          onChange={selectGroup}
-        />
+      <TutorialTarget name="marketFilters" padding={2}>
+        <MarketTabs value={showsOverview ? tab : selectedListTab} onChange={selectTab} />
       </TutorialTarget>
-      <QueryBoundary query={instrumentsQuery} errorTitle={t('markets.loadError')}>
-        {() =>
-          instruments.length > 0 ? (
-            <MarketList
-              key={isSearching ? 'search' : group}
-              instruments={instruments}
-              renderAction={renderStar}
-            />
-          ) : (
-            <EmptyState icon={SearchX} {...emptyState} />
-          )
-        }
-      </QueryBoundary>
+      {showsOverview ? (
+        <Overview onSelectCurrency={setQuery} />
+      ) : (
+        <InstrumentBrowser
+          key={tab}
+          tab={listTab}
+          query={query ?? ''}
+          onChangeQuery={setQuery}
+          autoFocus={isOverviewTab && query === ''}
+        />
+      )}
     </Screen>
   );
 }

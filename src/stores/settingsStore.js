@@ -12,8 +12,13 @@ export const useSettingsStore = create(
       lastReminder: { leadMinutes: 15, sendsFigure: false },
       onboardingDone: false,
       tutorialDone: false,
+      marketsTab: 'overview',
       pathAfterReload: null,
     }),
     { name: 'settings', storage: createJSONStorage(() => AsyncStorage), skipHydration: true },
   ),
 );
+
+export function selectMarketsTab(marketsTab) {
+  useSettingsStore.setState({ marketsTab });
+}

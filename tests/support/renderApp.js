@@ -105,6 +105,7 @@ export async function renderApp(path, { signedIn = false, services = {}, setting
     language: 'en',
     onboardingDone: true,
     tutorialDone: true,
+    marketsTab: 'major',
     ...settings,
   });
   if (signedIn) secureValues.set('session', JSON.stringify({ token: 'token', user: USER }));

@@ -3,6 +3,15 @@ import { View } from 'react-native';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+/** The link at the end of the header of the section `title`. */
+export function SectionAction({ title, label, onPress }) {
+  return (
+    <Touchable label={`${label}, ${title}`} onPress={onPress} className="min-h-11 min-w-11 items-end justify-center">
+      <Text variant="secondary" weight="semibold" tone="accentText">{label}</Text>
+    </Touchable>
+  );
+}
+
 /** A section's title, with an `action` of `{ label, onPress }` or a secondary `detail` at its end. */
 export function SectionHeader({ title, badge, detail, action, className = '' }) {
   return (
@@ -17,17 +26,7 @@ export function SectionHeader({ title, badge, detail, action, className = '' }) 
           {detail}
         </Text>
       )}
-      {action && (
-        <Touchable
-          label={`${action.label}, ${title}`}
-          onPress={action.onPress}
-          className="min-h-11 min-w-11 items-end justify-center"
-        >
-          <Text variant="secondary" weight="semibold" tone="accentText">
-            {action.label}
-          </Text>
-        </Touchable>
-      )}
+      {action && <SectionAction title={title} {...action} />}
     </View>
   );
 }

@@ -1,30 +1,48 @@
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
-import { useMajorSymbols, usePortfolios } from '../../hooks/portfolios/usePortfolios';
+import { useMajorSymbols, useSelectedPortfolio } from '../../hooks/portfolios/usePortfolios';
+import { selectMarketsTab } from '../../stores/settingsStore';
 import { Button } from '../common/Button';
-import { SectionHeader } from '../common/SectionHeader';
+import { SectionAction } from '../common/SectionHeader';
+import { Text } from '../common/Text';
 import { MarketStatus } from '../market/MarketStatus';
 import { RateStrip } from '../market/RateStrip';
 import { TutorialTarget } from '../onboarding/TutorialTarget';
+import { PortfolioChips } from '../portfolios/PortfolioChips';
 
-/** The rate strip of the first portfolio, or of the majors when there is none. */
+function openMajors() {
+  selectMarketsTab('major');
+  router.navigate('/markets');
+}
+
+/** The rate strip of a portfolio, initially the first, or of the majors when there is none. */
 export function DashboardRates() {
   const { t } = useTranslation();
   const majorSymbols = useMajorSymbols();
-  const portfolio = usePortfolios().data?.[0];
+  const selection = useSelectedPortfolio();
+  const { portfolios, portfolio } = selection;
   const symbols = portfolio?.symbols ?? majorSymbols;
-  const openList = () => router.navigate(portfolio ? `/portfolio/${portfolio.id}` : '/markets');
+  const title = portfolio?.name ?? t('markets.groups.major');
+  const openList = portfolio ? () => router.navigate(`/portfolio/${portfolio.id}`) : openMajors;
 
   return (
-    <TutorialTarget name="rates" testID="rateStrip">
-      <SectionHeader
-        title={portfolio?.name ?? t('markets.groups.major')}
-        badge={<MarketStatus symbol={symbols[0]} />}
-        action={{ label: t('common.seeAll'), onPress: openList }}
-        className="px-4"
-      />
+    <TutorialTarget name="rates" testID="rateStrip" padding={2}>
+      <View className="flex-row items-center gap-2 pe-4">
+        {portfolios.length > 1 ? (
+          <View className="flex-1">
+            <PortfolioChips {...selection} />
+          </View>
+        ) : (
+          <Text role="heading" variant="section" numberOfLines={1} className="flex-1 ps-4">
+            {title}
+          </Text>
+        )}
+        <MarketStatus symbol={symbols[0]} />
+        <SectionAction title={title} label={t('common.seeAll')} onPress={openList} />
+      </View>
       {portfolio?.symbols.length === 0 ? (
         <Button
           variant="secondary"
@@ -34,7 +52,7 @@ export function DashboardRates() {
           className="mx-4"
         />
       ) : (
-        <RateStrip symbols={symbols} />
+        <RateStrip key={portfolio?.id} symbols={symbols} />
       )}
     </TutorialTarget>
   );

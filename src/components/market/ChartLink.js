@@ -1,16 +1,35 @@
 import { router } from 'expo-router';
+import { Pressable, View } from 'react-native';
 
 import { useQuoteLabel } from '../../hooks/market/useQuoteLabel';
 import { getChartPath } from '../../utils/market/symbols';
-import { Touchable } from '../common/Touchable';
 
-/** Opens the chart of `instrument`. A tick updates its label without re-rendering its children. */
-export function ChartLink({ instrument, ...props }) {
+const PRESSED_STYLE = { opacity: 0.6 };
+
+/** Every tick renders its label, so it skips Touchable and NativeWind's wrapper. */
+function QuoteButton({ instrument, detail, style, children }) {
+  const label = useQuoteLabel(instrument);
   return (
-    <Touchable
-      label={useQuoteLabel(instrument)}
+    <Pressable
+      cssInterop={false}
+      role="button"
+      aria-label={detail ? `${label}, ${detail}` : label}
       onPress={() => router.push(getChartPath(instrument.symbol))}
-      {...props}
-    />
+      style={({ pressed }) => [style, pressed && PRESSED_STYLE]}
+    >
+      {children}
+    </Pressable>
+  );
+}
+
+/**
+ * Opens the chart of `instrument`. A screen reader reads its quote and then `detail`. `style`
+ * positions the link in its parent, and `className` lays out its children.
+ */
+export function ChartLink({ className, children, ...props }) {
+  return (
+    <QuoteButton {...props}>
+      <View className={className}>{children}</View>
+    </QuoteButton>
   );
 }

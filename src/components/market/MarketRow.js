@@ -3,15 +3,17 @@ import { useWindowDimensions, View } from 'react-native';
 
 import { MAX_FIGURE_SCALE } from '../../constants/typography';
 import { Text } from '../common/Text';
-import { DayChange } from './Change';
+import { DayChangeWithPips } from './Change';
 import { ChartLink } from './ChartLink';
 import { InstrumentIcon } from './InstrumentIcon';
 import { Price } from './Price';
+import { RangeAndSpread } from './RangeAndSpread';
 import { InstrumentSparkline } from './Sparkline';
-import { Spread } from './Spread';
 
 const PRICE_COLUMNS_WIDTH = 152;
+const MIN_WIDTH_FOR_ICON = 360;
 const MIN_WIDTH_FOR_SPARKLINE = 385;
+const LINK_STYLE = { flex: 1 };
 
 /** The row's columns at this window width and text size. */
 export function useRowLayout() {
@@ -19,6 +21,7 @@ export function useRowLayout() {
   const scale = Math.min(Math.max(fontScale, 1), MAX_FIGURE_SCALE);
   return {
     priceColumnsWidth: PRICE_COLUMNS_WIDTH * scale,
+    hasIcon: width >= MIN_WIDTH_FOR_ICON * scale,
     hasSparkline: width >= MIN_WIDTH_FOR_SPARKLINE * scale,
   };
 }
@@ -26,21 +29,20 @@ export function useRowLayout() {
 /** One instrument's live row. `renderAction(symbol)` returns the 44-point control at its end. */
 export const MarketRow = memo(function MarketRow({ instrument, renderAction }) {
   const { symbol } = instrument;
-  const { priceColumnsWidth, hasSparkline } = useRowLayout();
+  const { priceColumnsWidth, hasIcon, hasSparkline } = useRowLayout();
   return (
     <View className="mx-4 flex-row items-center border-b border-border">
-      <ChartLink
-        instrument={instrument}
-        className="min-h-[72px] flex-1 flex-row items-center gap-1.5 py-2"
-      >
-        <InstrumentIcon symbol={symbol} size={32} />
-        <View className="flex-1 items-start">
-          <Text numeric variant="label" weight="bold" numberOfLines={1} adjustsFontSizeToFit>
+      <ChartLink instrument={instrument} style={LINK_STYLE} className="min-h-[54px] flex-row items-center gap-1.5 py-1">
+        {hasIcon && <InstrumentIcon symbol={symbol} size={30} />}
+        <View className="flex-1 items-start gap-0.5">
+          <View className="flex-row items-center justify-between self-stretch">
+          <Text numeric variant="label" weight="bold" numberOfLines={1}>
             {symbol}
           </Text>
-          <DayChange symbol={symbol} />
+          {hasSparkline && <InstrumentSparkline symbol={symbol} width={44} height={20} />}
+          </View>
+          <DayChangeWithPips instrument={instrument} />
         </View>
-        {hasSparkline && <InstrumentSparkline symbol={symbol} width={46} height={24} />}
         <View className="gap-0.5" style={{ width: priceColumnsWidth }}>
           <View className="flex-row gap-1">
             <View className="flex-1">
@@ -50,7 +52,7 @@ export const MarketRow = memo(function MarketRow({ instrument, renderAction }) {
               <Price boxed instrument={instrument} side="ask" size={12.5} />
             </View>
           </View>
-          <Spread instrument={instrument} />
+          <RangeAndSpread instrument={instrument} />
         </View>
       </ChartLink>
       <View className="-me-3">{renderAction(symbol)}</View>

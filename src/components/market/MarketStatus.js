@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useIsOffline } from '../../hooks/common/useConnection';
@@ -16,18 +17,14 @@ function useMarketStatus(symbol) {
   });
 }
 
+const StatusPill = memo(function StatusPill({ status }) {
+  const { t } = useTranslation();
+  const tint = status === 'simulated' ? 'neutral' : 'accent';
+  return <Pill label={t(`markets.${status}`)} tint={tint} className="shrink" />;
+});
+
 /** Shows when prices are not a live market's, judged by the quotes of `symbol`. */
 export function MarketStatus({ symbol }) {
-  const { t } = useTranslation();
   const status = useMarketStatus(symbol);
-  return (
-    symbol !== undefined &&
-    status && (
-      <Pill
-        label={t(`markets.${status}`)}
-        tint={status === 'simulated' ? 'neutral' : 'accent'}
-        className="shrink"
-      />
-    )
-  );
+  return symbol !== undefined && status && <StatusPill status={status} />;
 }

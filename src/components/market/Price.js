@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { useMemo } from 'react';
 import { Text, View } from 'react-native';
 
 import { FIGURE_STYLE, FONTS, LEFT_TO_RIGHT, MAX_FIGURE_SCALE } from '../../constants/typography';
@@ -13,11 +13,12 @@ const ROW_STYLE = {
   alignItems: 'baseline',
   justifyContent: 'center',
 };
-const BOX_STYLE = { borderRadius: 10, paddingVertical: 7, alignSelf: 'stretch' };
+const BOX_STYLE = { borderRadius: 9, borderWidth: 1, paddingVertical: 3, alignSelf: 'stretch' };
 
-/** Memoized, so a tick renders only the digits that it changes. */
-const Digits = memo(function Digits({ text, size, weight, color, rise = 0 }) {
-  return (
+/** Returns the same element until an argument changes, so React skips unchanged digits. */
+function useDigits(text, { size, weight, color, rise = 0 }) {
+  return useMemo(
+    () => (
     <Text
       cssInterop={false}
       maxFontSizeMultiplier={MAX_FIGURE_SCALE}
@@ -25,12 +26,12 @@ const Digits = memo(function Digits({ text, size, weight, color, rise = 0 }) {
     >
       {text}
     </Text>
-  );
-});
+  ), [text, size, weight, color, rise]);
+}
 
 /**
  * The live bid or ask, with its pip digits large and its fractional pip raised. A tick tints it.
- * `size` is the font size of the leading digits; `boxed` puts it on an inset background.
+ * `size` is the font size of the leading digits; `boxed` puts it in a box, which takes the tint.
  * Its views have no class names and skip NativeWind's wrappers, which every tick would render.
  */
 export function Price({ instrument, side = 'bid', size = 13, boxed = false }) {
@@ -38,16 +39,19 @@ export function Price({ instrument, side = 'bid', size = 13, boxed = false }) {
   const quote = useQuote(instrument.symbol);
   const price = quote?.[side];
   const tickTone = useTickTone(instrument.symbol, price);
-  const color = useIsStale(quote) || !quote ? colors.textSecondary : colors[tickTone ?? 'text'];
+  const liveTone = (!boxed && tickTone) || 'text';
+  const color = colors[useIsStale(quote) || !quote ? 'textSecondary' : liveTone];
   const { leading, pips, fraction } = quote
     ? splitPrice(price, instrument)
     : { leading: '', pips: NO_VALUE, fraction: '' };
   const boxStyle = boxed && {
     ...BOX_STYLE,
     backgroundColor: colors[tickTone ? `${tickTone}Container` : 'inset'],
-    borderWidth: 1,
-    borderColor: colors.insetBorder,
+    borderColor: colors[tickTone ?? 'insetBorder'],
   };
+  const leadingDigits = useDigits(leading, { size, weight: 'medium', color });
+  const pipDigits = useDigits(pips, { size: Math.round(size * 1.34), weight: 'bold', color });
+  const fractionDigit = useDigits(fraction, { size: Math.round(size * 0.82), weight: 'bold', color, rise: size * 0.36 });
 
   return (
     <View
@@ -57,15 +61,9 @@ export function Price({ instrument, side = 'bid', size = 13, boxed = false }) {
       testID={`${side}:${instrument.symbol}`}
       style={{ ...ROW_STYLE, ...boxStyle }}
     >
-      <Digits text={leading} size={size} weight="medium" color={color} />
-      <Digits text={pips} size={Math.round(size * 1.34)} weight="bold" color={color} />
-      <Digits
-        text={fraction}
-        size={Math.round(size * 0.82)}
-        weight="bold"
-        color={color}
-        rise={size * 0.36}
-      />
+      {leadingDigits}
+{pipDigits}
+{fractionDigit}
     </View>
   );
 }

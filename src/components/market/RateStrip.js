@@ -26,7 +26,7 @@ function RateCards({ instruments }) {
 const skeleton = (
   <Skeleton className="flex-row gap-2 overflow-hidden px-4">
     {[0, 1, 2].map((index) => (
-      <SkeletonBlock key={index} className="h-[124px] w-40" />
+      <SkeletonBlock key={index} className="h-[84px] w-[140px]" />
     ))}
   </Skeleton>
 );

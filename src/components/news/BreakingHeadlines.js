@@ -6,7 +6,6 @@ import { BREAKING_FILTER } from '../../constants/news';
 import { useArticleAge } from '../../hooks/news/useArticleAge';
 import { useNewsList } from '../../hooks/news/useNews';
 import { formatShortArticleAge } from '../../i18n/articleTimes';
-import { ListCard } from '../common/Card';
 import { QueryBoundary } from '../common/QueryBoundary';
 import { SectionHeader } from '../common/SectionHeader';
 import { Skeleton, SkeletonBlock } from '../common/Skeleton';
@@ -15,7 +14,7 @@ import { ArticleLink } from './ArticleLink';
 import { NoNews } from './NewsListStates';
 
 const HEADLINE_COUNT = 5;
-const ROW_CLASS_NAME = 'min-h-11 flex-row items-center gap-2 py-2';
+const ROW_CLASS_NAME = 'min-h-11 flex-row items-center gap-2 border-b border-border py-1';
 
 function HeadlineRow({ article }) {
   const { now, isFresh } = useArticleAge(article);
@@ -29,7 +28,7 @@ function HeadlineRow({ article }) {
       >
         {formatShortArticleAge(article.publishedAt, now)}
       </Text>
-      <Text variant="label" numberOfLines={2} className="flex-1">
+      <Text variant="secondary" weight="semibold" numberOfLines={2} className="flex-1">
         {article.headline}
       </Text>
     </ArticleLink>
@@ -57,10 +56,11 @@ export function BreakingHeadlines() {
   return (
     <View className="px-4">
       <SectionHeader
+ className="-mb-1 -mt-1.5"
         title={t('news.breaking')}
         action={{ label: t('common.seeAll'), onPress: () => router.push('/stream') }}
       />
-      <ListCard>
+      
         {articles.map((article) => (
           <HeadlineRow key={article.id} article={article} />
         ))}
@@ -74,7 +74,7 @@ export function BreakingHeadlines() {
             {() => <NoNews compact query={query} />}
           </QueryBoundary>
         )}
-      </ListCard>
+      
     </View>
   );
 }

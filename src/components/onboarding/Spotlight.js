@@ -2,7 +2,6 @@ import { useWindowDimensions, View } from 'react-native';
 import Svg, { Mask, Rect } from 'react-native-svg';
 
 import { useTheme } from '../../hooks/common/useTheme';
-import { useTutorialStore } from '../../stores/tutorialStore';
 
 const WINDOW_MARGIN = 4;
 const CORNER_RADIUS = 16;
@@ -15,13 +14,12 @@ function padWithinWindow({ x, y, width, height, padding }, windowSize) {
   return { x: left, y: top, width: right - left, height: bottom - top, rx: CORNER_RADIUS };
 }
 
-/** Dims the window except for those `targets` that are on screen. SVG does not mirror in Arabic. */
-export function Spotlight({ targets }) {
+/** Dims the window except for `bounds`, the rectangles by target name. SVG does not mirror in Arabic. */
+export function Spotlight({ bounds }) {
   const { colors } = useTheme();
   const windowSize = useWindowDimensions();
-  const bounds = useTutorialStore((state) => state.bounds);
-  const cutouts = targets
-    .filter((name) => bounds[name])
+  const cutouts = Object.keys(bounds)
+    .filter((name) => bounds[name]?.height > 0)
     .map((name) => ({ name, shape: padWithinWindow(bounds[name], windowSize) }));
 
   return (

@@ -34,9 +34,9 @@ export function TutorialCard({ stepIndex, onNext, onSkip }) {
   }, [title, message]);
 
   return (
-    <Card className="shrink gap-4 p-4">
+    <Card testID="tutorialCard" className="shrink gap-3 p-4">
       <StepProgress stepIndex={stepIndex} />
-      <ScrollView alwaysBounceVertical={false} className="grow-0" contentContainerClassName="gap-3">
+      <ScrollView alwaysBounceVertical={false} className="grow-0" contentContainerClassName="gap-2">
         <View className="flex-row items-center gap-3">
           <StepIcon step={step} />
           <View className="flex-1">
@@ -48,7 +48,7 @@ export function TutorialCard({ stepIndex, onNext, onSkip }) {
             </Text>
           </View>
         </View>
-        <Text>{message}</Text>
+        <Text variant="label" weight="regular">{message}</Text>
       </ScrollView>
       <View className="flex-row gap-2.5">
         {!isLastStep && (

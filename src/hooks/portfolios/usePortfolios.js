@@ -1,3 +1,5 @@
+import { useState } from 'react';
+
 import { refetchUserResources } from '../../services/cache/queryClient';
 import { PORTFOLIOS_QUERY } from '../../services/portfolios/portfolios';
 import { useAction } from '../common/useAction';
@@ -7,6 +9,14 @@ import { useUserQuery } from '../session/useSession';
 /** The query of the user's portfolios, in their order. */
 export function usePortfolios() {
   return useUserQuery(PORTFOLIOS_QUERY);
+}
+
+/** Returns the `portfolios` and the selected `portfolio`, which defaults to the first. */
+export function useSelectedPortfolio() {
+  const { data: portfolios = [] } = usePortfolios();
+  const [selectedId, selectPortfolio] = useState(null);
+  const portfolio = portfolios.find(({ id }) => id === selectedId) ?? portfolios[0];
+  return { portfolios, portfolio, selectPortfolio };
 }
 
 /** A mutation that stays pending until the portfolios on screen show its result. */

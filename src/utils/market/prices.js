@@ -32,3 +32,8 @@ export function splitPrice(price, instrument) {
     fraction: text.slice(pipsEnd),
   };
 }
+
+/** Returns the bid's change since the previous day's close, in pips. */
+export function getDayPips({ bid, changePct }, instrument) {
+  return convertToPips(bid - bid / (1 + changePct / 100), instrument);
+}

@@ -180,7 +180,7 @@ describe('tutorial', () => {
     await press('Next');
 
     expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
-      expect.stringMatching(/^Markets\nSearch every instrument/),
+      expect.stringMatching(/^Markets\nOverview shows/),
     );
   });
 

@@ -1,0 +1,17 @@
+import { Chip, ChipRow } from '../common/Chip';
+
+/** Takes the result of useSelectedPortfolio. */
+export function PortfolioChips({ portfolios, portfolio, selectPortfolio }) {
+  return (
+    <ChipRow>
+      {portfolios.map(({ id, name }) => (
+        <Chip
+          key={id}
+          label={name}
+          selected={id === portfolio.id}
+          onPress={() => selectPortfolio(id)}
+        />
+      ))}
+    </ChipRow>
+  );
+}
