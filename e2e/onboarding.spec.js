@@ -64,3 +64,22 @@ test('changing to Arabic in Settings comes back to Settings', async ({ page }) =
 
   await expect(page.getByRole('heading', { name: arabic.settings.title })).toBeVisible();
 });
+
+test('on a small phone the tutorial card never covers its spotlight', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openApp(page, '/settings', { settings: { tutorialDone: false } });
+  await clickButton(page, 'Replay tutorial');
+
+  for (const targetName of ['rates', 'marketFilters', 'frames', 'calendarRanges', 'accounts']) {
+    await expect(async () => {
+      const spotlight = await page.getByTestId(`spotlight:${targetName}`).boundingBox();
+      const card = await page.getByTestId('tutorialCard').boundingBox();
+      const gap = Math.max(
+        card.y - spotlight.y - spotlight.height,
+        spotlight.y - card.y - card.height,
+      );
+      expect(gap).toBeGreaterThan(0);
+    }).toPass();
+    await clickButton(page, targetName === 'accounts' ? 'Done' : 'Next');
+  }
+});

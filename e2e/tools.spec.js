@@ -56,6 +56,7 @@ test('a guest’s star is kept through Sign-in', async ({ page }) => {
   await page.getByRole('button', { name: 'Add GBP/USD to a portfolio' }).click();
 
   await signInOnScreen(page);
+  await page.getByRole('button', { name: 'Create', exact: true }).click();
 
   await expect(page.getByRole('button', { name: 'GBP/USD is in a portfolio' })).toBeVisible();
 });

@@ -32,7 +32,13 @@ export default function DashboardScreen() {
   );
 
   return (
-    <Screen tab title={t('common.appName')} subtitle={<SessionLine />} leading={<Logo />} actions={actions}>
+    <Screen
+      tab
+      title={t('common.appName')}
+      subtitle={<SessionLine />}
+      leading={<Logo />}
+      actions={actions}
+    >
       <ScrollBody className="gap-1.5" onRefresh={() => queryClient.invalidateQueries()}>
         <DashboardRates />
         <DashboardReleases />

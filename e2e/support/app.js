@@ -59,7 +59,13 @@ function callApi(session, method, path, body) {
 
 /** Opens `path` on a phone that is past onboarding and, given a `session`, signed in. */
 async function openApp(page, path, { session, settings } = {}) {
-  const state = { language: 'en', onboardingDone: true, tutorialDone: true, marketsTab: 'major', ...settings };
+  const state = {
+    language: 'en',
+    onboardingDone: true,
+    tutorialDone: true,
+    marketsTab: 'major',
+    ...settings,
+  };
   const storedValues = {
     settings: JSON.stringify({ state, version: 0 }),
     direction: state.language === 'ar' ? 'rtl' : 'ltr',

@@ -6,8 +6,14 @@ import { Touchable } from './Touchable';
 /** The link at the end of the header of the section `title`. */
 export function SectionAction({ title, label, onPress }) {
   return (
-    <Touchable label={`${label}, ${title}`} onPress={onPress} className="min-h-11 min-w-11 items-end justify-center">
-      <Text variant="secondary" weight="semibold" tone="accentText">{label}</Text>
+    <Touchable
+      label={`${label}, ${title}`}
+      onPress={onPress}
+      className="min-h-11 min-w-11 items-end justify-center"
+    >
+      <Text variant="secondary" weight="semibold" tone="accentText">
+        {label}
+      </Text>
     </Touchable>
   );
 }

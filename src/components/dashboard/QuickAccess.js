@@ -16,11 +16,17 @@ import { Touchable } from '../common/Touchable';
 
 function Tile({ path, icon, label, className }) {
   return (
-    <Touchable label={label} onPress={() => router.navigate(path)} className={`items-center gap-1 px-0.5 ${className}`}>
+    <Touchable
+      label={label}
+      onPress={() => router.navigate(path)}
+      className={`items-center gap-1 px-0.5 ${className}`}
+    >
       <View className={`${INSET_CLASS_NAME} h-11 w-11 items-center justify-center rounded-xl`}>
         <Icon icon={icon} tone="accentText" />
       </View>
-      <Text variant="micro" weight="semibold" align="center">{label}</Text>
+      <Text variant="micro" weight="semibold" align="center">
+        {label}
+      </Text>
     </Touchable>
   );
 }

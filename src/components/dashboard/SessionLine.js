@@ -14,7 +14,9 @@ function describeSessions({ openCentres, next }, t) {
   const [first, second] = openCentres.map(getName);
   if (second) return t('tradingSessions.bothOpen', { first, second });
 
-  const openText = first ? t('tradingSessions.open', { centre: first }) : t('tradingSessions.closed');
+  const openText = first
+    ? t('tradingSessions.open', { centre: first })
+    : t('tradingSessions.closed');
   if (!next) return openText;
   const [centre, minutes] = [getName(next.centre), next.minutes];
   const nextText =

@@ -61,7 +61,14 @@ function LiveChangeAndPips({ instrument }) {
   return (
     <>
       <Icon icon={ARROWS[changeTone]} size={12} tone={tone} />
-      <Text numeric variant="micro" weight="semibold" tone={tone} numberOfLines={1} maxFontSizeMultiplier={MAX_CONTROL_SCALE}>
+      <Text
+        numeric
+        variant="micro"
+        weight="semibold"
+        tone={tone}
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_CONTROL_SCALE}
+      >
         {`${formatPercent(quote.changePct)} · ${formatSigned(pips, pipDecimals)}`}
       </Text>
     </>

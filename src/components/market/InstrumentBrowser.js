@@ -49,7 +49,9 @@ export function InstrumentBrowser({ tab, query, onChangeQuery, autoFocus }) {
       return (
         <PortfolioEmptyState portfolio={selection.portfolio} onCreate={() => setIsCreating(true)} />
       );
-    const title = searchText ? t('markets.noMatches', { query: searchText }) : t('markets.emptyGroup');
+    const title = searchText
+      ? t('markets.noMatches', { query: searchText })
+      : t('markets.emptyGroup');
     const action = searchText
       ? { label: t('common.clearSearch'), onPress: () => onChangeQuery('') }
       : { label: t('markets.showMajors'), onPress: () => selectMarketsTab('major') };

@@ -32,14 +32,18 @@ export const MarketRow = memo(function MarketRow({ instrument, renderAction }) {
   const { priceColumnsWidth, hasIcon, hasSparkline } = useRowLayout();
   return (
     <View className="mx-4 flex-row items-center border-b border-border">
-      <ChartLink instrument={instrument} style={LINK_STYLE} className="min-h-[54px] flex-row items-center gap-1.5 py-1">
+      <ChartLink
+        instrument={instrument}
+        style={LINK_STYLE}
+        className="min-h-[54px] flex-row items-center gap-1.5 py-1"
+      >
         {hasIcon && <InstrumentIcon symbol={symbol} size={30} />}
         <View className="flex-1 items-start gap-0.5">
           <View className="flex-row items-center justify-between self-stretch">
-          <Text numeric variant="label" weight="bold" numberOfLines={1}>
-            {symbol}
-          </Text>
-          {hasSparkline && <InstrumentSparkline symbol={symbol} width={44} height={20} />}
+            <Text numeric variant="label" weight="bold" numberOfLines={1}>
+              {symbol}
+            </Text>
+            {hasSparkline && <InstrumentSparkline symbol={symbol} width={44} height={20} />}
           </View>
           <DayChangeWithPips instrument={instrument} />
         </View>

@@ -19,14 +19,16 @@ const BOX_STYLE = { borderRadius: 9, borderWidth: 1, paddingVertical: 3, alignSe
 function useDigits(text, { size, weight, color, rise = 0 }) {
   return useMemo(
     () => (
-    <Text
-      cssInterop={false}
-      maxFontSizeMultiplier={MAX_FIGURE_SCALE}
-      style={{ ...FONTS.latin[weight], ...FIGURE_STYLE, fontSize: size, color, top: -rise }}
-    >
-      {text}
-    </Text>
-  ), [text, size, weight, color, rise]);
+      <Text
+        cssInterop={false}
+        maxFontSizeMultiplier={MAX_FIGURE_SCALE}
+        style={{ ...FONTS.latin[weight], ...FIGURE_STYLE, fontSize: size, color, top: -rise }}
+      >
+        {text}
+      </Text>
+    ),
+    [text, size, weight, color, rise],
+  );
 }
 
 /**
@@ -51,7 +53,12 @@ export function Price({ instrument, side = 'bid', size = 13, boxed = false }) {
   };
   const leadingDigits = useDigits(leading, { size, weight: 'medium', color });
   const pipDigits = useDigits(pips, { size: Math.round(size * 1.34), weight: 'bold', color });
-  const fractionDigit = useDigits(fraction, { size: Math.round(size * 0.82), weight: 'bold', color, rise: size * 0.36 });
+  const fractionDigit = useDigits(fraction, {
+    size: Math.round(size * 0.82),
+    weight: 'bold',
+    color,
+    rise: size * 0.36,
+  });
 
   return (
     <View
@@ -62,8 +69,8 @@ export function Price({ instrument, side = 'bid', size = 13, boxed = false }) {
       style={{ ...ROW_STYLE, ...boxStyle }}
     >
       {leadingDigits}
-{pipDigits}
-{fractionDigit}
+      {pipDigits}
+      {fractionDigit}
     </View>
   );
 }

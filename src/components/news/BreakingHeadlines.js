@@ -56,25 +56,24 @@ export function BreakingHeadlines() {
   return (
     <View className="px-4">
       <SectionHeader
- className="-mb-1 -mt-1.5"
+        className="-mb-1 -mt-1.5"
         title={t('news.breaking')}
         action={{ label: t('common.seeAll'), onPress: () => router.push('/stream') }}
       />
-      
-        {articles.map((article) => (
-          <HeadlineRow key={article.id} article={article} />
-        ))}
-        {articles.length === 0 && (
-          <QueryBoundary
-            compact
-            query={query}
-            errorTitle={t('news.loadError')}
-            skeleton={<HeadlinesSkeleton />}
-          >
-            {() => <NoNews compact query={query} />}
-          </QueryBoundary>
-        )}
-      
+
+      {articles.map((article) => (
+        <HeadlineRow key={article.id} article={article} />
+      ))}
+      {articles.length === 0 && (
+        <QueryBoundary
+          compact
+          query={query}
+          errorTitle={t('news.loadError')}
+          skeleton={<HeadlinesSkeleton />}
+        >
+          {() => <NoNews compact query={query} />}
+        </QueryBoundary>
+      )}
     </View>
   );
 }

@@ -48,7 +48,9 @@ export function TutorialCard({ stepIndex, onNext, onSkip }) {
             </Text>
           </View>
         </View>
-        <Text variant="label" weight="regular">{message}</Text>
+        <Text variant="label" weight="regular">
+          {message}
+        </Text>
       </ScrollView>
       <View className="flex-row gap-2.5">
         {!isLastStep && (

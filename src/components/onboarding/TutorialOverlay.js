@@ -43,7 +43,9 @@ export function TutorialOverlay({ stepIndex }) {
       onAccessibilityEscape={finishTutorial}
       className="absolute inset-0"
     >
-      <Spotlight bounds={{ [targetName]: target, ...(tabName && { [tabName]: bounds[tabName] }) }} />
+      <Spotlight
+        bounds={{ [targetName]: target, ...(tabName && { [tabName]: bounds[tabName] }) }}
+      />
       <View
         className={`flex-1 px-4 ${step.isCardAtTop ? 'justify-start' : 'justify-end'}`}
         style={{ paddingTop: cardTop, paddingBottom: height - cardBottom }}

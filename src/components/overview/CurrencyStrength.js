@@ -100,7 +100,12 @@ export function CurrencyStrength({ isWeekend, onSelectCurrency }) {
         />
       </View>
       <Card className="px-3.5">
-        <QueryBoundary compact query={query} errorTitle={t('overview.loadError')} skeleton={skeleton}>
+        <QueryBoundary
+          compact
+          query={query}
+          errorTitle={t('overview.loadError')}
+          skeleton={skeleton}
+        >
           {({ items }) => <StrengthRows strengths={items} onSelectCurrency={onSelectCurrency} />}
         </QueryBoundary>
       </Card>

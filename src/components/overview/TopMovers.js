@@ -79,7 +79,13 @@ export function TopMovers({ dayRanges }) {
         <Text role="heading" variant="section" className="shrink">
           {t('overview.movers')}
         </Text>
-        <Text variant="micro" weight="regular" tone="textSecondary" align="end" className="min-w-[40%] flex-1">
+        <Text
+          variant="micro"
+          weight="regular"
+          tone="textSecondary"
+          align="end"
+          className="min-w-[40%] flex-1"
+        >
           {t('overview.rangeTitle')}
         </Text>
       </View>

@@ -2,7 +2,11 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useAppForm } from '../../hooks/common/useAppForm';
-import { useMajorSymbols, usePortfolioMutation, usePortfolios } from '../../hooks/portfolios/usePortfolios';
+import {
+  useMajorSymbols,
+  usePortfolioMutation,
+  usePortfolios,
+} from '../../hooks/portfolios/usePortfolios';
 import { getErrorMessage } from '../../i18n/errors';
 import { createPortfolio, renamePortfolio } from '../../services/api/portfolios';
 import { Button } from '../common/Button';
@@ -19,8 +23,11 @@ function MajorsField({ control }) {
   const { field } = useController({ control, name: 'includesMajors' });
   const label = t('portfolios.includeMajors');
   return (
-    <ListRow title={label} subtitle={t('portfolios.firstHint')}
-      trailing={<Switch label={label} value={field.value} onValueChange={field.onChange} />} />
+    <ListRow
+      title={label}
+      subtitle={t('portfolios.firstHint')}
+      trailing={<Switch label={label} value={field.value} onValueChange={field.onChange} />}
+    />
   );
 }
 

@@ -49,8 +49,12 @@ export function PortfolioStar({ symbol, plain = true }) {
         onPress={() => requireSignIn(() => mutation.mutate(!isStarred))}
       />
       {firstSymbol && (
-        <PortfolioNameSheet visible symbols={[firstSymbol]} onClose={() => setFirstSymbol(null)}
-          onSaved={({ name }) => showSuccess(t('portfolios.added', { symbol: firstSymbol, name }))} />
+        <PortfolioNameSheet
+          visible
+          symbols={[firstSymbol]}
+          onClose={() => setFirstSymbol(null)}
+          onSaved={({ name }) => showSuccess(t('portfolios.added', { symbol: firstSymbol, name }))}
+        />
       )}
       {chooserSymbol && (
         <PortfolioChooser symbol={chooserSymbol} onClose={() => setChooserSymbol(null)} />

@@ -1,8 +1,18 @@
+import { FlashList } from '@shopify/flash-list';
 import { fireEvent, screen } from 'expo-router/testing-library';
 
+import { useSettingsStore } from '../../../src/stores/settingsStore';
 import { socketServer } from '../../support/fakeSocket';
 import { createPage, createQuote, INSTRUMENTS } from '../../support/fixtures';
-import { advanceTime, renderApp, sendSocketEvent, server } from '../../support/renderApp';
+import { createDayRange, createDayRangePage } from '../../support/overviewFixtures';
+import {
+  advanceTime,
+  closeApp,
+  press,
+  renderApp,
+  sendSocketEvent,
+  server,
+} from '../../support/renderApp';
 
 function search(text) {
   fireEvent.changeText(screen.getByLabelText('Search symbol or currency'), text);
@@ -19,7 +29,61 @@ test('a row reads as one phrase', async () => {
 test('a row shows its spread in pips', async () => {
   await renderApp('/markets');
 
-  expect(screen.getByText('Spread 0.8')).toBeOnTheScreen();
+  expect(screen.getByTestId('spread:EUR/USD')).toHaveTextContent('0.8');
+});
+
+test('a row shows the change in pips', async () => {
+  await renderApp('/markets');
+
+  expect(screen.getByText('−0.42% · −45.7')).toBeOnTheScreen();
+});
+
+test.each([
+  ['the same day widens', '2027-01-07T22:00:00Z', '1.08315'],
+  ['the next day replaces', '2027-01-10T22:00:00Z', '1.08500'],
+])('a D1 candle of %s the range', async (_, t, expectedLow) => {
+  server.onGet('/day-ranges').reply(200, createDayRangePage([createDayRange('EUR/USD')]));
+  await renderApp('/markets');
+
+  await sendSocketEvent('candle', { symbol: 'EUR/USD', frame: 'D1', t, h: 1.09, l: 1.085 });
+
+  expect(screen.getByTestId('low:EUR/USD')).toHaveTextContent(expectedLow);
+  expect(screen.getByTestId('high:EUR/USD')).toHaveTextContent('1.09000');
+});
+
+test('the selected tab is kept after a restart', async () => {
+  await renderApp('/markets');
+  await press('Metals', 'tab');
+
+  await closeApp();
+
+  expect(useSettingsStore.getState().marketsTab).toBe('metal');
+});
+
+describe('sorting by change', () => {
+  const sendChange = (symbol, changePct) =>
+    sendSocketEvent('quote', createQuote(symbol, 1.2, 1.2001, { changePct }));
+  const listSortedSymbols = () =>
+    screen.UNSAFE_getByType(FlashList).props.data.map(({ symbol }) => symbol);
+
+  beforeEach(async () => {
+    await renderApp('/markets');
+    await sendChange('GBP/USD', 0.5);
+    await sendChange('EUR/USD', -1);
+    await press('Sort by change, highest first');
+  });
+
+  test('a tick does not move a row', async () => {
+    await sendChange('EUR/USD', 2);
+
+    expect(listSortedSymbols()).toEqual(['GBP/USD', 'USD/JPY', 'EUR/USD']);
+  });
+
+  test('a second press reverses the order', async () => {
+    await press('Sort by change, lowest first');
+
+    expect(listSortedSymbols()).toEqual(['EUR/USD', 'USD/JPY', 'GBP/USD']);
+  });
 });
 
 test('a tick updates the price', async () => {

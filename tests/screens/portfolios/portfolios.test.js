@@ -1,6 +1,7 @@
 import { fireEvent, screen, within } from 'expo-router/testing-library';
 
 import { i18n } from '../../../src/i18n';
+import { socketServer } from '../../support/fakeSocket';
 import { createPage } from '../../support/fixtures';
 import { advanceTime, press, renderApp, server, type } from '../../support/renderApp';
 
@@ -80,13 +81,70 @@ test('reopening the delete dialog clears the previous error', async () => {
   expect(screen.queryByText(/^Can’t reach Tickwire/)).toBeNull();
 });
 
-test('the first star creates a portfolio', async () => {
-  server.onPost('/portfolios').reply(201, { ...ASIA, name: 'Favourites' });
-  await renderWithPortfolios('/markets', []);
+test('the strip switches to another portfolio', async () => {
+  await renderWithPortfolios('/', [METALS, ASIA]);
 
-  await press('Add USD/JPY to a portfolio');
+  await press('Asia', 'radio');
 
-  expect(screen.getByText('USD/JPY added to Favourites')).toBeOnTheScreen();
+  const prices = within(screen.getByTestId('rateStrip')).getAllByTestId(/^bid:/);
+  expect(prices.map(({ props }) => props.testID)).toEqual(['bid:USD/JPY']);
+});
+
+describe('the first star', () => {
+  const getCreatedPortfolio = () =>
+    JSON.parse(server.history.post.find(({ url }) => url === '/portfolios').data);
+
+  beforeEach(async () => {
+    server.onPost('/portfolios').reply(201, ASIA);
+    await renderWithPortfolios('/markets', []);
+    await press('Add USD/JPY to a portfolio');
+  });
+
+  test('offers a name and the majors', async () => {
+    await press('Create');
+
+    expect(getCreatedPortfolio()).toEqual({
+      name: 'Favourites',
+      symbols: ['USD/JPY', 'EUR/USD', 'GBP/USD'],
+    });
+  });
+
+  test('takes another name, without the majors', async () => {
+    await type('Name', 'Asia');
+    fireEvent(screen.getByLabelText('Include the majors'), 'valueChange', false);
+
+    await press('Create');
+
+    expect(getCreatedPortfolio()).toEqual({ name: 'Asia', symbols: ['USD/JPY'] });
+    expect(screen.getByText('USD/JPY added to Asia')).toBeOnTheScreen();
+  });
+});
+
+describe('Mine', () => {
+  test('subscribes to the selected portfolio', async () => {
+    await renderWithPortfolios('/markets', [ASIA, METALS]);
+
+    await press('Mine', 'tab');
+    await press('Gold and silver', 'radio');
+
+    expect([...socketServer.rooms]).toEqual(['quotes:XAU/USD']);
+  });
+
+  test('invites a new user to create a portfolio', async () => {
+    await renderWithPortfolios('/markets', []);
+
+    await press('Mine', 'tab');
+
+    expect(screen.getByText('Create your first portfolio')).toBeOnTheScreen();
+  });
+
+  test('asks a guest to sign in', async () => {
+    await renderApp('/markets');
+
+    await press('Mine', 'tab');
+
+    expect(screen.getByText('Keep your own lists')).toBeOnTheScreen();
+  });
 });
 
 test('with several portfolios the star asks which', async () => {
