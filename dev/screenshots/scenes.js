@@ -13,6 +13,7 @@ const {
   createGuestBeforeRelease,
   createNewClient,
 } = require('./fixtures');
+const { MARKET_SCENE_GROUPS } = require('./marketScenes');
 const { TRANSACTION_GROUP } = require('./transactionScenes');
 
 const NO_MATCH = 'qqqq';
@@ -163,6 +164,7 @@ const SCENE_GROUPS = [
     scenes: ONBOARDING_SCENES,
   },
   { name: 'guest', createUser: createGuest, scenes: GUEST_SCENES },
+  ...MARKET_SCENE_GROUPS,
   { name: 'new', createUser: createNewClient, scenes: NEW_CLIENT_SCENES },
   { name: 'funded', createUser: createFundedClient, scenes: FUNDED_CLIENT_SCENES },
   CHART_GROUP,
