@@ -49,7 +49,7 @@ export function Price({ instrument, side = 'bid', size = 13, boxed = false }) {
   const boxStyle = boxed && {
     ...BOX_STYLE,
     backgroundColor: colors[tickTone ? `${tickTone}Container` : 'inset'],
-    borderColor: colors[tickTone ?? 'insetBorder'],
+    borderColor: colors[tickTone ? `${tickTone}Container` : 'insetBorder'],
   };
   const leadingDigits = useDigits(leading, { size, weight: 'medium', color });
   const pipDigits = useDigits(pips, { size: Math.round(size * 1.34), weight: 'bold', color });

@@ -25,7 +25,7 @@ function StrengthBar({ ratio }) {
   const width = Math.abs(ratio) * 50;
   return (
     <View className="flex-1 justify-center self-stretch" style={LEFT_TO_RIGHT}>
-      <View className="absolute bottom-0 top-0 w-px self-center bg-border" />
+      <View className="absolute bottom-0 left-1/2 top-0 w-px bg-border" />
       <View
         className={`h-3 rounded ${ratio < 0 ? 'bg-negative' : 'bg-positive'}`}
         style={{ width: `${width}%`, left: `${ratio < 0 ? 50 - width : 50}%` }}
