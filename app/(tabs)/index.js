@@ -7,9 +7,9 @@ import { IconButton } from '../../src/components/common/IconButton';
 import { Logo } from '../../src/components/common/Logo';
 import { Screen } from '../../src/components/common/Screen';
 import { ScrollBody } from '../../src/components/common/ScrollBody';
+import { DashboardHeading } from '../../src/components/dashboard/DashboardHeading';
 import { DashboardRates } from '../../src/components/dashboard/DashboardRates';
 import { QuickAccess } from '../../src/components/dashboard/QuickAccess';
-import { SessionLine } from '../../src/components/dashboard/SessionLine';
 import { BreakingHeadlines } from '../../src/components/news/BreakingHeadlines';
 import { DashboardReleases } from '../../src/components/releases/DashboardReleases';
 import { queryClient } from '../../src/services/cache/queryClient';
@@ -34,8 +34,8 @@ export default function DashboardScreen() {
   return (
     <Screen
       tab
-      title={t('common.appName')}
-      subtitle={<SessionLine />}
+
+      heading={<DashboardHeading />}
       leading={<Logo />}
       actions={actions}
     >

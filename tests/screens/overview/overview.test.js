@@ -21,18 +21,16 @@ function mockDayRanges(items, overrides) {
 }
 
 beforeEach(() => {
-  server
-    .onGet('/currency-strength')
-    .reply(({ params }) => [
-      200,
-      createDayRangePage(
-        {
-          today: [{ currency: 'EUR', changePct: 0.8 }],
-          week: [{ currency: 'EUR', changePct: -1.5 }],
-          hour: [],
-        }[params.period],
-      ),
-    ]);
+  server.onGet('/currency-strength').reply(({ params }) => [
+    200,
+    createDayRangePage(
+      {
+        today: [{ currency: 'EUR', changePct: 0.8 }],
+        week: [{ currency: 'EUR', changePct: -1.5 }],
+        hour: [],
+      }[params.period],
+    ),
+  ]);
 });
 
 test('the strength follows the period', async () => {
