@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
-import Bell from 'lucide-react-native/icons/bell';
 import Settings from 'lucide-react-native/icons/settings';
 import { useTranslation } from 'react-i18next';
 
+import { InboxBell } from '../../src/components/alerts/InboxBell';
 import { IconButton } from '../../src/components/common/IconButton';
 import { Logo } from '../../src/components/common/Logo';
 import { Screen } from '../../src/components/common/Screen';
@@ -18,11 +18,7 @@ export default function DashboardScreen() {
   const { t } = useTranslation();
   const actions = (
     <>
-      <IconButton
-        icon={Bell}
-        label={t('dashboard.alerts')}
-        onPress={() => router.push('/alerts')}
-      />
+      <InboxBell />
       <IconButton
         icon={Settings}
         label={t('settings.title')}

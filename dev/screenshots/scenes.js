@@ -6,6 +6,7 @@
  */
 const { ACCOUNT_SCENE_GROUPS } = require('./accountScenes');
 const { fill, press, pressNamed, scrollToEnd } = require('./actions');
+const { ALERT_GROUP } = require('./alertScenes');
 const { CHART_GROUP } = require('./chartScenes');
 const {
   createFundedClient,
@@ -169,6 +170,7 @@ const SCENE_GROUPS = [
   { name: 'funded', createUser: createFundedClient, scenes: FUNDED_CLIENT_SCENES },
   CHART_GROUP,
   TRANSACTION_GROUP,
+  ALERT_GROUP,
   ...ACCOUNT_SCENE_GROUPS,
   { name: 'release', createUser: createGuestBeforeRelease, scenes: RELEASE_SCENES },
   { name: 'loading', createUser: createNewClient, network: 'stalled', scenes: DATA_SCENES },

@@ -61,6 +61,8 @@ def build_probes(owner):
         "DELETE /auth/session": Probe(204),
         "POST /devices": Probe(204, {"json": {"token": "other-device", "platform": "android"}}),
         "DELETE /devices/current": Probe(204),
+        "GET /notifications": Probe(200),
+        "POST /notifications/{notification_id}/read": Probe(404),
         "GET /feed-preferences": Probe(200),
         "PUT /feed-preferences": Probe(200, {"json": {"categories": [], "symbols": []}}),
         "GET /portfolios": Probe(200),
