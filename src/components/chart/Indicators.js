@@ -115,7 +115,10 @@ export function Pane({ indicator, geometry, top, height, index, instrument }) {
           left={width}
         />
       ))}
-      <View cssInterop={false} style={{ position: 'absolute', left: 16, top: 4 }}>
+      <View
+        cssInterop={false}
+        style={{ position: 'absolute', left: 16, top: 2, backgroundColor: colors.background }}
+      >
         <IndicatorReadout indicator={indicator} series={series} index={index} digits={digits} />
       </View>
     </View>

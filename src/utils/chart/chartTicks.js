@@ -4,7 +4,7 @@ import { DAY_MS, FRAME_DURATIONS, getLabelDate } from './frames';
 const MIN_PRICE_TICK_DISTANCE = 46;
 const MIN_GRID_LINE_COUNT = 5;
 const MAX_GRID_LINE_COUNT = 8;
-const MIN_FULL_GRID_HEIGHT = 200;
+const MIN_FULL_GRID_HEIGHT = 180;
 const GRID_MARGIN = 8;
 /** Roundest first. */
 const GRID_STEP_FACTORS = [1, 10, 5, 2, 2.5, 4, 3, 1.5, 8, 6];
