@@ -5,13 +5,16 @@ from pathlib import Path
 import pytest
 import requests
 import schemathesis
+import time_machine
 
+from tests.alerts.support import create_event, list_notifications, post_reminder
 from tests.funds.support import PLATFORM, run_sweeps
 from tests.positions.support import get_positions, open_position, store_quote
 from tests.support import capture_room_events
 from tickwire.accounts.balances import store_reading, store_state
 from tickwire.accounts.models import TradingAccount
 from tickwire.accounts.tasks import synchronize_accounts
+from tickwire.alerts.reminders import send_due_reminders
 from tickwire.core.database import db, get_utc_now
 from tickwire.gateways.trading_platform import HttpTradingPlatform
 from tickwire.market.catalogue_import import import_catalogue
@@ -173,3 +176,18 @@ def test_closed_account_keeps_no_positions(trader):
     run_sweeps()
 
     assert load_account(trader).positions is None
+
+
+@pytest.mark.parametrize(
+    ("currency", "expected_lines"),
+    [("USD", ["You have open positions that this may affect."]), ("JPY", [])],
+)
+def test_reminder_mentions_positions_in_the_currency(trader, currency, expected_lines):
+    open_position(trader)
+    event = create_event(currency=currency)
+    post_reminder(trader, event)
+
+    with time_machine.travel(event.time - timedelta(minutes=15)):
+        send_due_reminders()
+
+    assert list_notifications()[-1].body.splitlines()[1:] == expected_lines

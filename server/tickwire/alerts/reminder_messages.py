@@ -2,7 +2,7 @@
 
 import math
 import uuid
-from collections.abc import Sequence
+from collections.abc import Collection, Sequence
 from datetime import datetime, timedelta
 from enum import Enum, auto
 
@@ -43,8 +43,17 @@ def describe_expectation(event: EconomicEvent) -> LazyString:
     return lazy_gettext("Tap to see the event.")
 
 
+def append_position_notice(body: LazyString | str) -> LazyString:
+    """The notice names no amount, since a push shows on a locked screen."""
+    notice = lazy_gettext("You have open positions that this may affect.")
+    return LazyString(lambda: f"{body}\n{notice}")
+
+
 def create_lead_message(
-    user_id: uuid.UUID, events: Sequence[EconomicEvent], now: datetime
+    user_id: uuid.UUID,
+    events: Sequence[EconomicEvent],
+    now: datetime,
+    held_currencies: Collection[str] = (),
 ) -> Message:
     """Return the reminder as of `now`. It expires at the events' time."""
     event = events[0]
@@ -58,6 +67,8 @@ def create_lead_message(
     else:
         title = lazy_gettext("Several events in %(minutes)s min", minutes=minutes)
         body = "\n".join(map(format_name, events))
+    if any(each.currency in held_currencies for each in events):
+        body = append_position_notice(body)
     return Message(user_id, title, body, f"/event/{event.id}", expires_at=event.time)
 
 

@@ -27,6 +27,7 @@ from tickwire.economic_calendar.models import EconomicEvent
 from tickwire.economic_calendar.releases import get_lead_order, load_releases
 from tickwire.notifications.models import Channel
 from tickwire.notifications.outbox import Message, queue_messages
+from tickwire.positions.service import find_held_currencies
 
 USERS_PER_TRANSACTION = 500
 SENT_REMINDER_RETENTION = timedelta(days=1)
@@ -53,6 +54,7 @@ def create_reminder_messages(reminders: DueReminders, now: datetime) -> list[Mes
         event_ids_by_group[reminder.user_id, reminder.event_time, is_figure].add(reminder.event_id)
     all_events = load_events({reminder.event_id for reminder in reminders})
     all_releases = load_releases(all_events)
+    held_currencies = find_held_currencies({reminder.user_id for reminder in reminders})
     messages = []
     for (user_id, _, is_figure), event_ids in event_ids_by_group.items():
         events = [event for event in all_events if event.id in event_ids]
@@ -60,7 +62,7 @@ def create_reminder_messages(reminders: DueReminders, now: datetime) -> list[Mes
             releases = [each for each in all_releases if not set(events).isdisjoint(each.events)]
             messages.append(create_figure_message(user_id, releases))
         else:
-            messages.append(create_lead_message(user_id, events, now))
+            messages.append(create_lead_message(user_id, events, now, held_currencies[user_id]))
     return messages
 
 

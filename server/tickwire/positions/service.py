@@ -1,16 +1,19 @@
 """The positions of an account's last reading. Nothing here calls the bridge."""
 
 import uuid
-from collections.abc import Mapping
+from collections import defaultdict
+from collections.abc import Collection, Mapping
 from dataclasses import dataclass
 from datetime import datetime
 from decimal import Decimal
 from typing import Any
 
+import sqlalchemy as sa
+
 from tickwire.accounts.models import TradingAccount
 from tickwire.accounts.records import get_own_record
 from tickwire.accounts.service import record_view
-from tickwire.core.database import atomic
+from tickwire.core.database import atomic, db
 from tickwire.gateways.trading_platform import Position
 from tickwire.market.instruments import list_instruments
 from tickwire.market.models import Instrument
@@ -74,3 +77,17 @@ def get_position_page(user_id: uuid.UUID, account_id: uuid.UUID) -> PositionPage
     record_view(user_id)
     account = get_own_record(TradingAccount, user_id, account_id)
     return PositionPage(list_positions(account), account, is_reported=account.positions is not None)
+
+
+def find_held_currencies(user_ids: Collection[uuid.UUID]) -> defaultdict[uuid.UUID, set[str]]:
+    """Return the event currencies of each user's open positions, over all their accounts."""
+    instruments = index_by_platform_symbol()
+    statement = sa.select(TradingAccount.user_id, TradingAccount.positions).where(
+        TradingAccount.user_id.in_(user_ids)
+    )
+    currencies: defaultdict[uuid.UUID, set[str]] = defaultdict(set)
+    for user_id, records in db.session.execute(statement):
+        for record in records or []:
+            if instrument := instruments.get(record["symbol"]):
+                currencies[user_id].update(instrument.event_currencies)
+    return currencies
