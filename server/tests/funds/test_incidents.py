@@ -12,6 +12,7 @@ from tests.funds.support import (
 from tests.support import run_concurrently
 from tickwire.core.database import get_utc_now
 from tickwire.funds import review
+from tickwire.funds.tasks import settle_transactions
 from tickwire.gateways.payment_provider import PaymentStatus
 
 
@@ -99,8 +100,11 @@ def test_paid_report_after_a_chargeback_credits_nothing(trader):
 
 
 def test_credit_that_the_platform_refuses_is_held_until_staff_retry_it(trader):
+    deposit_id = trader.start_deposit(50)
+    trader.report_payment(deposit_id, "paid")
     trader.set_closed_on_platform(True)
-    deposit_id = trader.complete_card_deposit(50)
+    # The account sweep would follow the platform and close the account here too.
+    settle_transactions()
     held_outcome = trader.get_outcome(deposit_id)
     trader.set_closed_on_platform(False)
 
