@@ -68,6 +68,21 @@ def test_dollar_is_a_currency_only_as_the_subject(get_tags, headline, expected_c
     assert get_tags(headline).currencies == expected_currencies
 
 
+@pytest.mark.parametrize(
+    ("headline", "source", "expected_symbols"),
+    [
+        ("Monetary policy decision", "Bank of Japan", ["USD/JPY"]),
+        ("Monetary policy decision", "Wire", []),
+        ("UK inflation compared", "ECB", ["GBP/USD"]),
+        ("Summer concert", "ECB", []),
+    ],
+)
+def test_central_bank_source_gives_the_missing_currency(
+    get_tags, headline, source, expected_symbols
+):
+    assert get_tags(headline, source=source).symbols == expected_symbols
+
+
 def test_body_contributes_only_written_pairs(get_tags):
     tags = get_tags("Outlook", "Yen in focus", "The pound was quiet. AUD/NZD rose.")
 

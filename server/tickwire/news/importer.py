@@ -73,6 +73,7 @@ def apply_item(
         item.body,
         catalogue=catalogue,
         language=article.language,
+        source=news_source.source,
         source_tags=item.tags,
     )
     is_company_news = news_source.kind == ArticleKind.COMPANY

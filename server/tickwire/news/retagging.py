@@ -38,7 +38,12 @@ def build_tag_values(article: Article, catalogue: Sequence[str]) -> dict[str, An
         news_source = get_settings(NewsSettings).find_news_source(article.source)
         language = (news_source.language if news_source else None) or article.language
         tags = tag_article(
-            article.headline, article.summary, article.body, catalogue=catalogue, language=language
+            article.headline,
+            article.summary,
+            article.body,
+            catalogue=catalogue,
+            language=language,
+            source=article.source,
         )
         article.category = choose_category(article, tags, news_source)
         article.symbols, article.currencies = tags.symbols, tags.currencies

@@ -137,6 +137,12 @@ def find_category(text: str, mentions: list[Mention]) -> Category | None:
     return next(filter(None, (get_mention_category(mention, text) for mention in mentions)), None)
 
 
+def find_source_subjects(source: str, vocabulary: Vocabulary) -> list[Subject]:
+    """Return the currency of the central bank that `source` names, as in "Bank of Japan"."""
+    mentions = find_mentions(normalize_text(source), vocabulary)
+    return [(mention.value,) for mention in mentions if mention.kind == TermKind.CENTRAL_BANK]
+
+
 def tag_article(
     headline: str,
     summary: str = "",
@@ -144,17 +150,21 @@ def tag_article(
     *,
     catalogue: Sequence[str],
     language: Language | None = None,
+    source: str = "",
     source_tags: Sequence[str] = (),
 ) -> Tags:
     """Tag by the headline and summary; of `body`, only written pairs such as EUR/USD count.
 
     Without `language`, it is detected. `source_tags` give the category if the headline has none.
+    `source` gives the currency of a headline about policy or data that names none.
     """
     vocabulary = load_vocabulary(language or detect_language(f"{headline} {summary}"))
     headline, summary, tag_text = map(normalize_text, [headline, summary, ", ".join(source_tags)])
     headline_mentions = find_mentions(headline, vocabulary)
     subjects = find_subjects(headline, headline_mentions, vocabulary)
     subjects += find_subjects(summary, find_mentions(summary, vocabulary), vocabulary)
+    if not subjects and any(mention.kind == TermKind.INDICATOR for mention in headline_mentions):
+        subjects = find_source_subjects(source, vocabulary)
     body_pairs = [parse_pair(pair) for pair in PAIR_PATTERN.findall(body)]
     return Tags(
         currencies=list_currencies(subjects),
