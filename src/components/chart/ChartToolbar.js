@@ -20,6 +20,8 @@ import { TutorialTarget } from '../onboarding/TutorialTarget';
 import { OpenPlatformButton } from '../platforms/OpenPlatformButton';
 import { STYLE_ICONS } from './ChartStyleSheet';
 
+const NARROW_BUTTON = { paddingHorizontal: 10 };
+
 export function FrameTabs({ value, onChange }) {
   function selectFrame(frame) {
     playSelectionHaptic();
@@ -109,18 +111,25 @@ function ChartTools({ onOpen }) {
 export function ChartToolbar({ symbol, editor, onOpen }) {
   const { t } = useTranslation();
   return (
-    <View className="flex-row items-center gap-1.5">
+    <View className="flex-row flex-wrap items-center gap-1.5">
       {editor.isEditing ? (
         <DrawingTools editor={editor} onOpen={onOpen} />
       ) : (
         <ChartTools onOpen={onOpen} />
       )}
-      <OpenPlatformButton compact symbol={symbol} variant="secondary" icon={null} />
+      <OpenPlatformButton
+        compact
+        symbol={symbol}
+        variant="secondary"
+        icon={null}
+        style={NARROW_BUTTON}
+      />
       <Button
         icon={BellPlus}
         label={t('chart.alert')}
         onPress={() => onOpen('alert')}
-        className="flex-1"
+        style={NARROW_BUTTON}
+        className="grow"
       />
     </View>
   );

@@ -17,7 +17,7 @@ const MAX_POSITION_COUNT = 20;
 function EntryLabel({ name, valuation }) {
   const profit = useLiveProfit([valuation]);
   return (
-    <View className="flex-row gap-1">
+    <View className="flex-row items-center gap-1">
       <ChartText weight="semibold" tone="text">
         {name}
       </ChartText>
