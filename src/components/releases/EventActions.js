@@ -55,7 +55,8 @@ export function EventActions({ event, instrument, summary, isLive, children }) {
           variant={hasReminder ? 'secondary' : 'primary'}
         />
       )}
-      {children}
+      {/* A fourth control does not fit. */}
+      {!(isLive && hasReminder) && children}
     </View>
   );
 }
