@@ -9,7 +9,7 @@ export function Switch({ label, ...props }) {
       accessible
       // Unlike View, React Native's Switch does not translate aria-* props.
       accessibilityLabel={label}
-      accessibilityState={{ checked: props.value }}
+      accessibilityState={{ checked: props.value, disabled: props.disabled }}
       color={colors.accent}
       thumbColor={colors.white}
       trackColor={{ true: colors.accent, false: colors.textSecondary }}

@@ -88,7 +88,7 @@ describe('indicators', () => {
 
     await turnOn('MACD');
 
-    expect(screen.getByRole('switch', { name: 'ATR' }).props.disabled).toBe(true);
+    expect(screen.getByRole('switch', { name: 'ATR' })).toBeDisabled();
   });
 
   test('pivots come from the previous day', async () => {
