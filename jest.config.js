@@ -30,6 +30,8 @@ function createProject(platform, testMatch) {
 
 module.exports = {
   testTimeout: 120_000,
+  // A worker retains each file's modules, and with a large heap misses Jest's 500 ms to exit.
+  workerIdleMemoryLimit: '700MB',
   projects: [
     createProject('ios', ['**/*.test.js']),
     createProject('android', ['**/screens/**/*.test.js']),

@@ -64,9 +64,6 @@ beforeEach(async () => {
   server.onPost('/auth/google').reply(200, { token: 'token', user: USER });
 });
 
-// A query's garbage collection timer would keep the Jest worker alive.
-afterAll(() => queryClient.clear());
-
 /** Advances the fake clock, and lets requests and renders finish. */
 export async function advanceTime(milliseconds = 50) {
   await act(() => jest.advanceTimersByTimeAsync(milliseconds));
