@@ -8,8 +8,12 @@ from contextlib import contextmanager
 from functools import partialmethod
 
 import orjson
+import sqlalchemy as sa
+from flask import current_app
 
+from tickwire.auth.models import User
 from tickwire.core.context import get_redis
+from tickwire.core.database import db
 from tickwire.realtime.bus import RoomEvent, get_channel_name
 
 
@@ -51,6 +55,19 @@ def run_concurrently(app, functions):
 
     with ThreadPoolExecutor(len(functions)) as executor:
         return list(executor.map(run_function, functions))
+
+
+def run_task(function):
+    """Run a task as a worker does: in its own session, and with the timeouts of a task."""
+    current_app.extensions["celery"].tasks[function.__name__].apply(throw=True)
+
+
+@contextmanager
+def hold_user_lock(user_id):
+    """Hold the lock of `lock_user` on another connection, as a stalled api process does."""
+    with db.engine.connect() as connection:
+        connection.execute(sa.select(User.id).filter_by(id=user_id).with_for_update(key_share=True))
+        yield
 
 
 def wait_until(get_value, timeout_seconds=20):

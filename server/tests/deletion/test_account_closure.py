@@ -13,7 +13,7 @@ from tests.funds.support import (
     run_sweeps,
 )
 from tests.populated_client import DEMO_TERMS
-from tests.support import run_concurrently
+from tests.support import hold_user_lock, run_concurrently, run_task
 from tickwire.core.errors import GatewayRefusedError
 from tickwire.deletion.account_closure import finish_closures
 from tickwire.funds import bank_transfers
@@ -147,6 +147,17 @@ def test_cancelled_withdrawal_keeps_the_account_open(remainder_trader):
     finish_closures()
 
     assert get_closure_state(remainder_trader) == ("active", None)
+
+
+def test_locked_user_delays_no_other_closure(create_trader):
+    traders = [create_trader("4.20", f"{name}@example.test") for name in ("locked", "other")]
+    for trader in traders:
+        trader.cancel_transaction(start_closure(trader))
+
+    with hold_user_lock(traders[0].user.id):
+        run_task(finish_closures)
+
+    assert [bool(each.get_account()["closingWithdrawalId"]) for each in traders] == [True, False]
 
 
 def test_request_after_a_cancellation_creates_a_new_withdrawal(remainder_trader):

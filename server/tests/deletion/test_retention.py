@@ -6,6 +6,7 @@ import sqlalchemy as sa
 from tests.backoffice.support import ConsoleClient, get_text
 from tests.funds.support import apply_decision, get_incidents, get_notifications, run_sweeps
 from tests.populated_client import PopulatedClient, list_user_tables, read_user_rows
+from tests.support import hold_user_lock, run_task
 from tickwire.auth.models import User
 from tickwire.backoffice.models import Role
 from tickwire.backoffice.staff import grant_roles
@@ -50,10 +51,14 @@ def deleted_client(owner):
     return owner
 
 
-def purge_after(days):
+def backdate_deletion(days):
     db.session.execute(sa.update(User).values(deleted_at=User.deleted_at - timedelta(days=days)))
     db.session.commit()
-    purge_expired_records()
+
+
+def purge_after(days):
+    backdate_deletion(days)
+    run_task(purge_expired_records)
 
 
 def test_populated_client_has_a_row_in_every_table_that_refers_to_a_user(owner):
@@ -80,6 +85,15 @@ def test_purge_leaves_only_anonymous_audit_entries(deleted_client):
     rows = read_user_rows()
     assert rows.keys() == {"audit_entries"}
     assert {(entry.client_id, entry.note) for entry in rows["audit_entries"]} == {(None, None)}
+
+
+def test_purge_skips_a_locked_user(deleted_client):
+    backdate_deletion(days=FIVE_YEARS_IN_DAYS + 3)
+
+    with hold_user_lock(deleted_client.user.id):
+        run_task(purge_expired_records)
+
+    assert read_user_rows().keys() == RETAINED_TABLE_NAMES
 
 
 def test_chargeback_reaches_staff_but_not_the_deleted_client(deleted_client):

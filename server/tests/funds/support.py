@@ -31,6 +31,7 @@ STAFF_EMAIL = "staff@example.test"
 IBAN = "DE89370400440532013000"
 PLATFORM = "trading-platform"
 PROVIDER = "payments"
+LIVE_TERMS = {"type": "live", "platform": "MT5", "currency": "USD", "leverage": 30}
 
 
 def post_with_key(client, path, body, key=None):

@@ -4,7 +4,7 @@ import os
 import signal
 import subprocess
 import sys
-from contextlib import suppress
+from contextlib import contextmanager, suppress
 
 from tests.stack.stand_ins import TIMEOUT_SECONDS
 from tests.support import wait_until
@@ -40,6 +40,15 @@ class Process:
             with suppress(ProcessLookupError):
                 os.killpg(self.child.pid, signal.SIGKILL)
             self.child.wait()
+
+    @contextmanager
+    def pause(self):
+        """Stall the process and those it forked with SIGSTOP."""
+        os.killpg(self.child.pid, signal.SIGSTOP)
+        try:
+            yield
+        finally:
+            os.killpg(self.child.pid, signal.SIGCONT)
 
     def terminate(self):
         """Send SIGTERM and return the exit code."""

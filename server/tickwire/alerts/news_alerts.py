@@ -9,8 +9,9 @@ from flask_babel import lazy_gettext
 
 from tickwire.alerts.keywords import list_headline_tokens
 from tickwire.alerts.models import Alert, AlertType
-from tickwire.alerts.reminders import USERS_PER_TRANSACTION, lock_users
+from tickwire.alerts.reminders import USERS_PER_TRANSACTION
 from tickwire.alerts.service import publish_alert_changes
+from tickwire.auth.service import lock_users
 from tickwire.core.database import atomic, db, get_utc_now
 from tickwire.news.models import MAX_BREAKING_AGE, Article
 from tickwire.news.search import IS_PUBLISHED

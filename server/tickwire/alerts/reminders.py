@@ -21,7 +21,7 @@ from tickwire.alerts.reminder_messages import (
 from tickwire.alerts.reminder_queries import select_due_reminders
 from tickwire.alerts.rules import FIGURE_TIMEOUT
 from tickwire.alerts.service import publish_alert_changes
-from tickwire.auth.models import User
+from tickwire.auth.service import lock_users
 from tickwire.core.database import atomic, db, get_utc_now
 from tickwire.economic_calendar.models import EconomicEvent
 from tickwire.economic_calendar.releases import get_lead_order, load_releases
@@ -33,12 +33,6 @@ USERS_PER_TRANSACTION = 500
 SENT_REMINDER_RETENTION = timedelta(days=1)
 
 DueReminders = Sequence[sa.Row[*tuple[Any, ...]]]
-
-
-def lock_users(user_ids: Sequence[uuid.UUID]) -> Sequence[uuid.UUID]:
-    """Take the lock of `lock_user`, skipping users whom a request or another sweep holds."""
-    statement = sa.select(User.id).where(User.id.in_(user_ids))
-    return db.session.scalars(statement.with_for_update(key_share=True, skip_locked=True)).all()
 
 
 def load_events(event_ids: set[uuid.UUID]) -> Sequence[EconomicEvent]:

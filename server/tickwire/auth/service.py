@@ -1,6 +1,7 @@
 """Sign-in, sessions and the user's own record."""
 
 import uuid
+from collections.abc import Sequence
 from datetime import timedelta
 from http import HTTPStatus
 
@@ -112,3 +113,9 @@ def lock_user(user_id: uuid.UUID, *, allow_deleted: bool = False) -> None:
             status=HTTPStatus.UNAUTHORIZED,
             details={"userDeleted": True},
         )
+
+
+def lock_users(user_ids: Sequence[uuid.UUID]) -> Sequence[uuid.UUID]:
+    """Take the lock of `lock_user` where it is free, and return the ids of those users."""
+    statement = sa.select(User.id).where(User.id.in_(user_ids))
+    return db.session.scalars(statement.with_for_update(key_share=True, skip_locked=True)).all()

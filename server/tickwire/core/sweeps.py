@@ -11,7 +11,7 @@ import time
 from collections.abc import Callable, Sequence
 from dataclasses import dataclass
 from datetime import datetime, timedelta
-from typing import Generic, TypeVar
+from typing import Generic, Self, TypeVar
 
 import sqlalchemy as sa
 from sqlalchemy.orm import Mapped, mapped_column
@@ -30,6 +30,11 @@ class SweptModel(Model):
 
     attempt_count: Mapped[int] = mapped_column(default=0)
     next_attempt_at: Mapped[datetime | None] = mapped_column(index=True)
+
+    @classmethod
+    def select_unlocked(cls) -> sa.Select[Self]:
+        """Select and lock the rows that a sweep can handle without waiting for a lock."""
+        return sa.select(cls).with_for_update(of=cls, key_share=True, skip_locked=True)
 
     def schedule_attempt(self, due_at: datetime | None) -> None:
         """Set when the sweep next handles this row; None means never."""
@@ -58,11 +63,10 @@ class Sweep(Generic[Row]):
     def lease_rows(self, row_count: int) -> Sequence[Row]:
         now = get_utc_now()
         rows = db.session.scalars(
-            sa.select(self.model)
+            self.model.select_unlocked()
             .where(self.model.next_attempt_at <= now, self.condition)
             .order_by(*self.priority, self.model.next_attempt_at)
             .limit(row_count)
-            .with_for_update(of=self.model, key_share=True, skip_locked=True)
             .execution_options(populate_existing=True)
         ).all()
         for row in rows:

@@ -10,7 +10,7 @@ from tickwire.accounts.balances import get_active_live_account
 from tickwire.accounts.limits import WITHDRAWAL_LIMITS
 from tickwire.accounts.models import AccountStatus, TradingAccount
 from tickwire.accounts.records import get_own_record, lock_record
-from tickwire.auth.service import lock_user
+from tickwire.auth.service import lock_user, lock_users
 from tickwire.core.database import atomic, db
 from tickwire.core.errors import RefusalError
 from tickwire.deletion.blockers import Blocker, get_blockers
@@ -98,4 +98,6 @@ def finish_closures() -> None:
         .where(Transaction.status.not_in(OPEN_STATUSES))
     )
     for account in db.session.scalars(statement).all():
-        finish_closure(account)
+        with atomic():
+            if lock_users([account.user_id]):
+                finish_closure(account)

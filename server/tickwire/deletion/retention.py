@@ -9,7 +9,7 @@ from dateutil.relativedelta import relativedelta
 from tickwire.accounts.models import WAS_LIVE, TradingAccount
 from tickwire.accounts.settings import AccountSettings
 from tickwire.auth.models import User
-from tickwire.auth.service import lock_user
+from tickwire.auth.service import lock_users
 from tickwire.core.context import get_settings
 from tickwire.core.database import atomic, db, get_utc_now
 from tickwire.deletion.blockers import get_blockers
@@ -34,6 +34,5 @@ def purge_expired_records() -> None:
     statement = sa.select(User.id).where(User.deleted_at <= get_utc_now() - get_retention_period())
     for user_id in db.session.scalars(statement).all():
         with atomic():
-            lock_user(user_id, allow_deleted=True)
-            if not get_blockers(user_id):
+            if lock_users([user_id]) and not get_blockers(user_id):
                 erase_records(user_id)

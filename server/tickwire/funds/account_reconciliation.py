@@ -2,6 +2,7 @@
 
 import uuid
 from datetime import timedelta
+from typing import Self
 
 import sqlalchemy as sa
 from sqlalchemy.dialects.postgresql import insert
@@ -11,6 +12,7 @@ from tickwire.accounts.incidents import AccountIncidentKind, open_account_incide
 from tickwire.accounts.models import WAS_LIVE, AccountStatus, TradingAccount
 from tickwire.accounts.records import lock_record
 from tickwire.accounts.synchronization import apply_platform_closure
+from tickwire.auth.models import User
 from tickwire.core.database import atomic, db, get_utc_now
 from tickwire.core.errors import GatewayRefusedError
 from tickwire.core.sweeps import SweptModel
@@ -32,6 +34,11 @@ class AccountReconciliation(SweptModel):
     )
 
     account: Mapped[TradingAccount] = relationship(lazy="joined", innerjoin=True)
+
+    @classmethod
+    def select_unlocked(cls) -> sa.Select[Self]:
+        statement = sa.select(cls).join(cls.account).join(User, User.id == TradingAccount.user_id)
+        return statement.with_for_update(of=(User, cls), key_share=True, skip_locked=True)
 
 
 @atomic()
