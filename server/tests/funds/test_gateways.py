@@ -59,13 +59,13 @@ def account_id(platform):
 @pytest.fixture
 def responses(monkeypatch):
     """Every response that the gateway clients receive, each with its request."""
-    recorded, send_request = [], requests.request
+    recorded, send_request = [], requests.Session.request
 
     def record_response(*arguments, **options):
         recorded.append(send_request(*arguments, **options))
         return recorded[-1]
 
-    monkeypatch.setattr(requests, "request", record_response)
+    monkeypatch.setattr(requests.Session, "request", record_response)
     return recorded
 
 
