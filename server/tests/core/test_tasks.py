@@ -1,6 +1,7 @@
 import subprocess
 import threading
 from concurrent.futures import ThreadPoolExecutor
+from functools import partial
 
 import pytest
 from flask import Flask
@@ -20,7 +21,7 @@ TLS_OPTIONS = "--tls-cert-file certificate.pem --tls-key-file key.pem --tls-auth
 def test_stalled_task_takes_no_more_threads_until_a_run_ends():
     runs, resume_event = [], threading.Event()
 
-    @limit_concurrent_runs
+    @partial(limit_concurrent_runs, max_count=MAX_CONCURRENT_RUNS)
     def run_task():
         runs.append(threading.current_thread())
         resume_event.wait(20)

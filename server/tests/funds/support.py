@@ -10,7 +10,7 @@ import time_machine
 
 from tests.support import ApiClient
 from tickwire.accounts.models import TradingAccount
-from tickwire.accounts.tasks import synchronize_accounts
+from tickwire.accounts.tasks import refresh_balances, synchronize_accounts
 from tickwire.auth.models import User
 from tickwire.auth.service import create_session
 from tickwire.core.database import db, get_utc_now
@@ -65,6 +65,7 @@ def run_sweeps():
     settle_transactions()
     synchronize_follows()
     synchronize_accounts()
+    refresh_balances()
 
 
 def run_reconciliation():

@@ -6,12 +6,18 @@ import time_machine
 from pydantic import SecretStr
 
 from tests.alerts.support import store_bid
+from tests.funds.support import post_with_key
 from tests.notifications.support import queue_notifications
+from tests.populated_client import DEMO_TERMS
+from tickwire.accounts.synchronization import IDLE_REFRESH_INTERVAL
 from tickwire.core.context import get_settings
-from tickwire.core.database import db, get_utc_now
+from tickwire.core.database import Model, db, get_utc_now
 from tickwire.core.heartbeats import store_heartbeat
+from tickwire.core.sweeps import SweptModel
 from tickwire.notifications.models import Channel
+from tickwire.operations.metrics import SWEEPS_BY_NAME
 from tickwire.settings import Settings
+from tickwire.sources.models import SourceStatus
 
 TOKEN = "a-metrics-token-of-32-characters"
 
@@ -75,6 +81,34 @@ def test_metrics_show_the_outbox(read_metrics, client):
     queue_notifications(client, Channel.MAIL)
 
     assert 'tickwire_outbox_size{channel="mail"} 1.0' in read_metrics().text
+
+
+def get_backlog(response, sweep_name):
+    values = dict(line.rsplit(" ", 1) for line in response.text.splitlines())
+    label = f'{{sweep="{sweep_name}"}}'
+    return [float(values[f"tickwire_backlog_{name}{label}"]) for name in ("size", "age_seconds")]
+
+
+def test_metrics_show_the_count_and_age_of_due_rows(read_metrics, client):
+    now = get_utc_now()
+    with time_machine.travel(now, tick=False) as clock:
+        post_with_key(client, "/accounts", DEMO_TERMS)
+        clock.shift(IDLE_REFRESH_INTERVAL + timedelta(seconds=90))
+
+        response = read_metrics()
+
+    assert get_backlog(response, "balances") == [1, 90]
+    assert get_backlog(response, "accounts") == [0, 0]
+
+
+def test_every_swept_table_has_a_backlog_metric(app):
+    models = {mapper.class_ for mapper in Model.registry.mappers}
+    measured_models = {sweep.model for sweep in SWEEPS_BY_NAME.values()}
+
+    # Sources have `source_age_seconds` instead.
+    assert {each for each in models if issubclass(each, SweptModel)} - measured_models == {
+        SourceStatus
+    }
 
 
 def test_feed_that_never_ran_has_an_infinite_age(read_metrics):

@@ -13,7 +13,7 @@ from tests.positions.support import get_positions, open_position, store_quote
 from tests.support import capture_room_events
 from tickwire.accounts.balances import store_reading, store_state
 from tickwire.accounts.models import TradingAccount
-from tickwire.accounts.tasks import synchronize_accounts
+from tickwire.accounts.tasks import refresh_balances
 from tickwire.alerts.reminders import send_due_reminders
 from tickwire.core.database import db, get_utc_now
 from tickwire.gateways.trading_platform import HttpTradingPlatform
@@ -129,7 +129,7 @@ def test_repeated_requests_cause_one_bridge_call(trader, monkeypatch):
     monkeypatch.setattr(HttpTradingPlatform, "read_account", read_account)
     for _ in range(5):
         get_positions(trader)
-        synchronize_accounts()
+        refresh_balances()
 
     assert account_ids == [trader.account_id]
 

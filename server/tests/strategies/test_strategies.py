@@ -9,6 +9,7 @@ from tests.funds.support import (
     PLATFORM,
     get_notifications,
     get_refusal,
+    make_rows_due,
     post_with_key,
     run_sweeps,
 )
@@ -20,7 +21,7 @@ from tickwire.gateways.trading_platform import DailyReturn
 from tickwire.strategies.catalogue import store_listings
 from tickwire.strategies.models import Follow, Strategy
 from tickwire.strategies.performance import compute_performance
-from tickwire.strategies.tasks import import_strategies
+from tickwire.strategies.tasks import FOLLOW_SWEEP, import_strategies
 
 
 @pytest.fixture
@@ -251,3 +252,12 @@ def test_account_and_follow_of_another_user_are_not_found(trader, create_trader,
     response = other_trader.post_follow(strategy_id, 50, account_id=trader.account_id)
 
     assert response.status_code == other_trader.delete(f"/follows/{follow_id}").status_code == 404
+
+
+def test_new_follow_is_swept_before_an_older_check(create_trader, strategy_id):
+    create_trader(100, "first@example.test").post_follow(strategy_id, 50)
+    run_sweeps()
+    make_rows_due()
+    create_trader(100, "second@example.test").post_follow(strategy_id, 50)
+
+    assert [follow.copy_state for follow in FOLLOW_SWEEP.lease_rows(2)] == ["starting", "copying"]

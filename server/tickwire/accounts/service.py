@@ -99,7 +99,7 @@ def record_view(user_id: uuid.UUID) -> None:
     for account, needs_refresh in db.session.execute(statement).all():
         account.viewed_at = now
         if needs_refresh:
-            synchronization.request_synchronization(account)
+            account.schedule_attempt(now)
 
 
 def check_terms(user_id: uuid.UUID, terms: AccountTerms) -> None:

@@ -146,12 +146,8 @@ def close_on_platform(account: TradingAccount) -> None:
             account.schedule_attempt(None)
 
 
-HANDLERS_BY_STATUS = {
-    AccountStatus.PENDING: create_on_platform,
-    AccountStatus.ACTIVE: refresh_balance,
-    AccountStatus.CLOSED: close_on_platform,
-}
-
-
 def synchronize_account(account: TradingAccount) -> None:
-    HANDLERS_BY_STATUS[account.status](account)
+    if account.status == AccountStatus.PENDING:
+        create_on_platform(account)
+    elif account.status == AccountStatus.CLOSED:
+        close_on_platform(account)

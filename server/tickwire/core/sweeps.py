@@ -11,7 +11,7 @@ import time
 from collections.abc import Callable, Sequence
 from dataclasses import dataclass
 from datetime import datetime, timedelta
-from typing import Generic, Self, TypeVar
+from typing import Generic, NamedTuple, Self, TypeVar
 
 import sqlalchemy as sa
 from sqlalchemy.orm import Mapped, mapped_column
@@ -45,6 +45,13 @@ class SweptModel(Model):
 Row = TypeVar("Row", bound=SweptModel)
 
 
+class Backlog(NamedTuple):
+    """The rows that are due. A leased row is not, until its lease expires."""
+
+    row_count: int
+    oldest_due_at: datetime | None
+
+
 @dataclass(frozen=True)
 class Sweep(Generic[Row]):
     """The rows of `model` that match `condition`, in the order of `priority` and then due time.
@@ -58,6 +65,13 @@ class Sweep(Generic[Row]):
     priority: Sequence[sa.ColumnElement[bool]] = ()
     retry_delays: Sequence[timedelta] = RETRY_DELAYS
     on_refusal: Callable[[Row, str], None] | None = None
+
+    @atomic()
+    def measure_backlog(self) -> Backlog:
+        due_at = self.model.next_attempt_at
+        statement = sa.select(sa.func.count(), sa.func.min(due_at))
+        row = db.session.execute(statement.where(due_at <= get_utc_now(), self.condition)).one()
+        return Backlog(*row)
 
     @atomic()
     def lease_rows(self, row_count: int) -> Sequence[Row]:

@@ -17,22 +17,26 @@ from tickwire.core.database import run_after_commit
 
 logger = logging.getLogger(__name__)
 
-# Four tasks call the trading platform. If all of them stall, the others still find threads.
-WORKER_THREAD_COUNT = 24
+# The tasks that call the trading platform take at most 36. If it stalls, the others find threads.
+WORKER_THREAD_COUNT = 48
 MAX_CONCURRENT_RUNS = 4
 
 
 @dataclass(frozen=True)
 class Task:
-    """A worker task, named after `function`. Beat sends it every `interval_seconds`, if set."""
+    """A worker task, named after `function`. Beat sends it every `interval_seconds`, if set.
+
+    `max_concurrent_runs` applies to each worker. A periodic task's default is MAX_CONCURRENT_RUNS.
+    """
 
     function: Callable[..., None]
     interval_seconds: float | None = None
+    max_concurrent_runs: int | None = None
 
 
-def limit_concurrent_runs(function: Callable[[], None]) -> Callable[[], None]:
-    """Skip a run while MAX_CONCURRENT_RUNS are in progress in this process; beat sends another."""
-    semaphore = threading.Semaphore(MAX_CONCURRENT_RUNS)
+def limit_concurrent_runs(function: Callable[[], None], max_count: int) -> Callable[[], None]:
+    """Skip a run while `max_count` are in progress in this process; a later run does its work."""
+    semaphore = threading.Semaphore(max_count)
 
     @wraps(function)
     def run_unless_saturated() -> None:
@@ -62,8 +66,9 @@ def enqueue_after_commit(task_name: str) -> None:
 def register_task(celery_app: celery.Celery, task: Task) -> None:
     """Register `task`. Unstarted periodic runs expire, so that they do not accumulate."""
     name, function, interval = task.function.__name__, task.function, task.interval_seconds
+    if interval or task.max_concurrent_runs:
+        function = limit_concurrent_runs(function, task.max_concurrent_runs or MAX_CONCURRENT_RUNS)
     if interval:
-        function = limit_concurrent_runs(function)
         entry = {"task": name, "schedule": interval, "options": {"expires": interval}}
         celery_app.conf.beat_schedule[name] = entry
     celery_app.task(name=name, shared=False)(function)

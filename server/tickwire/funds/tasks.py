@@ -17,30 +17,35 @@ RECONCILIATION_INTERVAL_SECONDS = 30
 MAX_RECONCILIATION_CALL_COUNT = 50
 RECONCILIATION_RETRY_DELAYS = (timedelta(hours=1),)
 
+SETTLEMENT_SWEEP = Sweep(
+    Transaction,
+    Transaction.stage.not_in(RECONCILED_STAGES),
+    # Polls of a slow payment provider must not delay credits and debits.
+    priority=[Transaction.stage.in_(POLLED_STAGES)],
+    on_refusal=suspend_record,
+)
+PAYMENT_RECONCILIATION_SWEEP = Sweep(
+    Transaction,
+    Transaction.stage.in_(RECONCILED_STAGES),
+    retry_delays=RECONCILIATION_RETRY_DELAYS,
+    on_refusal=suspend_record,
+)
+ACCOUNT_RECONCILIATION_SWEEP = Sweep(
+    AccountReconciliation, retry_delays=RECONCILIATION_RETRY_DELAYS
+)
+
 
 def settle_transactions() -> None:
-    Sweep(
-        Transaction,
-        Transaction.stage.not_in(RECONCILED_STAGES),
-        # Polls of a slow payment provider must not delay credits and debits.
-        priority=[Transaction.stage.in_(POLLED_STAGES)],
-        on_refusal=suspend_record,
-    ).handle_rows(settle_transaction)
+    SETTLEMENT_SWEEP.handle_rows(settle_transaction)
 
 
 def reconcile_payments() -> None:
-    Sweep(
-        Transaction,
-        Transaction.stage.in_(RECONCILED_STAGES),
-        retry_delays=RECONCILIATION_RETRY_DELAYS,
-        on_refusal=suspend_record,
-    ).handle_rows(reconcile_payment, MAX_RECONCILIATION_CALL_COUNT)
+    PAYMENT_RECONCILIATION_SWEEP.handle_rows(reconcile_payment, MAX_RECONCILIATION_CALL_COUNT)
 
 
 def reconcile_accounts() -> None:
     schedule_new_accounts()
-    sweep = Sweep(AccountReconciliation, retry_delays=RECONCILIATION_RETRY_DELAYS)
-    sweep.handle_rows(reconcile_account, MAX_RECONCILIATION_CALL_COUNT)
+    ACCOUNT_RECONCILIATION_SWEEP.handle_rows(reconcile_account, MAX_RECONCILIATION_CALL_COUNT)
 
 
 TASKS = [

@@ -7,7 +7,7 @@ are read from PostgreSQL and Redis at each scrape, so every instance reports the
 import math
 import os
 from collections.abc import Iterator
-from typing import cast
+from typing import Any, cast
 
 import sqlalchemy as sa
 from prometheus_client import REGISTRY, CollectorRegistry, generate_latest
@@ -15,16 +15,37 @@ from prometheus_client.core import CounterMetricFamily, GaugeMetricFamily, Metri
 from prometheus_client.multiprocess import MultiProcessCollector
 from prometheus_client.registry import Collector
 
+from tickwire.accounts.tasks import ACCOUNT_SWEEP, REFRESH_SWEEP
 from tickwire.core.context import get_redis
 from tickwire.core.database import db
+from tickwire.core.sweeps import Sweep
 from tickwire.funds.models import OPEN_STATUSES, Transaction
+from tickwire.funds.tasks import (
+    ACCOUNT_RECONCILIATION_SWEEP,
+    PAYMENT_RECONCILIATION_SWEEP,
+    SETTLEMENT_SWEEP,
+)
 from tickwire.funds.transitions import STATUS_BY_STAGE
 from tickwire.gateways.quote_source import RejectionCause
+from tickwire.notifications.delivery import MAIL_SWEEP, PUSH_SWEEP
 from tickwire.notifications.models import Channel, Notification
 from tickwire.operations.health import Health, check_health, get_age_seconds
 from tickwire.price_feed.rejections import REJECTED_TICKS_KEY
+from tickwire.strategies.tasks import FOLLOW_SWEEP
+from tickwire.verification.storage import FILE_DELETION_SWEEP
 
 OPEN_STAGES = [stage for stage, status in STATUS_BY_STAGE.items() if status in OPEN_STATUSES]
+SWEEPS_BY_NAME: dict[str, Sweep[Any]] = {
+    "accounts": ACCOUNT_SWEEP,
+    "balances": REFRESH_SWEEP,
+    "transactions": SETTLEMENT_SWEEP,
+    "follows": FOLLOW_SWEEP,
+    "pushes": PUSH_SWEEP,
+    "mails": MAIL_SWEEP,
+    "file_deletions": FILE_DELETION_SWEEP,
+    "account_reconciliation": ACCOUNT_RECONCILIATION_SWEEP,
+    "payment_reconciliation": PAYMENT_RECONCILIATION_SWEEP,
+}
 
 
 def get_age_value(age_seconds: float | None) -> float:
@@ -73,6 +94,18 @@ def collect_outbox() -> Iterator[Metric]:
     yield from (sizes, ages)
 
 
+def collect_backlogs() -> Iterator[Metric]:
+    sizes = GaugeMetricFamily("tickwire_backlog_size", "Rows that are due.", labels=["sweep"])
+    ages = GaugeMetricFamily(
+        "tickwire_backlog_age_seconds", "Time since the oldest row became due.", labels=["sweep"]
+    )
+    for name, sweep in SWEEPS_BY_NAME.items():
+        backlog = sweep.measure_backlog()
+        sizes.add_metric([name], backlog.row_count)
+        ages.add_metric([name], get_age_seconds(backlog.oldest_due_at) or 0)
+    yield from (sizes, ages)
+
+
 def collect_open_transactions() -> Iterator[Metric]:
     statement = sa.select(Transaction.stage, sa.func.count()).group_by(Transaction.stage)
     counts = dict(db.session.execute(statement.where(Transaction.stage.in_(OPEN_STAGES))).all())
@@ -90,6 +123,7 @@ class DeploymentCollector(Collector):
             yield from collect_rejected_ticks()
         if health.postgresql == "up":
             yield from collect_outbox()
+            yield from collect_backlogs()
             yield from collect_open_transactions()
 
 

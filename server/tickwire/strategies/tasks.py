@@ -4,11 +4,16 @@ from tickwire.core.tasks import Task
 from tickwire.gateways.container import get_gateways
 from tickwire.strategies.catalogue import store_listings
 from tickwire.strategies.copying import synchronize_follow
-from tickwire.strategies.models import Follow
+from tickwire.strategies.models import CopyState, Follow
+
+# False sorts first, so starts and stops precede the hourly checks.
+FOLLOW_SWEEP = Sweep(
+    Follow, priority=[Follow.copy_state == CopyState.COPYING], on_refusal=suspend_record
+)
 
 
 def synchronize_follows() -> None:
-    Sweep(Follow, on_refusal=suspend_record).handle_rows(synchronize_follow)
+    FOLLOW_SWEEP.handle_rows(synchronize_follow)
 
 
 def import_strategies() -> None:

@@ -14,6 +14,8 @@ from tickwire.gateways.container import get_gateways
 from tickwire.verification.models import Document, FileDeletion
 from tickwire.verification.settings import DocumentSettings
 
+FILE_DELETION_SWEEP = Sweep(FileDeletion)
+
 
 def create_ciphers() -> list[Fernet]:
     keys = get_settings(DocumentSettings).document_encryption_keys
@@ -71,4 +73,4 @@ def complete_deletion(deletion: FileDeletion) -> None:
 
 
 def delete_due_files() -> None:
-    Sweep(FileDeletion).handle_rows(complete_deletion)
+    FILE_DELETION_SWEEP.handle_rows(complete_deletion)
