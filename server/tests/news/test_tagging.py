@@ -1,6 +1,7 @@
 """The headlines in data/ are written for these tests and model-labelled."""
 
 import csv
+import re
 from pathlib import Path
 
 import pytest
@@ -9,7 +10,7 @@ from tickwire.core.languages import Language
 from tickwire.news.cldr import CURRENCIES, METALS, OTHER
 from tickwire.news.models import Category
 from tickwire.news.tagging import tag_article
-from tickwire.news.vocabulary import load_vocabulary
+from tickwire.news.vocabulary import build_term_tables, list_terms, load_vocabulary
 
 
 def read_rows(file_name):
@@ -110,3 +111,15 @@ def test_vocabulary_names_only_known_currencies_and_categories(language):
     values = {group.value for group in load_vocabulary(language).term_groups}
 
     assert values <= {"", OTHER, *CURRENCIES, *METALS, *Category}
+
+
+def remove_groups(term):
+    shorter_term = re.sub(r"\\.|\([^()\\]*\)", "", term)
+    return term if shorter_term == term else remove_groups(shorter_term)
+
+
+@pytest.mark.parametrize("language", Language)
+def test_alternatives_of_a_term_are_in_a_group(language):
+    terms = list_terms(*build_term_tables(language).values())
+
+    assert [term for term in terms if "|" in remove_groups(term)] == []

@@ -2,6 +2,7 @@
 
 import re
 import tomllib
+from collections import defaultdict
 from collections.abc import Iterable
 from dataclasses import dataclass
 from enum import Enum, auto
@@ -23,6 +24,8 @@ WORD_END = r"(?![\u0e30-\u0e3a\u0e47-\u0e4e])(?:(?<![a-zء-ي])|(?![a-zء-ي]))"
 CODE = "(?:" + "|".join([*CURRENCIES, *METALS, "CNY"]).lower() + ")"
 CHARACTER_FOLDING = str.maketrans({"'": "’", "Ł": "L", "–": "-", "\u2010": "-", "ㆍ": "·"})
 MAX_DETECTION_LENGTH = 150
+# A first letter without a quantifier.
+REQUIRED_INITIAL = re.compile(r"\w(?![?*+{])")
 
 TermsByKey = dict[str, list[str]]
 
@@ -113,9 +116,30 @@ def compile_terms(terms: Iterable[str], word_prefix: str = "") -> re.Pattern[str
     return re.compile(WORD_START + join_terms(terms, word_prefix) + WORD_END, re.IGNORECASE)
 
 
+def join_terms_by_initial(terms: Iterable[str], word_prefix: str = "") -> str:
+    """Return an alternation such as `g(?:dp|old)|y(?:en)`, for use where any match is enough.
+
+    `re` tries alternatives one by one, so this skips most terms at each word of a text.
+    """
+    remainders_by_initial = defaultdict(list)
+    for term in sorted(set(terms)):
+        expression = build_expression(term, word_prefix)
+        initial = expression[0] if REQUIRED_INITIAL.match(expression) else ""
+        remainders_by_initial[initial].append(expression.removeprefix(initial))
+    alternatives = "|".join(
+        f"{initial}(?:{'|'.join(remainders)})"
+        for initial, remainders in remainders_by_initial.items()
+    )
+    return f"{word_prefix}(?:{alternatives})"
+
+
 def merge_terms(*tables: TermsByKey) -> TermsByKey:
     keys = dict.fromkeys(key for table in tables for key in table)
     return {key: [term for table in tables for term in table.get(key, [])] for key in keys}
+
+
+def list_terms(*tables: TermsByKey) -> list[str]:
+    return [term for table in tables for terms in table.values() for term in terms]
 
 
 @cache
@@ -135,10 +159,10 @@ def build_names(language: Language, own: VocabularyFile) -> TermsByKey:
     return names | {OTHER: own.other_currencies + long_names}
 
 
-def build_term_groups(language: Language) -> list[TermGroup]:
+def build_term_tables(language: Language) -> dict[TermKind, TermsByKey]:
     own, common = read_file(language), read_file("common")
     keywords = merge_terms(own.keywords, common.keywords)
-    tables: dict[TermKind, TermsByKey] = {
+    return {
         TermKind.EXCLUSION: {"": own.exclusions + common.exclusions},
         TermKind.PAIR: {"": [f"{CODE}[/-]?{CODE}"]},
         TermKind.AMBIGUOUS_NAME: own.ambiguous,
@@ -152,11 +176,6 @@ def build_term_groups(language: Language) -> list[TermGroup]:
         },
         TermKind.KEYWORD: keywords,
     }
-    return [
-        TermGroup(kind, value, compile_terms(terms, own.word_prefix))
-        for kind, table in tables.items()
-        for value, terms in table.items()
-    ]
 
 
 @cache
@@ -165,12 +184,16 @@ def load_vocabulary(language: Language) -> Vocabulary:
     amount, conjunction = join_terms(own.amount), join_terms(own.conjunctions)
     magnitude = join_terms(term for term in own.amount if term not in own.function_words)
     against = WORD_START + join_terms(own.against + common.against) + WORD_END
-    term_groups = build_term_groups(language)
-    any_term = "|".join(group.pattern.pattern.removeprefix(WORD_START) for group in term_groups)
+    tables = build_term_tables(language)
+    any_term = join_terms_by_initial(list_terms(*tables.values()), own.word_prefix)
     return Vocabulary(
         home_currency=own.home_currency,
-        term_groups=term_groups,
-        term_start=re.compile(f"{WORD_START}(?={any_term})", re.I),
+        term_groups=[
+            TermGroup(kind, value, compile_terms(terms, own.word_prefix))
+            for kind, table in tables.items()
+            for value, terms in table.items()
+        ],
+        term_start=re.compile(f"{WORD_START}(?={any_term}{WORD_END})", re.I),
         market_word=compile_terms(own.market_words + common.market_words, own.word_prefix),
         non_market_word=compile_terms(own.non_market_words, own.word_prefix),
         figure_word=compile_terms(own.figure_words, own.word_prefix),
@@ -184,9 +207,9 @@ def load_vocabulary(language: Language) -> Vocabulary:
 @cache
 def compile_language_markers(language: Language) -> re.Pattern[str]:
     own = read_file(language)
-    tables = merge_terms(own.currencies, own.ambiguous, own.central_banks, own.keywords)
-    terms = [term for table_terms in tables.values() for term in table_terms]
-    return compile_terms(own.function_words + own.market_words + terms)
+    terms = list_terms(own.currencies, own.ambiguous, own.central_banks, own.keywords)
+    any_marker = join_terms_by_initial(own.function_words + own.market_words + terms)
+    return re.compile(WORD_START + any_marker + WORD_END, re.I)
 
 
 def detect_language(text: str) -> Language:
