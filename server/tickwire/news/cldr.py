@@ -17,6 +17,8 @@ METALS = ("XAU", "XAG", "XPT", "XPD")
 # Stands for any currency or country outside CURRENCIES.
 OTHER = "other"
 MIN_STEM_LENGTH = 4
+# Réunion uses the euro, and its name means "meeting" in French, Italian and Spanish.
+SKIPPED_TERRITORY = "RE"
 
 
 def get_tagged_currency(code: str) -> str:
@@ -60,6 +62,6 @@ def list_country_terms(language: str, inflected: bool) -> dict[str, list[str]]:
     """Return the names of the countries by their currency."""
     terms = defaultdict(list)
     for country, name in Locale(language).territories.items():
-        if get_territory_currencies(country):
+        if country != SKIPPED_TERRITORY and get_territory_currencies(country):
             terms[get_country_currency(country)].append(" ".join(build_words(name, inflected)))
     return terms

@@ -86,7 +86,7 @@ def find_indicator_currency(
     """Return the currency of the nearest region, else the home currency.
 
     Domestic news often names an indicator in passing, so the home currency requires a figure word
-    or an adjacent region.
+    or an adjacent region. Without a region, a foreign word such as "Nasdaq" rules it out.
     """
     region = min(
         (mention for mention in mentions if mention.kind in REGION_KINDS),
@@ -94,7 +94,8 @@ def find_indicator_currency(
         default=None,
     )
     if region is None:
-        if any(mention.kind in MARKET_KINDS for mention in mentions):
+        has_market_term = any(mention.kind in MARKET_KINDS for mention in mentions)
+        if has_market_term or vocabulary.foreign_word.search(text):
             return None
     elif (distance := get_distance(region, indicator)) > MAX_REGION_DISTANCE:
         return None
@@ -103,9 +104,23 @@ def find_indicator_currency(
     return vocabulary.home_currency if has_figure(indicator, text, vocabulary) else None
 
 
+def find_release_currency(release: Mention, mentions: list[Mention]) -> str:
+    """Return the currency of a region directly before, as in "Canada housing starts"."""
+    return next(
+        (
+            mention.value
+            for mention in mentions
+            if mention.kind == TermKind.REGION and mention.end + 1 == release.start
+        ),
+        release.value,
+    )
+
+
 def get_mention_currency(
     mention: Mention, mentions: list[Mention], text: str, vocabulary: Vocabulary
 ) -> str | None:
     if mention.kind == TermKind.INDICATOR:
         return find_indicator_currency(mention, mentions, text, vocabulary)
+    if mention.kind == TermKind.RELEASE:
+        return find_release_currency(mention, mentions)
     return mention.value if mention.kind in MARKET_KINDS else None

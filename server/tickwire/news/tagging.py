@@ -69,20 +69,34 @@ def find_home_crosses(text: str, mentions: list[Mention], vocabulary: Vocabulary
     ]
 
 
+def has_other_currency(text: str, mentions: list[Mention], vocabulary: Vocabulary) -> bool:
+    """Return whether `text` names a currency that is not tagged, or quotes a rate in one."""
+    is_named = any(mention.kind == TermKind.NAME and mention.value == OTHER for mention in mentions)
+    return is_named or bool(vocabulary.other_rate.search(text))
+
+
+def list_mention_crosses(mention: Mention, currency: str, crosses: list[Subject]) -> list[Subject]:
+    """A cross whose base is not tagged replaces only a name, not a central bank or its data."""
+    is_name = mention.kind in NAME_KINDS
+    return [cross for cross in crosses if currency in cross and (is_name or cross[0] != OTHER)]
+
+
 def find_subjects(text: str, mentions: list[Mention], vocabulary: Vocabulary) -> list[Subject]:
     """Return the currencies and pairs of `text` in order of mention."""
     crosses = find_crosses(text, mentions, vocabulary)
     crosses += find_home_crosses(text, mentions, vocabulary)
+    pairs = {m: parse_pair(text[m.start : m.end]) for m in mentions if m.kind == TermKind.PAIR}
+    crosses += [pair for pair in pairs.values() if DOLLAR not in pair]
     # The dollar beside a currency that is not tagged is only that currency's unit of price.
-    has_other_currency = any(m.kind == TermKind.NAME and m.value == OTHER for m in mentions)
+    is_price_unit = has_other_currency(text, mentions, vocabulary)
     subjects: list[Subject] = []
     for mention in mentions:
         currency = get_mention_currency(mention, mentions, text, vocabulary)
-        is_price_unit = has_other_currency and currency == DOLLAR and mention.kind in NAME_KINDS
-        if mention.kind == TermKind.PAIR:
-            subjects.append(parse_pair(text[mention.start : mention.end]))
-        elif currency and not is_price_unit:
-            subjects += [cross for cross in crosses if currency in cross] or [(currency,)]
+        is_dollar_name = currency == DOLLAR and mention.kind in NAME_KINDS
+        if mention in pairs:
+            subjects.append(pairs[mention])
+        elif currency and not (is_dollar_name and is_price_unit):
+            subjects += list_mention_crosses(mention, currency, crosses) or [(currency,)]
     return [subject for subject in subjects if subject[0] != OTHER]
 
 

@@ -24,6 +24,7 @@ WORD_END = r"(?![\u0e30-\u0e3a\u0e47-\u0e4e])(?:(?<![a-zء-ي])|(?![a-zء-ي]))"
 CODE = "(?:" + "|".join([*CURRENCIES, *METALS, "CNY"]).lower() + ")"
 CHARACTER_FOLDING = str.maketrans({"'": "’", "Ł": "L", "–": "-", "\u2010": "-", "ㆍ": "·"})
 MAX_DETECTION_LENGTH = 150
+UNESCAPED_CAPITAL = re.compile(r"(?<!\\)[A-Z]")
 # A first letter without a quantifier.
 REQUIRED_INITIAL = re.compile(r"\w(?![?*+{])")
 
@@ -57,7 +58,9 @@ class VocabularyFile(BaseModel):
     market_words: list[str] = []
     non_market_words: list[str] = []
     figure_words: list[str] = []
+    foreign_words: list[str] = []
     home_rates: list[str] = []
+    other_rates: list[str] = []
     exclusions: list[str] = []
     other_currencies: list[str] = []
     currencies: TermsByKey = {}
@@ -84,7 +87,9 @@ class Vocabulary:
     market_word: re.Pattern[str]
     non_market_word: re.Pattern[str]
     figure_word: re.Pattern[str]
+    foreign_word: re.Pattern[str]
     home_rate: re.Pattern[str]
+    other_rate: re.Pattern[str]
     # Matches at the end of the text that precedes the currency of an amount.
     amount: re.Pattern[str]
     # These two match the text between two names.
@@ -99,7 +104,7 @@ def normalize_text(text: str) -> str:
 def build_expression(term: str, word_prefix: str) -> str:
     """A term with a capital matches as written or in capitals; a space also matches a hyphen."""
     term = normalize_text(term)
-    if term != term.lower():
+    if UNESCAPED_CAPITAL.search(term):
         capitals = re.sub(r"\\.|[a-z]", lambda m: m[0] if m[0][1:] else m[0].upper(), term)
         term = f"(?-i:{term}|{capitals})"
     return term.replace(" ", f"(?:[ -]{word_prefix})")
@@ -148,15 +153,15 @@ def read_file(name: str) -> VocabularyFile:
     return VocabularyFile.model_validate(tomllib.loads(path.read_text(encoding="utf-8")))
 
 
-def build_names(language: Language, own: VocabularyFile) -> TermsByKey:
-    """Return the names by currency, from the vocabulary file and from CLDR."""
+def build_names(language: Language, own: VocabularyFile, common: VocabularyFile) -> TermsByKey:
+    """Return the names by currency, from the vocabulary files and from CLDR."""
     cldr_names = list_currency_terms(language, own.inflected)
     other_names = cldr_names.pop(OTHER)
     codes = {code: [code] for code in (*CURRENCIES, *METALS)}
-    names = merge_terms(own.currencies, cldr_names, codes, {"CNH": ["CNY"]})
+    names = merge_terms(own.currencies, common.currencies, cldr_names, codes)
     # A one-word name, such as "real" or "sol", is usually an ordinary word.
     long_names = [name for name in other_names if " " in name or not name.isascii()]
-    return names | {OTHER: own.other_currencies + long_names}
+    return names | {OTHER: own.other_currencies + common.other_currencies + long_names}
 
 
 def build_term_tables(language: Language) -> dict[TermKind, TermsByKey]:
@@ -166,7 +171,7 @@ def build_term_tables(language: Language) -> dict[TermKind, TermsByKey]:
         TermKind.EXCLUSION: {"": own.exclusions + common.exclusions},
         TermKind.PAIR: {"": [f"{CODE}[/-]?{CODE}"]},
         TermKind.AMBIGUOUS_NAME: own.ambiguous,
-        TermKind.NAME: build_names(language, own),
+        TermKind.NAME: build_names(language, own, common),
         TermKind.CENTRAL_BANK: merge_terms(own.central_banks, common.central_banks),
         TermKind.RELEASE: merge_terms(own.releases, common.releases),
         TermKind.REGION: merge_terms(own.regions, list_country_terms(language, own.inflected)),
@@ -197,7 +202,9 @@ def load_vocabulary(language: Language) -> Vocabulary:
         market_word=compile_terms(own.market_words + common.market_words, own.word_prefix),
         non_market_word=compile_terms(own.non_market_words, own.word_prefix),
         figure_word=compile_terms(own.figure_words, own.word_prefix),
+        foreign_word=compile_terms(own.foreign_words + common.foreign_words),
         home_rate=compile_terms(own.home_rates),
+        other_rate=compile_terms(own.other_rates, own.word_prefix),
         amount=re.compile(rf"(?:\d|{WORD_START}{magnitude})(?:[ -]?{amount})*[ -]?$", re.I),
         against=re.compile(rf"^[/-]$|{against}\s*(?:\w+[\s’]+){{0,2}}$", re.I),
         conjunction=re.compile(rf"(?:[\s,]|{conjunction})*", re.I),
