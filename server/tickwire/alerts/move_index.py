@@ -5,7 +5,7 @@ import uuid
 from bisect import bisect_left
 from collections import defaultdict
 from collections.abc import Iterable
-from datetime import datetime, timedelta
+from datetime import UTC, datetime, timedelta
 from operator import attrgetter
 from typing import NamedTuple
 
@@ -15,6 +15,7 @@ from tickwire.alerts.models import WINDOW_MINUTES
 from tickwire.gateways.quote_source import Tick
 
 MAX_WINDOW = timedelta(minutes=max(WINDOW_MINUTES))
+DISCARD_INTERVAL = timedelta(minutes=1)
 # Absorbs the rounding error of a difference of two prices.
 PRICE_TOLERANCE = 1e-9
 
@@ -34,7 +35,7 @@ def measure_move(bid: float, high: float, low: float) -> float:
 
 
 class RollingMaximum:
-    """The maximum since any time in MAX_WINDOW. Keeps the values that no later one reaches."""
+    """The maximum since any time. Keeps the values that no later one reaches."""
 
     def __init__(self) -> None:
         self._times: list[datetime] = []
@@ -43,11 +44,15 @@ class RollingMaximum:
     def add_value(self, time: datetime, value: float) -> None:
         times, values = self._times, self._values
         while values and values[-1] <= value:
-            del times[-1], values[-1]
-        while times and time - times[0] > MAX_WINDOW:
-            del times[0], values[0]
+            times.pop()
+            values.pop()
         times.append(time)
         values.append(value)
+
+    def discard_values(self, end: datetime) -> None:
+        """Discard the values before `end`."""
+        count = bisect_left(self._times, end)
+        del self._times[:count], self._values[:count]
 
     def get_maximum(self, start: datetime) -> float:
         """`start` must not be after the last added time."""
@@ -58,13 +63,18 @@ class BidHistory:
     def __init__(self) -> None:
         self._highs = RollingMaximum()
         self._negated_lows = RollingMaximum()
+        self._next_discard_at = datetime.min.replace(tzinfo=UTC)
 
     def add_range(self, time: datetime, high: float, low: float) -> None:
         self._highs.add_value(time, high)
         self._negated_lows.add_value(time, -low)
+        if time >= self._next_discard_at:
+            self._next_discard_at = time + DISCARD_INTERVAL
+            self._highs.discard_values(time - MAX_WINDOW)
+            self._negated_lows.discard_values(time - MAX_WINDOW)
 
     def get_range(self, start: datetime) -> tuple[float, float]:
-        """Return the high and the low since `start`."""
+        """Return the high and the low since `start`, which is at most MAX_WINDOW ago."""
         return self._highs.get_maximum(start), -self._negated_lows.get_maximum(start)
 
 

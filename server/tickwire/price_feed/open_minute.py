@@ -36,10 +36,11 @@ class OpenMinute:
         self._tick_count = 0
 
     def add_tick(self, tick: Tick) -> None:
-        spread = tick.ask - tick.bid
-        self.high, self.low = max(self.high, tick.bid), min(self.low, tick.bid)
+        bid, spread = tick.bid, tick.ask - tick.bid
+        if not (self.low <= bid <= self.high and spread <= self._peak_spread):
+            self.high, self.low = max(self.high, bid), min(self.low, bid)
+            self._peak_spread = max(self._peak_spread, spread)
         self._spread_total += spread
-        self._peak_spread = max(self._peak_spread, spread)
         self._tick_count += 1
         self._last_tick = tick
         self._has_unsaved_ticks = self.needs_final_update = True

@@ -6,9 +6,9 @@ does not recover from a garbled field, and is too slow for the tick path.
 
 import re
 from collections.abc import Iterable
+from dataclasses import dataclass
 from datetime import datetime
 from enum import StrEnum
-from typing import NamedTuple
 
 import simplefix
 
@@ -17,7 +17,7 @@ MAX_MESSAGE_BYTES = 1024 * 1024
 MESSAGE_START = f"8={BEGIN_STRING}\x019=".encode()
 TRAILER = re.compile(rb"\x0110=\d{3}\x01")
 FRAME = re.compile(rb"8=FIX\.4\.4\x019=(\d{1,9})\x01(35=.+\x01)10=(\d{3})\x01", re.DOTALL)
-FIELD = re.compile(r"([^=\x01]*)=?([^\x01]*)\x01")
+FIELD = re.compile(r"([^=\x01]*+)=?+([^\x01]*+)\x01")
 TRAILER_BYTES = len(b"10=000\x01")
 
 
@@ -96,7 +96,8 @@ class MessageType(StrEnum):
 Field = tuple[str, object]
 
 
-class Message(NamedTuple):
+@dataclass(slots=True)
+class Message:
     fields: list[tuple[str, str]]
     values: dict[str, str]
     """The last value of each tag, for the tags outside repeating groups."""

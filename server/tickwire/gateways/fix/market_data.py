@@ -45,6 +45,14 @@ def is_closed(entry: Entry) -> bool:
     return Tag.QUOTE_CONDITION in entry and CLOSED_CONDITION in entry[Tag.QUOTE_CONDITION].split()
 
 
+def parse_entry_times(entries: list[Entry]) -> list[datetime]:
+    return [
+        parse_timestamp(f"{entry[Tag.MD_ENTRY_DATE]}-{entry[Tag.MD_ENTRY_TIME]}")
+        for entry in entries
+        if Tag.MD_ENTRY_DATE in entry and Tag.MD_ENTRY_TIME in entry
+    ]
+
+
 def apply_top_entry(book: OrderBook, side: str, entry: Entry) -> None:
     """Apply an incremental entry without MDEntryID, which is the top of the book."""
     action = entry[Tag.MD_UPDATE_ACTION]
@@ -126,17 +134,14 @@ class MarketDataReader:
         if int(header[Tag.NO_MD_ENTRIES]) != len(entries):
             raise ValueError(f"NoMDEntries is {header[Tag.NO_MD_ENTRIES]}, not {len(entries)}")
         book = self._get_book(message.values)
-        entries = [entry for entry in entries if entry[Tag.MD_ENTRY_TYPE] in (BID, OFFER)]
-        time = self._get_time(header, entries)
-        levels = [
-            (
-                entry[Tag.MD_ENTRY_TYPE],
-                entry.get(Tag.MD_ENTRY_ID),
-                parse_price(entry[Tag.MD_ENTRY_PX]),
-            )
-            for entry in entries
-            if not is_closed(entry)
-        ]
+        price_entries, levels = [], []
+        for entry in entries:
+            if (side := entry[Tag.MD_ENTRY_TYPE]) in (BID, OFFER):
+                price_entries.append(entry)
+                if not is_closed(entry):
+                    price = parse_price(entry[Tag.MD_ENTRY_PX])
+                    levels.append((side, entry.get(Tag.MD_ENTRY_ID), price))
+        time = self._get_time(header, price_entries)
         book.replace_levels(levels)
         self._add_tick(book, time)
 
@@ -194,6 +199,8 @@ class MarketDataReader:
                 self.reject_input(error)
 
     def _get_book(self, fields: Entry) -> OrderBook:
+        if book := self._books.get(fields.get(Tag.SYMBOL, "")):
+            return book
         names = [fields[tag] for tag in (Tag.SYMBOL, Tag.SECURITY_ID) if tag in fields]
         request_id = fields.get(Tag.MD_REQ_ID, "")
         for name in names or [self._names_by_request_id.get(request_id, "")]:
@@ -211,12 +218,9 @@ class MarketDataReader:
         return self._get_book(instrument_fields)
 
     def _get_time(self, header: Entry, entries: list[Entry]) -> datetime:
-        entry_times = [
-            parse_timestamp(f"{entry[Tag.MD_ENTRY_DATE]}-{entry[Tag.MD_ENTRY_TIME]}")
-            for entry in entries
-            if self._use_entry_time and Tag.MD_ENTRY_DATE in entry and Tag.MD_ENTRY_TIME in entry
-        ]
-        return max(entry_times) if entry_times else parse_timestamp(header[Tag.SENDING_TIME])
+        if self._use_entry_time and (entry_times := parse_entry_times(entries)):
+            return max(entry_times)
+        return parse_timestamp(header[Tag.SENDING_TIME])
 
     def _add_tick(self, book: OrderBook, time: datetime) -> None:
         if best_prices := book.get_best_prices():

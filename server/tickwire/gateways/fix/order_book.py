@@ -39,8 +39,9 @@ class OrderBook:
         self._replaced_prices.clear()
         for side, entry_id, price in levels:
             prices = self._sides[side]
-            select_best = max if side == BID else min
-            prices[entry_id] = select_best(price, prices.get(entry_id, price))
+            best = prices.get(entry_id)
+            if best is None or (price > best if side == BID else price < best):
+                prices[entry_id] = price
 
     def set_level(self, side: str, entry_id: str, price: float) -> None:
         prices = self._sides[side]

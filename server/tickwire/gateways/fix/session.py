@@ -99,6 +99,9 @@ class FixSession:
         """Return whether the message is to be handled."""
         message_type = values[Tag.MSG_TYPE]
         number, expected_number = int(values[Tag.MSG_SEQ_NUM]), self._next_incoming_number
+        if number == expected_number and message_type != MessageType.SEQUENCE_RESET:
+            self._next_incoming_number += 1
+            return True
         if message_type == MessageType.LOGOUT:
             return True
         if number < expected_number and values.get(Tag.POSS_DUP_FLAG) == "Y":
@@ -117,6 +120,8 @@ class FixSession:
     def _dispatch_message(self, message: Message) -> None:
         values = message.values
         match values[Tag.MSG_TYPE]:
+            case MessageType.SNAPSHOT | MessageType.INCREMENTAL_REFRESH if self.is_logged_on:
+                self._subscriptions.confirm_ticks(self._reader.read_message(message))
             case MessageType.LOGOUT:
                 self.end_session(f"the venue logged out: {values.get(Tag.TEXT, '')!r}")
             case MessageType.LOGON if not self.is_logged_on:
@@ -125,8 +130,6 @@ class FixSession:
             case message_type if not self.is_logged_on:
                 text = values.get(Tag.TEXT, "")
                 self.end_session(f"MsgType {message_type!r} came before Logon: {text!r}")
-            case MessageType.SNAPSHOT | MessageType.INCREMENTAL_REFRESH:
-                self._subscriptions.confirm_ticks(self._reader.read_message(message))
             case MessageType.MASS_QUOTE:
                 self._acknowledge_mass_quote(values.get(Tag.QUOTE_ID))
                 self._subscriptions.confirm_ticks(self._reader.read_message(message))
