@@ -1,6 +1,7 @@
 """Checks every tick against the active price, move and spread alerts, in the feed process."""
 
 import logging
+import math
 import threading
 import uuid
 from collections import defaultdict
@@ -18,7 +19,7 @@ from tickwire.gateways.quote_source import Tick
 
 logger = logging.getLogger(__name__)
 
-# Bounds the duration of one `synchronize_alerts` call after a large price jump.
+# After a large price jump, the worker delivers one batch while the next is committed.
 MAX_FIRINGS_PER_COMMIT = 1000
 
 
@@ -58,28 +59,25 @@ class PriceAlertMonitor:
     def synchronize_alerts(self) -> None:
         """Commit fired alerts and apply users' changes. The next call retries a failure."""
         try:
-            self._commit_firings()
+            self.commit_all_firings()
             self._apply_changes()
         except (sa.exc.OperationalError, sa.exc.TimeoutError, psycopg.OperationalError):
             logger.warning("PostgreSQL is unavailable; %d firings are queued.", len(self._firings))
             self.close()
 
     def commit_all_firings(self) -> None:
-        """Commit every batch that is left, before the feed stops or stands by."""
-        while self._firings:
-            self._commit_firings()
+        """Commit the firings that are queued now, in batches."""
+        for _ in range(math.ceil(len(self._firings) / MAX_FIRINGS_PER_COMMIT)):
+            firings = self._firings[:MAX_FIRINGS_PER_COMMIT]
+            commit_firings(firings)
+            with self._lock:
+                del self._firings[: len(firings)]
 
     def close(self) -> None:
         """Release the listening connection. The next `synchronize_alerts` reloads the index."""
         if self._listener is not None:
             self._listener.close()
             self._listener = None
-
-    def _commit_firings(self) -> None:
-        if firings := self._firings[:MAX_FIRINGS_PER_COMMIT]:
-            commit_firings(firings)
-            with self._lock:
-                del self._firings[: len(firings)]
 
     def _apply_changes(self) -> None:
         if self._listener is None:

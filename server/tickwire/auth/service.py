@@ -10,6 +10,7 @@ from sqlalchemy.dialects.postgresql import insert
 
 from tickwire.auth.models import User, UserSession
 from tickwire.auth.tokens import TokenClaims, decode_token, encode_token
+from tickwire.core.bulk import match_ids
 from tickwire.core.database import atomic, db, get_utc_now
 from tickwire.core.errors import GatewayRefusedError, RefusalError
 from tickwire.core.languages import Language
@@ -117,5 +118,5 @@ def lock_user(user_id: uuid.UUID, *, allow_deleted: bool = False) -> None:
 
 def lock_users(user_ids: Sequence[uuid.UUID]) -> Sequence[uuid.UUID]:
     """Take the lock of `lock_user` where it is free, and return the ids of those users."""
-    statement = sa.select(User.id).where(User.id.in_(user_ids))
+    statement = sa.select(User.id).where(match_ids(User.id, user_ids))
     return db.session.scalars(statement.with_for_update(key_share=True, skip_locked=True)).all()

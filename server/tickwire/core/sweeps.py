@@ -8,6 +8,7 @@ a crash the lease expires and the row is due again.
 import itertools
 import logging
 import time
+from collections import defaultdict
 from collections.abc import Callable, Sequence
 from dataclasses import dataclass
 from datetime import datetime, timedelta
@@ -83,10 +84,16 @@ class Sweep(Generic[Row]):
             .limit(row_count)
             .execution_options(populate_existing=True)
         ).all()
+        keys_by_attempt_count = defaultdict(list)
         for row in rows:
-            delay_index = min(row.attempt_count, len(self.retry_delays) - 1)
-            row.next_attempt_at = now + self.retry_delays[delay_index]
-            row.attempt_count += 1
+            keys_by_attempt_count[row.attempt_count].append(sa.inspect(row).identity)
+        for attempt_count, keys in keys_by_attempt_count.items():
+            delay = self.retry_delays[min(attempt_count, len(self.retry_delays) - 1)]
+            db.session.execute(
+                sa.update(self.model)
+                .where(sa.tuple_(*sa.inspect(self.model).primary_key).in_(keys))
+                .values(attempt_count=attempt_count + 1, next_attempt_at=now + delay)
+            )
         return rows
 
     def handle_batches(

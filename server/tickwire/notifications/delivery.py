@@ -9,6 +9,7 @@ from datetime import timedelta
 import sqlalchemy as sa
 
 from tickwire.auth.models import User
+from tickwire.core.bulk import match_ids
 from tickwire.core.database import atomic, db, get_utc_now
 from tickwire.core.errors import GatewayRefusedError
 from tickwire.core.sweeps import Sweep
@@ -31,7 +32,8 @@ MAIL_SWEEP = Sweep(
 
 @atomic()
 def delete_notifications(notification_ids: Collection[uuid.UUID]) -> None:
-    db.session.execute(sa.delete(Notification).where(Notification.id.in_(notification_ids)))
+    statement = sa.delete(Notification).where(match_ids(Notification.id, notification_ids))
+    db.session.execute(statement.execution_options(synchronize_session=False))
 
 
 @atomic()

@@ -9,6 +9,7 @@ from sqlalchemy.dialects.postgresql import insert
 
 from tickwire.auth.models import UserSession
 from tickwire.auth.service import lock_user
+from tickwire.core.bulk import match_ids
 from tickwire.core.database import atomic, db, get_utc_now
 from tickwire.gateways.push_service import DevicePlatform
 from tickwire.notifications.models import Device
@@ -36,7 +37,7 @@ def list_devices_by_user(user_ids: Collection[uuid.UUID]) -> defaultdict[uuid.UU
     statement = (
         sa.select(UserSession.user_id, Device)
         .join(Device)
-        .where(UserSession.user_id.in_(user_ids), UserSession.expires_at > get_utc_now())
+        .where(match_ids(UserSession.user_id, user_ids), UserSession.expires_at > get_utc_now())
     )
     devices_by_user = defaultdict(list)
     for user_id, device in db.session.execute(statement):
