@@ -9,6 +9,7 @@ import sqlalchemy as sa
 from tickwire.alerts.models import FIGURE_LEAD_MINUTES, Alert, AlertType, SentReminder
 from tickwire.alerts.reminder_messages import NoticeKind
 from tickwire.alerts.rules import FIGURE_TIMEOUT
+from tickwire.core.bulk import match_ids
 from tickwire.core.database import db
 from tickwire.economic_calendar.models import EconomicEvent
 
@@ -99,7 +100,8 @@ def apply_event_changes(
     notices: Notices = {}
     options = {"populate_existing": True}
     alerts = db.session.scalars(
-        select_outdated_alerts(now).where(Alert.user_id.in_(user_ids)), execution_options=options
+        select_outdated_alerts(now).where(match_ids(Alert.user_id, user_ids)),
+        execution_options=options,
     ).all()
     for alert in alerts:
         event = alert.event
@@ -108,7 +110,7 @@ def apply_event_changes(
         if kind := update_alert(alert, event, now):
             notices[alert.user_id, event.id] = kind
         alert.event_time = event.time
-    statement = select_outdated_sent_reminders(now).where(SentReminder.user_id.in_(user_ids))
+    statement = select_outdated_sent_reminders(now).where(match_ids(SentReminder.user_id, user_ids))
     for sent_reminder, sent_event in db.session.execute(statement, execution_options=options).all():
         notices[sent_reminder.user_id, sent_event.id] = classify_change(sent_event, now)
         db.session.delete(sent_reminder)

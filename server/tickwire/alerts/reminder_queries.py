@@ -12,7 +12,7 @@ from tickwire.economic_calendar.models import HIGH_IMPACT, EconomicEvent
 from tickwire.market.models import EVENT_CURRENCIES
 from tickwire.portfolios.models import Portfolio
 
-# How long the standing reminder holds a figure for the other figures of the same minute.
+# How long after its event a figure is held for the other figures of the same time.
 FIGURE_GROUPING_DELAY = timedelta(seconds=30)
 
 Statement = sa.Select[*tuple[Any, ...]]
@@ -72,6 +72,29 @@ def select_lead_reminders(now: datetime) -> list[Statement]:
     ]
 
 
+def match_pending_figures(event: type[EconomicEvent], now: datetime) -> sa.ColumnElement[bool]:
+    return sa.and_(
+        event.time > now - FIGURE_GROUPING_DELAY,
+        event.time <= now,
+        event.actual.is_(None),
+        sa.func.coalesce(event.forecast, event.previous).is_not(None),
+        ~event.cancelled,
+    )
+
+
+def select_pending_figures(now: datetime) -> Statement:
+    """Select user_id and event_time of the reminders whose figure is expected at any moment."""
+    statement = select_reminders(sa.literal(FIGURE_LEAD_MINUTES)).where(
+        Alert.active, Alert.sends_figure, match_pending_figures(EconomicEvent, now)
+    )
+    pending = sa.union_all(
+        filter_event_reminders(statement),
+        filter_series_reminders(statement),
+        filter_standing_reminders(statement),
+    ).subquery()
+    return sa.select(pending.c.user_id, pending.c.event_time)
+
+
 def select_figure_reminders(now: datetime) -> list[Statement]:
     statement = select_reminders(sa.literal(FIGURE_LEAD_MINUTES)).where(
         Alert.active,
@@ -82,11 +105,8 @@ def select_figure_reminders(now: datetime) -> list[Statement]:
     other_event = aliased(EconomicEvent)
     other_figure_is_pending = sa.exists().where(
         other_event.time == EconomicEvent.time,
-        other_event.time > now - FIGURE_GROUPING_DELAY,
         other_event.impact == HIGH_IMPACT,
-        other_event.actual.is_(None),
-        sa.func.coalesce(other_event.forecast, other_event.previous).is_not(None),
-        ~other_event.cancelled,
+        match_pending_figures(other_event, now),
     )
     return [
         filter_event_reminders(statement),

@@ -6,8 +6,10 @@ No outside service is called, so each batch is one transaction under its users' 
 import uuid
 from collections import defaultdict
 from collections.abc import Sequence
+from dataclasses import replace
 from datetime import datetime, timedelta
-from typing import Any
+from operator import attrgetter
+from typing import NamedTuple
 
 import sqlalchemy as sa
 
@@ -18,10 +20,11 @@ from tickwire.alerts.reminder_messages import (
     create_lead_message,
     create_notice_message,
 )
-from tickwire.alerts.reminder_queries import select_due_reminders
+from tickwire.alerts.reminder_queries import select_due_reminders, select_pending_figures
 from tickwire.alerts.rules import FIGURE_TIMEOUT
 from tickwire.alerts.service import publish_alert_changes
 from tickwire.auth.service import lock_users
+from tickwire.core.bulk import insert_rows, match_ids
 from tickwire.core.database import atomic, db, get_utc_now
 from tickwire.economic_calendar.models import EconomicEvent
 from tickwire.economic_calendar.releases import get_lead_order, load_releases
@@ -32,7 +35,16 @@ from tickwire.positions.service import find_held_currencies
 USERS_PER_TRANSACTION = 500
 SENT_REMINDER_RETENTION = timedelta(days=1)
 
-DueReminders = Sequence[sa.Row[*tuple[Any, ...]]]
+
+class DueReminder(NamedTuple):
+    alert_id: uuid.UUID
+    user_id: uuid.UUID
+    event_id: uuid.UUID
+    event_time: datetime
+    lead_minutes: int
+
+
+DueReminders = Sequence[DueReminder]
 
 
 def load_events(event_ids: set[uuid.UUID]) -> Sequence[EconomicEvent]:
@@ -41,22 +53,69 @@ def load_events(event_ids: set[uuid.UUID]) -> Sequence[EconomicEvent]:
     return sorted(events, key=get_lead_order)
 
 
-def create_reminder_messages(reminders: DueReminders, now: datetime) -> list[Message]:
+def list_due_reminders(user_ids: Sequence[uuid.UUID], now: datetime) -> DueReminders:
+    """Omit a figure while its user awaits another of that time, unless a release's lead is due."""
+    due, pending = (
+        statement.where(match_ids(statement.selected_columns.user_id, user_ids))
+        for statement in (select_due_reminders(now), select_pending_figures(now))
+    )
+    # Read first, so that a figure which arrives between the two statements is in at least one.
+    held_groups = {(user_id, event_time) for user_id, event_time in db.session.execute(pending)}
+    reminders = [DueReminder._make(row) for row in db.session.execute(due)]
+    if not held_groups:
+        return reminders
+    releases = load_releases(load_events({reminder.event_id for reminder in reminders}))
+    lead_ids = {release.lead.id for release in releases}
+    held_groups -= {
+        (each.user_id, each.event_time) for each in reminders if each.event_id in lead_ids
+    }
+    return [each for each in reminders if (each.user_id, each.event_time) not in held_groups]
+
+
+def group_recipients(reminders: DueReminders) -> dict[frozenset[uuid.UUID], list[uuid.UUID]]:
+    """Return the users of `reminders` by the ids of the simultaneous events that they await."""
     event_ids_by_group = defaultdict(set)
     for reminder in reminders:
-        is_figure = reminder.lead_minutes == FIGURE_LEAD_MINUTES
-        event_ids_by_group[reminder.user_id, reminder.event_time, is_figure].add(reminder.event_id)
+        event_ids_by_group[reminder.user_id, reminder.event_time].add(reminder.event_id)
+    recipients = defaultdict(list)
+    for (user_id, _), event_ids in event_ids_by_group.items():
+        recipients[frozenset(event_ids)].append(user_id)
+    return recipients
+
+
+def create_lead_messages(reminders: DueReminders, now: datetime) -> list[Message]:
     all_events = load_events({reminder.event_id for reminder in reminders})
-    all_releases = load_releases(all_events)
     held_currencies = find_held_currencies({reminder.user_id for reminder in reminders})
     messages = []
-    for (user_id, _, is_figure), event_ids in event_ids_by_group.items():
+    for event_ids, user_ids in group_recipients(reminders).items():
         events = [event for event in all_events if event.id in event_ids]
-        if is_figure:
-            releases = [each for each in all_releases if not set(events).isdisjoint(each.events)]
-            messages.append(create_figure_message(user_id, releases))
-        else:
-            messages.append(create_lead_message(user_id, events, now, held_currencies[user_id]))
+        messages += [
+            create_lead_message(user_id, events, now, held_currencies[user_id])
+            for user_id in user_ids
+        ]
+    return messages
+
+
+def create_figure_messages(reminders: DueReminders) -> list[Message]:
+    all_releases = load_releases(load_events({reminder.event_id for reminder in reminders}))
+    messages = []
+    for event_ids, user_ids in group_recipients(reminders).items():
+        releases = [
+            release
+            for release in all_releases
+            if any(event.id in event_ids for event in release.events)
+        ]
+        message = create_figure_message(user_ids[0], releases)
+        messages += [replace(message, user_id=user_id) for user_id in user_ids]
+    return messages
+
+
+def create_reminder_messages(reminders: DueReminders, now: datetime) -> list[Message]:
+    messages = []
+    if figures := [each for each in reminders if each.lead_minutes == FIGURE_LEAD_MINUTES]:
+        messages += create_figure_messages(figures)
+    if leads := [each for each in reminders if each.lead_minutes != FIGURE_LEAD_MINUTES]:
+        messages += create_lead_messages(leads, now)
     return messages
 
 
@@ -74,17 +133,17 @@ def create_notice_messages(notices: Notices) -> list[Message]:
 def record_reminders(reminders: DueReminders, now: datetime) -> None:
     """Mark `reminders` as sent. A one-time alert stays active only while it awaits the figure."""
     key_names = SentReminder.__table__.columns.keys()
-    keys = {tuple(getattr(reminder, name) for name in key_names) for reminder in reminders}
+    keys = set(map(attrgetter(*key_names), reminders))
     rows = [dict(zip(key_names, key, strict=True)) for key in keys]
-    db.session.execute(sa.insert(SentReminder), rows)
+    insert_rows(SentReminder, rows)
     figure_alert_ids = {
         reminder.alert_id for reminder in reminders if reminder.lead_minutes == FIGURE_LEAD_MINUTES
     }
-    awaits_figure = Alert.sends_figure & Alert.id.not_in(figure_alert_ids)
+    awaits_figure = Alert.sends_figure & ~match_ids(Alert.id, figure_alert_ids)
     is_recurring = (Alert.type == AlertType.PORTFOLIO) | Alert.repeats
     db.session.execute(
         sa.update(Alert)
-        .where(Alert.id.in_({reminder.alert_id for reminder in reminders}))
+        .where(match_ids(Alert.id, {reminder.alert_id for reminder in reminders}))
         .values(fired_at=now, active=is_recurring | awaits_figure)
         .execution_options(synchronize_session=False)
     )
@@ -96,9 +155,7 @@ def send_reminders_to_users(user_ids: Sequence[uuid.UUID]) -> None:
     now = get_utc_now()
     notices, changed_user_ids = apply_event_changes(locked_user_ids, now)
     db.session.flush()
-    due = select_due_reminders(now)
-    statement = due.where(due.selected_columns.user_id.in_(locked_user_ids))
-    if reminders := db.session.execute(statement).all():
+    if reminders := list_due_reminders(locked_user_ids, now):
         record_reminders(reminders, now)
         queue_messages(create_reminder_messages(reminders, now), [Channel.PUSH])
     # A reminder that is due now states the new time, so it replaces its event's notice.
