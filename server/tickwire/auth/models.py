@@ -15,6 +15,7 @@ class User(Model):
     __tablename__ = "users"
     __table_args__ = (
         sa.CheckConstraint("(google_sub IS NULL) = (deleted_at IS NOT NULL)", name="deleted_at"),
+        sa.Index(None, "created_at", "id"),
     )
 
     id: Mapped[UuidPrimaryKey]

@@ -2,9 +2,11 @@
 
 import re
 import unicodedata
+import uuid
 
 import phonenumbers
 import sqlalchemy as sa
+from sqlalchemy.orm import aliased
 
 from tickwire.accounts.models import TradingAccount
 from tickwire.auth.models import User
@@ -17,41 +19,33 @@ NUMBER_PATTERN = re.compile(r"[+(]*\d[\d\s().-]*")
 TERM_PATTERN = re.compile(rf"{NUMBER_PATTERN.pattern}(?!\S)|\S+")
 # The trailing digits that national and international formats of a number have in common.
 PHONE_SUFFIX_LENGTH = 9
-# Accents, Arabic vowel signs, spaces, apostrophes, hyphens and name separators.
-IGNORED_NAME_CHARACTERS = (
-    r"[\u0300-\u036f\u064b-\u065f\u0640 '`\u02bb\u02bc\u05f3\u2018\u2019\u2010-\u2015\u00b7\u2022-]"
-)
-# Letters that Unicode does not decompose, and their plain forms.
-LETTER_FOLDING = ("łđøıةى", "ldoiهي")
-
-Condition = sa.ColumnElement[bool]
 
 
-def fold_name(name: sa.SQLColumnExpression[str] | str) -> sa.ColumnElement[str]:
-    """Remove case, accents and punctuation in SQL. A name of which nothing remains is NULL."""
-    decomposed = sa.func.normalize(name, sa.literal_column("NFKD"))
-    letters = sa.func.lower(sa.func.regexp_replace(decomposed, IGNORED_NAME_CHARACTERS, "", "g"))
-    folded = sa.func.replace(sa.func.translate(letters, *LETTER_FOLDING), "ß", "ss")
-    return sa.func.nullif(folded, "")
-
-
-def build_phone_condition(term: str) -> Condition:
+def select_by_phone(term: str) -> sa.Select[uuid.UUID]:
     """Match a phone number typed with any spacing, trunk prefix or calling code."""
     digits = phonenumbers.normalize_digits_only(term).lstrip("0")
-    if not digits or not NUMBER_PATTERN.fullmatch(term):
-        return sa.false()
-    return Profile.phone.contains(digits[-PHONE_SUFFIX_LENGTH:])
+    is_number = digits and NUMBER_PATTERN.fullmatch(term)
+    has_digits = Profile.phone.contains(digits[-PHONE_SUFFIX_LENGTH:])
+    return sa.select(Profile.user_id).where(has_digits if is_number else sa.false())
 
 
-def build_term_condition(term: str) -> Condition:
+def select_by_id(term: str) -> sa.Select[uuid.UUID]:
+    try:
+        return sa.select(User.id).where(User.id == uuid.UUID(term))
+    except ValueError:
+        return sa.select(User.id).where(sa.false())
+
+
+def select_by_term(term: str) -> sa.CompoundSelect[uuid.UUID]:
+    """Search each table separately; one condition on their join would first join every row."""
+    folded_term = sa.func.nullif(sa.func.fold_name(term), "")
     has_login = TradingAccount.login.contains(term, autoescape=True)
-    return sa.or_(
-        User.email.icontains(term, autoescape=True),
-        sa.func.strpos(fold_name(Profile.first_name), fold_name(term)) > 0,
-        sa.func.strpos(fold_name(Profile.last_name), fold_name(term)) > 0,
-        build_phone_condition(term),
-        sa.cast(User.id, sa.Text) == term.lower(),
-        User.id.in_(sa.select(TradingAccount.user_id).where(has_login)),
+    return sa.union_all(
+        sa.select(User.id).where(User.email.contains(term.lower(), autoescape=True)),
+        sa.select(Profile.user_id).where(sa.func.strpos(Profile.folded_name, folded_term) > 0),
+        sa.select(TradingAccount.user_id).where(has_login),
+        select_by_phone(term),
+        select_by_id(term),
     )
 
 
@@ -63,9 +57,12 @@ def split_terms(query: str) -> list[str]:
 
 def search_clients(query: str, cursor: str | None) -> Page[User]:
     """Return the clients who match every term of `query`, newest first."""
-    conditions = [build_term_condition(term) for term in split_terms(query)]
-    statement = sa.select(User).outerjoin(Profile).where(*conditions)
-    sort_columns = [User.created_at, User.id]
+    client = User
+    if terms := split_terms(query):
+        matches = sa.select(User).where(User.id.in_(sa.intersect(*map(select_by_term, terms))))
+        # Otherwise PostgreSQL may repeat the search for each user until the page is full.
+        client = aliased(User, matches.cte().prefix_with("MATERIALIZED"))
+    sort_columns = [client.created_at, client.id]
     return fetch_page(
-        statement, sort_columns, limit=DEFAULT_PAGE_SIZE, cursor=cursor, descending=True
+        sa.select(client), sort_columns, limit=DEFAULT_PAGE_SIZE, cursor=cursor, descending=True
     )

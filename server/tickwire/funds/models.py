@@ -114,6 +114,8 @@ class Payout(Model):
         sa.UniqueConstraint("transaction_id", "position"),
         sa.CheckConstraint("amount > 0", name="amount_positive"),
         sa.CheckConstraint("(method = 'card') = (deposit_id IS NOT NULL)", name="card_has_deposit"),
+        sa.Index("ix_payouts_reference", sa.text("lower(reference)")),
+        sa.Index("ix_payouts_pending", "transaction_id", postgresql_where="status = 'pending'"),
     )
 
     id: Mapped[UuidPrimaryKey]

@@ -34,21 +34,23 @@ def select_withdrawals() -> sa.Select[Transaction]:
 def select_bank_transfers() -> sa.Select[Transaction]:
     """Select the due bank payouts' withdrawals. A reversed payment withholds unclaimed ones."""
     is_due = (Payout.method == Method.BANK) & (Payout.status == PayoutStatus.PENDING)
-    is_claimed = Transaction.payouts.any(Payout.claimed_by.is_not(None))
-    return select_at_stage(Stage.PAYING_OUT).where(
-        Transaction.payouts.any(is_due),
-        is_claimed | Transaction.user_id.not_in(select_blocked_user_ids()),
+    is_allowed = Payout.claimed_by.is_not(None) | Transaction.user_id.not_in(
+        select_blocked_user_ids()
     )
+    return select_at_stage(Stage.PAYING_OUT).where(Transaction.payouts.any(is_due & is_allowed))
 
 
 def select_recorded_transfers(text: str) -> sa.Select[Transaction]:
     """Select the withdrawals whose recorded transfer has this bank reference or client's email."""
     text = text.lower()
     is_recorded = (Payout.method == Method.BANK) & Payout.reference.is_not(None)
-    return sa.select(Transaction).where(
-        Transaction.payouts.any(is_recorded & (sa.func.lower(Payout.reference) == text))
-        | (Transaction.payouts.any(is_recorded) & Transaction.user.has(email=text))
+    recorded_ids = sa.select(Payout.transaction_id).where(is_recorded)
+    client_transaction_ids = sa.select(Transaction.id).where(Transaction.user.has(email=text))
+    matching_ids = sa.union_all(
+        recorded_ids.where(sa.func.lower(Payout.reference) == text),
+        recorded_ids.where(Payout.transaction_id.in_(client_transaction_ids)),
     )
+    return sa.select(Transaction).where(Transaction.id.in_(matching_ids))
 
 
 def select_bank_deposits() -> sa.Select[Transaction]:

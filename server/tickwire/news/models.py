@@ -62,6 +62,12 @@ class Article(Model):
             "published_at",
             postgresql_where=sa.text("status = 'scheduled'"),
         ),
+        sa.Index(
+            "ix_articles_retracted",
+            "published_at",
+            "id",
+            postgresql_where=sa.text("status = 'retracted'"),
+        ),
         sa.Index("ix_articles_editorial", "created_at", postgresql_where=sa.text("editorial")),
         sa.Index(None, "breaking_at", postgresql_where=sa.text("breaking_at IS NOT NULL")),
         *(sa.Index(None, column) for column in ("category", "kind", "source")),

@@ -22,6 +22,10 @@ class Profile(Model):
     first_name: Mapped[str]
     last_name: Mapped[str]
     """Empty for a client who has a single name."""
+    folded_name: Mapped[str] = mapped_column(
+        sa.Computed("fold_name(first_name) || ' ' || fold_name(last_name)", persisted=True)
+    )
+    """For searches. The SQL function `fold_name` removes case, accents, spaces and punctuation."""
     dob: Mapped[date]
     country: Mapped[str] = mapped_column(sa.String(2))
     phone: Mapped[str]

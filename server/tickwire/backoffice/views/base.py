@@ -75,9 +75,7 @@ class ConsoleView(BaseView):
 
     def render_page(self, template_name: str, **context: Any) -> ResponseReturnValue:
         """Render a page in the console's layout. One with a refused form has status 422."""
-        queue_counts = {
-            queue.title: queue.count_cases() for queue in self.admin.queues if queue.is_accessible()
-        }
+        queue_counts = count_cases([queue for queue in self.admin.queues if queue.is_accessible()])
         html = self.render(f"backoffice/{template_name}.html", queue_counts=queue_counts, **context)
         is_refused = any(
             isinstance(value, ConsoleForm) and value.errors for value in context.values()
@@ -103,6 +101,15 @@ class QueueView(ConsoleView):
     def select_cases(self) -> sa.Select[Any]:
         raise NotImplementedError
 
-    def count_cases(self) -> int:
-        statement = sa.select(sa.func.count()).select_from(self.select_cases().subquery())
-        return db.session.execute(statement).scalar_one()
+    def select_count(self) -> sa.Label[int]:
+        cases = self.select_cases().order_by(None).subquery()
+        return sa.select(sa.func.count()).select_from(cases).label(self.title)
+
+
+def count_cases(queues: Collection[QueueView]) -> dict[str, int]:
+    """Return the number of cases of each of `queues` by its title, in one query."""
+    if not queues:
+        return {}
+    return (
+        db.session.execute(sa.select(*(queue.select_count() for queue in queues))).one()._asdict()
+    )
