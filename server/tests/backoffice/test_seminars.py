@@ -1,9 +1,11 @@
+import re
 from datetime import UTC, datetime
 
 import pytest
 
 from tests.backoffice.support import SEMINAR_FIELDS, get_text, list_staff_actions
 from tests.seminars.support import add_seminar, fetch_seminar, post_registration
+from tickwire.seminars import editing
 
 
 @pytest.fixture
@@ -82,3 +84,14 @@ def test_repeated_cancellation_is_audited_once(console, seminar):
 
     assert "Cancelled 2 of 10" in get_text(console.get("/seminars/"))
     assert list_staff_actions() == ["seminar_cancelled"]
+
+
+def test_registrants_continue_on_the_next_page(console, seminar, monkeypatch):
+    monkeypatch.setattr(editing, "REGISTRANT_PAGE_SIZE", 1)
+    first_page = console.get(f"/seminars/{seminar.id}")
+    next_query = re.search(r'href="([^"]+)">Next page', first_page.text)[1]
+
+    next_page = console.get(f"/seminars/{seminar.id}{next_query}")
+
+    assert "other@example.test" not in get_text(first_page)
+    assert "other@example.test" in get_text(next_page)

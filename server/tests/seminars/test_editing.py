@@ -1,5 +1,6 @@
 import threading
 from datetime import UTC, datetime, timedelta
+from unittest.mock import patch
 
 import pytest
 import time_machine
@@ -17,6 +18,7 @@ from tests.support import capture_room_events, run_concurrently
 from tickwire.core.database import atomic, get_utc_now
 from tickwire.core.errors import RefusalError
 from tickwire.core.languages import Language
+from tickwire.seminars import messages
 from tickwire.seminars.editing import cancel_seminar, list_all_seminars, list_registrants
 from tickwire_dev.verification.clients import create_verified_user
 
@@ -199,9 +201,20 @@ def test_registrants_are_listed_in_order_with_their_names(client, other_client):
     post_registration(other_client, seminar)
     post_registration(client, seminar)
 
-    registrants = list_registrants(seminar.id)
+    registrants = list_registrants(seminar.id).items
 
     assert [(registrant.email, registrant.full_name) for registrant in registrants] == [
         ("other@example.test", ""),
         ("client@example.test", "Test Client"),
     ]
+
+
+def test_notice_is_formatted_once_for_all_registrants_of_a_language(client, other_client):
+    seminar = add_seminar()
+    post_registration(client, seminar)
+    post_registration(other_client, seminar)
+
+    with patch.object(messages, "format_value", wraps=messages.format_value) as format_value:
+        cancel_seminar(seminar.id)
+
+    assert format_value.call_count == 1

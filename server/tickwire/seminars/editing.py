@@ -26,6 +26,7 @@ from tickwire.seminars.service import (
 from tickwire.verification.models import Profile
 
 MAX_SEATS = 10_000
+REGISTRANT_PAGE_SIZE = 200
 MAX_DURATION = timedelta(days=14)
 MAX_TEXT_LENGTHS = {
     "title": 150,
@@ -54,7 +55,6 @@ class SeminarDetails:
 
 
 class Registrant(NamedTuple):
-    user_id: uuid.UUID
     email: str
     full_name: str
     registered_at: datetime
@@ -73,19 +73,23 @@ def list_all_seminars(limit: int = DEFAULT_PAGE_SIZE, cursor: str | None = None)
     return fetch_page(sa.select(Seminar), sort_columns, limit=limit, cursor=cursor, descending=True)
 
 
-def list_registrants(seminar_id: uuid.UUID) -> list[Registrant]:
-    """List the holders of seats in order of registration. There are at most `MAX_SEATS`."""
+def list_registrants(seminar_id: uuid.UUID, cursor: str | None = None) -> Page[Registrant]:
+    """List the holders of seats in order of registration."""
+    sort_columns = [Registration.registered_at, Registration.id]
+    registrations = sa.select(Registration).filter_by(seminar_id=seminar_id).where(IS_REGISTERED)
+    page = fetch_page(registrations, sort_columns, limit=REGISTRANT_PAGE_SIZE, cursor=cursor)
     statement = (
-        sa.select(User.id, User.email, Profile, Registration.registered_at)
+        sa.select(User.email, Profile, Registration.registered_at)
         .join(Registration, Registration.user_id == User.id)
         .outerjoin(Profile)
-        .where(Registration.seminar_id == seminar_id, IS_REGISTERED)
-        .order_by(Registration.registered_at)
+        .where(Registration.id.in_([registration.id for registration in page.items]))
+        .order_by(*sort_columns)
     )
-    return [
-        Registrant(user_id, email, profile.full_name if profile else "", registered_at)
-        for user_id, email, profile, registered_at in db.session.execute(statement)
+    registrants = [
+        Registrant(email, profile.full_name if profile else "", registered_at)
+        for email, profile, registered_at in db.session.execute(statement)
     ]
+    return Page(registrants, page.next_cursor)
 
 
 @atomic()
@@ -133,7 +137,8 @@ def cancel_seminar(seminar_id: uuid.UUID) -> Seminar:
 
 
 def list_registrant_ids(seminar_id: uuid.UUID) -> list[uuid.UUID]:
-    return [registrant.user_id for registrant in list_registrants(seminar_id)]
+    statement = sa.select(Registration.user_id).filter_by(seminar_id=seminar_id)
+    return list(db.session.scalars(statement.where(IS_REGISTERED)))
 
 
 def publish_list_change() -> None:

@@ -3,6 +3,7 @@
 import uuid
 from collections.abc import Callable, Sequence
 from datetime import UTC, datetime
+from functools import cache
 from typing import NamedTuple
 from zoneinfo import ZoneInfo
 
@@ -88,8 +89,15 @@ def queue_notice(
     channels: Sequence[Channel],
 ) -> None:
     link, attachment = f"/seminar/{seminar.id}", build_calendar_attachment(seminar)
+    title, body = cache_translations(title), cache_translations(body)
     messages = [Message(user_id, title, body, link, attachment) for user_id in user_ids]
     queue_messages(messages, channels)
+
+
+def cache_translations(text: LazyString) -> LazyString:
+    """Format `text` once for each language, not for each of up to `MAX_SEATS` recipients."""
+    get_translation = cache(lambda _locale: str(text))
+    return LazyString(lambda: get_translation(get_locale()))
 
 
 def describe_attendance(seminar: Seminar) -> LazyString:

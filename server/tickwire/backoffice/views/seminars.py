@@ -115,5 +115,5 @@ class SeminarView(EditorView):
             form=form,
             seminar=seminar,
             status=get_status(seminar),
-            registrants=editing.list_registrants(seminar_id),
+            registrants=editing.list_registrants(seminar_id, request.args.get("cursor")),
         )

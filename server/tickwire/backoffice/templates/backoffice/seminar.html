@@ -28,15 +28,18 @@
     </div>
     {% endif %}
   </form>
-  {% if registrants %}
+  {% if seminar and registrants.items %}
+  <div class="stack">
     {% call ui.table(['Registered: %d of %d' % (seminar.taken, seminar.seats), 'Since'], numeric=['Since']) %}
-      {% for registrant in registrants %}
+      {% for registrant in registrants.items %}
       <tr>
         <td><bdi>{{ registrant.full_name or registrant.email }}</bdi>{% if registrant.full_name %}<small>{{ registrant.email }}</small>{% endif %}</td>
         <td class="numeric secondary">{{ registrant.registered_at | date }}</td>
       </tr>
       {% endfor %}
     {% endcall %}
+    {{ ui.pager(registrants) }}
+  </div>
   {% elif seminar %}
     {{ ui.empty_state('clients', 'No registrations yet', 'Clients who register will be listed here.') }}
   {% endif %}
