@@ -54,18 +54,23 @@ def store_listings(listings: Sequence[StrategyListing]) -> None:
     )
 
 
-IS_ACTIVE_FOLLOW = (Follow.strategy_id == Strategy.id) & (Follow.status == FollowStatus.ACTIVE)
-FOLLOWER_COUNT = Strategy.external_follower_count + (
-    sa.select(sa.func.count(Follow.id))
-    .join(TradingAccount, TradingAccount.id == Follow.account_id)
-    .where(IS_ACTIVE_FOLLOW, TradingAccount.type == AccountType.LIVE)
-    .scalar_subquery()
+COUNT_FOLLOWERS = (
+    sa.select(sa.func.count().label("follower_count"))
+    .join_from(Follow, TradingAccount, TradingAccount.id == Follow.account_id)
+    .where(Follow.status == FollowStatus.ACTIVE, TradingAccount.type == AccountType.LIVE)
 )
+# Counted only for the strategies that a query returns.
+FOLLOWER_COUNT = Strategy.external_follower_count + (
+    COUNT_FOLLOWERS.where(Follow.strategy_id == Strategy.id).scalar_subquery()
+)
+# Sorting needs every strategy's count, which takes one pass. Other orders skip this join.
+ALL_COUNTS = COUNT_FOLLOWERS.add_columns(Follow.strategy_id).group_by(Follow.strategy_id).subquery()
 # Lists run in descending order, so the risk is negated to put the lowest first.
 SORT_VALUES: dict[SortOrder, sa.SQLColumnExpression[Any]] = {
     SortOrder.RETURN: Strategy.return_pct,
     SortOrder.RISK: -Strategy.risk,
-    SortOrder.FOLLOWERS: FOLLOWER_COUNT,
+    SortOrder.FOLLOWERS: Strategy.external_follower_count
+    + sa.func.coalesce(ALL_COUNTS.c.follower_count, 0),
 }
 
 
@@ -93,6 +98,7 @@ def list_strategies(
     sort_value: sa.Cast[float] = sa.cast(SORT_VALUES[sort], sa.Double())
     statement = (
         select_strategies(user_id)
+        .outerjoin(ALL_COUNTS, ALL_COUNTS.c.strategy_id == Strategy.id)
         .where(Strategy.is_listed | has_reservation)
         .options(
             with_expression(Strategy.has_reservation, has_reservation),
