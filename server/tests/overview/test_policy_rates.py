@@ -3,6 +3,7 @@ from datetime import UTC, datetime
 import pytest
 
 from tests.economic_calendar.support import import_items
+from tests.statements import count_returned_rows
 
 pytestmark = pytest.mark.usefixtures("clock")
 
@@ -79,3 +80,10 @@ def test_a_projection_is_not_a_decision(guest):
     )
 
     assert get_policy_rates(guest)["USD"]["rate"] == 3.75
+
+
+def test_events_of_other_rates_are_not_loaded(guest):
+    dates = [f"2025-{month:02}-05" for month in range(1, 13)]
+    import_items(*(build_decision(date, "Unemployment Rate") for date in dates))
+
+    assert count_returned_rows(lambda: guest.get("/policy-rates")) == 1

@@ -4,6 +4,8 @@ import pytest
 import time_machine
 
 from tests.reactions.support import MINUTE, RELEASE_TIME, WEEK, add_event, add_release
+from tests.statements import clone_row, count_scanned_rows
+from tickwire.market.models import Candle
 
 
 def list_pairs(client, event):
@@ -56,3 +58,14 @@ def test_typical_moves_of_more_than_fifty_events_are_refused(guest):
     query = {"eventId": [uuid.uuid4() for _ in range(51)]}
 
     assert guest.get("/typical-moves", query_string=query).json["reason"] == "invalid_input"
+
+
+def test_typical_move_reads_fifteen_minutes_of_twelve_releases(guest):
+    events = [add_release(RELEASE_TIME - index * WEEK) for index in range(24)]
+    clone_row(Candle, 20_000, t="timestamptz '2020-01-01Z' + n * interval '1 minute'")
+
+    row_count = count_scanned_rows(
+        Candle, lambda: guest.get(f"/typical-moves?eventId={events[0].id}")
+    )
+
+    assert row_count <= 12 * (1 + 15)

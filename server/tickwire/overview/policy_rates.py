@@ -11,7 +11,7 @@ from itertools import zip_longest
 from tickwire.core.database import db
 from tickwire.economic_calendar.indicators import find_indicator
 from tickwire.economic_calendar.models import EconomicEvent
-from tickwire.economic_calendar.service import EventFilter, select_events
+from tickwire.economic_calendar.service import EventFilter, build_keyword_condition, select_events
 from tickwire.economic_calendar.surprise import parse_value
 
 CURRENCIES_BY_COUNTRY = {
@@ -51,19 +51,20 @@ def parse_rate(text: str | None) -> Decimal | None:
 
 def load_decisions(now: datetime) -> list[EconomicEvent]:
     """Return the rate decisions, oldest first; of simultaneous ones, the highest in impact."""
-    statement = (
-        select_events(EventFilter(start_time=now - HISTORY_DURATION))
-        .where(
-            EconomicEvent.country.in_(CURRENCIES_BY_COUNTRY), EconomicEvent.title.icontains("rate")
-        )
-        .order_by(EconomicEvent.time, EconomicEvent.impact, EconomicEvent.title)
+    candidates = select_events(EventFilter(start_time=now - HISTORY_DURATION)).where(
+        EconomicEvent.country.in_(CURRENCIES_BY_COUNTRY), build_keyword_condition("rate")
     )
-    decisions = {
-        (event.country, event.time): event
-        for event in db.session.scalars(statement)
-        if find_indicator(event.title) == "policy_rate"
-        and not NON_DECISION_TITLE.search(event.title)
-    }
+    titles = [
+        title
+        for title in db.session.scalars(
+            candidates.with_only_columns(EconomicEvent.title).distinct()
+        )
+        if find_indicator(title) == "policy_rate" and not NON_DECISION_TITLE.search(title)
+    ]
+    statement = candidates.where(EconomicEvent.title.in_(titles)).order_by(
+        EconomicEvent.time, EconomicEvent.impact, EconomicEvent.title
+    )
+    decisions = {(event.country, event.time): event for event in db.session.scalars(statement)}
     return list(decisions.values())
 
 

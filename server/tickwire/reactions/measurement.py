@@ -1,5 +1,6 @@
 """Measures what a price did after given instants, from stored M1 candles and spreads."""
 
+from bisect import bisect_left
 from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import datetime, timedelta
@@ -24,19 +25,13 @@ SPREAD_WINDOW = timedelta(minutes=5)
 # The limits cut no rows. Without them the planner's estimate grows with the table, and it spends
 # longer on JIT compilation than on the query.
 SELECT_WINDOWS = sa.text("""
-    SELECT start, base.c AS base_price, following.candles, (
+    SELECT start, base.c AS base_price, following.*, spreads.*, (
         SELECT max(peak) FROM (
             SELECT peak FROM minute_spreads
             WHERE symbol = :symbol AND t >= start - :spread_lead AND t < start + :spread_window
             ORDER BY t LIMIT :window_minutes
         ) AS spreads
-    ) AS peak_spread, (
-        SELECT array_agg(ARRAY[date_part('epoch', t - start) / 60, mean] ORDER BY t) FROM (
-            SELECT t, mean FROM minute_spreads
-            WHERE symbol = :symbol AND t >= start AND t < start + :window
-            ORDER BY t LIMIT :window_minutes
-        ) AS spreads
-    ) AS mean_spreads
+    ) AS peak_spread
     FROM unnest(CAST(:starts AS timestamptz[])) AS starts (start),
         LATERAL (
             SELECT c FROM candles
@@ -44,22 +39,24 @@ SELECT_WINDOWS = sa.text("""
             ORDER BY t DESC LIMIT 1
         ) AS base,
         LATERAL (
-            SELECT array_agg(ARRAY[date_part('epoch', t - start) / 60, h, l, c] ORDER BY t)
+            SELECT array_agg(minute), array_agg(h), array_agg(l), array_agg(c)
             FROM (
-                SELECT t, h, l, c FROM candles
+                SELECT CAST(date_part('epoch', t - start) / 60 AS int) AS minute, h, l, c
+                FROM candles
                 WHERE symbol = :symbol AND frame = 'M1' AND t >= start AND t < start + :window
                 ORDER BY t LIMIT :window_minutes
             ) AS minutes
-        ) AS following (candles)
-    WHERE following.candles IS NOT NULL
+        ) AS following (minutes, highs, lows, closes),
+        LATERAL (
+            SELECT array_agg(mean) FROM (
+                SELECT t, mean, row_number() OVER (ORDER BY t) - 1 AS minute FROM minute_spreads
+                WHERE symbol = :symbol AND t >= start AND t < start + :window
+                ORDER BY t LIMIT :window_minutes
+            ) AS minutes
+            WHERE t = start + minute * interval '1 minute'
+        ) AS spreads (mean_spreads)
+    WHERE following.minutes IS NOT NULL
 """)
-
-
-class WindowCandle(NamedTuple):
-    minute_offset: float
-    high: float
-    low: float
-    close: float
 
 
 @dataclass(frozen=True)
@@ -89,44 +86,44 @@ def get_minute_start(instant: datetime) -> datetime:
     return get_candle_start(instant, Frame.M1)
 
 
-def select_window(candles: Sequence[WindowCandle], minutes: int) -> list[WindowCandle]:
-    """Return the candles of the first `minutes`, or none if they have a gap."""
-    window = [candle for candle in candles if candle.minute_offset < minutes]
-    offsets = [-1, *(candle.minute_offset for candle in window), minutes]
-    has_gap = any(later - earlier - 1 > MAX_MISSING_MINUTES for earlier, later in pairwise(offsets))
-    return [] if has_gap else window
+def count_window_candles(minute_offsets: Sequence[int], minutes: int) -> int:
+    """Return the number of candles in the first `minutes`, or 0 if they have a gap."""
+    candle_count = bisect_left(minute_offsets, minutes)
+    has_gap = candle_count < minutes and any(
+        later - earlier - 1 > MAX_MISSING_MINUTES
+        for earlier, later in pairwise([-1, *minute_offsets[:candle_count], minutes])
+    )
+    return 0 if has_gap else candle_count
 
 
 def build_measurement(row: sa.Row[Any], instrument: Instrument, now: datetime) -> Measurement:
-    candles = [WindowCandle(*values) for values in row.candles]
     moves: dict[int, float | None] = dict.fromkeys(WINDOW_MINUTES)
     ranges, high_pips, low_pips = moves.copy(), moves.copy(), moves.copy()
     for minutes in WINDOW_MINUTES:
-        window = select_window(candles, minutes)
-        if window and row.start + timedelta(minutes=minutes) <= now:
-            _, highs, lows, closes = zip(*window, strict=True)
-            moves[minutes] = convert_to_pips(closes[-1] - row.base_price, instrument)
-            ranges[minutes] = convert_to_pips(max(highs) - min(lows), instrument)
-            high_pips[minutes] = convert_to_pips(max(highs) - row.base_price, instrument)
-            low_pips[minutes] = convert_to_pips(min(lows) - row.base_price, instrument)
+        count = count_window_candles(row.minutes, minutes)
+        if count and row.start + timedelta(minutes=minutes) <= now:
+            high, low = max(row.highs[:count]), min(row.lows[:count])
+            moves[minutes] = convert_to_pips(row.closes[count - 1] - row.base_price, instrument)
+            ranges[minutes] = convert_to_pips(high - low, instrument)
+            high_pips[minutes] = convert_to_pips(high - row.base_price, instrument)
+            low_pips[minutes] = convert_to_pips(low - row.base_price, instrument)
     peak_pips = None if row.peak_spread is None else convert_to_pips(row.peak_spread, instrument)
-    mean_spread_pips = [
-        convert_to_pips(mean, instrument)
-        for index, (minute_offset, mean) in enumerate(row.mean_spreads or [])
-        if minute_offset == index
-    ]
+    mean_spread_pips = [convert_to_pips(mean, instrument) for mean in row.mean_spreads or []]
     return Measurement(moves, ranges, high_pips, low_pips, peak_pips, mean_spread_pips)
 
 
 def measure_windows(
-    instrument: Instrument, starts: Sequence[datetime]
+    instrument: Instrument, starts: Sequence[datetime], max_minutes: int = max(WINDOW_MINUTES)
 ) -> dict[datetime, Measurement]:
-    """Measure from each whole minute of `starts` in one query, omitting those without candles."""
+    """Measure from each whole minute of `starts` in one query, omitting those without candles.
+
+    A window longer than `max_minutes` is not measured.
+    """
     parameters = {
         "symbol": instrument.symbol,
         "starts": list(starts),
-        "window": timedelta(minutes=max(WINDOW_MINUTES)),
-        "window_minutes": max(WINDOW_MINUTES),
+        "window": timedelta(minutes=max_minutes),
+        "window_minutes": max_minutes,
         "max_base_age": MAX_BASE_AGE,
         "spread_lead": SPREAD_LEAD,
         "spread_window": SPREAD_WINDOW,

@@ -59,7 +59,7 @@ def find_typical_move(event: EconomicEvent, symbol: str | None) -> TypicalMove |
     instruments = [each for each in list_event_instruments(event) if symbol in (None, each.symbol)]
     if not instruments:
         return None
-    reactions = list_reactions(find_past_releases(event), instruments[0])
+    reactions = list_reactions(find_past_releases(event), instruments[0], TYPICAL_MOVE_MINUTES)
     window = summarize_window(reactions, TYPICAL_MOVE_MINUTES)
     if window.median_move_pips is None:
         return None

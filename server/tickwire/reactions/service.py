@@ -1,4 +1,4 @@
-"""Builds the reaction history of an event's series for one instrument, in six queries."""
+"""Builds the reaction history of an event's series for one instrument."""
 
 from collections import defaultdict
 from collections.abc import Collection, Mapping, Sequence
@@ -79,10 +79,15 @@ def find_simultaneous_events(
 
 
 def list_reactions(
-    releases: Mapping[datetime, EconomicEvent], instrument: Instrument
+    releases: Mapping[datetime, EconomicEvent],
+    instrument: Instrument,
+    max_minutes: int = max(WINDOW_MINUTES),
 ) -> list[Reaction]:
     """Return the reactions to the newest REACTION_COUNT of `releases` that have candles."""
-    measurements = measure_windows(instrument, list(releases))
+    candidates = list(releases)
+    measurements = measure_windows(instrument, candidates[:REACTION_COUNT], max_minutes)
+    if len(measurements) < REACTION_COUNT < len(candidates):
+        measurements |= measure_windows(instrument, candidates[REACTION_COUNT:], max_minutes)
     starts = sorted(measurements, reverse=True)[:REACTION_COUNT]
     return [Reaction(releases[start], measurements[start]) for start in starts]
 
