@@ -1,5 +1,7 @@
 """Events without ids that move to another week. In March 2030, the 8th is a Friday."""
 
+import cProfile
+import pstats
 from datetime import timedelta
 
 import pytest
@@ -94,3 +96,20 @@ def test_event_that_is_listed_again_is_not_moved_by_the_rollover(clock):
     import_items(build_item(11), *NEXT_WEEK)
 
     assert list_payrolls() == [(8, False), (11, False)]
+
+
+def count_calls_to_move_series(week_count):
+    def build_weeks(delay):
+        times = [NOW + timedelta(weeks=week) + delay for week in range(1, week_count + 1)]
+        return [build_item(title=f"Series {week_count}", date=time.isoformat()) for time in times]
+
+    import_items(*build_weeks(timedelta()))
+    with cProfile.Profile() as profile:
+        import_items(*build_weeks(timedelta(hours=1)))
+    return pstats.Stats(profile).total_calls
+
+
+def test_moving_a_long_history_takes_linear_work():
+    short_call_count = count_calls_to_move_series(110)
+
+    assert count_calls_to_move_series(440) < 5 * short_call_count

@@ -1,8 +1,9 @@
 """Decides which stored event each record of a reply describes."""
 
+from bisect import bisect_left, bisect_right
 from collections import defaultdict
 from collections.abc import Iterable, Sequence
-from datetime import date, datetime, time, timedelta
+from datetime import UTC, date, datetime, time, timedelta
 from typing import Any, NamedTuple
 from zoneinfo import ZoneInfo
 
@@ -47,6 +48,10 @@ def get_week_start(event_time: datetime) -> date:
 def get_source_value(event: EconomicEvent, name: str) -> Any:
     """Return the field as the source gave it, whatever an editor changed."""
     return event.source_values.get(name, getattr(event, name))
+
+
+def get_source_time(event: EconomicEvent) -> datetime:
+    return event.source_time
 
 
 def have_conflict(event: EconomicEvent, record: EventRecord, name: str) -> bool:
@@ -116,7 +121,7 @@ class MoveFinder:
         self.period = get_covered_period(records)
         self.records = [record for record in records if record not in matches]
         self.events_by_title = defaultdict(list)
-        for event in own_events:
+        for event in sorted(own_events, key=get_source_time):
             self.events_by_title[get_base_key(event)].append(event)
         self.matched_events = set(matches.values())
         # Such a reply is a later week, and says nothing about the events before it.
@@ -128,6 +133,13 @@ class MoveFinder:
             for event in own_events
         )
 
+    def list_events_near(
+        self, base_key: str, center: datetime, max_distance: timedelta
+    ) -> list[EconomicEvent]:
+        events, center = self.events_by_title[base_key], center.astimezone(UTC)
+        start = bisect_left(events, center - max_distance, key=get_source_time)
+        return events[start : bisect_right(events, center + max_distance, key=get_source_time)]
+
     def has_vanished(self, event: EconomicEvent) -> bool:
         """Whether the source stopped listing `event` before its time."""
         if event.is_unlisted:
@@ -136,10 +148,8 @@ class MoveFinder:
         return event.source_time > self.now and not is_skipped
 
     def is_weekly(self, event: EconomicEvent) -> bool:
-        return any(
-            abs(event.source_time - other.source_time - WEEK) <= WEEKLY_TOLERANCE
-            for other in self.events_by_title[get_base_key(event)]
-        )
+        week_earlier = event.source_time - WEEK
+        return bool(self.list_events_near(get_base_key(event), week_earlier, WEEKLY_TOLERANCE))
 
     def can_move_within_week(self, event: EconomicEvent, record: EventRecord) -> bool:
         is_covered = self.period.contains(event.source_time)
@@ -171,8 +181,8 @@ class MoveFinder:
         pairs = [
             (record, event)
             for record in self.records
-            for event in self.events_by_title[record.series_key]
-            if abs(record.time - event.source_time) <= WEEK and self.can_move(event, record)
+            for event in self.list_events_near(record.series_key, record.time, WEEK)
+            if self.can_move(event, record)
         ]
         return sorted(
             pairs,
