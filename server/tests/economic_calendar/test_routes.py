@@ -1,9 +1,12 @@
 import uuid
 
 import pytest
+from marshmallow import Schema
 
 from tests.economic_calendar.support import build_item, import_event, import_items
 from tickwire.economic_calendar.corrections import correct_event
+from tickwire.economic_calendar.details import load_details
+from tickwire.economic_calendar.schemas import EventSchema
 
 
 @pytest.fixture
@@ -122,3 +125,15 @@ def test_lists_each_country_once(guest, events):
     items = guest.get("/events/countries").json["items"]
 
     assert [item["code"] for item in items] == ["DE", "GB", "US"]
+
+
+def test_event_dump_equals_that_of_the_declared_fields(app):
+    result = import_items(
+        build_item(1, actual="150K"),
+        build_item(8, actual="210K", forecast="180K", previous="160K"),
+        build_item(8, title="CPI", actual="2.1%", forecast="2.1%"),
+        build_item(title="Summit", country="All", date="2030-03-09"),
+    )
+    details, schema = load_details(result.created), EventSchema(many=True)
+
+    assert schema.dump(details) == Schema.dump(schema, details)

@@ -79,22 +79,27 @@ def group_releases(events: Iterable[EconomicEvent]) -> list[Release]:
     return [Release(key, members) for key, members in events_by_key.items()]
 
 
-def list_events_at(minutes: Collection[datetime]) -> Sequence[EconomicEvent]:
-    """Return the timed events of every currency in `minutes` that are not cancelled."""
+def select_events_at(minutes: Collection[datetime]) -> sa.Select[EconomicEvent]:
+    """Select the timed events of every currency in `minutes` that are not cancelled."""
     array = sa.literal(list(minutes), ARRAY(sa.DateTime(timezone=True)))
     start = sa.func.unnest(array).table_valued("start").render_derived()
     is_in_minute = (EconomicEvent.time >= start.c.start) & (
         EconomicEvent.time < start.c.start + MINUTE
     )
     statement = sa.select(EconomicEvent).join(start, is_in_minute)
-    return db.session.scalars(
-        statement.where(~EconomicEvent.cancelled, ~EconomicEvent.all_day)
-    ).all()
+    return statement.where(~EconomicEvent.cancelled, ~EconomicEvent.all_day)
+
+
+def list_events_at(minutes: Collection[datetime]) -> Sequence[EconomicEvent]:
+    return db.session.scalars(select_events_at(minutes)).all()
 
 
 def load_releases(events: Collection[EconomicEvent]) -> list[Release]:
     """Return the whole release of each of `events`, in one query."""
     keys = {get_release_key(event) for event in events}
-    simultaneous_events = list_events_at({get_release_minute(event) for event in events})
-    releases = group_releases([*events, *simultaneous_events])
+    loaded_ids = sa.literal([event.id for event in events], ARRAY(sa.Uuid))
+    other_events = select_events_at({get_release_minute(event) for event in events}).where(
+        EconomicEvent.id.not_in(sa.select(sa.func.unnest(loaded_ids)))
+    )
+    releases = group_releases([*events, *db.session.scalars(other_events)])
     return [release for release in releases if release.key in keys]

@@ -1,3 +1,4 @@
+from datetime import UTC
 from typing import Any
 
 from marshmallow import ValidationError, fields, validate, validates_schema
@@ -5,6 +6,7 @@ from marshmallow import ValidationError, fields, validate, validates_schema
 from tickwire.core.api.pagination import PageQuerySchema, create_page_schema
 from tickwire.core.api.schemas import ApiSchema, TimeField
 from tickwire.core.languages import Language
+from tickwire.economic_calendar.details import EventDetails
 from tickwire.economic_calendar.models import HIGH_IMPACT, LOW_IMPACT, EventCategory
 from tickwire.economic_calendar.releases import Verdict
 from tickwire.economic_calendar.surprise import Comparison, Outcome
@@ -68,6 +70,32 @@ class EventSchema(FiguresSchema):
     revised_from = create_figure_field(
         "revised_from", metadata={"description": "`previous` as first reported, if it differs."}
     )
+
+    def dump(self, obj: Any, *, many: bool | None = None) -> Any:
+        """Skip the fields' own serializers, which take most of the CPU time of a large page."""
+        return list(map(dump_event, obj)) if many or self.many else dump_event(obj)
+
+
+def dump_event(details: EventDetails) -> dict[str, Any]:
+    """Return what the fields of `EventSchema` declare."""
+    event, surprise = details.event, details.event.surprise
+    return {
+        "time": event.time.astimezone(UTC).isoformat().replace("+00:00", "Z"),
+        "actual": event.actual,
+        "forecast": event.forecast,
+        "previous": event.previous,
+        "surprise": surprise and dict(vars(surprise)),
+        "id": str(event.id),
+        "allDay": event.all_day,
+        "country": event.country,
+        "currency": event.currency,
+        "title": event.title,
+        "category": event.category,
+        "impact": event.impact,
+        "cancelled": event.cancelled,
+        "release": dict(vars(details.release)),
+        "revisedFrom": details.revised_from,
+    }
 
 
 class HistoryItemSchema(FiguresSchema):
