@@ -6,6 +6,8 @@ from typing import NamedTuple, cast
 
 import psycopg
 import sqlalchemy as sa
+from psycopg.adapt import Loader
+from psycopg.pq import Format
 
 from tickwire.core.database import db
 from tickwire.market.trading_clock import FRAME_DURATIONS, Frame
@@ -53,12 +55,17 @@ SELECT_LATEST_CANDLES = sa.text("""
 """)
 
 SELECT_CANDLE_VALUES = """
-    SELECT t AT TIME ZONE 'UTC', o, h, l, c FROM candles
+    SELECT t, o, h, l, c FROM candles
     WHERE symbol = %(symbol)s AND frame = %(frame)s
         AND t < coalesce(CAST(%(before)s AS timestamptz), 'infinity')
         AND (SELECT active FROM instruments WHERE symbol = %(symbol)s)
     ORDER BY t DESC LIMIT %(count)s
 """
+# A binary timestamptz is a timestamp in UTC, so neither side needs to convert its zone.
+NAIVE_UTC_LOADER = cast(
+    type[Loader],
+    psycopg.adapters.get_loader(psycopg.adapters.types["timestamp"].oid, Format.BINARY),
+)
 
 
 def execute_by_column(
@@ -112,6 +119,7 @@ def fetch_candle_values(
     with db.engine.connect().execution_options(isolation_level="AUTOCOMMIT") as connection:
         try:
             with get_driver_connection(connection).cursor(binary=True) as cursor:
+                cursor.adapters.register_loader("timestamptz", NAIVE_UTC_LOADER)
                 return cursor.execute(SELECT_CANDLE_VALUES, parameters).fetchall()
         except psycopg.OperationalError:
             # As SQLAlchemy does when one of its own statements loses the connection.
