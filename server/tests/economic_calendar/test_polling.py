@@ -102,6 +102,20 @@ def test_source_is_not_due_again_within_its_interval():
     assert list_due_sources() == []
 
 
+def test_source_that_is_due_before_the_next_check_is_polled_at_its_time(clock, monkeypatch):
+    monkeypatch.setattr("tickwire.economic_calendar.polling.sleep", clock.shift)
+    [source] = list_due_sources()
+    tasks.poll_calendar_source(source.name)
+    first_attempt_at = list_source_statuses()[0].last_attempt_at
+    clock.shift(source.interval_seconds - 0.75)
+
+    assert list_due_sources() == [source]
+    tasks.poll_calendar_source(source.name)
+
+    interval = list_source_statuses()[0].last_attempt_at - first_attempt_at
+    assert interval == timedelta(seconds=source.interval_seconds)
+
+
 def test_actual_arrives_from_the_stand_in_at_release_time(environment, clock, guest):
     [source] = get_settings(Settings).calendar_sources
     release = {"secondsAhead": 10, "title": "Polled Payrolls"}

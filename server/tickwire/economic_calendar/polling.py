@@ -1,6 +1,7 @@
 """Polls the configured calendar sources, more often while a figure is due."""
 
 from datetime import timedelta
+from time import sleep
 
 import sqlalchemy as sa
 
@@ -13,11 +14,13 @@ from tickwire.economic_calendar.settings import CalendarSettings, CalendarSource
 from tickwire.sources.models import SourceKind, SourceStatus
 from tickwire.sources.service import (
     build_key_condition,
+    get_remaining_interval,
     is_source_due,
     poll_source,
     record_row_errors,
 )
 
+CHECK_INTERVAL = timedelta(seconds=1)
 FAST_POLLING_LEAD = timedelta(seconds=30)
 FAST_POLLING_DURATION = timedelta(minutes=10)
 MAX_ACTUAL_AGE = timedelta(days=30)
@@ -52,11 +55,21 @@ def get_poll_interval(source: CalendarSource) -> timedelta:
 
 
 def list_due_sources() -> list[CalendarSource]:
+    """Return the sources that are due before the next check."""
     return [
         source
         for source in get_settings(CalendarSettings).calendar_sources
-        if is_source_due(SourceKind.CALENDAR, source.name, get_poll_interval(source))
+        if is_source_due(
+            SourceKind.CALENDAR, source.name, get_poll_interval(source) - CHECK_INTERVAL
+        )
     ]
+
+
+def wait_until_due(source: CalendarSource) -> None:
+    """Wait if `source` is due before the next check, which would double an interval of 1 s."""
+    delay = get_remaining_interval(SourceKind.CALENDAR, source.name, get_poll_interval(source))
+    if delay <= CHECK_INTERVAL:
+        sleep(delay.total_seconds())
 
 
 @atomic()

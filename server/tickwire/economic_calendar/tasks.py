@@ -9,6 +9,7 @@ POLL_EXPIRY_SECONDS = 10
 def poll_calendar_source(name: str) -> None:
     for source in get_settings(CalendarSettings).calendar_sources:
         if source.name == name:
+            polling.wait_until_due(source)
             polling.poll_calendar_source(source)
 
 
@@ -18,4 +19,7 @@ def enqueue_calendar_polls() -> None:
         enqueue_task("poll_calendar_source", source.name, expires=POLL_EXPIRY_SECONDS)
 
 
-TASKS = [Task(poll_calendar_source), Task(enqueue_calendar_polls, interval_seconds=1)]
+TASKS = [
+    Task(poll_calendar_source),
+    Task(enqueue_calendar_polls, interval_seconds=polling.CHECK_INTERVAL.total_seconds()),
+]

@@ -50,6 +50,16 @@ def is_source_due(kind: SourceKind, name: str, min_interval: timedelta) -> bool:
 
 
 @atomic()
+def get_remaining_interval(kind: SourceKind, name: str, min_interval: timedelta) -> timedelta:
+    """Return the time until `min_interval` has passed since the source's last attempt."""
+    statement = sa.select(SourceStatus.last_attempt_at).where(build_key_condition(kind, name))
+    last_attempt_at = db.session.scalar(statement)
+    if last_attempt_at is None:
+        return timedelta(0)
+    return max(last_attempt_at + min_interval - get_utc_now(), timedelta(0))
+
+
+@atomic()
 def claim_source(kind: SourceKind, name: str, min_interval: timedelta) -> SourceStatus | None:
     """Lease the source; return None if it is leased, in backoff or tried within `min_interval`."""
     now = get_utc_now()

@@ -9,6 +9,6 @@ def build_settings(environment: DevEnvironment) -> dict[str, Any]:
         "name": SOURCE_NAME,
         "url": f"{environment.stand_in_url}/calendar/events.json",
         "interval_seconds": 4,
-        "min_interval_seconds": 0.9,
+        "min_interval_seconds": 1,
     }
     return {"calendar_sources": [source]}

@@ -6,7 +6,7 @@ from datetime import timedelta
 from typing import Any
 
 from flask import Blueprint, Response, request
-from pydantic import BaseModel, Field, ValidationError
+from pydantic import AwareDatetime, BaseModel, Field, ValidationError
 
 from tickwire.core.database import get_utc_now
 from tickwire_dev.economic_calendar.replies import render_release, render_reply
@@ -18,6 +18,7 @@ MAX_EXTRA_RELEASES = 100
 
 
 class ReleaseRequest(BaseModel):
+    origin: AwareDatetime | None = None
     seconds_ahead: float = Field(alias="secondsAhead", ge=-86_400, le=86_400 * 30)
     title: str = "Test Payrolls (simulated)"
     country: str = "US"
@@ -41,13 +42,14 @@ def create_blueprint(environment: DevEnvironment) -> Blueprint:
 
     @blueprint.post("/releases")
     def schedule_release() -> tuple[dict[str, Any], int]:
-        """Add a release `secondsAhead` from now, for an end-to-end test."""
+        """Add a release `secondsAhead` from `origin` or from now."""
         try:
             values = ReleaseRequest.model_validate_json(request.data).model_dump()
         except ValidationError as error:
             return {"message": str(error)}, 422
         now = get_utc_now()
-        release_time = now.replace(microsecond=0) + timedelta(seconds=values.pop("seconds_ahead"))
+        origin = values.pop("origin") or now.replace(microsecond=0)
+        release_time = origin + timedelta(seconds=values.pop("seconds_ahead"))
         release = Release(id=f"extra {uuid.uuid4()}", time=release_time, **values)
         extra_releases.append(release)
         return render_release(release, now) | {"time": release_time.isoformat()}, 201
