@@ -75,15 +75,18 @@ def test_ask_past_the_level_does_not_fire(client, monitor):
     assert list_titles() == []
 
 
-def test_firing_is_published_to_the_users_room(client, monitor):
+def test_firing_sends_the_user_what_a_refetch_would_change(client, monitor):
     post_price_alert(client)
 
     with capture_room_events() as events:
         replay_bids(monitor, 1.2)
 
+    [alert] = client.get("/alerts").json["items"]
+    item = {"id": alert["id"], "active": False, "firedAt": alert["firedAt"]}
+    patches = {"alerts": {"items": [item]}, "notifications": {"unreadCount": 1}}
     assert events == [
-        (f"user:{client.user.id}", "changed", {"resource": resource})
-        for resource in ("alerts", "notifications")
+        (f"user:{client.user.id}", "changed", {"resource": resource, "patch": patch})
+        for resource, patch in patches.items()
     ]
 
 

@@ -1,4 +1,4 @@
-from datetime import timedelta
+from datetime import datetime, timedelta
 from decimal import Decimal
 from pathlib import Path
 
@@ -11,11 +11,11 @@ from tests.alerts.support import create_event, list_notifications, post_reminder
 from tests.funds.support import PLATFORM, run_sweeps
 from tests.positions.support import get_positions, open_position, store_quote
 from tests.support import capture_room_events
-from tickwire.accounts.balances import store_reading, store_state
+from tickwire.accounts.balances import OLD_READING_AGE, store_reading, store_state
 from tickwire.accounts.models import TradingAccount
 from tickwire.accounts.tasks import refresh_balances
 from tickwire.alerts.reminders import send_due_reminders
-from tickwire.core.database import db, get_utc_now
+from tickwire.core.database import atomic, db, get_utc_now
 from tickwire.gateways.trading_platform import HttpTradingPlatform
 from tickwire.market.catalogue_import import import_catalogue
 from tickwire_dev.contract_blueprint import TOKEN
@@ -153,6 +153,19 @@ def test_balance_operation_moves_the_equity(trader):
     store_reading(account, trader.bridge.post_trading_result(trader.account_id, Decimal(100)))
 
     assert account.equity == 5095
+
+
+def test_unchanged_old_reading_publishes_only_its_time(trader):
+    run_sweeps()
+    account = load_account(trader)
+
+    with capture_room_events() as events, atomic():
+        account.read_at -= OLD_READING_AGE
+        store_state(account, trader.bridge.read_account(trader.account_id))
+
+    [item] = events[0].payload["patch"]["items"]
+    assert item.keys() == {"id", "readAt"}
+    assert datetime.fromisoformat(item["readAt"]) == account.read_at
 
 
 def test_unchanged_recent_reading_is_not_published(trader):

@@ -9,7 +9,7 @@ from tickwire.accounts.records import get_own_record
 from tickwire.core.database import get_utc_now
 from tickwire.core.errors import RefusalError
 from tickwire.gateways.trading_platform import AccountReading, AccountState
-from tickwire.realtime.bus import publish_user_change
+from tickwire.realtime.bus import publish_user_change, publish_user_patches
 
 # The app shows a reading of this age as old.
 OLD_READING_AGE = timedelta(minutes=1)
@@ -52,8 +52,11 @@ def store_state(account: TradingAccount, state: AccountState) -> None:
     was_old = account.read_at is None or now - account.read_at >= OLD_READING_AGE
     if state.version > account.balance_version:
         store_reading(account, state)
-    elif was_old or values != (account.equity, account.margin, account.positions):
+    elif values != (account.equity, account.margin, account.positions):
         publish_user_change(account.user_id, "accounts")
+    elif was_old:
+        patch = {"items": [{"id": account.id, "readAt": now}]}
+        publish_user_patches("accounts", {account.user_id: patch})
     account.equity, account.margin, account.positions = values
     account.read_at = now
 

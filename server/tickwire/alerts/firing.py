@@ -8,7 +8,7 @@ import sqlalchemy as sa
 from flask_babel import LazyString, lazy_gettext
 
 from tickwire.alerts.models import AlertType, Condition
-from tickwire.alerts.service import publish_alert_changes
+from tickwire.alerts.service import publish_alert_states
 from tickwire.core.database import atomic, db
 from tickwire.gateways.quote_source import Tick
 from tickwire.notifications.models import Channel
@@ -81,5 +81,5 @@ def commit_firings(firings: Sequence[Firing]) -> None:
     }
     alerts = db.session.execute(DEACTIVATE_STATEMENT, parameters).all()
     messages = [create_message(firings[alert.position - 1], alert) for alert in alerts]
-    publish_alert_changes({alert.user_id for alert in alerts})
+    publish_alert_states([firings[alert.position - 1].alert_id for alert in alerts])
     queue_messages(messages, [Channel.PUSH])

@@ -10,7 +10,7 @@ from flask_babel import lazy_gettext
 from tickwire.alerts.keywords import list_headline_tokens
 from tickwire.alerts.models import Alert, AlertType
 from tickwire.alerts.reminders import USERS_PER_TRANSACTION
-from tickwire.alerts.service import publish_alert_changes
+from tickwire.alerts.service import publish_alert_states
 from tickwire.auth.service import lock_users
 from tickwire.core.database import atomic, db, get_utc_now
 from tickwire.news.models import MAX_BREAKING_AGE, Article
@@ -97,7 +97,7 @@ def push_held_articles(user_ids: Sequence[uuid.UUID]) -> None:
             alert.fired_at = now
             messages.append(create_news_message(alert, articles))
     queue_messages(messages, [Channel.PUSH])
-    publish_alert_changes({message.user_id for message in messages})
+    publish_alert_states([alert.id for alert in alerts if alert.fired_at == now])
 
 
 def send_news_alerts() -> None:

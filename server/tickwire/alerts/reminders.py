@@ -22,7 +22,7 @@ from tickwire.alerts.reminder_messages import (
 )
 from tickwire.alerts.reminder_queries import select_due_reminders, select_pending_figures
 from tickwire.alerts.rules import FIGURE_TIMEOUT
-from tickwire.alerts.service import publish_alert_changes
+from tickwire.alerts.service import publish_alert_changes, publish_alert_states
 from tickwire.auth.service import lock_users
 from tickwire.core.bulk import insert_rows, match_ids
 from tickwire.core.database import atomic, db, get_utc_now
@@ -163,7 +163,8 @@ def send_reminders_to_users(user_ids: Sequence[uuid.UUID]) -> None:
         notices.pop((reminder.user_id, reminder.event_id), None)
     if notices:
         queue_messages(create_notice_messages(notices), [Channel.PUSH])
-    publish_alert_changes(changed_user_ids | {reminder.user_id for reminder in reminders})
+    publish_alert_states({reminder.alert_id for reminder in reminders})
+    publish_alert_changes(changed_user_ids)
 
 
 def send_due_reminders() -> None:
@@ -187,14 +188,14 @@ def deactivate_past_reminders() -> None:
         .where(Alert.active, EconomicEvent.time < last_useful_time)
         .with_for_update(of=Alert, skip_locked=True)
     )
-    user_ids = db.session.scalars(
+    alert_ids = db.session.scalars(
         sa.update(Alert)
         .where(Alert.id.in_(past_alert_ids))
         .values(active=False)
-        .returning(Alert.user_id)
+        .returning(Alert.id)
         .execution_options(synchronize_session=False)
     )
-    publish_alert_changes(set(user_ids))
+    publish_alert_states(alert_ids.all())
 
 
 @atomic()

@@ -1,6 +1,7 @@
 """Lists, creates, edits and deletes a user's alerts and reminders."""
 
 import uuid
+from collections import defaultdict
 from collections.abc import Collection
 from functools import partial
 from http import HTTPStatus
@@ -14,12 +15,13 @@ from tickwire.auth.models import SubmittedResource
 from tickwire.auth.service import lock_user
 from tickwire.auth.submissions import create_once
 from tickwire.core.api.pagination import Page, fetch_page
+from tickwire.core.bulk import match_ids
 from tickwire.core.database import atomic, db, get_utc_now
 from tickwire.core.errors import NotFoundError, RefusalError
 from tickwire.core.text_search import tokenize_query
 from tickwire.economic_calendar.models import EconomicEvent
 from tickwire.news.service import validate_symbols
-from tickwire.realtime.bus import create_user_change, publish_after_commit
+from tickwire.realtime.bus import create_user_change, publish_after_commit, publish_user_patches
 
 MAX_ALERT_COUNT = 50
 
@@ -45,6 +47,18 @@ def publish_alert_changes(user_ids: Collection[uuid.UUID]) -> None:
     """Make the open apps of `user_ids` refetch their alerts after the commit."""
     if user_ids:
         publish_after_commit([create_user_change(user_id, "alerts") for user_id in user_ids])
+
+
+def publish_alert_states(alert_ids: Collection[uuid.UUID]) -> None:
+    """Send open apps the `active` and `firedAt` of `alert_ids` after the commit."""
+    statement = sa.select(Alert.user_id, Alert.id, Alert.active, Alert.fired_at).where(
+        match_ids(Alert.id, alert_ids)
+    )
+    items_by_user = defaultdict(list)
+    for user_id, alert_id, active, fired_at in db.session.execute(statement):
+        items_by_user[user_id].append({"id": alert_id, "active": active, "firedAt": fired_at})
+    patches = {user_id: {"items": items} for user_id, items in items_by_user.items()}
+    publish_user_patches("alerts", patches)
 
 
 def lock_alert(user_id: uuid.UUID, alert_id: uuid.UUID) -> Alert:

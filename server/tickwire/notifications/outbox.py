@@ -13,9 +13,8 @@ from tickwire.core.bulk import insert_rows, match_ids
 from tickwire.core.database import db, get_utc_now
 from tickwire.core.languages import Language
 from tickwire.core.tasks import enqueue_after_commit
-from tickwire.notifications.inbox import INBOX_RESOURCE
+from tickwire.notifications.inbox import publish_unread_counts
 from tickwire.notifications.models import Channel, InboxEntry, Notification
-from tickwire.realtime.bus import create_user_change, publish_after_commit
 
 DELIVERY_TASKS = {
     Channel.PUSH: "deliver_pushes",
@@ -77,6 +76,6 @@ def queue_messages(messages: Sequence[Message], channels: Sequence[Channel]) -> 
     insert_rows(Notification, rows)
     if Channel.PUSH in channels:
         insert_rows(InboxEntry, [content | {"id": uuid.uuid4()} for content in contents])
-        publish_after_commit([create_user_change(user_id, INBOX_RESOURCE) for user_id in user_ids])
+        publish_unread_counts(user_ids)
     for channel in channels:
         enqueue_after_commit(DELIVERY_TASKS[channel])

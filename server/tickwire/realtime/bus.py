@@ -2,7 +2,7 @@
 
 import logging
 import uuid
-from collections.abc import Sequence
+from collections.abc import Mapping, Sequence
 from typing import Any, NamedTuple
 
 from redis import Redis, RedisError
@@ -54,6 +54,19 @@ def publish_after_commit(events: Sequence[RoomEvent]) -> None:
 def create_user_change(user_id: uuid.UUID, resource: str) -> RoomEvent:
     """Return the event that makes the user's open apps refetch `resource`, such as "alerts"."""
     return RoomEvent(get_user_room(user_id), "changed", {"resource": resource})
+
+
+def publish_user_patches(resource: str, patches: Mapping[uuid.UUID, object]) -> None:
+    """Send each user the fields of `resource` that changed, so that a crowd does not refetch it.
+
+    A socket outlives a revoked session, so a patch holds no money or identity data.
+    """
+    events = [
+        RoomEvent(get_user_room(user_id), "changed", {"resource": resource, "patch": patch})
+        for user_id, patch in patches.items()
+    ]
+    if events:
+        publish_after_commit(events)
 
 
 def publish_user_change(user_id: uuid.UUID, *resources: str) -> None:
