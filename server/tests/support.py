@@ -12,13 +12,17 @@ import sqlalchemy as sa
 from flask import current_app
 
 from tickwire.auth.models import User
+from tickwire.core.api.shared_replies import shared_replies
 from tickwire.core.context import get_redis
 from tickwire.core.database import db
 from tickwire.realtime.bus import RoomEvent, get_channel_name
 
 
 class ApiClient:
-    """Calls paths under /api. Each request has its own database session, as in production."""
+    """Calls paths under /api. Each request has its own database session, as in production.
+
+    Each also comes after the shared replies have expired, so that it sees the test's last write.
+    """
 
     def __init__(self, app, user=None, token=None):
         self.app = app
@@ -27,6 +31,7 @@ class ApiClient:
 
     def request(self, method, path, headers=None, **options):
         authorization = {"Authorization": f"Bearer {self.token}"} if self.token else {}
+        shared_replies.clear()
         with self.app.app_context():
             return self.app.test_client().open(
                 f"/api{path}", method=method, headers=authorization | (headers or {}), **options

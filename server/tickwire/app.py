@@ -7,6 +7,7 @@ from flask_babel import Babel
 from flask_migrate import Migrate
 from werkzeug.middleware.proxy_fix import ProxyFix
 
+from tickwire.auth import read_limits
 from tickwire.auth.guard import SECURITY_SCHEME
 from tickwire.auth.rate_limits import limiter
 from tickwire.backoffice.console import init_back_office
@@ -14,6 +15,7 @@ from tickwire.core.api.blueprint import Api
 from tickwire.core.api.errors import register_error_handlers
 from tickwire.core.api.json import OrjsonProvider
 from tickwire.core.api.schemas import MoneyField
+from tickwire.core.api.shared_replies import SharedReplyMiddleware
 from tickwire.core.connections import REDIS_TIMEOUTS, create_redis, init_database
 from tickwire.core.database import db
 from tickwire.core.tasks import create_celery
@@ -47,6 +49,7 @@ def create_app(settings: Settings, gateways: Gateways) -> Flask:
     # Registered first, so that its timer starts before another hook can refuse the request.
     app.register_blueprint(operations.blueprint)
     limiter.init_app(app)
+    app.register_blueprint(read_limits.blueprint)
     Babel(app)
     init_api(app)
     init_back_office(app)
@@ -54,7 +57,8 @@ def create_app(settings: Settings, gateways: Gateways) -> Flask:
     for command_group in COMMAND_GROUPS:
         app.cli.add_command(command_group)
     proxy_count = settings.trusted_proxy_count
-    app.wsgi_app = ProxyFix(app.wsgi_app, x_for=proxy_count, x_proto=proxy_count)  # type: ignore[method-assign]
+    wsgi_app = ProxyFix(app.wsgi_app, x_for=proxy_count, x_proto=proxy_count)
+    app.wsgi_app = SharedReplyMiddleware(wsgi_app)  # type: ignore[method-assign]
     return app
 
 

@@ -4,6 +4,7 @@ The master process imports this module. psycopg cooperates with gevent only if i
 after a worker has patched the standard library, so the server's modules are imported late.
 """
 
+import gc
 import logging
 import os
 import resource
@@ -20,6 +21,8 @@ from tickwire.operations.logs import configure_logging
 
 METRICS_DIRECTORY_VARIABLE = "PROMETHEUS_MULTIPROC_DIR"
 STOP_POLL_SECONDS = 0.25
+# At the default of 700, a crowd of new connections causes many full collections.
+GC_THRESHOLD = 10_000
 
 
 class JsonLogger(Logger):
@@ -51,10 +54,12 @@ def on_starting(arbiter: Arbiter) -> None:
 
 
 def post_worker_init(worker: Worker) -> None:
-    """Drop the WebSockets of a stopping worker, which would otherwise wait for them."""
     import gevent
 
+    from tickwire.operations.request_queue import RequestQueue
+
     def disconnect_clients_when_stopping() -> None:
+        """Drop the WebSockets of a stopping worker, which would otherwise wait for them."""
         while True:
             gevent.sleep(STOP_POLL_SECONDS)
             if not worker.alive:
@@ -66,6 +71,9 @@ def post_worker_init(worker: Worker) -> None:
     # gevent would print the exception's text and the greenlet's arguments.
     gevent.get_hub().print_exception = log_greenlet_error
     gevent.spawn(disconnect_clients_when_stopping)
+    worker.wsgi.wsgi_app = RequestQueue(worker.wsgi.wsgi_app)
+    gc.freeze()
+    gc.set_threshold(GC_THRESHOLD)
 
 
 def child_exit(arbiter: Arbiter, worker: Worker) -> None:

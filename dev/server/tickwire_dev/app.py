@@ -1,7 +1,9 @@
 """Builds the real server with stand-ins handed in."""
 
+from collections.abc import Iterable
 from dataclasses import replace
 from typing import Any
+from wsgiref.types import StartResponse, WSGIApplication, WSGIEnvironment
 
 from flask import Flask
 from flask_cors import CORS
@@ -24,6 +26,7 @@ from tickwire_dev.trading_platform import settings as trading_platform
 from tickwire_dev.verification import routes as document_routes
 from tickwire_dev.verification import settings as verification
 
+ORIGIN_HEADER = "Access-Control-Allow-Origin"
 FEATURES = [
     price_feed,
     news,
@@ -43,6 +46,8 @@ def build_settings(environment: DevEnvironment) -> dict[str, Any]:
         "secret_key": "dev-secret-key-that-protects-nothing",
         "public_url": environment.public_api_url,
         "trusted_proxy_count": 0,
+        # Every guest of a test or benchmark has the same address.
+        "reads_per_second": 100_000,
         "google_client_id": google.CLIENT_ID,
         "terms_url": "https://broker.example/terms",
         "privacy_url": "https://broker.example/privacy",
@@ -54,6 +59,20 @@ def build_settings(environment: DevEnvironment) -> dict[str, Any]:
     for feature in FEATURES:
         values.update(feature.build_settings(environment))
     return values
+
+
+def allow_any_origin(wsgi_app: WSGIApplication) -> WSGIApplication:
+    """Add the CORS header to the API's cached replies, which bypass Flask and so flask-cors."""
+
+    def handle_request(environ: WSGIEnvironment, start_response: StartResponse) -> Iterable[bytes]:
+        def start_with_header(status: str, headers: list[tuple[str, str]], *arguments: Any) -> Any:
+            if environ["PATH_INFO"].startswith("/api/") and ORIGIN_HEADER not in dict(headers):
+                headers = [*headers, (ORIGIN_HEADER, "*")]
+            return start_response(status, headers, *arguments)
+
+        return wsgi_app(environ, start_with_header)
+
+    return handle_request
 
 
 def create_dev_app(environment: DevEnvironment) -> Flask:
@@ -70,4 +89,5 @@ def create_dev_app(environment: DevEnvironment) -> Flask:
     app.register_blueprint(document_routes.blueprint)
     # Only the browser preview needs CORS; a phone sends no Origin.
     CORS(app, resources="/api/*", max_age=3600)
+    app.wsgi_app = allow_any_origin(app.wsgi_app)  # type: ignore[method-assign,assignment]
     return app

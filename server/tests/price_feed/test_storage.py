@@ -16,7 +16,6 @@ from tests.support import capture_room_events
 from tickwire.core.database import atomic, db
 from tickwire.gateways.quote_source import TickBatch
 from tickwire.market.candles import CandleRow, merge_candles
-from tickwire.market.service import response_cache
 from tickwire.market.trading_clock import Frame
 from tickwire.price_feed.storage import save_updates
 
@@ -25,7 +24,6 @@ EXPECTED_PRICES = (1.01, 1.03, 1.0, 1.02)
 
 @pytest.fixture(autouse=True)
 def save_four_seconds(feed):
-    response_cache.clear()
     for second, bid in enumerate(EXPECTED_PRICES):
         save_open_minute(feed, create_tick(f"20:59:0{second}", bid, bid + (second + 1) / 10_000))
 

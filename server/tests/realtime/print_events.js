@@ -7,8 +7,8 @@ const socket = io(url, { transports: ['websocket'], reconnection: false });
 let receivedCount = 0;
 
 setTimeout(() => process.exit(1), TIMEOUT_MS).unref();
-socket.emit('join', { rooms: ['news'] }, () => console.log('joined'));
-socket.on('news', (payload) => {
+socket.emit('join', { rooms: ['seminars'] }, () => console.log('joined'));
+socket.on('changed', (payload) => {
   console.log(JSON.stringify(payload));
   receivedCount += 1;
   if (receivedCount === Number(expectedCount)) socket.close();

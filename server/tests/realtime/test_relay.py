@@ -14,11 +14,11 @@ def port_without_postgresql(environment):
 def test_every_instance_relays_the_bus_even_without_postgresql(connect, port_without_postgresql):
     sockets = [connect(), connect(port_without_postgresql)]
     for socket in sockets:
-        socket.join("news")
+        socket.join("seminars")
 
-    publish_events([RoomEvent("news", "news", 1)])
+    publish_events([RoomEvent("seminars", "changed", 1)])
 
-    assert [socket.receive("news") for socket in sockets] == [1, 1]
+    assert [socket.receive("changed") for socket in sockets] == [1, 1]
 
 
 def test_token_that_cannot_be_checked_drops_the_transport(connect, port_without_postgresql, client):

@@ -1,8 +1,8 @@
 import uuid
 from typing import Any
 
-from tickwire.core.api.blueprint import Blueprint
 from tickwire.core.api.pagination import Page, PageQuerySchema
+from tickwire.core.api.shared_replies import SharedBlueprint
 from tickwire.core.languages import Language
 from tickwire.economic_calendar import service
 from tickwire.economic_calendar.descriptions import find_description
@@ -18,7 +18,7 @@ from tickwire.economic_calendar.schemas import (
     HistoryPageSchema,
 )
 
-blueprint = Blueprint("economic_calendar", __name__)
+blueprint = SharedBlueprint("economic_calendar", __name__)
 
 
 @blueprint.get("/events")

@@ -2,15 +2,15 @@ from datetime import datetime
 
 from flask import Response
 
-from tickwire.core.api.blueprint import Blueprint
 from tickwire.core.api.pagination import Page
+from tickwire.core.api.shared_replies import SharedBlueprint
 from tickwire.market import schemas, service
 from tickwire.market.instruments import list_instruments
 from tickwire.market.models import Instrument
 from tickwire.market.quote_cache import Quote
 from tickwire.market.trading_clock import Frame
 
-blueprint = Blueprint("market", __name__)
+blueprint = SharedBlueprint("market", __name__)
 
 
 @blueprint.get("/instruments")
@@ -38,7 +38,7 @@ def get_candles(
 
     `nextCursor` is the `before` of the next older page.
     """
-    body = service.get_candle_page(symbol, frame, cursor or before, limit)
+    body = service.build_candle_page(symbol, frame, cursor or before, limit)
     return Response(body, mimetype="application/json")
 
 
@@ -46,4 +46,4 @@ def get_candles(
 @blueprint.response(200, schemas.SparklinePageSchema)
 def get_sparklines() -> Response:
     """List the last 24 H1 closes of every instrument, oldest first."""
-    return Response(service.get_sparkline_page(), mimetype="application/json")
+    return Response(service.build_sparkline_page(), mimetype="application/json")

@@ -1,12 +1,10 @@
 """Reads quotes and candles for the API.
 
-Candles are the most frequent read, so their JSON skips the ORM and the schemas,
-and requests for the same chart share one query.
+Candles are the most frequent read, so their JSON skips the ORM and the schemas.
 """
 
 from collections.abc import Collection
 from datetime import UTC, datetime
-from functools import partial
 
 import orjson
 
@@ -15,12 +13,9 @@ from tickwire.core.database import get_utc_now
 from tickwire.market.candles import CandleValues, fetch_candle_values, list_latest_candles
 from tickwire.market.instruments import get_instrument, list_symbols
 from tickwire.market.quote_cache import Quote, get_quotes
-from tickwire.market.response_cache import ResponseCache
 from tickwire.market.trading_clock import Frame
 
 SPARKLINE_LENGTH = 24
-
-response_cache = ResponseCache(lifetime_seconds=1, max_entry_count=256)
 
 
 def list_quotes(symbols: Collection[str]) -> list[Quote]:
@@ -37,6 +32,7 @@ def add_open_minute(symbol: str, frame: Frame, values: CandleValues) -> CandleVa
 
 
 def build_candle_page(symbol: str, frame: Frame, before: datetime | None, limit: int) -> bytes:
+    """Return the JSON page of the newest `limit` candles that start before `before`."""
     rows = fetch_candle_values(symbol, frame, before, limit + 1)
     if not rows:
         # Refuses a symbol that is not in the catalogue.
@@ -52,19 +48,9 @@ def build_candle_page(symbol: str, frame: Frame, before: datetime | None, limit:
     return orjson.dumps(page, option=orjson.OPT_NAIVE_UTC | orjson.OPT_UTC_Z)
 
 
-def get_candle_page(symbol: str, frame: Frame, before: datetime | None, limit: int) -> bytes:
-    """Return the JSON page of the newest `limit` candles that start before `before`."""
-    arguments = (symbol, frame, before, limit)
-    return response_cache.get_body(arguments, partial(build_candle_page, *arguments))
-
-
 def build_sparkline_page() -> bytes:
     closes: dict[str, list[float]] = {symbol: [] for symbol in list_symbols()}
     for candle in list_latest_candles(list(closes), [Frame.H1], SPARKLINE_LENGTH):
         closes[candle.symbol].append(candle.c)
     items = [{"symbol": symbol, "closes": values} for symbol, values in closes.items()]
     return encode_json({"items": items, "nextCursor": None})
-
-
-def get_sparkline_page() -> bytes:
-    return response_cache.get_body("sparklines", build_sparkline_page)

@@ -2,8 +2,8 @@ import uuid
 from typing import Any
 
 from tickwire.auth.guard import PrivateBlueprint, get_current_user
-from tickwire.core.api.blueprint import Blueprint
 from tickwire.core.api.pagination import Page
+from tickwire.core.api.shared_replies import SharedBlueprint
 from tickwire.news import service
 from tickwire.news.models import Article, FeedPreferences
 from tickwire.news.schemas import (
@@ -14,7 +14,7 @@ from tickwire.news.schemas import (
 )
 from tickwire.news.search import ArticleFilter
 
-public_blueprint = Blueprint("news", __name__)
+public_blueprint = SharedBlueprint("news", __name__)
 private_blueprint = PrivateBlueprint("feed_preferences", __name__)
 
 

@@ -1,10 +1,10 @@
 from flask import Response
 
-from tickwire.core.api.blueprint import Blueprint
+from tickwire.core.api.shared_replies import SharedBlueprint
 from tickwire.overview import schemas, service
 from tickwire.overview.strength import Period
 
-blueprint = Blueprint("overview", __name__)
+blueprint = SharedBlueprint("overview", __name__)
 
 
 @blueprint.get("/currency-strength")

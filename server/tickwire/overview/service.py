@@ -8,8 +8,8 @@ from marshmallow import Schema
 
 from tickwire.core.api.json import encode_json
 from tickwire.core.api.pagination import Page
+from tickwire.core.api.response_cache import ResponseCache
 from tickwire.core.database import get_utc_now
-from tickwire.market.response_cache import ResponseCache
 from tickwire.overview import schemas
 from tickwire.overview.day_ranges import list_day_ranges
 from tickwire.overview.periods import get_reference

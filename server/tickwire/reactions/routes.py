@@ -4,14 +4,15 @@ from datetime import datetime
 
 from flask import Response
 
-from tickwire.core.api.blueprint import Blueprint
 from tickwire.core.api.pagination import Page
+from tickwire.core.api.shared_replies import SharedBlueprint
+from tickwire.market.instruments import list_symbols
 from tickwire.market.trading_clock import Frame
 from tickwire.reactions import schemas, shared_bodies
 from tickwire.reactions.markers import Marker, list_markers
 from tickwire.reactions.measurement import BasePrice, list_base_prices
 
-blueprint = Blueprint("reactions", __name__)
+blueprint = SharedBlueprint("reactions", __name__)
 
 
 def create_response(body: bytes) -> Response:
@@ -58,8 +59,11 @@ def get_usual_spreads() -> Response:
 @blueprint.arguments(schemas.BasePriceQuerySchema, location="query", as_kwargs=True)
 @blueprint.response(200, schemas.BasePricePageSchema)
 def get_base_prices(symbols: list[str], instant: datetime) -> Page[BasePrice]:
-    """List the bid from which a move since `at` is measured. A symbol without one is omitted."""
-    return Page(list_base_prices(symbols, instant))
+    """List the bid from which a move since `at` is measured, for each given symbol or for all.
+
+    A symbol without one is omitted.
+    """
+    return Page(list_base_prices(symbols or list_symbols(), instant))
 
 
 @blueprint.get("/markers")

@@ -116,7 +116,7 @@ class BasePriceQuerySchema(ApiSchema):
     symbols = fields.List(
         fields.String(),
         data_key="symbol",
-        required=True,
+        load_default=list,
         validate=validate.Length(max=MAX_BASE_PRICE_SYMBOLS),
     )
     instant = TimeField(data_key="at", required=True)

@@ -9,11 +9,11 @@ from marshmallow import Schema
 
 from tickwire.core.api.json import encode_json
 from tickwire.core.api.pagination import Page
+from tickwire.core.api.response_cache import ResponseCache
 from tickwire.core.database import db, get_utc_now
 from tickwire.economic_calendar.models import EconomicEvent
 from tickwire.economic_calendar.service import EventFilter, get_event, select_events
 from tickwire.market.instruments import list_instruments
-from tickwire.market.response_cache import ResponseCache
 from tickwire.reactions import schemas
 from tickwire.reactions.measurement import WINDOW_MINUTES, get_minute_start
 from tickwire.reactions.pairs import find_typical_move, list_pair_summaries

@@ -12,9 +12,11 @@ from gevent.event import Event
 from redis import RedisError
 from redis.client import PubSub
 
+from tickwire.core.api.shared_replies import shared_replies
 from tickwire.core.context import get_redis
-from tickwire.realtime.bus import RoomEvent, get_channel_name
+from tickwire.realtime.bus import CALENDAR_ROOM, NEWS_ROOM, RoomEvent, get_channel_name
 from tickwire.realtime.fan_out import FanOut
+from tickwire.realtime.recent_events import RecentEvents
 from tickwire.realtime.status import get_status
 
 logger = logging.getLogger(__name__)
@@ -46,9 +48,10 @@ def receive_events(subscription: PubSub) -> list[RoomEvent]:
 
 
 class Relay:
-    def __init__(self, app: Flask, fan_out: FanOut) -> None:
+    def __init__(self, app: Flask, fan_out: FanOut, recent_events: RecentEvents) -> None:
         self._app = app
         self._fan_out = fan_out
+        self._recent_events = recent_events
         self._is_started = False
         self._has_subscribed = Event()
 
@@ -81,10 +84,17 @@ class Relay:
                 events = receive_events(subscription)
                 self._has_subscribed.set()
                 started_at = time.monotonic()
+                self._record_content_changes(events)
                 self._fan_out.deliver_events(events)
                 # A handshake or request needs many event loop iterations. Without a pause,
                 # an overloaded process would run a whole delivery between consecutive ones.
                 gevent.sleep(min(time.monotonic() - started_at, MAX_PAUSE_SECONDS))
+
+    def _record_content_changes(self, events: list[RoomEvent]) -> None:
+        for event in events:
+            if event.room in (CALENDAR_ROOM, NEWS_ROOM):
+                shared_replies.clear()
+                self._recent_events.add_event(event)
 
     def _broadcast_status(self) -> None:
         self._fan_out.deliver_events([RoomEvent(STATUS_ROOM, "status", get_status())])

@@ -19,6 +19,7 @@ from tickwire.realtime.bus import QUOTES_ROOM_PREFIX, get_user_room
 from tickwire.realtime.client_socket import ClientSocket
 from tickwire.realtime.fan_out import FanOut, encode_frame
 from tickwire.realtime.middleware import SOCKET_KEY, ClientSocketMiddleware
+from tickwire.realtime.recent_events import RecentEvents
 from tickwire.realtime.relay import STATUS_ROOM, Relay
 from tickwire.realtime.schemas import RoomsSchema
 from tickwire.realtime.status import get_status
@@ -69,7 +70,8 @@ class EventHandlers:
 
     def __init__(self, app: Flask) -> None:
         self._fan_out = FanOut()
-        self._relay = Relay(app, self._fan_out)
+        self._recent_events = RecentEvents()
+        self._relay = Relay(app, self._fan_out, self._recent_events)
 
     def handle_connect(self, auth: object = None) -> None:
         self._relay.start_once()
@@ -94,6 +96,8 @@ class EventHandlers:
                 f"A client can be in at most {MAX_ROOMS_PER_CLIENT} rooms.",
                 details={"limit": MAX_ROOMS_PER_CLIENT},
             )
+        if frames := self._recent_events.get_frames(rooms - self._fan_out.get_rooms(client)):
+            client.sendall(frames)
         self._fan_out.join_rooms(client, rooms)
         send_latest_quotes(client, rooms)
         return {}

@@ -4,7 +4,7 @@ from unittest.mock import Mock
 
 import pytest
 
-from tickwire.market.response_cache import ResponseCache
+from tickwire.core.api.response_cache import ResponseCache
 
 
 def test_caller_during_a_build_shares_its_body():

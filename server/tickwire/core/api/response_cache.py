@@ -1,4 +1,4 @@
-"""Shares a response body among the requests that one api process gets within a second."""
+"""Shares a response body among the requests that one api process gets within its lifetime."""
 
 import time
 from collections.abc import Callable, Hashable
@@ -16,6 +16,13 @@ class ResponseCache:
     def clear(self) -> None:
         self._entries: dict[Hashable, Future[bytes]] = {}
         self._expires_at = time.monotonic() + self._lifetime_seconds
+
+    def find_body(self, key: Hashable) -> bytes | None:
+        """Return the body of `key` if it is built and has not expired."""
+        entry = self._entries.get(key)
+        if entry and entry.done() and time.monotonic() < self._expires_at:
+            return entry.result()
+        return None
 
     def get_body(self, key: Hashable, build_body: Callable[[], bytes]) -> bytes:
         """Return the cached body of `key`, or build it. Concurrent callers share one build.
