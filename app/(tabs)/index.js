@@ -1,5 +1,6 @@
-import { router } from 'expo-router';
+import { router, useIsFocused } from 'expo-router';
 import Settings from 'lucide-react-native/icons/settings';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { InboxBell } from '../../src/components/alerts/InboxBell';
@@ -14,7 +15,7 @@ import { BreakingHeadlines } from '../../src/components/news/BreakingHeadlines';
 import { DashboardReleases } from '../../src/components/releases/DashboardReleases';
 import { queryClient } from '../../src/services/cache/queryClient';
 
-export default function DashboardScreen() {
+function Dashboard() {
   const { t } = useTranslation();
   const actions = (
     <>
@@ -43,4 +44,12 @@ export default function DashboardScreen() {
       </ScrollBody>
     </Screen>
   );
+}
+
+/** Beneath a screen that a link or a notification opened, it loads nothing until it is shown. */
+export default function DashboardScreen() {
+  const isFocused = useIsFocused();
+  const [hasBeenFocused, setHasBeenFocused] = useState(isFocused);
+  if (isFocused && !hasBeenFocused) setHasBeenFocused(true);
+  return hasBeenFocused ? <Dashboard /> : <Screen tab leading={<Logo />} />;
 }

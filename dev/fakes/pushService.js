@@ -63,6 +63,7 @@ export const fakePushService = {
   },
 
   // Nothing reaches the system's tray, so nothing there is tapped or dismissed.
+  getInitialNotification: () => null,
   onOpen: () => () => {},
   dismissAll: async () => {},
 

@@ -11,8 +11,12 @@ export function setServerTime(now) {
   useClockStore.setState({ now, offset: now - Date.now() });
 }
 
+export function updateClock() {
+  useClockStore.setState({ now: getServerTime() });
+}
+
 /** Starts the timer and returns the function that stops it. */
 export function startClock() {
-  const timer = setInterval(() => useClockStore.setState({ now: getServerTime() }), 1000);
+  const timer = setInterval(updateClock, 1000);
   return () => clearInterval(timer);
 }

@@ -22,6 +22,7 @@ export function createFakePushService({
       pushService.receive = handler;
       return () => {};
     },
+    getInitialNotification: () => initialNotification,
     onOpen(handler) {
       pushService.open = handler;
       if (initialNotification) handler(initialNotification);

@@ -1,7 +1,7 @@
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import { useTranslation } from 'react-i18next';
 
-import { useAlerts, useAlertToggle } from '../../hooks/alerts/useAlerts';
+import { useAlertToggle, useSpreadAlert } from '../../hooks/alerts/useAlerts';
 import { Icon } from '../common/Icon';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
@@ -9,9 +9,7 @@ import { Touchable } from '../common/Touchable';
 /** Sets or removes the alert for when the spread of `symbol` is normal again after `event`. */
 export function SpreadAlertButton({ event, symbol }) {
   const { t } = useTranslation();
-  const alert = useAlerts().data?.find(
-    (other) => other.type === 'spread' && other.eventId === event.id && other.symbol === symbol,
-  );
+  const alert = useSpreadAlert(event.id, symbol);
   const { isOn, toggleAlert } = useAlertToggle(alert, (values) =>
     t('alerts.spread.saved', { symbol: values.symbol }),
   );

@@ -3,7 +3,7 @@ import ExternalLink from 'lucide-react-native/icons/external-link';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useSelectedAccount } from '../../hooks/account/useAccounts';
+import { useLazySelectedAccount } from '../../hooks/account/useAccounts';
 import { useInstrument } from '../../hooks/market/useInstruments';
 import { openMetaTrader } from '../../services/platforms/metaTrader';
 import { showError } from '../../services/shell/feedback';
@@ -18,18 +18,17 @@ import { ConfirmDialog } from '../common/ConfirmDialog';
 export function OpenPlatformButton({ account, symbol, compact, ...buttonProps }) {
   const { t } = useTranslation();
   const [isOfferingDemo, setIsOfferingDemo] = useState(false);
-  const { account: selectedAccount, query } = useSelectedAccount();
-  const targetAccount = account ?? selectedAccount;
+  const selection = useLazySelectedAccount();
   // A catalogue that version 1 cached has no platformSymbol.
   const platformSymbol = useInstrument(symbol)?.platformSymbol ?? (symbol && compactSymbol(symbol));
-  const platform = targetAccount?.platform ?? 'MT5';
+  const platform =
+    (account ?? selection.account)?.platform ?? (selection.isKnown ? 'MT5' : 'MetaTrader');
   const label = t('platforms.open', { platform });
 
-  function openPlatform() {
-    if (targetAccount) return openMetaTrader(targetAccount, platformSymbol).catch(showError);
-    if (!query.isError) return setIsOfferingDemo(true);
-    showError(query.error);
-    return query.refetch();
+  async function openPlatform() {
+    const targetAccount = account ?? (await selection.loadAccount());
+    if (targetAccount) await openMetaTrader(targetAccount, platformSymbol);
+    else setIsOfferingDemo(true);
   }
 
   function openDemoForm() {
@@ -43,8 +42,8 @@ export function OpenPlatformButton({ account, symbol, compact, ...buttonProps })
         icon={ExternalLink}
         label={compact ? platform : label}
         aria-label={label}
-        loading={query.isLoading}
-        onPress={openPlatform}
+        loading={selection.isLoading}
+        onPress={() => openPlatform().catch(showError)}
         {...buttonProps}
       />
       <ConfirmDialog

@@ -104,7 +104,7 @@ export function EventView({ event }) {
         {hasMarket && <PairRanking event={event} query={pairQuery} />}
         {!isLive && others}
         <EventAbout event={event} />
-        {hasMarket && <RelatedHeadlines event={event} pairs={pairs} />}
+        {hasMarket && <RelatedHeadlines event={event} />}
       </ScrollBody>
     </Screen>
   );

@@ -59,7 +59,7 @@ function SpreadRecovery({ event, symbol, spread }) {
 export function LiveMarket({ event, pairs, instrument, summary, onSelectSymbol }) {
   const { t } = useTranslation();
   const symbols = pairs.map(({ symbol }) => symbol);
-  const { data: basePrices } = useBasePrices(symbols, event.time);
+  const { data: basePrices } = useBasePrices(event.time);
   const isReleased = useElapsedCount(event.time, [0]) > 0;
   const columns = [
     { label: t('markets.bid'), className: PRICE_CLASS_NAME },

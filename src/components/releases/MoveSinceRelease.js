@@ -12,7 +12,7 @@ export function MoveSinceRelease({ time, instrument }) {
   const { t } = useTranslation();
   const { symbol } = instrument;
   const isReleased = useElapsedCount(time, [0]) > 0;
-  const basePrice = useBasePrices([symbol], time).data?.[symbol];
+  const basePrice = useBasePrices(time).data?.[symbol];
   useQuoteSubscription(isReleased ? [symbol] : []);
   if (!isReleased || basePrice === undefined) return null;
   return (

@@ -2,10 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useNow } from '../../hooks/common/useClock';
+import { useInstruments } from '../../hooks/market/useInstruments';
 import { useNewsList } from '../../hooks/news/useNews';
 import { formatDate } from '../../i18n/dates';
 import { FRAME_DURATIONS } from '../../utils/chart/frames';
-import { selectRelatedArticles } from '../../utils/releases/releases';
+import { listCurrencyPairs, selectRelatedArticles } from '../../utils/releases/releases';
 import { ListCard } from '../common/Card';
 import { SectionHeader } from '../common/SectionHeader';
 import { Text } from '../common/Text';
@@ -14,9 +15,11 @@ import { ArticleLink } from '../news/ArticleLink';
 const SYMBOL_COUNT = 7;
 const HOURS_AFTER_RELEASE = 6;
 
-/** Headlines on the event's `pairs`, from the day before it, or before now, to 6 hours after it. */
-export function RelatedHeadlines({ event, pairs }) {
+/** Headlines on the event's main pairs, from the day before it, or before now, to 6 hours after it. */
+export function RelatedHeadlines({ event }) {
   const { t } = useTranslation();
+  // In catalogue order, not the user's, so that every app shares one reply.
+  const pairs = listCurrencyPairs(useInstruments().data, event.currency, []);
   const time = Date.parse(event.time);
   const end = time + HOURS_AFTER_RELEASE * FRAME_DURATIONS.H1;
   const { data = [] } = useNewsList({

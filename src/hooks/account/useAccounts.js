@@ -13,24 +13,39 @@ import { useAccountStore } from '../../stores/accountStore';
 import { getBalanceState, rankActiveAccounts } from '../../utils/account/accounts';
 import { useAction } from '../common/useAction';
 import { useSubmission } from '../common/useSubmission';
-import { useUserQuery } from '../session/useSession';
+import { useIsSignedIn, useUserQuery } from '../session/useSession';
 
 const refetchAccounts = () => refetchUserResources('accounts');
 
 /** The query of the user's trading accounts, oldest first. Each fetch refreshes their balances. */
-export function useAccounts() {
+export function useAccounts(options) {
   return useUserQuery({
     queryKey: ['accounts'],
     queryFn: async () => (await fetchAccounts()).items,
+    ...options,
   });
 }
 
 /** Returns the selected `account`, if any is active, and `activeAccounts`, which starts with it. */
-export function useSelectedAccount() {
-  const query = useAccounts();
+export function useSelectedAccount(options) {
+  const query = useAccounts(options);
   const selectedId = useAccountStore((state) => state.selectedId);
   const activeAccounts = rankActiveAccounts(query.data ?? [], selectedId);
   return { account: activeAccounts[0], activeAccounts, query };
+}
+
+/** Makes no request until `loadAccount`, which resolves to the selected account, if any is active. */
+export function useLazySelectedAccount() {
+  const { account, query } = useSelectedAccount({ enabled: false });
+  const isKnown = !useIsSignedIn() || query.data !== undefined;
+
+  async function loadAccount() {
+    if (isKnown) return account;
+    const { data } = await query.refetch({ throwOnError: true });
+    return rankActiveAccounts(data, useAccountStore.getState().selectedId)[0];
+  }
+
+  return { account, isKnown, isLoading: query.isLoading, loadAccount };
 }
 
 export function useAccountOptions() {

@@ -36,6 +36,17 @@ export function useEventReminder(eventId) {
   return useUserQuery({ ...ALERTS_QUERY, staleTime: ROW_STALE_TIME_MS, select }).data;
 }
 
+/** Returns the spread alert of `symbol` after an event. An active one may have fired meanwhile. */
+export function useSpreadAlert(eventId, symbol) {
+  const select = ({ items }) =>
+    items.find(
+      (item) => item.type === 'spread' && item.eventId === eventId && item.symbol === symbol,
+    );
+  const { data: alert } = useUserQuery({ ...ALERTS_QUERY, select, refetchesStoredData: false });
+  useUserQuery({ ...ALERTS_QUERY, select, enabled: Boolean(alert?.active) });
+  return alert;
+}
+
 /**
  * Returns the action of a sheet that edits `alert`, or else creates one from `fixedValues`. For a
  * guest, `submitAlert` closes the sheet, which would cover Sign-in, and completes afterwards.

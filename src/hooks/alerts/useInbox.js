@@ -17,7 +17,7 @@ export function useInbox() {
 
 export function useUnreadCount() {
   const { data = 0 } = useUserQuery({
-    queryKey: ['notifications', 'unread'],
+    queryKey: ['notifications'],
     queryFn: () => fetchNotifications({ limit: 1 }),
     select: (page) => page.unreadCount,
   });

@@ -3,7 +3,8 @@ import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
 import { fetchReminderSchedule } from '../../services/api/alerts';
-import { getUserKey, queryClient, refetchUserResources } from '../../services/cache/queryClient';
+import { scheduleRefetch } from '../../services/cache/liveUpdates';
+import { getUserKey, queryClient } from '../../services/cache/queryClient';
 import { services } from '../../services/providedServices';
 import { addSocketListener, joinRooms } from '../../services/realtime/socket';
 import {
@@ -12,6 +13,7 @@ import {
   synchronizeRegistration,
 } from '../../services/session/pushRegistration';
 import { showNotification } from '../../services/shell/feedback';
+import { getServerTime, updateClock } from '../../stores/clockStore';
 import { useConnectionStore } from '../../stores/connectionStore';
 import { usePushStore } from '../../stores/pushStore';
 import { addSignOutListener, useSessionStore } from '../../stores/sessionStore';
@@ -22,6 +24,8 @@ const MAX_REMEMBERED_IDS = 200;
 const SCHEDULE_KEY = ['alerts', 'schedule'];
 
 function openLink({ link }) {
+  // The clock's timer does not run in the background.
+  updateClock();
   if (link?.startsWith('/')) router.navigate(link);
 }
 
@@ -41,11 +45,14 @@ function dropRepeats(handler) {
   };
 }
 
-/** Reads the permission and the alerts again, as both can change in the background. */
+const refetchSchedule = () =>
+  queryClient.invalidateQueries({ queryKey: getUserKey(...SCHEDULE_KEY) });
+
+/** Reads the permission and the schedule again, as both can change in the background. */
 function handleAppStateChange(appState) {
   if (appState !== 'active') return;
   synchronizeRegistration();
-  refetchUserResources('alerts');
+  refetchSchedule();
 }
 
 function useRegistration() {
@@ -66,14 +73,24 @@ function useRegistration() {
   }, []);
 }
 
-const refetchSchedule = () =>
-  queryClient.invalidateQueries({ queryKey: getUserKey(...SCHEDULE_KEY) });
+/** A released event matters only if it is scheduled for another time. */
+function handleEventChanges({ items, truncated }) {
+  const queryKey = getUserKey(...SCHEDULE_KEY);
+  const scheduledEvents = queryClient
+    .getQueriesData({ queryKey })
+    .flatMap(([, schedule]) => schedule?.items ?? [])
+    .flatMap(({ events }) => events);
+  const affectsSchedule = ({ id, time }) =>
+    Date.parse(time) > getServerTime() ||
+    scheduledEvents.some((event) => event.id === id && event.time !== time);
+  if (truncated || items.some(affectsSchedule)) scheduleRefetch(queryKey);
+}
 
 /** Refetches the schedule when an event or a portfolio changes, until the result is called. */
 function watchScheduleSources() {
   const cleanups = [
     joinRooms(['calendar']),
-    addSocketListener('calendar', refetchSchedule),
+    addSocketListener('calendar', handleEventChanges),
     addSocketListener('changed', ({ resource }) => resource === 'portfolios' && refetchSchedule()),
   ];
   return () => cleanups.forEach((cleanup) => cleanup());

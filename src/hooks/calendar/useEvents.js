@@ -2,7 +2,6 @@ import { useQuery } from '@tanstack/react-query';
 
 import { fetchEvent, fetchEventCountries, fetchEvents } from '../../services/api/events';
 import {
-  applyEventChanges,
   getEventKey,
   getEventListKey,
   isEventListCached,
@@ -14,7 +13,7 @@ import { matchesEventParams } from '../../utils/calendar/calendarFilter';
 import { useIsOffline } from '../common/useConnection';
 import { usePagedQuery } from '../common/usePagedQuery';
 import { useShownQuery } from '../common/useShownData';
-import { useRefetchOnFocus, useRooms, useSocketEvent } from '../common/useSocket';
+import { useRefetchOnFocus, useRooms } from '../common/useSocket';
 
 /** Two pages of this size fit the phone's offline budget. */
 const PAGE_SIZE = 200;
@@ -24,7 +23,6 @@ const selectCountryCodes = (page) => page.items.map(({ code }) => code);
 /** Keeps every cached event current while the screen is focused. */
 function useEventUpdates() {
   useRooms(['calendar']);
-  useSocketEvent('calendar', applyEventChanges);
   useRefetchOnFocus(refetchEvents);
 }
 

@@ -4,6 +4,8 @@ import { MINUTE_MS } from '../../constants/time';
 import { fetchEvents } from '../../services/api/events';
 import { fetchNews } from '../../services/api/news';
 import { fetchMarkers } from '../../services/api/reactions';
+import { MARKERS_KEY } from '../../services/cache/eventCache';
+import { scheduleRefetch } from '../../services/cache/liveUpdates';
 import { queryClient } from '../../services/cache/queryClient';
 import { clusterMarkers, getPageDuration, getPageStart } from '../../utils/chart/chartMarkers';
 import { FRAME_DURATIONS, isIntraday } from '../../utils/chart/frames';
@@ -19,18 +21,16 @@ const formatPeriod = (start, end) => ({
   to: new Date(end).toISOString(),
 });
 const indexMarkers = ({ items }) => new Map(items.map((item) => [Date.parse(item.t), item]));
-const refetchMarkers = () => queryClient.invalidateQueries({ queryKey: ['markers'] });
+const refetchMarkers = () => queryClient.invalidateQueries({ queryKey: MARKERS_KEY });
+const scheduleMarkers = () => scheduleRefetch(MARKERS_KEY);
 
+/** Follows the news; applyEventChanges follows the calendar. */
 function useMarkerUpdates(symbol) {
-  const currencies = listEventCurrencies([symbol], useInstruments().data);
   useRooms(['calendar', 'news']);
   useRefetchOnFocus(refetchMarkers);
-  useSocketEvent('news', (article) => isAboutInstrument(article, symbol) && refetchMarkers());
-  useSocketEvent('newsRetracted', refetchMarkers);
-  useSocketEvent('newsTruncated', refetchMarkers);
-  useSocketEvent('calendar', ({ items, truncated }) => {
-    if (truncated || items.some(({ currency }) => currencies.includes(currency))) refetchMarkers();
-  });
+  useSocketEvent('news', (article) => isAboutInstrument(article, symbol) && scheduleMarkers());
+  useSocketEvent('newsRetracted', scheduleMarkers);
+  useSocketEvent('newsTruncated', scheduleMarkers);
 }
 
 /** The live clusters of events and headlines on the visible candles of `geometry`. */
@@ -39,7 +39,7 @@ export function useMarkerClusters({ symbol, frame, geometry }) {
   const pageStarts = [...new Set(geometry.candles.map(({ time }) => getPageStart(time, frame)))];
   const pages = useQueries({
     queries: pageStarts.map((start) => ({
-      queryKey: ['markers', symbol, frame, start],
+      queryKey: [...MARKERS_KEY, symbol, frame, start],
       queryFn: () =>
         fetchMarkers({ symbol, frame, ...formatPeriod(start, start + getPageDuration(frame)) }),
       select: indexMarkers,
@@ -70,5 +70,5 @@ export function useClusterItems({ symbol, frame, cluster }) {
     };
   }
 
-  return useQuery({ queryKey: ['markers', symbol, frame, period], queryFn: fetchItems });
+  return useQuery({ queryKey: [...MARKERS_KEY, symbol, frame, period], queryFn: fetchItems });
 }

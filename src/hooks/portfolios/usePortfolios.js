@@ -7,8 +7,8 @@ import { useInstruments } from '../market/useInstruments';
 import { useUserQuery } from '../session/useSession';
 
 /** The query of the user's portfolios, in their order. */
-export function usePortfolios() {
-  return useUserQuery(PORTFOLIOS_QUERY);
+export function usePortfolios(options) {
+  return useUserQuery({ ...PORTFOLIOS_QUERY, ...options });
 }
 
 /** Returns the `portfolios` and the selected `portfolio`, which defaults to the first. */

@@ -35,15 +35,17 @@ export function useExposure(account, event) {
 }
 
 /** Returns the accounts that have open positions, the selected one first. */
-export function useAccountsWithPositions() {
-  return useSelectedAccount().activeAccounts.filter(({ positionCount }) => positionCount > 0);
+export function useAccountsWithPositions(options) {
+  return useSelectedAccount(options).activeAccounts.filter(
+    ({ positionCount }) => positionCount > 0,
+  );
 }
 
 /** Returns the accounts with positions while `event` is still to come. */
 export function useExposedAccounts(event) {
-  const accounts = useAccountsWithPositions();
-  const isComing = useClockStore(({ now }) => now < Date.parse(event.time));
-  return isComing && !event.cancelled ? accounts : [];
+  const isComing = useClockStore(({ now }) => now < Date.parse(event.time)) && !event.cancelled;
+  const accounts = useAccountsWithPositions({ enabled: isComing });
+  return isComing ? accounts : [];
 }
 
 /** Returns the valuations of `page`, or of its positions in `symbol`, and keeps their quotes live. */

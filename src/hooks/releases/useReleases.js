@@ -1,9 +1,9 @@
-import { skipToken, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { useShallow } from 'zustand/react/shallow';
 
 import { MINUTE_MS } from '../../constants/time';
 import { fetchBasePrices } from '../../services/api/reactions';
-import { queryClient } from '../../services/cache/queryClient';
+import { getBasePriceKey } from '../../services/cache/eventCache';
 import { useClockStore } from '../../stores/clockStore';
 import { FRAME_DURATIONS } from '../../utils/chart/frames';
 import { groupReleases } from '../../utils/releases/grouping';
@@ -18,7 +18,6 @@ import {
 } from '../../utils/releases/releases';
 import { useEvents } from '../calendar/useEvents';
 import { useNow } from '../common/useClock';
-import { useSocketEvent } from '../common/useSocket';
 import { useInstruments } from '../market/useInstruments';
 import { useMajorSymbols, usePortfolios } from '../portfolios/usePortfolios';
 
@@ -35,7 +34,8 @@ export function useElapsedCount(time, delaysMs) {
 /** The symbols of all the user's portfolios, or the majors when there are none. */
 export function useFollowedSymbols() {
   const majorSymbols = useMajorSymbols();
-  const symbols = usePortfolios().data?.flatMap((portfolio) => portfolio.symbols) ?? [];
+  const { data: portfolios = [] } = usePortfolios({ refetchesStoredData: false });
+  const symbols = portfolios.flatMap((portfolio) => portfolio.symbols);
   return symbols.length > 0 ? symbols : majorSymbols;
 }
 
@@ -87,19 +87,13 @@ const indexPrices = ({ items }) =>
  * The query of the bids from which a move since `time` is measured; `data` has them by symbol.
  * In the `calendar` room they arrive as that minute starts, and no request is made.
  */
-export function useBasePrices(symbols, time) {
+export function useBasePrices(time) {
   const start = getMinuteStart(time);
-  const queryKey = ['basePrices', start];
-  useSocketEvent('basePrices', (prices) => {
-    if (Date.parse(prices.time) === start) queryClient.setQueryData(queryKey, prices);
-  });
-  const pushedQuery = useQuery({ queryKey, queryFn: skipToken, select: indexPrices });
-  const isStored = useClockStore(({ now }) => now >= start + STORAGE_DELAY_MS);
-  const storedQuery = useQuery({
-    queryKey: [...queryKey, symbols],
-    queryFn: () => fetchBasePrices(symbols, time),
+  return useQuery({
+    queryKey: getBasePriceKey(start),
+    queryFn: () => fetchBasePrices(new Date(start).toISOString()),
     select: indexPrices,
-    enabled: symbols.length > 0 && isStored && !pushedQuery.data,
+    staleTime: Infinity,
+    enabled: useClockStore(({ now }) => now >= start + STORAGE_DELAY_MS),
   });
-  return pushedQuery.data ? pushedQuery : storedQuery;
 }

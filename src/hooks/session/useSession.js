@@ -1,6 +1,9 @@
-import { useQuery } from '@tanstack/react-query';
+import { hashKey, useQuery } from '@tanstack/react-query';
+import { useFocusEffect } from 'expo-router';
+import { useCallback } from 'react';
 
-import { getUserKey } from '../../services/cache/queryClient';
+import { getUserKey, refetchIfInvalidated } from '../../services/cache/queryClient';
+import { useConnectionStore } from '../../stores/connectionStore';
 import { useSessionStore } from '../../stores/sessionStore';
 import { usePagedQuery } from '../common/usePagedQuery';
 
@@ -12,9 +15,20 @@ export function useIsSignedIn() {
   return useSessionStore((state) => state.user !== null);
 }
 
-function useUserScope({ queryKey, enabled = true, ...options }) {
+/** With `refetchesStoredData: false`, the query is fetched only if the phone has no copy of it. */
+function useUserScope({ queryKey, enabled = true, refetchesStoredData = true, ...options }) {
   const userId = useSessionStore((state) => state.user?.id);
-  return { ...options, queryKey: getUserKey(...queryKey), enabled: enabled && Boolean(userId) };
+  const isConnected = useConnectionStore((state) => state.isConnected);
+  const isEnabled = enabled && Boolean(userId);
+  const userKey = getUserKey(...queryKey);
+  const queryHash = hashKey(userKey);
+  const catchesUp = isEnabled && isConnected && refetchesStoredData;
+  useFocusEffect(
+    useCallback(() => {
+      if (catchesUp) refetchIfInvalidated(queryHash);
+    }, [catchesUp, queryHash]),
+  );
+  return { refetchOnMount: refetchesStoredData, ...options, queryKey: userKey, enabled: isEnabled };
 }
 
 /**

@@ -9,8 +9,7 @@ export const fetchReactions = (eventId, symbol) =>
 export const fetchUsualSpreads = () => api.get('/spreads');
 
 /** @returns {Promise<Schemas['BasePricePage']>} */
-export const fetchBasePrices = (symbols, at) =>
-  api.get('/base-prices', { params: { symbol: symbols, at } });
+export const fetchBasePrices = (at) => api.get('/base-prices', { params: { at } });
 
 /** @returns {Promise<Schemas['MarkerPage']>} */
 export const fetchMarkers = (params) => api.get('/markers', { params });

@@ -1,12 +1,18 @@
 /** Keeps the cached event lists and details in step with the `calendar` room. */
-import { coversEventParams, matchesEventParams } from '../../utils/calendar/calendarFilter';
+import { coversEventParams } from '../../utils/calendar/calendarFilter';
+import { applyEventToList } from '../../utils/calendar/eventLists';
+import { scheduleRefetch, updateQueries } from './liveUpdates';
 import { queryClient } from './queryClient';
 
 const EVENTS_KEY = ['events'];
 const LISTS_KEY = [...EVENTS_KEY, 'list'];
+export const MARKERS_KEY = ['markers'];
+/** The fields that decide which searches and chart markers have an event. */
+const LISTING_FIELDS = ['time', 'allDay', 'cancelled', 'impact', 'currency', 'title'];
 
 export const getEventListKey = (params) => [...LISTS_KEY, params];
 export const getEventKey = (id) => [...EVENTS_KEY, 'detail', id];
+export const getBasePriceKey = (minuteStart) => ['basePrices', minuteStart];
 
 export function flattenEventPages(data) {
   // An event that moves between the requests for two pages is in both.
@@ -37,56 +43,34 @@ export function isEventListCached(params) {
     );
 }
 
-/** Refetches, after cancelling any request in flight, which may predate the change. */
-export async function refetchEvents(queryKey = EVENTS_KEY) {
-  await queryClient.cancelQueries({ queryKey });
-  await queryClient.invalidateQueries({ queryKey });
-}
+export const refetchEvents = () => queryClient.invalidateQueries({ queryKey: EVENTS_KEY });
 
-function replaceListedEvent(data, event) {
-  const pages = data.pages.map((page) => ({
-    ...page,
-    items: page.items.map((item) => (item.id === event.id ? event : item)),
-  }));
-  return { ...data, pages };
-}
-
-/** Whether the change of `event` may add it to the list for `params`, remove it, or move it. */
-function mayRearrangeList(event, listedEvent, params) {
-  if (!matchesEventParams(event, params)) return Boolean(listedEvent);
-  return (
-    listedEvent?.time !== event.time || (Boolean(params.q) && listedEvent.title !== event.title)
+/** Whether each of `events` is cached and differs only in its figures, as at a release. */
+function areFigureChanges(events) {
+  const cachedById = new Map(listCachedEvents().map((event) => [event.id, event]));
+  return events.every((event) =>
+    LISTING_FIELDS.every((name) => event[name] === cachedById.get(event.id)?.[name]),
   );
 }
 
-/** Replaces the listed events, and refetches only if one may join, leave or move within the list. */
-function updateList({ queryKey, state }, events) {
-  const listedById = new Map(flattenEventPages(state.data).map((event) => [event.id, event]));
-  const listedEvents = events.filter(({ id }) => listedById.has(id));
-  const isRearranged = events.some((event) =>
-    mayRearrangeList(event, listedById.get(event.id), queryKey.at(-1)),
-  );
-  if (listedEvents.length > 0) {
-    queryClient.setQueryData(queryKey, listedEvents.reduce(replaceListedEvent, state.data));
+function scheduleListingRefetches() {
+  scheduleRefetch(MARKERS_KEY);
+  for (const { queryKey } of queryClient.getQueryCache().findAll({ queryKey: LISTS_KEY })) {
+    if (queryKey.at(-1).q) scheduleRefetch(queryKey);
   }
-  if (isRearranged || state.fetchStatus === 'fetching') refetchEvents(queryKey);
-}
-
-function updateDetail(event) {
-  const queryKey = getEventKey(event.id);
-  const state = queryClient.getQueryState(queryKey);
-  if (!state) return;
-  queryClient.setQueryData(queryKey, event);
-  if (state.fetchStatus === 'fetching') refetchEvents(queryKey);
 }
 
 export function applyEventChanges({ items, truncated }) {
-  if (truncated) {
-    refetchEvents();
-    return;
-  }
-  items.forEach(updateDetail);
-  for (const query of queryClient.getQueryCache().findAll({ queryKey: LISTS_KEY })) {
-    updateList(query, items);
-  }
+  if (truncated) scheduleRefetch(EVENTS_KEY);
+  if (truncated || !areFigureChanges(items)) scheduleListingRefetches();
+  for (const event of items) updateQueries(getEventKey(event.id), () => event);
+  updateQueries(LISTS_KEY, (data, { queryKey }) => {
+    const applyEvent = (list, event) => applyEventToList(list, event, queryKey.at(-1));
+    const updatedData = items.reduce(applyEvent, data);
+    return updatedData === data ? undefined : updatedData;
+  });
+}
+
+export function storeBasePrices(page) {
+  queryClient.setQueryData(getBasePriceKey(Date.parse(page.time)), page);
 }

@@ -7,6 +7,7 @@ import {
   upsertArticle,
 } from '../../utils/news/newsLists';
 import { addSocketListener, joinRooms } from '../realtime/socket';
+import { scheduleRefetch, updateQueries } from './liveUpdates';
 import { queryClient } from './queryClient';
 
 // A first page that live articles have grown past this length is refetched.
@@ -17,18 +18,6 @@ export const getArticleKey = (id) => ['article', id];
 
 let subscriberCount = 0;
 let cleanups = [];
-
-function updateQueries(queryKey, updateData) {
-  for (const query of queryClient.getQueryCache().findAll({ queryKey })) {
-    const applyUpdate = () =>
-      queryClient.setQueryData(query.queryKey, (data) =>
-        data === undefined ? undefined : updateData(data, query),
-      );
-    // A reply that is in flight may predate the event, so the event is applied to it too.
-    if (query.state.fetchStatus === 'fetching') query.promise.then(applyUpdate, () => {});
-    applyUpdate();
-  }
-}
 
 function findArticle(data, id) {
   return data && flattenPages(data).find((article) => article.id === id);
@@ -59,8 +48,8 @@ function handleRetraction({ id }) {
 
 /** The server sent only the newest articles of an import, so any cached one may be outdated. */
 function handleTruncation() {
-  queryClient.invalidateQueries({ queryKey: ['news'] });
-  queryClient.invalidateQueries({ queryKey: ['article'] });
+  scheduleRefetch(['news']);
+  scheduleRefetch(['article']);
 }
 
 /** Keeps the cache current, and returns the function that ends the subscription. */

@@ -5,7 +5,7 @@ import { hashKey, QueryClient } from '@tanstack/react-query';
 import { getUserId } from '../../stores/sessionStore';
 import { selectQueriesToPersist } from '../../utils/common/cacheBudget';
 
-const USER_SCOPE = 'user';
+export const USER_SCOPE = 'user';
 const MAX_CACHE_AGE_MS = 14 * 24 * 60 * 60 * 1000;
 
 /** Spread into the options of a query that must be readable offline, also after a restart. */
@@ -31,6 +31,11 @@ export function refetchUserResources(...resources) {
   return Promise.all(
     resources.map((resource) => queryClient.invalidateQueries({ queryKey: getUserKey(resource) })),
   );
+}
+
+export function refetchIfInvalidated(queryHash) {
+  const predicate = (query) => query.queryHash === queryHash && query.state.isInvalidated;
+  queryClient.refetchQueries({ predicate }, { cancelRefetch: false });
 }
 
 /** The keys of the "My feed" lists hold the user's choices. */

@@ -76,6 +76,12 @@ export const pushService = {
     return () => subscription.remove();
   },
 
+  /** Returns the notification whose tap started the app, until `onOpen` has handled it. */
+  getInitialNotification() {
+    const response = Notifications.getLastNotificationResponse();
+    return response && convertNotification(response.notification);
+  },
+
   /** Calls `handler` for a tapped notification, including the one that started the app. */
   onOpen(handler) {
     function handleResponse(response) {

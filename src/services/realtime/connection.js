@@ -6,8 +6,10 @@ import { setServerTime, startClock } from '../../stores/clockStore';
 import { useConnectionStore } from '../../stores/connectionStore';
 import { applyQuotes } from '../../stores/quoteStore';
 import { useSessionStore } from '../../stores/sessionStore';
+import { applyEventChanges, storeBasePrices } from '../cache/eventCache';
+import { refetchAfterReconnection, scheduleRefetch, startLiveUpdates } from '../cache/liveUpdates';
 import { saveMarketSnapshot } from '../cache/marketSnapshot';
-import { queryClient, refetchUserResources } from '../cache/queryClient';
+import { applyUserChange } from '../cache/userCache';
 import { addSocketListener, getSocket } from './socket';
 
 const SNAPSHOT_INTERVAL_MS = 15_000;
@@ -15,6 +17,7 @@ const SNAPSHOT_INTERVAL_MS = 15_000;
 const STATUS_TIMEOUT_MS = 12_000;
 
 let statusTimer;
+let disconnectionTime = 0;
 
 // NetInfo's reachability probe calls a third party; the socket already shows reachability.
 NetInfo.configure({ reachabilityShouldRun: () => false });
@@ -25,9 +28,8 @@ function updateSocket(appState = AppState.currentState) {
 }
 
 function handleConnect() {
-  const { hasMissedEvents } = useConnectionStore.getState();
+  if (useConnectionStore.getState().hasMissedEvents) refetchAfterReconnection(disconnectionTime);
   useConnectionStore.setState({ isConnected: true, isUnreachable: false, hasMissedEvents: false });
-  if (hasMissedEvents) queryClient.invalidateQueries();
 }
 
 function reconnectSocket() {
@@ -41,12 +43,14 @@ function handleStatusTimeout() {
 }
 
 function handleDisconnect() {
+  disconnectionTime = Date.now();
   clearTimeout(statusTimer);
   useConnectionStore.setState({ isConnected: false, hasMissedEvents: true });
   saveMarketSnapshot();
 }
 
 function handleConnectError() {
+  disconnectionTime = Date.now();
   useConnectionStore.setState({ isUnreachable: true, hasMissedEvents: true });
 }
 
@@ -55,7 +59,7 @@ function handleStatus({ serverTime, feedAlive, tradingWeek, simulated, unavailab
   statusTimer = setTimeout(handleStatusTimeout, STATUS_TIMEOUT_MS);
   setServerTime(Date.parse(serverTime));
   // Events may have been lost while the price feed, or the Redis that carries it, was down.
-  if (feedAlive && !useConnectionStore.getState().isFeedAlive) queryClient.invalidateQueries();
+  if (feedAlive && !useConnectionStore.getState().isFeedAlive) scheduleRefetch([]);
   useConnectionStore.setState({
     isFeedAlive: feedAlive,
     isTradingWeek: tradingWeek,
@@ -87,12 +91,15 @@ export function startConnection() {
     () => clearTimeout(statusTimer),
     () => appStateSubscription.remove(),
     startClock(),
+    startLiveUpdates(),
     addSocketListener('connect', handleConnect),
     addSocketListener('disconnect', handleDisconnect),
     addSocketListener('connect_error', handleConnectError),
     addSocketListener('status', handleStatus),
     addSocketListener('quote', (quote) => applyQuotes([quote])),
-    addSocketListener('changed', ({ resource }) => refetchUserResources(resource)),
+    addSocketListener('calendar', applyEventChanges),
+    addSocketListener('basePrices', storeBasePrices),
+    addSocketListener('changed', applyUserChange),
     NetInfo.addEventListener(handleNetworkChange),
     useSessionStore.subscribe(handleSessionChange),
   ];

@@ -1,12 +1,18 @@
 /** Synchronizes the server's push token and the phone's local reminders with the user's choices. */
 import { Linking } from 'react-native';
 
+import { MINUTE_MS } from '../../constants/time';
 import { usePushStore } from '../../stores/pushStore';
 import { useSessionStore } from '../../stores/sessionStore';
 import { useSettingsStore } from '../../stores/settingsStore';
 import { getReminderId } from '../../utils/alerts/reminders';
 import { registerDevice, unregisterDevice } from '../api/devices';
 import { services } from '../providedServices';
+import { deleteSecureValue, readSecureValue, writeSecureValue } from './secureValues';
+
+const REGISTRATION_KEY = 'pushRegistration';
+// The server may have dropped the token, as it does when the push relay rejects it.
+const REGISTRATION_LIFETIME_MS = 24 * 60 * MINUTE_MS;
 
 let queue = Promise.resolve();
 
@@ -24,6 +30,18 @@ function cancelLocalReminders(status) {
   return services.pushService.cancelScheduled();
 }
 
+/** Tells the server this session's `device`, or that it has none, unless it was told so lately. */
+async function sendRegistration(device) {
+  const content = JSON.stringify([useSessionStore.getState().token, device]);
+  const sent = await readSecureValue(REGISTRATION_KEY).catch(() => null);
+  const isRecent = Math.abs(Date.now() - sent?.time) < REGISTRATION_LIFETIME_MS;
+  if (isRecent && sent.content === content) return;
+  // After a lost reply, the server's state is unknown.
+  await deleteSecureValue(REGISTRATION_KEY);
+  await (device ? registerDevice(device) : unregisterDevice());
+  await writeSecureValue(REGISTRATION_KEY, { content, time: Date.now() });
+}
+
 async function updateRegistration() {
   const { pushService } = services;
   const isSignedIn = Boolean(useSessionStore.getState().token);
@@ -32,7 +50,7 @@ async function updateRegistration() {
     : 'off';
   if (access !== 'granted') {
     await cancelLocalReminders(access);
-    if (isSignedIn && access !== 'undetermined') await unregisterDevice();
+    if (isSignedIn && access !== 'undetermined') await sendRegistration(null);
     return;
   }
   if (!['remote', 'local'].includes(usePushStore.getState().status))
@@ -40,7 +58,7 @@ async function updateRegistration() {
   if (!isSignedIn) return;
   // The status follows the server's reply, so a reminder is never both pushed and scheduled.
   const device = await pushService.register();
-  await (device ? registerDevice(device) : unregisterDevice());
+  await sendRegistration(device);
   if (device) await cancelLocalReminders('remote');
   else usePushStore.setState({ status: 'local' });
 }
@@ -103,5 +121,6 @@ export function clearNotifications() {
   return enqueueTask(async () => {
     await cancelLocalReminders(null);
     await services.pushService.dismissAll();
+    await deleteSecureValue(REGISTRATION_KEY);
   });
 }

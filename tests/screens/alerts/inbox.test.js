@@ -36,6 +36,28 @@ test('the bell counts a notification as it arrives', async () => {
   expect(screen.getByRole('button', { name: 'Notifications, unread: 1' })).toBeOnTheScreen();
 });
 
+test('the bell takes its count from a patch, without a request', async () => {
+  await renderApp('/alerts', { signedIn: true });
+  server.resetHistory();
+
+  await sendSocketEvent('changed', { resource: 'notifications', patch: { unreadCount: 2 } });
+  await advanceTime();
+
+  expect(screen.getByRole('button', { name: 'Notifications, unread: 2' })).toBeOnTheScreen();
+  expect(server.history).toHaveLength(0);
+});
+
+test('an open inbox lists the entry of a patch', async () => {
+  await renderApp('/alerts', { signedIn: true });
+  await press('Notifications');
+
+  entries = [ENTRY];
+  await sendSocketEvent('changed', { resource: 'notifications', patch: { unreadCount: 1 } });
+  await advanceTime();
+
+  expect(screen.getByRole('button', { name: /EUR\/USD rose/ })).toBeOnTheScreen();
+});
+
 test('opening the inbox marks an entry as read and keeps its mark for the visit', async () => {
   entries = [ENTRY];
 

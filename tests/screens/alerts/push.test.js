@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { AppState, Linking } from 'react-native';
 
+import { MAX_REFETCH_DELAY_MS } from '../../../src/services/cache/liveUpdates';
 import { signOut } from '../../../src/services/session/session';
 import { showSuccess } from '../../../src/services/shell/feedback';
 import { useSettingsStore } from '../../../src/stores/settingsStore';
@@ -8,7 +9,7 @@ import { createAlertEvent } from '../../support/alertFixtures';
 import { createFakePushService } from '../../support/fakePushService';
 import { socketServer } from '../../support/fakeSocket';
 import { createPage } from '../../support/fixtures';
-import { advanceTime, renderApp, sendSocketEvent, server } from '../../support/renderApp';
+import { advanceTime, closeApp, renderApp, sendSocketEvent, server } from '../../support/renderApp';
 
 const NOTIFICATION = { id: 'push-1', link: '/markets', title: 'EUR/USD rose', body: 'To 1.09' };
 
@@ -52,6 +53,34 @@ test('a phone with a token registers it and schedules nothing', async () => {
   const request = server.history.post.find(({ url }) => url === '/devices');
   expect(JSON.parse(request.data)).toEqual({ token: 'device-token', platform: 'ios' });
   expect(pushService.scheduled).toEqual([]);
+});
+
+const countRegistrations = () => server.history.post.filter(({ url }) => url === '/devices').length;
+
+test.each([
+  ['the same token after an hour', 1, 'device-token', 1],
+  ['the same token after a day', 24, 'device-token', 2],
+  ['a new token', 1, 'new-token', 2],
+])('a start with %s', async (_, hours, token, expectedRegistrationCount) => {
+  await renderPhone();
+  await closeApp();
+  jest.setSystemTime(Date.now() + hours * 3_600_000);
+
+  await renderPhone({ device: { token, platform: 'ios' } });
+
+  expect(countRegistrations()).toBe(expectedRegistrationCount);
+});
+
+test('a token is registered again after the reply to its removal was lost', async () => {
+  await renderPhone();
+  server.onDelete('/devices/current').timeout();
+
+  for (const pushEnabled of [false, true]) {
+    await act(async () => useSettingsStore.setState({ pushEnabled }));
+    await advanceTime();
+  }
+
+  expect(countRegistrations()).toBe(2);
 });
 
 async function waitForNextToast(durationMs) {
@@ -159,10 +188,24 @@ test('a local reminder follows an event that moves while the app is open', async
   const fireAt = replyWithSchedule(24 * 60);
 
   await sendSocketEvent('calendar', { items: [], truncated: true });
+  await advanceTime(MAX_REFETCH_DELAY_MS);
   await advanceTime();
 
   expect(socketServer.rooms).toContain('calendar');
   expect(pushService.scheduled).toMatchObject([{ fireAt }]);
+});
+
+test.each([
+  ['another event’s figure', { id: 'event-2', actual: '1K' }, 0],
+  ['a scheduled event that moves into the past', {}, 1],
+])('the local schedule after %s', async (_, overrides, expectedRequestCount) => {
+  await renderPhone({ device: null });
+  server.resetHistory();
+
+  await sendSocketEvent('calendar', { items: [createAlertEvent(-1, overrides)] });
+  await advanceTime(MAX_REFETCH_DELAY_MS);
+
+  expect(server.history).toHaveLength(expectedRequestCount);
 });
 
 test('a local reminder that the system has yet to fire survives the sent update', async () => {

@@ -1,5 +1,6 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 
+import { MAX_REFETCH_DELAY_MS } from '../../../src/services/cache/liveUpdates';
 import { updateCalendarFilter } from '../../../src/stores/calendarFilterStore';
 import { DEFAULT_FILTER } from '../../../src/utils/calendar/calendarFilter';
 import { createEvent } from '../../support/eventFixtures';
@@ -80,16 +81,39 @@ test('an actual appears without a request', async () => {
 });
 
 test.each([
-  ['a cancellation', [{ ...PAYROLLS, cancelled: true }], false],
-  ['a move to another week', [{ ...PAYROLLS, time: '2027-01-15T13:30:00Z' }], false],
-  ['a truncated change', [], true],
-])('%s refreshes the list', async (_, items, truncated) => {
+  ['a cancellation', { cancelled: true }],
+  ['a move to another week', { time: '2027-01-15T13:30:00Z' }],
+])('%s removes the row without a request', async (_, changes) => {
+  await renderApp('/calendar');
+  server.resetHistory();
+
+  await sendChanges([{ ...PAYROLLS, ...changes }]);
+
+  expect(screen.queryByText('Payrolls')).toBeNull();
+  expect(listEventRequests()).toEqual([]);
+});
+
+test('a truncated change refetches the list, but not at once', async () => {
   await renderApp('/calendar');
   serveEvents(HOLIDAY);
 
-  await sendChanges(items, truncated);
+  await sendChanges([], true);
+  expect(screen.getByText('Payrolls')).toBeOnTheScreen();
+  await advanceTime(MAX_REFETCH_DELAY_MS);
 
   expect(screen.queryByText('Payrolls')).toBeNull();
+});
+
+test('a cached reply that predates the last actual does not remove it', async () => {
+  server.onGet('/events/payrolls').reply(200, PAYROLLS);
+  await renderApp('/calendar');
+  await sendChanges([RELEASED_PAYROLLS]);
+
+  await press('button', /Payrolls.*actual/);
+  await advanceTime();
+
+  expect(screen).toHavePathname('/event/payrolls');
+  expect(screen.getByText('256K')).toBeOnTheScreen();
 });
 
 test('a keyword list gains an event that the server matches by a synonym', async () => {
@@ -100,6 +124,7 @@ test('a keyword list gains an event that the server matches by a synonym', async
   serveEvents(event);
 
   await sendChanges([event]);
+  await advanceTime(MAX_REFETCH_DELAY_MS);
 
   expect(screen.getByText('Non-Farm Payrolls')).toBeOnTheScreen();
 });

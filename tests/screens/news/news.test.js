@@ -1,5 +1,6 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 
+import { MAX_REFETCH_DELAY_MS } from '../../../src/services/cache/liveUpdates';
 import { useNewsStore } from '../../../src/stores/newsStore';
 import { socketServer } from '../../support/fakeSocket';
 import { createPage } from '../../support/fixtures';
@@ -208,6 +209,7 @@ describe('Live stream', () => {
     server.onGet('/news').reply(200, createPage([createSummary('c', 1), ...STORIES]));
 
     await sendNewsEvent('newsTruncated', {});
+    await advanceTime(MAX_REFETCH_DELAY_MS);
 
     expect(getHeadlines()).toEqual(['Story a', 'Story b', 'Story c']);
   });

@@ -111,6 +111,12 @@ test('register returns null when the token request times out', async () => {
   expect(await device).toBeNull();
 });
 
+test('a start without a tap has no initial notification', () => {
+  Notifications.getLastNotificationResponse.mockReturnValue(null);
+
+  expect(pushService.getInitialNotification()).toBeNull();
+});
+
 test('the tap that started the app is reported and then cleared', () => {
   const content = { title: 'Title', body: 'Body', data: { id: 'push-1', link: '/alerts' } };
   Notifications.getLastNotificationResponse.mockReturnValue({
