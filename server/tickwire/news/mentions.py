@@ -8,6 +8,7 @@ from tickwire.news.vocabulary import TermKind, Vocabulary
 NAME_KINDS = (TermKind.NAME, TermKind.AMBIGUOUS_NAME)
 MARKET_KINDS = (*NAME_KINDS, TermKind.PAIR, TermKind.CENTRAL_BANK, TermKind.RELEASE)
 REGION_KINDS = (TermKind.REGION, TermKind.CENTRAL_BANK, TermKind.RELEASE)
+SENTENCE_ENDS = (". ", "? ")
 MAX_AMOUNT_LENGTH = 40
 MAX_REGION_DISTANCE = 90
 # The length of a preposition, as in "récession dans la zone euro".
@@ -45,10 +46,14 @@ def is_amount(mention: Mention, text: str, vocabulary: Vocabulary) -> bool:
     return bool(vocabulary.amount.search(text, search_start, mention.start))
 
 
+def is_sentence_start(mention: Mention, text: str) -> bool:
+    return mention.start == 0 or text.endswith(SENTENCE_ENDS, 0, mention.start)
+
+
 def find_mentions(text: str, vocabulary: Vocabulary) -> list[Mention]:
     """Return the terms of `text` without exclusions, amounts and unconfirmed ambiguous names.
 
-    An ambiguous name is confirmed by opening the text, by a market word or by another currency,
+    An ambiguous name is confirmed by opening a sentence, by a market word or by another currency,
     unless the text has a non-market word.
     """
     mentions = [
@@ -64,7 +69,7 @@ def find_mentions(text: str, vocabulary: Vocabulary) -> list[Mention]:
     return [
         mention
         for mention in mentions
-        if mention.kind != TermKind.AMBIGUOUS_NAME or mention.start == 0
+        if mention.kind != TermKind.AMBIGUOUS_NAME or is_sentence_start(mention, text)
     ]
 
 
@@ -83,10 +88,10 @@ def has_figure(indicator: Mention, text: str, vocabulary: Vocabulary) -> bool:
 def find_indicator_currency(
     indicator: Mention, mentions: list[Mention], text: str, vocabulary: Vocabulary
 ) -> str | None:
-    """Return the currency of the nearest region, else the home currency.
+    """Return the currency of the nearest region, else of an implied one, else the home currency.
 
     Domestic news often names an indicator in passing, so the home currency requires a figure word
-    or an adjacent region. Without a region, a foreign word such as "Nasdaq" rules it out.
+    or an adjacent region.
     """
     region = min(
         (mention for mention in mentions if mention.kind in REGION_KINDS),
@@ -94,9 +99,11 @@ def find_indicator_currency(
         default=None,
     )
     if region is None:
-        has_market_term = any(mention.kind in MARKET_KINDS for mention in mentions)
-        if has_market_term or vocabulary.foreign_word.search(text):
+        if any(mention.kind in MARKET_KINDS for mention in mentions):
             return None
+        for currency, pattern in vocabulary.implied_regions.items():
+            if pattern.search(text):
+                return currency
     elif (distance := get_distance(region, indicator)) > MAX_REGION_DISTANCE:
         return None
     elif region.value != vocabulary.home_currency or distance <= MAX_ADJACENT_DISTANCE:

@@ -58,7 +58,6 @@ class VocabularyFile(BaseModel):
     market_words: list[str] = []
     non_market_words: list[str] = []
     figure_words: list[str] = []
-    foreign_words: list[str] = []
     home_rates: list[str] = []
     other_rates: list[str] = []
     exclusions: list[str] = []
@@ -68,6 +67,7 @@ class VocabularyFile(BaseModel):
     central_banks: TermsByKey = {}
     releases: TermsByKey = {}
     regions: TermsByKey = {}
+    implied_regions: TermsByKey = {}
     keywords: TermsByKey = {}
 
 
@@ -87,7 +87,7 @@ class Vocabulary:
     market_word: re.Pattern[str]
     non_market_word: re.Pattern[str]
     figure_word: re.Pattern[str]
-    foreign_word: re.Pattern[str]
+    implied_regions: dict[str, re.Pattern[str]]
     home_rate: re.Pattern[str]
     other_rate: re.Pattern[str]
     # Matches at the end of the text that precedes the currency of an amount.
@@ -202,7 +202,10 @@ def load_vocabulary(language: Language) -> Vocabulary:
         market_word=compile_terms(own.market_words + common.market_words, own.word_prefix),
         non_market_word=compile_terms(own.non_market_words, own.word_prefix),
         figure_word=compile_terms(own.figure_words, own.word_prefix),
-        foreign_word=compile_terms(own.foreign_words + common.foreign_words),
+        implied_regions={
+            currency: compile_terms(terms, own.word_prefix)
+            for currency, terms in merge_terms(common.implied_regions, own.implied_regions).items()
+        },
         home_rate=compile_terms(own.home_rates),
         other_rate=compile_terms(own.other_rates, own.word_prefix),
         amount=re.compile(rf"(?:\d|{WORD_START}{magnitude})(?:[ -]?{amount})*[ -]?$", re.I),
