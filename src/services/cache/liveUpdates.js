@@ -4,8 +4,8 @@ import { hashKey, matchQuery } from '@tanstack/react-query';
 import { MINUTE_MS } from '../../constants/time';
 import { queryClient, USER_SCOPE } from './queryClient';
 
-/** The server and a proxy each share a public reply for a second. */
-const MAX_REPLY_AGE_MS = 2000;
+/** The server shares a public reply for a second, and nginx, which rounds, for up to two. */
+const MAX_REPLY_AGE_MS = 3000;
 /** Well within the time for which the server replays a room's events to a client that joins. */
 const REPLAYED_PERIOD_MS = 10_000;
 export const MAX_REFETCH_DELAY_MS = 10_000;
