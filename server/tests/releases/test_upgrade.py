@@ -12,12 +12,18 @@ from tests.support import ApiClient
 from tickwire.auth.models import User
 from tickwire.auth.service import create_session
 from tickwire.core.database import db
+from tickwire.funds.tasks import PAYMENT_RECONCILIATION_SWEEP
 from tickwire_dev.database import create_database_if_missing, drop_database
 
 pytestmark = pytest.mark.xdist_group("upgrade")
 
 RELEASED_REVISION = "0012"
 DUMP_PATH = Path(__file__).with_name("version_1.sql")
+# The migration schedules only payments of the last 180 days.
+RENEW_TRANSACTIONS = """
+    UPDATE transactions
+    SET created_at = created_at + (SELECT now() - max(created_at) FROM transactions)
+"""
 
 
 @pytest.fixture(scope="module")
@@ -29,6 +35,7 @@ def upgraded_app(environment):
         flask_migrate.upgrade(revision=RELEASED_REVISION)
         with psycopg.connect(url) as connection:
             connection.execute(DUMP_PATH.read_bytes())
+            connection.execute(RENEW_TRANSACTIONS)
         flask_migrate.upgrade()
         db.engine.dispose()
     yield app
@@ -72,3 +79,10 @@ def test_idempotency_key_still_returns_its_transaction(owner):
     response = owner.post("/transactions", headers={"Idempotency-Key": "released-key"}, json=body)
 
     assert response.json["id"] == deposit["id"]
+
+
+def test_completed_and_held_card_payments_are_due_for_reconciliation(upgraded_app):
+    with upgraded_app.app_context():
+        rows = PAYMENT_RECONCILIATION_SWEEP.lease_rows(10)
+
+    assert {(row.method, row.stage) for row in rows} == {("card", "completed"), ("card", "on_hold")}
