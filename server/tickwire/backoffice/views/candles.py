@@ -1,4 +1,5 @@
 from datetime import UTC, datetime, time, timedelta
+from http import HTTPStatus
 
 import sqlalchemy as sa
 from flask import request, url_for
@@ -8,6 +9,7 @@ from wtforms import StringField
 from wtforms.validators import DataRequired, Length, Optional, Regexp
 
 from tickwire.backoffice import audit
+from tickwire.backoffice.edit_forms import STALE_FORM_TEXT, NoChangeError
 from tickwire.backoffice.formatting import format_time
 from tickwire.backoffice.forms import ConsoleForm
 from tickwire.backoffice.models import AuditAction, Role
@@ -16,7 +18,7 @@ from tickwire.backoffice.views.base import ConsoleView
 from tickwire.backoffice.views.events import parse_day
 from tickwire.core.api.pagination import DEFAULT_PAGE_SIZE, fetch_page
 from tickwire.core.database import atomic, get_utc_now
-from tickwire.core.errors import NotFoundError
+from tickwire.core.errors import NotFoundError, RefusalError
 from tickwire.market import corrections
 from tickwire.market.instruments import get_instrument, list_symbols, normalize_symbol
 from tickwire.market.models import Candle
@@ -41,11 +43,34 @@ class CandleForm(ConsoleForm):
         description="Kept in the audit log. Clients do not see it.",
     )
 
+    def __init__(self, candle: Candle) -> None:
+        super().__init__()
+        self.initial_prices = {
+            name: request.form.get(f"initial_{name}", price, type=float)
+            for name, price in corrections.get_prices(candle)._asdict().items()
+        }
+        """The prices that the page was opened with."""
+
     def get_changes(self) -> dict[str, float]:
         """Return the prices that were entered. The feed may have moved the others meanwhile."""
         return {
             name: float(self[name].data) for name in corrections.Prices._fields if self[name].data
         }
+
+    def check_replaced_prices(self, replaced: corrections.Prices, digits: int) -> None:
+        """Refuse a save that changes nothing, or replaces a price that the page did not show."""
+        stored_prices = replaced._asdict()
+        names = [name for name, price in self.get_changes().items() if price != stored_prices[name]]
+        if not names:
+            raise NoChangeError
+        outdated_names = [
+            name for name in names if stored_prices[name] != self.initial_prices[name]
+        ]
+        for name in outdated_names:
+            self[name].errors = [f"Saving again replaces: {stored_prices[name]:.{digits}f}"]
+        if outdated_names:
+            self.initial_prices = stored_prices
+            raise RefusalError("stale_form", STALE_FORM_TEXT, status=HTTPStatus.CONFLICT)
 
 
 def build_candle_url(candle: Candle) -> str:
@@ -60,6 +85,24 @@ def get_candle_by_key(key: str) -> Candle:
         return corrections.get_candle(normalize_symbol(symbol), Frame(frame), start_time)
     except ValueError as error:
         raise NotFoundError("Candle", key) from error
+
+
+def save_correction(form: CandleForm, candle: Candle, key: str) -> None:
+    """Correct and audit. Requires `atomic()`, which rolls back the correction of a stale form."""
+    changes = form.get_changes()
+    previous = corrections.correct_candle(candle.symbol, candle.frame, candle.t, changes)
+    form.check_replaced_prices(previous, get_instrument(candle.symbol).digits)
+    described_changes = [
+        f"{form[name].label.text}: {getattr(previous, name)} → {price}"
+        for name, price in changes.items()
+    ]
+    audit.add_entry(
+        get_current_member(),
+        AuditAction.CANDLE_CORRECTED,
+        f"{candle.symbol} {candle.frame}, {format_time(candle.t)}",
+        subject_id=key,
+        note="; ".join([*described_changes, form.reason.data or ""]),
+    )
 
 
 class CandleView(ConsoleView):
@@ -99,27 +142,17 @@ class CandleView(ConsoleView):
     @expose("/<key>", methods=("GET", "POST"))
     def correct_candle(self, key: str) -> ResponseReturnValue:
         candle = get_candle_by_key(key)
-        form = CandleForm()
+        form = CandleForm(candle)
         if form.validate_on_submit():
-            changes = form.get_changes()
-            if not changes:
+            if not form.get_changes():
                 return self.confirm_change("Nothing was changed.", request.path)
-            with form.catch_refusal(), atomic():
-                previous = corrections.correct_candle(
-                    candle.symbol, candle.frame, candle.t, changes
-                )
-                described_changes = [
-                    f"{form[name].label.text}: {getattr(previous, name)} → {price}"
-                    for name, price in changes.items()
-                ]
-                audit.add_entry(
-                    get_current_member(),
-                    AuditAction.CANDLE_CORRECTED,
-                    f"{candle.symbol} {candle.frame}, {format_time(candle.t)}",
-                    subject_id=key,
-                    note="; ".join([*described_changes, form.reason.data or ""]),
-                )
-                message = "The candle and the larger ones that contain it are corrected."
+            try:
+                with form.catch_refusal(), atomic():
+                    save_correction(form, candle, key)
+                    message = "The candle and the larger ones that contain it are corrected."
+                    return self.confirm_change(message, request.path)
+            except NoChangeError:
+                message = "This is already saved. Nothing was changed."
                 return self.confirm_change(message, request.path)
         return self.render_page(
             "candle",

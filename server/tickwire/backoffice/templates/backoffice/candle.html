@@ -11,6 +11,7 @@
 {% endif %}
 <form class="card stack" method="post" {{ 'data-unsaved' if form.errors }}>
   {{ ui.csrf_field() }}
+  {% for name, price in form.initial_prices.items() %}<input type="hidden" name="initial_{{ name }}" value="{{ price }}">{% endfor %}
   <div><h2>Correct this candle</h2><small>A price that you leave empty stays as it is. Alerts that have fired stay fired.</small></div>
   <div class="field-row">
     {% for name in 'ohlc' %}{{ ui.field(form[name], inputmode='decimal', autocomplete='off', placeholder=candle_ui.price(candle[name], instrument)) }}{% endfor %}
