@@ -19,8 +19,9 @@ from tickwire.accounts.balances import store_reading
 from tickwire.accounts.incidents import select_account_incidents
 from tickwire.accounts.models import TradingAccount
 from tickwire.accounts.records import get_own_record
+from tickwire.accounts.synchronization import request_synchronization
 from tickwire.auth.models import User
-from tickwire.core.database import db
+from tickwire.core.database import atomic, db
 from tickwire.core.tasks import MAX_CONCURRENT_RUNS
 from tickwire.gateways.trading_platform import HttpTradingPlatform
 from tickwire_dev.trading_platform.bridge import Bridge
@@ -105,6 +106,22 @@ def test_concurrent_runs_read_each_account_once_and_at_the_same_time(
     run_concurrently(app, [partial(run_task, tasks.refresh_balances)] * len(clients))
 
     assert sorted(read_ids) == sorted(account_ids)
+
+
+def test_refresh_requested_during_a_read_is_not_lost(app, trader, monkeypatch):
+    def read_account(_platform, account_id):
+        state = trader.bridge.read_account(account_id)
+        if state.balance == 100:
+            trader.bridge.post_trading_result(account_id, Decimal(-60))
+            with app.app_context(), atomic():
+                request_synchronization(get_own_record(TradingAccount, trader.user.id, account_id))
+        return state
+
+    monkeypatch.setattr(HttpTradingPlatform, "read_account", read_account)
+
+    run_sweeps()
+
+    assert trader.get_account()["balance"] == "40.00"
 
 
 def test_older_reading_does_not_overwrite_a_newer_one(trader):

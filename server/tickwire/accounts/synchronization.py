@@ -123,7 +123,9 @@ def refresh_balance(account: TradingAccount) -> None:
     with atomic():
         if lock_record(account).status == AccountStatus.ACTIVE:
             store_state(account, state)
-            schedule_refresh(account)
+            # A count of 0 means that another refresh was scheduled during the call.
+            if account.attempt_count > 0:
+                schedule_refresh(account)
 
 
 @atomic()
