@@ -4,7 +4,7 @@ import uuid
 from datetime import timedelta
 from decimal import Decimal
 
-from tickwire.accounts.models import AccountStatus, AccountType, Reservation, TradingAccount
+from tickwire.accounts.models import ZERO, AccountStatus, AccountType, Reservation, TradingAccount
 from tickwire.accounts.records import get_own_record
 from tickwire.core.database import get_utc_now
 from tickwire.core.errors import RefusalError
@@ -61,8 +61,10 @@ def store_state(account: TradingAccount, state: AccountState) -> None:
     account.read_at = now
 
 
-def check_available_balance(account: TradingAccount, amount: Decimal) -> None:
-    available = account.available_balance
+def check_available_balance(
+    account: TradingAccount, amount: Decimal, excluded_amount: Decimal = ZERO
+) -> None:
+    available = max(account.available_balance - excluded_amount, ZERO)
     if amount > available:
         raise RefusalError(
             "exceeds_balance",

@@ -84,6 +84,13 @@ def plan_card_payouts(account_id: uuid.UUID, amount: Decimal) -> list[Payout]:
     return payouts
 
 
+def sum_crediting_card_deposits(account_id: uuid.UUID) -> Decimal:
+    statement = sa.select(sa.func.coalesce(sa.func.sum(Transaction.amount), 0)).filter_by(
+        account_id=account_id, method=Method.CARD, stage=Stage.CREDITING
+    )
+    return db.session.scalars(statement).one()
+
+
 def get_verified_name(user_id: uuid.UUID) -> str:
     profile = find_profile(user_id)
     missing_steps = get_missing_steps(user_id)
@@ -109,6 +116,8 @@ def plan_withdrawal(
     check_available_balance(account, amount)
     payouts = plan_card_payouts(account_id, amount)
     if bank_amount := amount - sum(payout.amount for payout in payouts):
+        # After a credit's reply is lost, the balance holds card money that is not yet refundable.
+        check_available_balance(account, amount, sum_crediting_card_deposits(account_id))
         holder = get_verified_name(user_id)
         payouts.append(Payout(method=Method.BANK, amount=bank_amount, account_holder=holder))
     for position, payout in enumerate(payouts):

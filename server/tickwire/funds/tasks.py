@@ -11,7 +11,7 @@ from tickwire.funds.account_reconciliation import (
 from tickwire.funds.models import Transaction
 from tickwire.funds.payment_reconciliation import reconcile_payment
 from tickwire.funds.settlement import settle_transaction
-from tickwire.funds.transitions import POLLED_STAGES, RECONCILED_STAGES
+from tickwire.funds.transitions import PLATFORM_STAGES, POLLED_STAGES, RECONCILED_STAGES
 
 RECONCILIATION_INTERVAL_SECONDS = 30
 MAX_RECONCILIATION_CALL_COUNT = 50
@@ -20,8 +20,8 @@ RECONCILIATION_RETRY_DELAYS = (timedelta(hours=1),)
 SETTLEMENT_SWEEP = Sweep(
     Transaction,
     Transaction.stage.not_in(RECONCILED_STAGES),
-    # Polls of a slow payment provider must not delay credits and debits.
-    priority=[Transaction.stage.in_(POLLED_STAGES)],
+    # Credits and debits, then refunds, then polls: a slow provider must not delay the platform.
+    priority=[Transaction.stage.not_in(PLATFORM_STAGES), Transaction.stage.in_(POLLED_STAGES)],
     on_refusal=suspend_record,
 )
 PAYMENT_RECONCILIATION_SWEEP = Sweep(
