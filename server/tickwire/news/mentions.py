@@ -85,19 +85,26 @@ def has_figure(indicator: Mention, text: str, vocabulary: Vocabulary) -> bool:
     )
 
 
+def find_region(
+    indicator: Mention, mentions: list[Mention], home_currency: str | None
+) -> Mention | None:
+    """Return the home country if it opens the text, as in a ranking, else the nearest region."""
+    first = mentions[0]
+    if first.start == 0 and first.kind == TermKind.REGION and first.value == home_currency:
+        return first
+    regions = [mention for mention in mentions if mention.kind in REGION_KINDS]
+    return min(regions, key=lambda region: get_distance(region, indicator), default=None)
+
+
 def find_indicator_currency(
     indicator: Mention, mentions: list[Mention], text: str, vocabulary: Vocabulary
 ) -> str | None:
-    """Return the currency of the nearest region, else of an implied one, else the home currency.
+    """Return the currency of the named region, else of an implied one, else the home currency.
 
     Domestic news often names an indicator in passing, so the home currency requires a figure word
     or an adjacent region.
     """
-    region = min(
-        (mention for mention in mentions if mention.kind in REGION_KINDS),
-        key=lambda mention: get_distance(mention, indicator),
-        default=None,
-    )
+    region = find_region(indicator, mentions, vocabulary.home_currency)
     if region is None:
         if any(mention.kind in MARKET_KINDS for mention in mentions):
             return None
