@@ -24,7 +24,7 @@ module.exports = defineConfig({
     command: 'node dev/start.js --reset --private-redis',
     url: `${APP_URL}/status`,
     env: STACK_ENVIRONMENT,
-    timeout: 240_000,
+    timeout: 600_000,
     reuseExistingServer: process.env.E2E_USE_DEV_STACK === '1',
     gracefulShutdown: { signal: 'SIGTERM', timeout: 15_000 },
   },

@@ -7,16 +7,31 @@ const {
   signInOnScreen,
   test,
 } = require('./support/app');
+const { loseReply } = require('./support/network');
 const { STAND_IN_URL } = require('./support/stack');
 
-/** Gives the fake phone permission and a token, and returns the token. */
-async function grantPush(page, session) {
+/** Opens Alerts on a phone with push permission, and returns its token once that is registered. */
+async function openAlertsWithPush(page, session) {
   const token = `e2e-${session.user.id}`;
   await page.addInitScript((device) => localStorage.setItem('fakePush', JSON.stringify(device)), {
     permission: 'granted',
     token,
   });
+  await Promise.all([
+    page.waitForResponse('**/api/devices'),
+    openApp(page, '/alerts', { session }),
+  ]);
   return token;
+}
+
+/** Opens the form, and waits for the tick that prefills its price for the last time. */
+async function openAlertForm(page, symbol) {
+  await page.getByRole('button', { name: 'New price alert' }).click();
+  await page.getByRole('searchbox').fill(symbol);
+  await page.getByRole('radio', { name: symbol }).click();
+  const bid = page.getByTestId(`bid:${symbol}`).filter({ visible: true });
+  await expect(bid).toHaveText(/\d/);
+  await expect(bid).not.toHaveText(await bid.textContent());
 }
 
 async function saveAlertAboveBid(page, session) {
@@ -35,10 +50,8 @@ test('Acceptance 7: a crossed price sends one push and the alert becomes inactiv
   page,
 }) => {
   const session = await createSession();
-  const token = await grantPush(page, session);
-  await openApp(page, '/alerts', { session });
-  await page.getByRole('button', { name: 'New price alert' }).click();
-  await page.getByRole('radio', { name: 'EUR/USD' }).click();
+  const token = await openAlertsWithPush(page, session);
+  await openAlertForm(page, 'EUR/USD');
   // The simulated market can pass the level before the request arrives, which is refused.
   await expect(() => saveAlertAboveBid(page, session)).toPass();
 
@@ -69,12 +82,9 @@ test('a guest who taps Remind me has the reminder after signing in', async ({ pa
 test('a lost reply to a new alert leaves one alert', async ({ page }) => {
   const session = await createSession();
   await openApp(page, '/alerts', { session });
-  await page.getByRole('button', { name: 'New price alert' }).click();
-  await page.getByRole('radio', { name: 'EUR/USD' }).click();
+  await openAlertForm(page, 'EUR/USD');
   await page.getByLabel('Alert price').fill('9');
-  await page.route('**/api/alerts', (route) => route.fetch().then(() => route.abort()), {
-    times: 1,
-  });
+  await loseReply(page, 'POST', '/alerts');
 
   await page.getByRole('button', { name: 'Create alert' }).click();
 
@@ -83,11 +93,7 @@ test('a lost reply to a new alert leaves one alert', async ({ page }) => {
 });
 
 test('simultaneous pushes are each shown', async ({ page }) => {
-  const session = await createSession();
-  const token = await grantPush(page, session);
-  const registration = page.waitForResponse('**/api/devices');
-  await openApp(page, '/alerts', { session });
-  await registration;
+  const token = await openAlertsWithPush(page, await createSession());
   const titles = ['First push', 'Second push'];
   const notifications = titles.map((title) => ({
     platform: 2,
@@ -99,8 +105,7 @@ test('simultaneous pushes are each shown', async ({ page }) => {
 
   await sendJson(`${STAND_IN_URL}/push-relay/api/push`, { body: { notifications } });
 
-  for (const title of titles)
-    await expect(page.getByText(title)).toBeInViewport({ timeout: 15_000 });
+  for (const title of titles) await expect(page.getByText(title)).toBeInViewport();
 });
 
 test('a swipe deletes an alert', async ({ page }) => {
@@ -108,6 +113,8 @@ test('a swipe deletes an alert', async ({ page }) => {
   const alert = { type: 'price', symbol: 'EUR/USD', condition: 'above', price: 9 };
   await callApi(session, 'POST', '/alerts', alert);
   await openApp(page, '/alerts', { session });
+  // The notice about the push permission moves the rows down.
+  await expect(page.getByRole('button', { name: 'Allow' })).toBeVisible();
 
   const { y } = await page.getByText('Above 9.00000').boundingBox();
   await page.mouse.move(220, y);
@@ -122,8 +129,8 @@ test('a swipe deletes an alert', async ({ page }) => {
 test('a move alert with a note reaches the inbox of a user without push', async ({ page }) => {
   const session = await createSession();
   await openApp(page, '/alerts', { session });
-  await page.getByRole('button', { name: 'New price alert' }).click();
-  await page.getByRole('radio', { name: 'NZD/USD' }).click();
+  // No other test moves either currency, and neither has a release every few minutes.
+  await openAlertForm(page, 'CAD/CHF');
   await page.getByRole('tab', { name: 'Sharp move' }).click();
   await page.getByLabel('Move in pips, up or down').fill('30');
   await page.getByRole('tab', { name: '1 min', exact: true }).click();
@@ -131,12 +138,12 @@ test('a move alert with a note reaches the inbox of a user without push', async 
   await page.getByRole('button', { name: 'Create alert' }).click();
   await expect(page.getByText('Moves 30 pips within 1 min')).toBeVisible();
 
-  await sendJson(`${STAND_IN_URL}/market/move`, { body: { symbol: 'NZD/USD', pips: 45 } });
+  await sendJson(`${STAND_IN_URL}/market/move`, { body: { symbol: 'CAD/CHF', pips: 45 } });
 
   await expect(page.getByText(/^Triggered/)).toBeVisible();
   await openApp(page, '/inbox', { session });
   await expect(
-    page.getByRole('button', { name: /^New, NZD\/USD rose .*Close half/s }),
+    page.getByRole('button', { name: /^New, CAD\/CHF rose .*Close half/s }),
   ).toBeVisible();
   await expect
     .poll(async () => (await callApi(session, 'GET', '/notifications')).unreadCount)

@@ -1,18 +1,24 @@
-const { randomUUID } = require('node:crypto');
-
-const { callApi, expect, openApp, sendJson, test } = require('./support/app');
-const { STAND_IN_URL } = require('./support/stack');
+const { callApi, expect, openApp, test } = require('./support/app');
+const { scheduleRelease } = require('./support/releases');
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 
-/** Adds a release to the simulated feed, and returns it once the server has imported it. */
-async function scheduleRelease(secondsAhead) {
-  const title = `Payrolls ${randomUUID().slice(0, 8)}`;
-  await sendJson(`${STAND_IN_URL}/calendar/releases`, { body: { title, secondsAhead } });
-  const findEvent = async () =>
-    (await callApi(null, 'GET', `/events?q=${encodeURIComponent(title)}`)).items[0];
-  await expect.poll(findEvent, { timeout: 30_000 }).toBeDefined();
-  return findEvent();
+async function listEvents(params) {
+  return (await callApi(null, 'GET', `/events?${new URLSearchParams(params)}`)).items;
+}
+
+/** Returns the event of a scheduled release once the server has imported it. */
+async function waitForImport({ title }) {
+  await expect.poll(() => listEvents({ q: title }), { timeout: 30_000 }).toHaveLength(1);
+  return (await listEvents({ q: title }))[0];
+}
+
+/** Returns the events of the week, from Sunday in UTC, that is `weekOffset` from the current one. */
+function listWeekEvents(weekOffset) {
+  const today = new Date();
+  const start = today.setUTCHours(0, 0, 0, 0) + (7 * weekOffset - today.getUTCDay()) * DAY_MS;
+  const [from, to] = [start, start + 7 * DAY_MS].map((time) => new Date(time).toISOString());
+  return listEvents({ from, to });
 }
 
 function listRowLabels(page) {
@@ -34,10 +40,16 @@ test.describe('on a screen that holds a whole week', () => {
   test('Acceptance 4: filtering to volatility 3 and US lists only matches, and Clear restores the list', async ({
     page,
   }) => {
+    // Early on Sunday the previous week still changes, as its last releases are withdrawn.
+    const events = await listWeekEvents(-2);
     await openApp(page, '/calendar');
     await clickButton(page, 'Previous week');
-    await expect(page.getByRole('button', { name: /Oil Inventories.*actual/ })).toBeVisible();
-    await expect(page.getByText(/^Today, /)).toHaveCount(0);
+    await clickButton(page, 'Previous week');
+    await expect(page.getByTestId('eventRow')).toHaveCount(events.length);
+    // One later reply adds the typical move to every row that has one.
+    await expect(
+      page.getByRole('button', { name: /United States, Business Confidence.*Typically \d+ pips$/ }),
+    ).toBeVisible();
     const allLabels = await listRowLabels(page);
     const expectedLabels = allLabels.filter((label) => /United States.*High vol/.test(label));
 
@@ -54,8 +66,11 @@ test.describe('on a screen that holds a whole week', () => {
 });
 
 test('a day of the strip scrolls the list to that day', async ({ page }) => {
+  // A week with few events would fit a full screen without scrolling.
+  await page.setViewportSize({ width: 390, height: 560 });
   await openApp(page, '/calendar');
   await clickButton(page, 'Previous week');
+  await expect(page.getByTestId('eventRow').first()).toBeInViewport();
 
   await page.getByRole('radio', { name: /^Wed .*high-volatility events/ }).click();
 
@@ -68,6 +83,7 @@ test('the filter is remembered after a restart', async ({ page }) => {
   await openApp(page, '/calendar');
   await clickButton(page, 'Filters');
   await page.getByRole('checkbox', { name: 'High' }).click();
+  await expect(page.getByRole('checkbox', { name: 'High' })).toBeChecked();
 
   await page.reload();
 
@@ -75,16 +91,15 @@ test('the filter is remembered after a restart', async ({ page }) => {
 });
 
 test('an actual arrives on the open Event screen', async ({ page }) => {
-  await openApp(page, '/calendar');
-  const event = await scheduleRelease(30);
-  await page.goto(`/event/${event.id}`);
+  const release = await scheduleRelease({ secondsAhead: 0 });
+  const event = await waitForImport(release);
+  const row = page.getByTestId('figureRow').filter({ hasText: event.title });
+  await openApp(page, `/event/${event.id}`, { room: 'calendar' });
+  await expect(row).toContainText('–');
 
-  await expect(page.getByTestId('figureRow').filter({ hasText: event.title })).toContainText('–');
+  await release.publishActual('256K');
 
-  await expect(page.getByTestId('figureRow').filter({ hasText: event.title })).toContainText(
-    '256K',
-    { timeout: 50_000 },
-  );
+  await expect(row).toContainText('256K');
 });
 
 test.describe('in Tokyo', () => {
@@ -96,7 +111,8 @@ test.describe('in Tokyo', () => {
     const friday = new Date(Date.now() + 14 * DAY_MS);
     friday.setUTCDate(friday.getUTCDate() + 5 - friday.getUTCDay());
     friday.setUTCHours(0, 0, 0, 0);
-    const event = await scheduleRelease(Math.round((friday - Date.now()) / 1000) - 30 * 60 + 5);
+    const secondsAhead = Math.round((friday - Date.now()) / 1000) - 30 * 60 + 5;
+    const event = await waitForImport(await scheduleRelease({ secondsAhead }));
     await openApp(page, '/calendar');
 
     await clickButton(page, 'Filters');

@@ -1,10 +1,13 @@
 const { callApi, createSession, expect, openApp, test } = require('./support/app');
+const { freezePrices } = require('./support/network');
 
 const pressButton = (page, name) => page.getByRole('button', { name, exact: true }).click();
 
-async function openChart(page, options) {
-  await openApp(page, '/chart/EURUSD', options);
+async function openChart(page, { path = '/chart/EURUSD', ...options } = {}) {
+  await freezePrices(page);
+  await openApp(page, path, options);
   await expect(page.getByTestId('bidTag')).toBeVisible();
+  await expect(page.getByTestId('releaseStrip')).toBeVisible();
 }
 
 async function getCenter(locator) {
@@ -15,8 +18,8 @@ async function getCenter(locator) {
 /** Drags from `{ x, y }` and leaves the button down. */
 async function startDrag(page, { x, y }, deltaX, deltaY) {
   await page.mouse.move(x, y);
-  await page.mouse.down();
-  await page.mouse.move(x + deltaX, y + deltaY, { steps: 10 });
+  // On a busy machine, a wait between these two would make the gesture a long press.
+  await Promise.all([page.mouse.down(), page.mouse.move(x + deltaX, y + deltaY, { steps: 5 })]);
 }
 
 test('a short pan moves the candles without redrawing them', async ({ page }) => {
@@ -75,7 +78,6 @@ test('the plot and its panes take 60% of a phone with its bars', async ({ page }
   const [phoneHeight, barsHeight, timeAxisHeight] = [844, 81, 24];
   await page.setViewportSize({ width: 390, height: phoneHeight - barsHeight });
   await openChart(page);
-  await expect(page.getByTestId('releaseStrip')).toBeVisible();
 
   const { height } = await page.getByTestId('chart').boundingBox();
 
@@ -93,7 +95,8 @@ test('in Arabic the page is no wider than the screen', async ({ page }) => {
 test("dragging an alert's line edits the alert", async ({ page }) => {
   const session = await createSession();
   const getAlert = async () => (await callApi(session, 'GET', '/alerts')).items[0];
-  await openChart(page, { session });
+  // On D1 the alert is too far from the bid for a simulated release to trigger it.
+  await openChart(page, { session, path: '/chart/EURUSD?frame=D1' });
   const bidY = (await getCenter(page.getByTestId('bidTag'))).y;
   const [alertY, deltaY] = bidY > 350 ? [bidY - 120, -40] : [bidY + 120, 40];
   await page.mouse.move(100, alertY);

@@ -8,6 +8,7 @@ const {
   sendJson,
   test,
 } = require('./support/app');
+const { loseReply } = require('./support/network');
 const { STAND_IN_URL } = require('./support/stack');
 
 test('deleting account data signs out, and signing in again starts empty', async ({ page }) => {
@@ -21,7 +22,7 @@ test('deleting account data signs out, and signing in again starts empty', async
 
   await expect(page.getByText('Your data has been deleted')).toBeVisible();
   await expect(page).toHaveURL('/');
-  expect(await page.evaluate(() => localStorage.getItem('secure.session'))).toBeNull();
+  await expect.poll(() => page.evaluate(() => localStorage.getItem('secure.session'))).toBeNull();
   const newSession = await createSession(session.user.email);
   expect((await callApi(newSession, 'GET', '/portfolios')).items).toEqual([]);
 });
@@ -37,11 +38,7 @@ test('a live balance blocks the deletion and leads to Withdraw', async ({ page }
 
 test('a deletion whose reply is lost completes without a retry', async ({ page }) => {
   await openApp(page, '/delete-account', { session: await createSession() });
-  await page.route('**/api/me', async (route) => {
-    if (route.request().method() !== 'DELETE') return route.continue();
-    await route.fetch();
-    return route.abort();
-  });
+  await loseReply(page, 'DELETE', '/me');
 
   await page.getByRole('button', { name: 'Delete my data' }).click();
   await page.getByRole('button', { name: 'Delete for good' }).click();

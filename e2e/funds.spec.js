@@ -75,6 +75,7 @@ test('Acceptance 12: airplane mode shows cached rates and disables Deposit', asy
   await expect(page.getByRole('button', { name: 'Deposit' })).toBeEnabled();
   await page.getByRole('tab', { name: 'Home' }).click();
   await expect(page.getByText('Simulated data')).toBeVisible();
+  await expect(page.getByTestId('bid:EUR/USD')).toHaveText(/\d/);
 
   await context.setOffline(true);
 

@@ -1,4 +1,5 @@
 const { callApi, createFundedSession, expect, openApp, test } = require('./support/app');
+const { loseReply } = require('./support/network');
 
 const IBAN = 'DE89370400440532013000';
 
@@ -8,11 +9,7 @@ const listTransactions = async (session) => (await callApi(session, 'GET', '/tra
 /** The server handles the next transaction; its reply, and every question about it, are lost. */
 async function loseReplies(page) {
   await page.route('**/api/submissions/resolve', (route) => route.abort());
-  await page.route('**/api/transactions', async (route) => {
-    if (route.request().method() !== 'POST') return route.continue();
-    await route.fetch();
-    return route.abort();
-  });
+  await loseReply(page, 'POST', '/transactions');
 }
 
 async function requestWithdrawal(page, amount) {

@@ -56,25 +56,26 @@ test('in Arabic the crosshair is under the finger', async ({ page }) => {
   await page.mouse.move(120, 400);
   await page.mouse.down();
 
-  expect(Math.abs((await getCenterX(page.getByTestId('crosshairTime'))) - 120)).toBeLessThanOrEqual(
-    4,
-  );
+  await expect
+    .poll(async () => Math.abs((await getCenterX(page.getByTestId('crosshairTime'))) - 120))
+    .toBeLessThanOrEqual(4);
 });
 
 test('in Arabic a sign stays left of its digits', async ({ page }) => {
   await openApp(page, '/markets', { settings: { language: 'ar' } });
 
-  const change = page.getByText(/[+−]\d+\.\d\d%/).first();
+  // evaluateAll finds and measures in one step, so no tick can remove the sign in between.
+  const measureSignOffset = () =>
+    page.getByText(/[+−]\d+\.\d\d%/).evaluateAll(([change]) => {
+      const getX = (pattern) => {
+        const text = change.firstChild;
+        const range = new Range();
+        range.setStart(text, text.data.search(pattern));
+        range.setEnd(text, text.data.search(pattern) + 1);
+        return range.getBoundingClientRect().x;
+      };
+      return change ? getX(/[+−]/) - getX(/\d/) : NaN;
+    });
 
-  const { signX, digitX } = await change.evaluate(({ firstChild: text }) => {
-    const getX = (pattern) => {
-      const range = new Range();
-      range.setStart(text, text.data.search(pattern));
-      range.setEnd(text, text.data.search(pattern) + 1);
-      return range.getBoundingClientRect().x;
-    };
-    return { signX: getX(/[+−]/), digitX: getX(/\d/) };
-  });
-
-  expect(signX).toBeLessThan(digitX);
+  await expect.poll(measureSignOffset).toBeLessThan(0);
 });

@@ -25,28 +25,33 @@ test('a new feed item reaches the open stream and opens as an article', async ({
 });
 
 test('a reader who has scrolled is not moved by a new item', async ({ page }) => {
-  await openApp(page, '/stream');
-  await expect(page.getByText('Live', { exact: true })).toBeVisible();
+  // The stream has the same list, but the simulated calendar withdraws its releases at intervals.
+  await openApp(page, '/news', { room: 'news' });
   const list = page.getByTestId('news-list');
-  await list.getByRole('link').first().hover();
+  // Rows gain their moves, and with them their height, when the instruments arrive.
+  await expect(list.getByText(/^[A-Z]{3}\/[A-Z]{3}$/).first()).toBeAttached();
+  await list.hover();
   await page.mouse.wheel(0, 600);
-  const readCenterRow = () =>
-    page.evaluate(() => document.elementFromPoint(200, 500).closest('[role=link]').textContent);
-  const getHeadline = async () => (await readCenterRow()).replace(/[+−]?[\d.]+$/, '');
   await expect.poll(() => list.evaluate((element) => element.scrollTop)).toBe(600);
-  const rowBefore = await getHeadline();
+  const getCenterHeadline = () =>
+    page.evaluate(() => {
+      const row = document.elementFromPoint(200, 500).closest('[role=link]');
+      return row?.querySelector('[data-testid=headline]').textContent;
+    });
+  await expect.poll(getCenterHeadline).toBeDefined();
+  const initialHeadline = await getCenterHeadline();
 
   const { headline } = await publishStory('Yen slides');
   const pill = page.getByRole('button', { name: /^\d+ new$/ });
   await expect(pill).toBeVisible();
 
-  expect(await getHeadline()).toBe(rowBefore);
+  expect(await getCenterHeadline()).toBe(initialHeadline);
   await pill.click();
   await expect(page.getByRole('link', { name: headline })).toBeVisible();
 });
 
 test('Share produces a PNG of the story', async ({ page }) => {
-  await openApp(page, '/stream');
+  await openApp(page, '/stream', { room: 'news' });
   const { headline } = await publishStory('Euro firms');
   await page.getByRole('link', { name: headline }).click();
   await page.getByRole('button', { name: 'Share', exact: true }).click();
@@ -60,7 +65,7 @@ test('Share produces a PNG of the story', async ({ page }) => {
 });
 
 test('search finds a story by the start of a word', async ({ page }) => {
-  await openApp(page, '/news');
+  await openApp(page, '/news', { room: 'news' });
   const { headline, word } = await publishStory('Złoty firms');
   await expect(page.getByRole('link', { name: headline })).toBeVisible();
 

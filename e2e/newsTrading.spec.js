@@ -1,6 +1,5 @@
-const { randomUUID } = require('node:crypto');
-
 const { callApi, createSession, expect, openApp, sendJson, test } = require('./support/app');
+const { scheduleRelease } = require('./support/releases');
 const { STAND_IN_URL } = require('./support/stack');
 
 /** Neither currency has a release every few minutes, so the test's own release is the next one. */
@@ -9,20 +8,21 @@ const SYMBOL = 'AUD/NZD';
 test('a release goes from countdown to actual on the Dashboard, with the move since', async ({
   page,
 }) => {
-  const title = `Jobs ${randomUUID().slice(0, 8)}`;
-  const card = page.getByTestId('liveRelease').filter({ hasText: title });
   const session = await createSession();
   await callApi(session, 'POST', '/portfolios', { name: 'Pacific', symbols: [SYMBOL] });
-  await openApp(page, '/', { session });
+  await openApp(page, '/', { session, room: 'calendar' });
   await expect(page.getByRole('heading', { name: 'Pacific' })).toBeVisible();
 
-  await sendJson(`${STAND_IN_URL}/calendar/releases`, {
-    body: { title, country: 'NZ', currency: 'NZD', secondsAhead: 20 },
-  });
+  const release = await scheduleRelease({ country: 'NZ', currency: 'NZD', secondsAhead: 25 });
 
+  const card = page.getByTestId('liveRelease').filter({ hasText: release.title });
   await expect(card.getByRole('timer')).toHaveText(/^00:\d\d$/);
   await expect(card).not.toContainText('256K');
-  await expect(card).toContainText('256K', { timeout: 40_000 });
+
+  // The source lists the actual from the time of the release.
+  await release.publishActual('256K');
+
+  await expect(card).toContainText('256K', { timeout: 45_000 });
   await expect(card.getByRole('timer')).toHaveCount(0);
 
   await sendJson(`${STAND_IN_URL}/market/move`, { body: { symbol: SYMBOL, pips: 60 } });

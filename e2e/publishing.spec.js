@@ -8,7 +8,7 @@ test('an article published in the back office reaches an open app', async ({ pag
   const headline = `Euro outlook ${randomUUID().slice(0, 8)}`;
   const editorPage = await context.newPage();
   await signInAsStaff(editorPage, SERVER_URL);
-  await openApp(page, '/news');
+  await openApp(page, '/news', { room: 'news' });
   await expect(page.getByTestId('news-list').getByRole('link').first()).toBeVisible();
 
   await publishArticle(editorPage, SERVER_URL, {
@@ -30,7 +30,7 @@ test("a feed's story that an editor retracts leaves an open app", async ({ page,
   await editorPage.goto(`${SERVER_URL}/backoffice/articles/feeds`);
   await editorPage.getByRole('row').getByRole('link').last().click();
   const headline = await editorPage.getByRole('article').getByRole('heading').innerText();
-  await openApp(page, `/article/${editorPage.url().split('/').at(-1)}`);
+  await openApp(page, `/article/${editorPage.url().split('/').at(-1)}`, { room: 'news' });
   await expect(page.getByRole('heading', { name: headline })).toBeVisible();
 
   editorPage.once('dialog', (dialog) => dialog.accept());

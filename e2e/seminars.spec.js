@@ -64,7 +64,7 @@ test('Full appears when the last seat is taken while the screen is open', async 
 }) => {
   const session = await createSession();
   const seminar = await createSeminar(context, session);
-  await openApp(page, `/seminar/${seminar.id}`, { session });
+  await openApp(page, `/seminar/${seminar.id}`, { session, room: 'seminars' });
   await expect(page.getByText('1 seat left')).toBeVisible();
 
   await registerOtherClient(seminar);

@@ -2,6 +2,7 @@ const {
   callApi,
   createFundedSession,
   expect,
+  expireSessionAtRequest,
   openApp,
   signInOnScreen,
   test,
@@ -9,15 +10,18 @@ const {
 
 const press = (page, name) => page.getByRole('button', { name }).last().click();
 
+/** Matches the whole login, grouped or not: a part of it can occur in a random price or address. */
+const buildLoginPattern = ({ login }) => new RegExp([...login].join(' ?'));
+
 /** Edits the profile of a funded client, and saves it after the server has ended the session. */
 async function saveProfileAfterExpiry(page) {
   const session = await createFundedSession();
   const [account] = (await callApi(session, 'GET', '/accounts')).items;
   await openApp(page, '/account', { session });
-  await expect(page.getByText(account.login.slice(-4)).first()).toBeVisible();
+  await expect(page.getByText(buildLoginPattern(account)).first()).toBeVisible();
   await press(page, /^Profile/);
   await page.getByLabel('Phone').last().fill('+447400123999');
-  await callApi(session, 'DELETE', '/auth/session');
+  await expireSessionAtRequest(page, session, 'PUT', '/profile');
   await press(page, 'Save');
   return { ...session, account };
 }
@@ -28,7 +32,7 @@ test('the next user sees nothing of the user whose session ended', async ({ page
   await signInOnScreen(page);
 
   await expect(page.getByLabel('First name')).toHaveValue('');
-  expect(await page.locator('#root').textContent()).not.toContain(account.login.slice(-4));
+  expect(await page.locator('#root').textContent()).not.toMatch(buildLoginPattern(account));
   await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).not.toContain(user.id);
 });
 

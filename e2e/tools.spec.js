@@ -1,4 +1,11 @@
-const { callApi, createSession, expect, openApp, signInOnScreen, test } = require('./support/app');
+const {
+  createSession,
+  expect,
+  expireSessionAtRequest,
+  openApp,
+  signInOnScreen,
+  test,
+} = require('./support/app');
 
 test('Acceptance 2: a new portfolio appears on the Dashboard strip', async ({ page }) => {
   await openApp(page, '/markets', { session: await createSession() });
@@ -43,7 +50,7 @@ test('an expired session leads to Sign-in and back to the open sheet', async ({ 
   await openApp(page, '/portfolios', { session });
   await page.getByRole('button', { name: 'New portfolio' }).click();
   await page.getByLabel('Name').fill('Asia');
-  await callApi(session, 'DELETE', '/auth/session');
+  await expireSessionAtRequest(page, session, 'POST', '/portfolios');
 
   await page.getByLabel('Name').press('Enter');
   await signInOnScreen(page, session.user.email);

@@ -3,6 +3,7 @@ const { randomUUID } = require('node:crypto');
 
 const { expect, test: baseTest } = require('@playwright/test');
 
+const { interceptRequest, waitForRoom } = require('./network');
 const { SERVER_URL, STAND_IN_URL } = require('./stack');
 
 /** Chromium itself logs every refused or failed request; the app shows those to the user. */
@@ -57,8 +58,19 @@ function callApi(session, method, path, body) {
   return sendJson(`${SERVER_URL}/api${path}`, { method, body, headers });
 }
 
-/** Opens `path` on a phone that is past onboarding and, given a `session`, signed in. */
-async function openApp(page, path, { session, settings } = {}) {
+/** Ends `session` as the app sends the next such request, so that no other request is refused first. */
+function expireSessionAtRequest(page, session, method, path) {
+  return interceptRequest(page, method, path, async (route) => {
+    await callApi(session, 'DELETE', '/auth/session');
+    await route.continue();
+  });
+}
+
+/**
+ * Opens `path` on a phone that is past onboarding and, given a `session`, signed in. Given a
+ * `room`, it also waits until the app has joined that socket room.
+ */
+async function openApp(page, path, { session, settings, room } = {}) {
   const state = {
     language: 'en',
     onboardingDone: true,
@@ -75,7 +87,7 @@ async function openApp(page, path, { session, settings } = {}) {
     if (window !== window.top || localStorage.getItem('settings')) return;
     Object.entries(values).forEach(([key, value]) => localStorage.setItem(key, value));
   }, storedValues);
-  await page.goto(path);
+  await Promise.all([room && waitForRoom(page, room), page.goto(path)]);
 }
 
 /** Completes the Sign-in screen, which must be open. */
@@ -91,6 +103,7 @@ module.exports = {
   createFundedSession,
   createSession,
   expect,
+  expireSessionAtRequest,
   openApp,
   sendJson,
   signInOnScreen,

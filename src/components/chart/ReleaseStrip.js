@@ -12,10 +12,15 @@ import { formatTimeLeft } from '../../i18n/candleTimes';
 import { formatFigure } from '../../i18n/events';
 import { formatDecimal, isolateLeftToRight } from '../../i18n/numbers';
 import { EventFigure } from '../calendar/EventFigures';
+import { INSET_CLASS_NAME } from '../common/Card';
 import { Flag } from '../common/Flag';
 import { Icon } from '../common/Icon';
+import { Skeleton, SkeletonBlock } from '../common/Skeleton';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
+
+const SLOT_CLASS_NAME = 'h-11 justify-center';
+const BAR_CLASS_NAME = `h-8 flex-row items-center gap-2 rounded-[10px] px-2 ${INSET_CLASS_NAME}`;
 
 function StripText(props) {
   return (
@@ -48,18 +53,55 @@ function Strip({ event, detail, children }) {
     <Touchable
       testID="releaseStrip"
       onPress={() => router.push(`/event/${event.id}`)}
-      className="h-11 justify-center"
+      className={SLOT_CLASS_NAME}
     >
-      <View className="h-8 flex-row items-center gap-2 rounded-[10px] bg-inset pe-2 ps-2.5">
+      <View className={BAR_CLASS_NAME}>
         <Flag country={event.country} size={16} />
         <StripText weight="semibold" className="shrink">
           {event.title}
         </StripText>
-        <StripText tone="textSecondary" className="shrink-0 grow">
+        <StripText tone="textSecondary" className="max-w-[40%] shrink-0">
           {detail}
         </StripText>
-        {children}
-        <Icon directional icon={ChevronRight} size={14} tone="textSecondary" />
+        <View className="ms-auto flex-row items-center gap-2">
+          {children}
+          <Icon directional icon={ChevronRight} size={14} tone="textSecondary" />
+        </View>
+      </View>
+    </Touchable>
+  );
+}
+
+/** Stands in for a release, at the same height, so that its arrival does not resize the plot. */
+function EmptyStrip({ query }) {
+  const { t } = useTranslation();
+  if (query.data) {
+    return (
+      <View className={SLOT_CLASS_NAME}>
+        <View className={BAR_CLASS_NAME}>
+          <StripText tone="textSecondary" className="shrink">
+            {t('chart.noRelease')}
+          </StripText>
+        </View>
+      </View>
+    );
+  }
+  if (!query.isError) {
+    return (
+      <Skeleton className={SLOT_CLASS_NAME}>
+        <SkeletonBlock className="h-8" />
+      </Skeleton>
+    );
+  }
+  return (
+    <Touchable onPress={() => query.refetch()} className={SLOT_CLASS_NAME}>
+      <View className={BAR_CLASS_NAME}>
+        <StripText tone="textSecondary" className="flex-1">
+          {t('releases.loadError')}
+        </StripText>
+        <StripText weight="semibold" tone="accentText">
+          {t('common.retry')}
+        </StripText>
       </View>
     </Touchable>
   );
@@ -83,10 +125,10 @@ function ResultStrip({ event }) {
 /** Counts down to the pair's next high-volatility release, and then shows its result. */
 export function NextReleaseStrip({ symbol }) {
   const { t } = useTranslation();
-  const { recent, upcoming } = usePairReleases(symbol);
+  const { query, recent, upcoming } = usePairReleases(symbol);
   const event = (recent ?? upcoming[0])?.lead;
   const move = useTypicalMoves(event ? [event] : [], symbol)[event?.id];
-  if (!event) return null;
+  if (!event) return <EmptyStrip query={query} />;
   if (event.actual) return <ResultStrip event={event} />;
   return (
     <Strip

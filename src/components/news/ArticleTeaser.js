@@ -34,7 +34,7 @@ function MoveTags({ article }) {
 export function ArticleTeaser({ article }) {
   return (
     <View className="gap-1">
-      <Text variant="section" numberOfLines={4}>
+      <Text testID="headline" variant="section" numberOfLines={4}>
         {article.headline}
       </Text>
       {article.summary !== '' && (

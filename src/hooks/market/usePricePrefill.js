@@ -13,8 +13,9 @@ export function usePricePrefill(form, symbol, createValues, onRefill) {
       form.resetField(name, { defaultValue });
   });
   const refillFields = useEffectEvent((filledQuote, quote) => {
-    const isEdited = Object.entries(createValues(filledQuote)).some(
-      ([name, text]) => form.getValues(name) !== text,
+    const filledValues = createValues(filledQuote);
+    const isEdited = Object.keys(createValues(quote)).some(
+      (name) => form.getValues(name) !== (filledValues[name] ?? ''),
     );
     if (isEdited) return;
     fillFields(quote);

@@ -44,6 +44,17 @@ test('a new alert opens 10 pips above the bid', async () => {
   expect(screen.getByLabelText('Alert price')).toHaveDisplayValue('1.08512');
 });
 
+test('the first quote does not replace a typed price', async () => {
+  server.onGet('/quotes').reply(200, createPage([]));
+  await renderAlerts();
+  await openNewAlert();
+  await type('Alert price', '1.2');
+
+  await sendBid(1.085);
+
+  expect(screen.getByLabelText('Alert price')).toHaveDisplayValue('1.2');
+});
+
 test.each([
   [/−50.? pips/, '1.07912'],
   ['Day high', '1.08800'],

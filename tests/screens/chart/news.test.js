@@ -30,6 +30,31 @@ test('the strip counts down to the next release', async () => {
   expect(screen.getByTestId('releaseStrip')).toHaveTextContent(/Payrolls.*36 pips(42:00|41:59)/);
 });
 
+test('the strip has a placeholder until its release arrives, so that the plot is not resized', async () => {
+  server.onGet('/events').reply(() => new Promise(() => {}));
+
+  await renderChart();
+
+  expect(screen.getByRole('progressbar')).toBeOnTheScreen();
+});
+
+test('the strip retries a request that failed', async () => {
+  server.onGet('/events').networkError();
+  await renderChart();
+  await advanceTime();
+  server.onGet('/events').reply(200, createPage(createPayrolls(42)));
+
+  await press('Couldn’t load the next release.');
+
+  expect(screen.getByTestId('releaseStrip')).toHaveTextContent(/Payrolls/);
+});
+
+test('the strip says when no release is scheduled', async () => {
+  await renderWithEvents([]);
+
+  expect(screen.getByText(/^No high-volatility events/)).toBeOnTheScreen();
+});
+
 test('the strip shows the result when it arrives', async () => {
   await renderWithEvents(createPayrolls(0));
 

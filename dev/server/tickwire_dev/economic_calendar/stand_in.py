@@ -2,6 +2,7 @@
 
 import uuid
 from collections import deque
+from dataclasses import replace
 from datetime import timedelta
 from typing import Any
 
@@ -24,7 +25,7 @@ class ReleaseRequest(BaseModel):
     country: str = "US"
     currency: str = "USD"
     impact: int = 3
-    actual: str = "256K"
+    actual: str | None = "256K"
     forecast: str = "170K"
     previous: str = "212K"
 
@@ -53,5 +54,13 @@ def create_blueprint(environment: DevEnvironment) -> Blueprint:
         release = Release(id=f"extra {uuid.uuid4()}", time=release_time, **values)
         extra_releases.append(release)
         return render_release(release, now) | {"time": release_time.isoformat()}, 201
+
+    @blueprint.patch("/releases/<release_id>")
+    def publish_actual(release_id: str) -> tuple[dict[str, Any], int]:
+        for index, release in enumerate(list(extra_releases)):
+            if release.id == release_id:
+                extra_releases[index] = replace(release, actual=request.json["actual"])
+                return {}, 200
+        return {"message": f"No added release has the id {release_id!r}."}, 404
 
     return blueprint
