@@ -1,5 +1,12 @@
 /** The indicators' values. An indicator is `{ kind, periods }`; its value at a candle is an array. */
-import { ATR, BollingerBands, EMA, MACD, RSI, SMA } from 'trading-signals';
+import {
+  advanceAtr,
+  advanceBollingerBands,
+  advanceEma,
+  advanceMacd,
+  advanceRsi,
+  advanceSma,
+} from './indicatorFormulas';
 
 export const MAX_PANE_COUNT = 2;
 export const MIN_PERIOD = 2;
@@ -11,34 +18,12 @@ const EMA_WARM_UP_PERIODS = 5.8;
 const WILDER_WARM_UP_PERIODS = 11.6;
 
 export const INDICATOR_KINDS = {
-  sma: { name: 'SMA', create: ([period]) => new SMA(period), warmUpPeriods: 1 },
-  ema: { name: 'EMA', create: ([period]) => new EMA(period), warmUpPeriods: EMA_WARM_UP_PERIODS },
-  bollinger: {
-    name: 'BB',
-    create: ([period]) => new BollingerBands(period, 2),
-    listValues: ({ upper, middle, lower }) => [upper, middle, lower],
-    warmUpPeriods: 1,
-  },
-  rsi: {
-    name: 'RSI',
-    create: ([period]) => new RSI(period),
-    warmUpPeriods: WILDER_WARM_UP_PERIODS,
-    hasPane: true,
-  },
-  macd: {
-    name: 'MACD',
-    create: (periods) => new MACD(...periods.map((period) => new EMA(period))),
-    listValues: ({ macd, signal, histogram }) => [macd, signal, histogram],
-    warmUpPeriods: EMA_WARM_UP_PERIODS,
-    hasPane: true,
-  },
-  atr: {
-    name: 'ATR',
-    create: ([period]) => new ATR(period),
-    getInput: ({ h, l, c }) => ({ high: h, low: l, close: c }),
-    warmUpPeriods: WILDER_WARM_UP_PERIODS,
-    hasPane: true,
-  },
+  sma: { name: 'SMA', advance: advanceSma, warmUpPeriods: 1 },
+  ema: { name: 'EMA', advance: advanceEma, warmUpPeriods: EMA_WARM_UP_PERIODS },
+  bollinger: { name: 'BB', advance: advanceBollingerBands, warmUpPeriods: 1 },
+  rsi: { name: 'RSI', advance: advanceRsi, warmUpPeriods: WILDER_WARM_UP_PERIODS, hasPane: true },
+  macd: { name: 'MACD', advance: advanceMacd, warmUpPeriods: EMA_WARM_UP_PERIODS, hasPane: true },
+  atr: { name: 'ATR', advance: advanceAtr, warmUpPeriods: WILDER_WARM_UP_PERIODS, hasPane: true },
 };
 
 export function getIndicatorName({ kind, periods }) {
@@ -56,19 +41,16 @@ const hasSamePrices = (first, second) =>
 
 /** Returns a function that brings the values of the candles from `firstIndex` up to date. */
 function createBlock({ kind, periods }, firstIndex) {
-  const {
-    create,
-    getInput = ({ c }) => c,
-    listValues = (value) => [value],
-  } = INDICATOR_KINDS[kind];
-  const instance = create(periods);
   const values = [];
   let lastCandle;
+  let lastState = {};
+  let previousState;
 
   function applyCandle(candle, isReplacement) {
-    const result = instance.update(getInput(candle), isReplacement);
     if (isReplacement) values.pop();
-    values.push(instance.isStable ? listValues(result) : null);
+    else previousState = lastState;
+    lastState = INDICATOR_KINDS[kind].advance(previousState, candle, periods);
+    values.push(lastState.values);
     lastCandle = candle;
   }
 

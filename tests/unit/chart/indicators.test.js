@@ -1,9 +1,13 @@
 import { existsSync, readFileSync } from 'node:fs';
 import path from 'node:path';
-import { EMA } from 'trading-signals';
+import { ATR, BollingerBands, EMA, MACD, RSI, SMA } from 'trading-signals';
 
 import { createSeries, parseCandle } from '../../../src/utils/chart/candleSeries';
-import { calculatePivots, createCalculator } from '../../../src/utils/chart/indicators';
+import {
+  calculatePivots,
+  createCalculator,
+  INDICATOR_KINDS,
+} from '../../../src/utils/chart/indicators';
 import { createCandles, MINUTE_MS } from '../../support/candles';
 import { NOW } from '../../support/fixtures';
 
@@ -74,12 +78,12 @@ test('a complete history has values from the end of the first period', () => {
 test('a tick recomputes only the last value', () => {
   const getValues = buildCalculator(EMA_50, HISTORY);
   getValues(buildSeries(HISTORY), 4999);
-  const update = jest.spyOn(EMA.prototype, 'update');
+  const advance = jest.spyOn(INDICATOR_KINDS.ema, 'advance');
 
   const series = buildSeries(HISTORY, { quote: { bid: 1.09, time: NOW } });
   [4950, 4998, 4999].forEach((index) => getValues(series, index));
 
-  expect(update.mock.calls).toEqual([[1.09, true]]);
+  expect(advance.mock.calls.map(([, candle]) => candle.c)).toEqual([1.09]);
 });
 
 test('a live candle continues the values', () => {
@@ -92,13 +96,41 @@ test('a live candle continues the values', () => {
 });
 
 test('the cost does not grow with the history', () => {
-  const update = jest.spyOn(EMA.prototype, 'update');
+  const advance = jest.spyOn(INDICATOR_KINDS.ema, 'advance');
   listLastValues(EMA_50, HISTORY.slice(-600), 100);
-  const shortCount = update.mock.calls.length;
+  const shortCount = advance.mock.calls.length;
 
   listLastValues(EMA_50, HISTORY, 100);
 
-  expect(update).toHaveBeenCalledTimes(2 * shortCount);
+  expect(advance).toHaveBeenCalledTimes(2 * shortCount);
+});
+
+describe.each([
+  ['moving', HISTORY.slice(-100)],
+  ['constant', HISTORY.slice(-100).map(({ time }) => ({ time, o: 1, h: 1, l: 1, c: 1 }))],
+])('against trading-signals on %s prices', (_, history) => {
+  const closes = history.map(({ c }) => c);
+  const ranges = history.map(({ h, l, c }) => ({ high: h, low: l, close: c }));
+  const listValue = (value) => [value];
+  const listBands = ({ upper, middle, lower }) => [upper, middle, lower];
+  const listLines = ({ macd, signal, histogram }) => [macd, signal, histogram];
+
+  test.each([
+    ['sma', [20], new SMA(20), closes, listValue],
+    ['ema', [50], new EMA(50), closes, listValue],
+    ['bollinger', [20], new BollingerBands(20), closes, listBands],
+    ['rsi', [14], new RSI(14), closes, listValue],
+    ['macd', [12, 26, 9], new MACD(new EMA(12), new EMA(26), new EMA(9)), closes, listLines],
+    ['atr', [14], new ATR(14), ranges, listValue],
+  ])('%s agrees from the first candle', (kind, periods, reference, inputs, listValues) => {
+    const expectedValues = inputs.map((input) => {
+      const result = reference.add(input);
+      if (!reference.isStable) return null;
+      return listValues(result).map((value) => expect.closeTo(value, 9));
+    });
+
+    expect(listLastValues({ kind, periods }, history, 100, true)).toEqual(expectedValues);
+  });
 });
 
 const SAMPLE_DATA_DIRECTORY = process.env.SAMPLE_DATA_DIRECTORY;
