@@ -6,6 +6,10 @@ export function getCountryName(countryCode, language = i18n.language) {
   return i18n.t(`countries.${countryCode}`, { defaultValue: countryCode, lng: language });
 }
 
+export function isCountryCode(code) {
+  return i18n.exists(`countries.${code}`);
+}
+
 export function listCountryCodes() {
   return Object.keys(i18n.getResource('en', 'translation', 'countries')).filter(
     (code) => code !== 'EU',

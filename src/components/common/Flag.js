@@ -1,26 +1,43 @@
-import * as flagSvgs from 'country-flag-icons/string/1x1';
 import Globe from 'lucide-react-native/icons/globe';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { SvgXml } from 'react-native-svg';
 
+import { isCountryCode } from '../../i18n/names';
+import { loadFlagSvg } from './flagSvgs';
 import { Icon } from './Icon';
+import { Text } from './Text';
 
-/** The round flag of an ISO 3166 code or `EU`; a globe for any other value. */
+const CODE_FONT_RATIO = 0.42;
+
+function renderContent(country, size) {
+  const svg = loadFlagSvg(country);
+  if (svg) return <SvgXml xml={svg} width={size} height={size} />;
+  if (!isCountryCode(country)) return <Icon icon={Globe} size={size} tone="textSecondary" />;
+  return (
+    <Text
+      numeric
+      weight="semibold"
+      tone="textSecondary"
+      align="center"
+      allowFontScaling={false}
+      className="self-stretch bg-inset"
+      style={{ fontSize: size * CODE_FONT_RATIO, lineHeight: size }}
+    >
+      {country}
+    </Text>
+  );
+}
+
+/** The round flag of an ISO 3166 code or `EU`, or else the code; a globe for any other value. */
 export const Flag = memo(function Flag({ country, size = 20 }) {
-  // eslint-disable-next-line import/namespace
-  const svg = flagSvgs[country];
   return (
     <View
       aria-hidden
       className="items-center justify-center overflow-hidden rounded-full"
       style={{ width: size, height: size }}
     >
-      {svg ? (
-        <SvgXml xml={svg} width={size} height={size} />
-      ) : (
-        <Icon icon={Globe} size={size} tone="textSecondary" />
-      )}
+      {renderContent(country, size)}
       <View className="absolute inset-0 rounded-full border border-textSecondary opacity-25" />
     </View>
   );

@@ -168,3 +168,9 @@ test('leaving with unsaved changes asks for a confirmation', async () => {
 
   expect(screen).not.toHavePathname('/profile');
 });
+
+test('a country without a bundled flag shows its code', async () => {
+  await renderProfile({ profile: { ...PROFILE, country: 'KE' } });
+
+  expect(screen.getByText('KE', { includeHiddenElements: true })).toBeOnTheScreen();
+});
