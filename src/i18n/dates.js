@@ -1,36 +1,39 @@
-/** Dates in the current language and the phone's time zone. Patterns are in the locale files. */
+/** Dates in the current language and the phone's time zone. The locale files hold the patterns. */
 import { format } from 'date-fns/format';
-import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
-import { ar } from 'date-fns/locale/ar';
-import { cs } from 'date-fns/locale/cs';
 import { enUS } from 'date-fns/locale/en-US';
-import { es } from 'date-fns/locale/es';
-import { fr } from 'date-fns/locale/fr';
-import { id } from 'date-fns/locale/id';
-import { it } from 'date-fns/locale/it';
-import { ko } from 'date-fns/locale/ko';
-import { ms } from 'date-fns/locale/ms';
-import { pl } from 'date-fns/locale/pl';
-import { th } from 'date-fns/locale/th';
-import { zhCN } from 'date-fns/locale/zh-CN';
 
 import { MINUTE_MS } from '../constants/time';
 import { i18n } from './index';
 
-const DATE_LOCALES = { en: enUS, zh: zhCN, ar, id, cs, fr, pl, es, it, ko, ms, th };
-const MAX_AGE_IN_DAYS_MS = 60 * 24 * 60 * MINUTE_MS;
+const DAY_MS = 24 * 60 * MINUTE_MS;
+const MAX_AGE_IN_DAYS = 60;
+const DAYS_PER_MONTH = 30;
+
+const getDateName = (unit, form, index) => i18n.t(`dateNames.${unit}.${form}`).split(',')[index];
+
+/** date-fns has a locale for each language, but with parsers and phrases that the app never uses. */
+const DATE_LOCALE = {
+  ...enUS,
+  localize: {
+    ...enUS.localize,
+    month: (index, { width, context }) =>
+      getDateName('months', context === 'standalone' ? context : width, index),
+    day: (index, { width }) => getDateName('weekdays', width, index),
+  },
+};
 
 /**
  * @param {Date | number | string} date
  * @param {'time' | 'clockTime' | 'dayMonth' | 'dayMonthTime' | 'weekday' | 'weekdayTime' | 'full' | 'fullTime' | 'month' | 'monthYear' | 'year'} style
  */
 export function formatDate(date, style) {
-  return format(date, i18n.t(`datePatterns.${style}`), { locale: DATE_LOCALES[i18n.language] });
+  return format(date, i18n.t(`datePatterns.${style}`), { locale: DATE_LOCALE });
 }
 
 /** Formats the time from `date` to `now` in whole days or, after 60 of them, in whole months. */
 export function formatAge(date, now) {
-  const unit = now - date < MAX_AGE_IN_DAYS_MS ? 'day' : 'month';
-  const locale = DATE_LOCALES[i18n.language];
-  return formatDistanceStrict(date, now, { unit, roundingMethod: 'floor', locale });
+  const dayCount = Math.floor(Math.abs(now - date) / DAY_MS);
+  return dayCount < MAX_AGE_IN_DAYS
+    ? i18n.t('durations.days', { count: dayCount })
+    : i18n.t('durations.months', { count: Math.floor(dayCount / DAYS_PER_MONTH) });
 }

@@ -3,29 +3,37 @@ import 'intl-pluralrules';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
-import ar from './locales/ar.json';
-import cs from './locales/cs.json';
-import en from './locales/en.json';
-import es from './locales/es.json';
-import fr from './locales/fr.json';
-import id from './locales/id.json';
-import it from './locales/it.json';
-import ko from './locales/ko.json';
-import ms from './locales/ms.json';
-import pl from './locales/pl.json';
-import th from './locales/th.json';
-import zh from './locales/zh.json';
+/** Every language is in the bundle, but is evaluated only once it is chosen. */
+const TRANSLATION_LOADERS = {
+  en: () => require('./locales/en.json'),
+  zh: () => require('./locales/zh.json'),
+  ar: () => require('./locales/ar.json'),
+  id: () => require('./locales/id.json'),
+  cs: () => require('./locales/cs.json'),
+  fr: () => require('./locales/fr.json'),
+  pl: () => require('./locales/pl.json'),
+  es: () => require('./locales/es.json'),
+  it: () => require('./locales/it.json'),
+  ko: () => require('./locales/ko.json'),
+  ms: () => require('./locales/ms.json'),
+  th: () => require('./locales/th.json'),
+};
 
-const translations = { en, zh, ar, id, cs, fr, pl, es, it, ko, ms, th };
+const bundleBackend = {
+  type: 'backend',
+  read: (language, namespace, callback) => callback(null, TRANSLATION_LOADERS[language]()),
+};
 
 export const i18n = createInstance();
 
-i18n.use(initReactI18next).init({
-  resources: Object.fromEntries(
-    Object.entries(translations).map(([code, translation]) => [code, { translation }]),
-  ),
-  lng: 'en',
-  fallbackLng: 'en',
-  // React Native renders strings as text, never as markup.
-  interpolation: { escapeValue: false },
-});
+i18n
+  .use(bundleBackend)
+  .use(initReactI18next)
+  .init({
+    lng: 'en',
+    fallbackLng: 'en',
+    supportedLngs: Object.keys(TRANSLATION_LOADERS),
+    initAsync: false,
+    // React Native renders strings as text, never as markup.
+    interpolation: { escapeValue: false },
+  });

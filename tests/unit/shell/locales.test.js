@@ -23,8 +23,11 @@ function readSources(directories, extension) {
     .join('\n');
 }
 
-const getTexts = (code) =>
-  Object.fromEntries(flattenKeys(i18n.getResourceBundle(code, 'translation')));
+function getTexts(code) {
+  i18n.loadLanguages(code);
+  return Object.fromEntries(flattenKeys(i18n.getResourceBundle(code, 'translation')));
+}
+
 const removePluralSuffix = (key) => key.replace(PLURAL_SUFFIX, '');
 const listMatches = (text, pattern) => [...text.matchAll(pattern)].map((match) => match[1]);
 
