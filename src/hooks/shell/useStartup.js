@@ -28,7 +28,8 @@ export function useStartup() {
     restoreState().then(() => setIsRestored(true));
   }, []);
 
-  useEffect(() => (isRestored ? startConnection() : undefined), [isRestored]);
+  const isReady = isRestored && (areFontsLoaded || Boolean(fontError));
+  useEffect(() => (isReady ? startConnection() : undefined), [isReady]);
 
-  return isRestored && (areFontsLoaded || Boolean(fontError));
+  return isReady;
 }

@@ -55,8 +55,13 @@ function deleteFile({ uri }) {
   }
 }
 
+/** Defers the evaluation of expo-camera from the app's start to the first render of its view. */
+function LazyCameraView(props) {
+  return <CameraView {...props} />;
+}
+
 export const documentCapture = {
-  CameraView,
+  CameraView: LazyCameraView,
   requestCameraPermission,
   openSettings,
   pickFile,
