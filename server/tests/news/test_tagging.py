@@ -5,12 +5,14 @@ import re
 from pathlib import Path
 
 import pytest
+from babel import Locale
 
 from tickwire.core.languages import Language
-from tickwire.news.cldr import CURRENCIES, METALS, OTHER
+from tickwire.news.cldr import CURRENCIES, METALS, OTHER, get_country_currency
+from tickwire.news.mentions import match_terms
 from tickwire.news.models import Category
 from tickwire.news.tagging import tag_article
-from tickwire.news.vocabulary import build_term_tables, list_terms, load_vocabulary
+from tickwire.news.vocabulary import build_term_tables, list_terms, load_vocabulary, normalize_text
 
 
 def read_rows(file_name):
@@ -111,6 +113,18 @@ def test_vocabulary_names_only_known_currencies_and_categories(language):
     values = {group.value for group in load_vocabulary(language).term_groups}
 
     assert values <= {"", OTHER, *CURRENCIES, *METALS, *Category}
+
+
+@pytest.mark.parametrize("language", Language)
+def test_country_name_matches_no_other_currency(language):
+    mismatched_names = [
+        name
+        for country, name in Locale(language).territories.items()
+        for mention in match_terms(normalize_text(name), load_vocabulary(language))
+        if get_country_currency(country) not in (OTHER, mention.value)
+    ]
+
+    assert mismatched_names == []
 
 
 def remove_groups(term):
