@@ -1,6 +1,7 @@
 """The layouts of public calendars, and rows that share a title or an id."""
 
 from datetime import UTC, datetime
+from zoneinfo import ZoneInfo
 
 import orjson
 import pytest
@@ -142,6 +143,16 @@ def test_reads_metatrader_importance_and_not_its_impact():
     )
 
     assert record.impact == 2
+
+
+@pytest.mark.parametrize(("unit", "expected_hour"), [("CALENDAR_UNIT_PERCENT", 13), ("%", 15)])
+def test_only_a_metatrader_timestamp_is_in_the_given_time_zone(unit, expected_hour):
+    timestamp = int(datetime(2030, 3, 6, 15, 30, tzinfo=UTC).timestamp())
+    text = f"timestamp,currency,event_name,importance,unit\n{timestamp},USD,CPI m/m,high,{unit}\n"
+
+    [record] = parse_calendar(text.encode(), ZoneInfo("Europe/Athens"))
+
+    assert record.time == datetime(2030, 3, 6, expected_hour, 30, tzinfo=UTC)
 
 
 def test_command_refuses_a_file_with_an_unknown_country(run_import):

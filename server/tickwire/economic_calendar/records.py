@@ -21,6 +21,7 @@ from tickwire.economic_calendar.reading import CalendarRow, read_calendar_rows
 from tickwire.economic_calendar.series import build_series_key
 from tickwire.economic_calendar.times import (
     DateOrder,
+    format_server_timestamp,
     get_all_day_time,
     infer_date_order,
     parse_event_time,
@@ -40,6 +41,7 @@ MISSING_VALUES = {"", "-", "--", "\N{EN DASH}", "\N{EM DASH}", "n/a", "na", "nan
 FIGURE_FIELDS = ["actual", "forecast", "previous"]
 IDENTIFYING_FIELDS = ["external_id", "impact", *FIGURE_FIELDS]
 MAX_SIMULTANEOUS_COUNT = 50
+METATRADER_ENUM_PREFIX = "CALENDAR_"
 
 # MetaTrader's "CALENDAR_IMPORTANCE_HIGH", and the "bull3" or "High Impact Expected" of web pages.
 IMPACT_AFFIXES = re.compile(r"^(calendar_importance_|bull)| (impact|volatility)( expected)?$")
@@ -161,6 +163,8 @@ def build_record(
         category = EventCategory.HOLIDAY
     else:
         category = derive_category(values["category"], title)
+    if any(text.startswith(METATRADER_ENUM_PREFIX) for text in values.values()):
+        values |= {field: format_server_timestamp(values[field]) for field in ("date", "time")}
     event_time = parse_event_time(values["date"], values["time"], date_order, time_zone)
     all_day = parse_flag("allDay", values["all_day"]) or category is EventCategory.HOLIDAY
     if all_day or not isinstance(event_time, datetime):

@@ -77,6 +77,13 @@ def parse_date_or_time(text: str, date_order: DateOrder | None) -> date | dateti
     return first if first.hour == second.hour else first.date()
 
 
+def format_server_timestamp(date_text: str) -> str:
+    """Write MetaTrader's timestamp without an offset: it counts seconds in the server's zone."""
+    if match := UNIX_TIME.fullmatch(date_text):
+        return datetime.fromtimestamp(int(match[1]), UTC).replace(tzinfo=None).isoformat()
+    return date_text
+
+
 def parse_event_time(
     date_text: str, time_text: str, date_order: DateOrder | None, time_zone: tzinfo | None
 ) -> date | datetime:
