@@ -1,8 +1,10 @@
+import pytest
 import requests
 
 from tests.economic_calendar.support import build_item, import_items
 from tests.realtime.support import TIMEOUT_SECONDS, run_api
-from tickwire.realtime import recent_events
+from tickwire.core.api.response_cache import ResponseCache
+from tickwire.realtime import recent_events, relay
 from tickwire.realtime.bus import RoomEvent
 from tickwire.realtime.fan_out import encode_frame
 from tickwire.realtime.recent_events import MAX_RETAINED_BYTES, RecentEvents
@@ -54,6 +56,19 @@ def test_oldest_events_are_dropped_past_the_size_limit():
     articles = [RoomEvent("news", "news", {"id": name, "body": body}) for name in "abc"]
 
     assert replay_events(articles) == encode_events(*articles[1:])
+
+
+@pytest.mark.parametrize(
+    ("event", "expected_body"),
+    [(ARTICLE, b"new"), (RoomEvent("quotes:EUR/USD", "quote", {}), b"old")],
+)
+def test_only_a_content_change_drops_the_shared_replies(monkeypatch, event, expected_body):
+    monkeypatch.setattr(relay, "shared_replies", ResponseCache(3600, 10))
+    relay.shared_replies.get_body("key", lambda: b"old")
+
+    relay.record_content_changes([event], RecentEvents())
+
+    assert relay.shared_replies.get_body("key", lambda: b"new") == expected_body
 
 
 def test_figure_reaches_a_client_that_fetched_before_it_and_joins_after(environment, connect):

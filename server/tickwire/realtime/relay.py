@@ -47,6 +47,14 @@ def receive_events(subscription: PubSub) -> list[RoomEvent]:
     return [RoomEvent(*event) for batch in batches for event in batch]
 
 
+def record_content_changes(events: list[RoomEvent], recent_events: RecentEvents) -> None:
+    """Drop the shared replies that a news or calendar event outdates, and keep it for replay."""
+    for event in events:
+        if event.room in (CALENDAR_ROOM, NEWS_ROOM):
+            shared_replies.clear()
+            recent_events.add_event(event)
+
+
 class Relay:
     def __init__(self, app: Flask, fan_out: FanOut, recent_events: RecentEvents) -> None:
         self._app = app
@@ -84,17 +92,11 @@ class Relay:
                 events = receive_events(subscription)
                 self._has_subscribed.set()
                 started_at = time.monotonic()
-                self._record_content_changes(events)
+                record_content_changes(events, self._recent_events)
                 self._fan_out.deliver_events(events)
                 # A handshake or request needs many event loop iterations. Without a pause,
                 # an overloaded process would run a whole delivery between consecutive ones.
                 gevent.sleep(min(time.monotonic() - started_at, MAX_PAUSE_SECONDS))
-
-    def _record_content_changes(self, events: list[RoomEvent]) -> None:
-        for event in events:
-            if event.room in (CALENDAR_ROOM, NEWS_ROOM):
-                shared_replies.clear()
-                self._recent_events.add_event(event)
 
     def _broadcast_status(self) -> None:
         self._fan_out.deliver_events([RoomEvent(STATUS_ROOM, "status", get_status())])
