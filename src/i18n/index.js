@@ -1,4 +1,4 @@
-import 'intl-pluralrules';
+import './pluralRules';
 
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
