@@ -1,54 +1,46 @@
-/** Exports the production iOS and Android bundles, and fails if either holds a module of dev/. */
-const { execFileSync } = require('node:child_process');
-const { mkdtempSync, readdirSync, readFileSync, rmSync } = require('node:fs');
-const { tmpdir } = require('node:os');
-const path = require('node:path');
+/**
+ * Exports the production iOS and Android bundles. Fails if either holds a module of dev/, does not
+ * start, or evaluates another screen or language before the Dashboard.
+ */
+const { exportScripts } = require('../bundles/exportBundles');
+const { startBundle } = require('../bundles/startBundle');
 
-const { ROOT_DIRECTORY } = require('../stack');
+const FORBIDDEN_PATH = /^\/(dev|tests|e2e|benchmarks)\//;
+const ON_DEMAND_PATH = /^\/(app|src\/i18n\/locales)\//;
+const STARTUP_PATHS = [
+  '/app/+native-intent.js',
+  '/app/_layout.js',
+  '/app/(tabs)/_layout.js',
+  '/app/(tabs)/index.js',
+  '/src/i18n/locales/en.json',
+];
 
-const FORBIDDEN_SOURCE = /^\/(dev|tests|e2e|benchmarks)\//;
-
-function checkBundle(directory, platform) {
-  const readFile = (extension) =>
-    readFileSync(
-      path.join(
-        directory,
-        readdirSync(directory).find((name) => name.endsWith(extension)),
-      ),
-      'utf8',
-    );
-  const { sources } = JSON.parse(readFile('.js.map'));
-  if (!sources.includes('/src/registerApp.js'))
+function checkContent(platform, { code, modulePaths }) {
+  if (!modulePaths.includes('/src/registerApp.js'))
     throw new Error(`The ${platform} source map does not list the app's modules.`);
 
-  const forbiddenSources = sources.filter((source) => FORBIDDEN_SOURCE.test(source));
-  if (forbiddenSources.length > 0)
-    throw new Error(`The ${platform} bundle holds ${forbiddenSources.join(', ')}.`);
-  if (readFile('.js').includes('example.test'))
-    throw new Error(`The ${platform} bundle holds a test login.`);
-  console.log(`${platform}: ${sources.length} modules, none from dev/`);
+  const forbiddenPaths = modulePaths.filter((modulePath) => FORBIDDEN_PATH.test(modulePath));
+  if (forbiddenPaths.length > 0)
+    throw new Error(`The ${platform} bundle holds ${forbiddenPaths.join(', ')}.`);
+  if (code.includes('example.test')) throw new Error(`The ${platform} bundle holds a test login.`);
+  console.log(`${platform}: ${modulePaths.length} modules, none from dev/`);
 }
 
-const outputDirectory = mkdtempSync(path.join(tmpdir(), 'tickwire-export-'));
-try {
-  execFileSync(
-    process.execPath,
-    [
-      require.resolve('expo/bin/cli'),
-      'export',
-      '--source-maps',
-      '--no-bytecode',
-      '--output-dir',
-      outputDirectory,
-    ],
-    {
-      cwd: ROOT_DIRECTORY,
-      env: { ...process.env, EXPO_PUBLIC_SERVER_URL: 'https://tickwire.example' },
-      stdio: ['ignore', 'ignore', 'inherit'],
-    },
+async function checkStart(platform, bundle) {
+  const evaluatedPaths = await startBundle(bundle);
+  const unexpectedPaths = evaluatedPaths.filter(
+    (modulePath) => ON_DEMAND_PATH.test(modulePath) && !STARTUP_PATHS.includes(modulePath),
   );
-  for (const platform of ['ios', 'android'])
-    checkBundle(path.join(outputDirectory, '_expo/static/js', platform), platform);
-} finally {
-  rmSync(outputDirectory, { recursive: true });
+  if (unexpectedPaths.length > 0)
+    throw new Error(`The ${platform} bundle evaluates ${unexpectedPaths.join(', ')} at its start.`);
+  console.log(`${platform}: ${evaluatedPaths.length} modules evaluated up to the Dashboard`);
 }
+
+async function checkBundles() {
+  for (const [platform, bundle] of Object.entries(exportScripts('all'))) {
+    checkContent(platform, bundle);
+    await checkStart(platform, bundle);
+  }
+}
+
+checkBundles();
