@@ -1,6 +1,7 @@
 """Session tokens. A token names a session row, which holds the expiry and can be revoked."""
 
 import uuid
+from functools import cache
 from typing import NamedTuple
 
 import jwt
@@ -17,8 +18,13 @@ class TokenClaims(NamedTuple):
     session_id: uuid.UUID
 
 
+@cache
+def load_signing_key(secret: str) -> jwt.Key:
+    return jwt.Key.load(secret, ALGORITHM)
+
+
 def get_signing_key() -> jwt.Key:
-    return jwt.Key.load(get_settings(CoreSettings).secret_key.get_secret_value(), ALGORITHM)
+    return load_signing_key(get_settings(CoreSettings).secret_key.get_secret_value())
 
 
 def encode_token(claims: TokenClaims) -> str:

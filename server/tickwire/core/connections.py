@@ -72,12 +72,14 @@ def open_connection(_dialect: object, _record: object, _args: object, params: An
     return connection
 
 
-def set_transaction_timeouts(connection: sa.Connection) -> None:
+def configure_transaction(connection: sa.Connection) -> None:
     if timeouts := get_timeouts():
         connection.exec_driver_sql(
             f"SET LOCAL lock_timeout = '{timeouts.lock_seconds}s';"
             f"SET LOCAL statement_timeout = '{timeouts.statement_seconds}s';"
-            f"SET LOCAL idle_in_transaction_session_timeout = '{timeouts.idle_seconds}s'"
+            f"SET LOCAL idle_in_transaction_session_timeout = '{timeouts.idle_seconds}s';"
+            # Compiling a query can take several times as long as running it.
+            "SET LOCAL jit = off"
         )
 
 
@@ -95,7 +97,7 @@ def init_database(app: Flask, url: str) -> None:
     db.init_app(app)
     with app.app_context():
         sa.event.listen(db.engine, "do_connect", open_connection)
-        sa.event.listen(db.engine, "begin", set_transaction_timeouts)
+        sa.event.listen(db.engine, "begin", configure_transaction)
 
 
 def create_redis(url: str) -> Redis:
