@@ -3,8 +3,8 @@ const { expect, openApp, test } = require('./support/app');
 /** 390×844 less the status bar and the home indicator. */
 test.use({ viewport: { width: 390, height: 763 } });
 
-/** The card's height varies with the calendar; this is that of a three-figure release. */
-const RELEASE_CARD_HEIGHT = 160;
+/** The card's height varies with the calendar; this is that of two releases and an exposure line. */
+const RELEASE_CARD_HEIGHT = 185;
 
 const findRates = (page) => page.getByRole('button', { name: /, bid/ });
 

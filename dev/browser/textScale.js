@@ -6,8 +6,28 @@ import {
 } from '../../src/constants/typography';
 
 const PIXEL_SIZES = Array.from({ length: 64 }, (_, index) => index + 1);
-/** The text that the app limits to MAX_CONTROL_SCALE: tabs, pills and screen titles. */
-const CONTROL_SELECTOR = `:is([role='tab'] *, :not([role='radio'], [role='checkbox']) > .rounded-full > *, .min-h-\\[60px\\] > *)`;
+const selectInside = (...testIds) => testIds.map((id) => `[data-testid='${id}'] *`);
+
+/** The browser ignores maxFontSizeMultiplier, so selectors approximate it. A later limit wins. */
+const SCALE_LIMITS = [
+  [MAX_FONT_SCALE, '*'],
+  [
+    MAX_FIGURE_SCALE,
+    '[style*="tabular-nums"]',
+    ...selectInside('figureTable', 'figureHistory', 'releaseFigure'),
+  ],
+  // Tabs, pills, screen headers, dense buttons and tiles.
+  [
+    MAX_CONTROL_SCALE,
+    "[role='tab'] *",
+    ":not([role='radio'], [role='checkbox']) > .rounded-full > *",
+    "[class*='min-h-[60px]'] *",
+    "[role='button'][class*='px-2.5'] > *",
+    "[class*='basis-2/5'] > *",
+    ...selectInside('releaseStrip'),
+  ],
+  [1, ...selectInside('chart', 'releaseChart', 'bar')],
+];
 
 /** A phone scales only these two properties, which the app's Text sets inline. */
 function buildScaleRules(selector, scale) {
@@ -22,9 +42,7 @@ function buildScaleRules(selector, scale) {
 export function buildTextScaleCss() {
   const scale = Number(localStorage.getItem('textScale') ?? 1);
   if (scale === 1) return '';
-  return [
-    ...buildScaleRules('*', Math.min(scale, MAX_FONT_SCALE)),
-    ...buildScaleRules('[style*="tabular-nums"]', Math.min(scale, MAX_FIGURE_SCALE)),
-    ...buildScaleRules(CONTROL_SELECTOR, Math.min(scale, MAX_CONTROL_SCALE)),
-  ].join('\n');
+  return SCALE_LIMITS.flatMap(([limit, ...selectors]) =>
+    buildScaleRules(`:where(${selectors.join(', ')})`, Math.min(scale, limit)),
+  ).join('\n');
 }

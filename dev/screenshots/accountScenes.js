@@ -27,6 +27,7 @@ async function createClientWithStoppingFollow() {
 const REMAINDER_SCENES = {
   account: ['/account'],
   help: [null, press('help.title')],
+  withdrawal: ['/funds?kind=withdrawal'],
   settings: ['/settings', scrollToEnd],
   password: ['/platforms', press('platforms.newPassword'), press('platforms.createPassword')],
   deletion: ['/delete-account'],

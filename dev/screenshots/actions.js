@@ -10,7 +10,7 @@ function buildNamePattern(key, language) {
   const text = readKey(translation, key) ?? readKey(english, key);
   if (!text) throw new Error(`The translation key ${key} is not in en.json.`);
   const literals = text.split(/{{\w+}}/).map((part) => part.replace(/[$()*+.?[\\\]^{|}]/g, '\\$&'));
-  return new RegExp(`^${literals.join('.+')}($|[, ])`);
+  return new RegExp(`^${literals.join('.+').replace(/\s/g, '\\s')}($|[, ])`);
 }
 
 /** The last match is the one in the topmost sheet or screen. */

@@ -16,7 +16,7 @@ const { parseOptions } = require('./options');
 const { openGroupPage, showScene } = require('./page');
 const { SCENE_GROUPS } = require('./scenes');
 
-const STACK_TIMEOUT_MS = 240_000;
+const STACK_TIMEOUT_MS = 600_000;
 
 function reportFailure(subject, error) {
   console.error(`${subject}: ${error.message}`);

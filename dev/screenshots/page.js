@@ -7,6 +7,11 @@ const ANIMATION_MS = 700;
 const LOAD_TIMEOUT_MS = 180_000;
 const SAFE_AREA_INSETS = { top: 47, bottom: 34 };
 
+/** The requests without which a screen has no frame. The others fill its sections. */
+const FRAME_PATH_PATTERN = /^\/api\/(instruments|accounts|account-options|events\/[^/]+)$/;
+const isSectionRequest = ({ pathname }) =>
+  pathname.startsWith('/api/') && !FRAME_PATH_PATTERN.test(pathname);
+
 const FAILURE = {
   status: 503,
   headers: { 'Access-Control-Allow-Origin': '*' },
@@ -19,6 +24,11 @@ const NETWORK_STATES = {
   stalled: { prepare: (page) => page.route(API_PATTERN, () => {}) },
   failing: {
     prepare: (page) => page.route(API_PATTERN, (route) => route.fulfill(FAILURE)),
+    finishScene: waitUntilLoaded,
+  },
+  stalledSections: { prepare: (page) => page.route(isSectionRequest, () => {}) },
+  failingSections: {
+    prepare: (page) => page.route(isSectionRequest, (route) => route.fulfill(FAILURE)),
     finishScene: waitUntilLoaded,
   },
   offline: {
@@ -88,6 +98,8 @@ async function showScene(page, { path, actions }, { network = 'online', language
   const resolvedPath = path?.replace(/:(\w+)/, (_, key) => ids[key]);
   if (resolvedPath) await openPath(page, resolvedPath);
   for (const runAction of actions) await runAction(page, language);
+  // A sheet's progress indicators count only once it has opened.
+  if (actions.length > 0) await page.waitForTimeout(ANIMATION_MS);
   await finishScene?.(page);
   await page.waitForTimeout(ANIMATION_MS);
 }

@@ -6,7 +6,7 @@ const { createGuest } = require('./fixtures');
 
 const DEMO_TERMS = { type: 'demo', platform: 'MT4', currency: 'EUR', leverage: 30 };
 
-async function createClientWithPositions(balance) {
+async function createClientWithPositions(balance = '5250.00') {
   const { session, openPosition } = await createTrader(balance);
   const { items: quotes } = await callApi(null, 'GET', '/quotes');
   const { bid } = quotes.find(({ symbol }) => symbol === 'EUR/USD');
@@ -23,7 +23,7 @@ async function createClientWithPositions(balance) {
 const POSITION_SCENE_GROUPS = [
   {
     name: 'positions',
-    createUser: () => createClientWithPositions('5250.00'),
+    createUser: createClientWithPositions,
     scenes: {
       account: ['/account'],
       dashboard: ['/'],
@@ -43,4 +43,4 @@ const POSITION_SCENE_GROUPS = [
   },
 ];
 
-module.exports = { POSITION_SCENE_GROUPS };
+module.exports = { POSITION_SCENE_GROUPS, createClientWithPositions };

@@ -15,6 +15,7 @@ const {
   createNewClient,
 } = require('./fixtures');
 const { MARKET_SCENE_GROUPS } = require('./marketScenes');
+const { createClientWithPositions } = require('./positionScenes');
 const { TRANSACTION_GROUP } = require('./transactionScenes');
 
 const NO_MATCH = 'qqqq';
@@ -155,6 +156,28 @@ const DATA_SCENES = {
   funds: ['/funds'],
   verification: ['/verification'],
   alerts: ['/alerts'],
+  inbox: ['/inbox'],
+  stream: ['/stream'],
+  event: ['/event/:liveEvent'],
+  calculators: ['/calculators'],
+};
+
+/** Screens whose sections load, and fail, independently. */
+const SECTION_GROUP = {
+  createUser: createClientWithPositions,
+  settings: { marketsTab: 'overview' },
+  scenes: {
+    dashboard: ['/'],
+    overview: ['/markets'],
+    account: ['/account'],
+    'event-before': ['/event/:payrolls'],
+    'event-live': ['/event/:liveEvent'],
+    'event-after': ['/event/:pastEvent'],
+    pair: ['/event/pair?id=:payrolls&symbol=EUR%2FUSD'],
+    'position-size': ['/calculators?stopPips=12'],
+    chart: ['/chart/EURUSD'],
+    'chart-panel': [null, press('chart.panel.title')],
+  },
 };
 
 const SCENE_GROUPS = [
@@ -176,6 +199,9 @@ const SCENE_GROUPS = [
   { name: 'loading', createUser: createNewClient, network: 'stalled', scenes: DATA_SCENES },
   { name: 'error', createUser: createNewClient, network: 'failing', scenes: DATA_SCENES },
   { name: 'offline', createUser: createFundedClient, network: 'offline', scenes: DATA_SCENES },
+  { name: 'sections-loading', network: 'stalledSections', ...SECTION_GROUP },
+  { name: 'sections-error', network: 'failingSections', ...SECTION_GROUP },
+  { name: 'sections-offline', network: 'offline', ...SECTION_GROUP },
 ];
 
 module.exports = { SCENE_GROUPS };

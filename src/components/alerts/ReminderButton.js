@@ -26,7 +26,9 @@ export function ReminderButton({ event }) {
 
   return (
     <>
-      {isAvailable && <Button {...buttonProps} onPress={() => setIsOpen(true)} />}
+      {isAvailable && (
+        <Button dense {...buttonProps} onPress={() => setIsOpen(true)} className="grow" />
+      )}
       <ReminderSheet
         event={event}
         alert={alert}

@@ -42,12 +42,21 @@ const TimeTick = memo(function TimeTick({ offset, text, height }) {
 
 /**
  * The grid and the labels of both axes; the time axis is below `height`. A label gives way to the
- * tag of any of `taggedPrices`.
+ * tag of any of `taggedPrices`, and to a time label at `taggedX`.
  */
-export function Axes({ geometry, instrument, frame, taggedPrices, height = geometry.height }) {
-  const { width, getY } = geometry;
+export function Axes({
+  geometry,
+  instrument,
+  frame,
+  taggedPrices,
+  taggedX,
+  height = geometry.height,
+}) {
+  const { width, originIndex, getX, getY } = geometry;
   const isCovered = (price) =>
     taggedPrices.some((tagged) => Math.abs(getY(tagged) - getY(price)) <= TAG_CLEARANCE);
+  const isTimeCovered = (offset) =>
+    Math.abs(getX(originIndex + offset) - taggedX) < TIME_LABEL_WIDTH;
 
   return (
     <View cssInterop={false} aria-hidden style={{ position: 'absolute', left: 0, top: 0 }}>
@@ -59,7 +68,7 @@ export function Axes({ geometry, instrument, frame, taggedPrices, height = geome
           <TimeTick
             key={date.getTime()}
             offset={offset}
-            text={formatDate(date, style)}
+            text={isTimeCovered(offset) ? '' : formatDate(date, style)}
             height={height}
           />
         ))}

@@ -176,7 +176,7 @@ export function ChartPlot({
           />
           <PriceScale left={width} height={height} setScale={setPriceScale} />
           <DrawingLabels {...layerProps} drawings={drawings} />
-          <Levels {...layerProps} levels={levels} />
+          <Levels {...layerProps} levels={levels} legendHeight={legendHeight} />
           {focusTime ? (
             <FocusCallout {...layerProps} time={focusTime} top={legendHeight} />
           ) : (

@@ -20,8 +20,6 @@ import { TutorialTarget } from '../onboarding/TutorialTarget';
 import { OpenPlatformButton } from '../platforms/OpenPlatformButton';
 import { STYLE_ICONS } from './ChartStyleSheet';
 
-const NARROW_BUTTON = { paddingHorizontal: 10 };
-
 export function FrameTabs({ value, onChange }) {
   function selectFrame(frame) {
     playSelectionHaptic();
@@ -117,18 +115,12 @@ export function ChartToolbar({ symbol, editor, onOpen }) {
       ) : (
         <ChartTools onOpen={onOpen} />
       )}
-      <OpenPlatformButton
-        compact
-        symbol={symbol}
-        variant="secondary"
-        icon={null}
-        style={NARROW_BUTTON}
-      />
+      <OpenPlatformButton compact symbol={symbol} variant="secondary" icon={null} dense />
       <Button
         icon={BellPlus}
         label={t('chart.alert')}
         onPress={() => onOpen('alert')}
-        style={NARROW_BUTTON}
+        dense
         className="grow"
       />
     </View>

@@ -5,6 +5,7 @@ import Slash from 'lucide-react-native/icons/slash';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { MAX_CONTROL_SCALE } from '../../constants/typography';
 import { isolateLeftToRight } from '../../i18n/numbers';
 import { MAX_DRAWING_COUNT } from '../../utils/chart/drawings';
 import { formatPrice } from '../../utils/market/prices';
@@ -41,7 +42,12 @@ export function DrawingSheet({ editor, instrument, onAdd, onClose }) {
             className="min-h-14 grow basis-2/5 flex-row items-center gap-3 rounded-xl border border-border bg-inset px-3 py-2"
           >
             <Icon icon={icon} tone={canAdd ? 'accentText' : 'textSecondary'} />
-            <Text variant="label" tone={canAdd ? 'text' : 'textSecondary'} className="flex-1">
+            <Text
+              variant="label"
+              tone={canAdd ? 'text' : 'textSecondary'}
+              maxFontSizeMultiplier={MAX_CONTROL_SCALE}
+              className="flex-1"
+            >
               {t(`drawings.kinds.${kind}`)}
             </Text>
           </Touchable>

@@ -7,7 +7,7 @@ import { playSelectionHaptic } from '../../services/shell/feedback';
 import { clamp } from '../../utils/common/clamp';
 import { formatPrice } from '../../utils/market/prices';
 import { PRICE_AXIS_WIDTH } from './Axes';
-import { PriceLine } from './PriceLine';
+import { PriceLine, TAG_HEIGHT } from './PriceLine';
 
 const TARGET_HEIGHT = 44;
 
@@ -54,10 +54,19 @@ function MovableLevel({ price, onMove, ...props }) {
   );
 }
 
-/** Draws the `levels` of useChartLevels. */
-export function Levels({ levels, geometry, instrument }) {
-  return levels.map(({ id, ...level }) => {
+/** Draws the `levels` of useChartLevels. One that runs under the legend has no label. */
+export function Levels({ levels, geometry, instrument, legendHeight }) {
+  return levels.map(({ id, label, ...level }) => {
     const Level = level.onMove ? MovableLevel : PriceLine;
-    return <Level key={id} {...level} geometry={geometry} instrument={instrument} />;
+    const isUnderLegend = geometry.getY(level.price) < legendHeight + TAG_HEIGHT / 2;
+    return (
+      <Level
+        key={id}
+        {...level}
+        label={isUnderLegend ? undefined : label}
+        geometry={geometry}
+        instrument={instrument}
+      />
+    );
   });
 }

@@ -3,6 +3,7 @@ import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { MAX_FIGURE_SCALE } from '../../constants/typography';
 import { useClusterItems } from '../../hooks/chart/useChartMarkers';
 import { useReactions } from '../../hooks/releases/useReactions';
 import { formatSigned, isolateLeftToRight } from '../../i18n/numbers';
@@ -27,10 +28,21 @@ function ReleaseMove({ event, symbol }) {
   if (!minutes) return null;
   return (
     <View className="flex-row items-center justify-between gap-3">
-      <Text variant="secondary" tone="textSecondary" className="shrink">
+      <Text
+        variant="secondary"
+        tone="textSecondary"
+        maxFontSizeMultiplier={MAX_FIGURE_SCALE}
+        className="shrink"
+      >
         {t('chart.moveAfter', { symbol: isolateLeftToRight(symbol), minutes })}
       </Text>
-      <Text variant="section" weight="bold" tone={getChangeTone(movePips[minutes])}>
+      <Text
+        variant="section"
+        weight="bold"
+        tone={getChangeTone(movePips[minutes])}
+        maxFontSizeMultiplier={MAX_FIGURE_SCALE}
+        className="shrink-0"
+      >
         {t('releases.pips', { pips: isolateLeftToRight(formatSigned(movePips[minutes], 1)) })}
       </Text>
     </View>

@@ -30,7 +30,7 @@ function Section({ title, query, errorTitle, rows = [] }) {
     <View>
       <SectionHeader title={title} />
       <QueryBoundary
-        compact
+        inline
         query={query}
         errorTitle={errorTitle}
         skeleton={<ListSkeleton rowCount={1} />}

@@ -1,5 +1,6 @@
 import { ActivityIndicator } from 'react-native-paper';
 
+import { MAX_CONTROL_SCALE, MAX_FONT_SCALE } from '../../constants/typography';
 import { useTheme } from '../../hooks/common/useTheme';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -15,12 +16,14 @@ const VARIANTS = {
 const DISABLED_VARIANT = { className: 'bg-neutralContainer', tone: 'textSecondary' };
 const DISABLED_PLAIN_VARIANT = { className: '', tone: 'textSecondary' };
 
+/** A `dense` button shares a toolbar or a footer: its padding is narrower and its label scales less. */
 export function Button({
   label,
   icon,
   variant = 'primary',
   loading = false,
   disabled = false,
+  dense = false,
   className = '',
   ...props
 }) {
@@ -33,12 +36,18 @@ export function Button({
       label={label}
       disabled={disabled || loading}
       aria-busy={loading}
-      className={`min-h-12 flex-row items-center justify-center gap-2 rounded-xl px-4 py-2 ${variantClassName} ${className}`}
+      className={`min-h-12 flex-row items-center justify-center gap-2 rounded-xl py-2 ${dense ? 'px-2.5' : 'px-4'} ${variantClassName} ${className}`}
       {...props}
     >
       {loading && <ActivityIndicator size={18} color={colors[tone]} />}
       {!loading && icon && <Icon icon={icon} size={18} tone={tone} />}
-      <Text weight="semibold" tone={tone} align="center" className="shrink">
+      <Text
+        weight="semibold"
+        tone={tone}
+        align="center"
+        maxFontSizeMultiplier={dense ? MAX_CONTROL_SCALE : MAX_FONT_SCALE}
+        className="shrink"
+      >
         {label}
       </Text>
     </Touchable>

@@ -9,14 +9,31 @@ import { IconButton } from './IconButton';
 import { OfflineBanner } from './OfflineBanner';
 import { Text } from './Text';
 
+/** A longer title may not fit on one line beside a header's actions. */
+const MAX_SHORT_TITLE_LENGTH = 14;
+const WRAPPED_TITLE_PROPS = { variant: 'body', weight: 'bold', numberOfLines: 3 };
+
 /**
  * The frame of every screen: safe area, header and offline banner. A `tab` screen has a large
  * title and no back button. `leading` precedes the title and `subtitle`; `actions` end the header.
- * A `heading` element replaces the title.
+ * A `heading` element replaces the title. With `wrapsTitle`, a long title wraps instead of shrinking.
  */
-export function Screen({ title, subtitle, tab = false, leading, heading, actions, children }) {
+export function Screen({
+  title,
+  subtitle,
+  tab = false,
+  wrapsTitle = false,
+  leading,
+  heading,
+  actions,
+  children,
+}) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const titleProps =
+    wrapsTitle && title.length > MAX_SHORT_TITLE_LENGTH
+      ? WRAPPED_TITLE_PROPS
+      : { variant: tab ? 'title' : 'heading', numberOfLines: 1, adjustsFontSizeToFit: true };
   return (
     <View
       className="flex-1 bg-background"
@@ -37,13 +54,7 @@ export function Screen({ title, subtitle, tab = false, leading, heading, actions
         {leading}
         {heading ?? (
           <View className="flex-1">
-            <Text
-              role="heading"
-              variant={tab ? 'title' : 'heading'}
-              numberOfLines={1}
-              adjustsFontSizeToFit
-              maxFontSizeMultiplier={MAX_CONTROL_SCALE}
-            >
+            <Text role="heading" {...titleProps} maxFontSizeMultiplier={MAX_CONTROL_SCALE}>
               {title}
             </Text>
             {Boolean(subtitle) && (

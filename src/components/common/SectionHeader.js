@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 
+import { MAX_CONTROL_SCALE } from '../../constants/typography';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -11,7 +12,12 @@ export function SectionAction({ title, label, onPress }) {
       onPress={onPress}
       className="min-h-11 min-w-11 items-end justify-center"
     >
-      <Text variant="secondary" weight="semibold" tone="accentText">
+      <Text
+        variant="secondary"
+        weight="semibold"
+        tone="accentText"
+        maxFontSizeMultiplier={MAX_CONTROL_SCALE}
+      >
         {label}
       </Text>
     </Touchable>

@@ -3,6 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { MAX_CONTROL_SCALE } from '../../constants/typography';
 import { useMajorSymbols, useSelectedPortfolio } from '../../hooks/portfolios/usePortfolios';
 import { selectMarketsTab } from '../../stores/settingsStore';
 import { Button } from '../common/Button';
@@ -30,13 +31,19 @@ export function DashboardRates() {
 
   return (
     <TutorialTarget name="rates" testID="rateStrip" padding={2}>
-      <View className="flex-row items-center gap-2 pe-4">
+      <View className="-mt-1 flex-row items-center gap-2 pe-4">
         {portfolios.length > 1 ? (
           <View className="flex-1">
             <PortfolioChips {...selection} />
           </View>
         ) : (
-          <Text role="heading" variant="section" numberOfLines={1} className="flex-1 ps-4">
+          <Text
+            role="heading"
+            variant="section"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_CONTROL_SCALE}
+            className="flex-1 ps-4"
+          >
             {title}
           </Text>
         )}

@@ -11,6 +11,7 @@ import { formatMoney, isolateLeftToRight } from '../../i18n/numbers';
 import { showSuccess } from '../../services/shell/feedback';
 import { createMoneyRules, describeAccount } from '../../utils/account/accounts';
 import { AmountField } from '../account/AmountField';
+import { BalanceNotice } from '../account/BalanceNotice';
 import { Button } from '../common/Button';
 import { DetailRow } from '../common/DetailRow';
 import { Field } from '../common/Field';
@@ -63,6 +64,7 @@ export function WithdrawalForm({ account, limits }) {
 
   return (
     <>
+      <BalanceNotice account={account} />
       <AmountField
         form={amountForm}
         currency={currency}

@@ -14,7 +14,7 @@ import { ArticleLink } from './ArticleLink';
 import { NoNews } from './NewsListStates';
 
 const HEADLINE_COUNT = 5;
-const ROW_CLASS_NAME = 'min-h-11 flex-row items-center gap-2 border-b border-border py-1';
+const ROW_CLASS_NAME = 'min-h-11 flex-row items-center gap-2 border-b border-border py-0.5';
 
 function HeadlineRow({ article }) {
   const { now, isFresh } = useArticleAge(article);

@@ -6,6 +6,8 @@ import { MAX_CONTROL_SCALE } from '../../constants/typography';
 import { usePolicyRates } from '../../hooks/overview/useOverview';
 import { formatDate } from '../../i18n/dates';
 import { formatAmount, formatSigned, isolateLeftToRight } from '../../i18n/numbers';
+import { QueryBoundary } from '../common/QueryBoundary';
+import { ListSkeleton } from '../common/Skeleton';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
 import { CurrencyIcon } from '../market/InstrumentIcon';
@@ -55,8 +57,8 @@ function BankRow({ currency, rate, lastChange, nextMeeting, eventId }) {
 /** Renders nothing while the calendar has no rate decisions. */
 export function CentralBanks() {
   const { t } = useTranslation();
-  const policyRates = usePolicyRates().data?.items ?? [];
-  if (policyRates.length === 0) return null;
+  const query = usePolicyRates();
+  if (query.data?.items.length === 0) return null;
   return (
     <View>
       <View className="flex-row items-center gap-2 pb-1 pt-3">
@@ -70,9 +72,9 @@ export function CentralBanks() {
           {t('overview.nextMeeting')}
         </Cell>
       </View>
-      {policyRates.map((policyRate) => (
-        <BankRow key={policyRate.currency} {...policyRate} />
-      ))}
+      <QueryBoundary inline query={query} skeleton={<ListSkeleton rowCount={3} />}>
+        {({ items }) => items.map((rate) => <BankRow key={rate.currency} {...rate} />)}
+      </QueryBoundary>
     </View>
   );
 }

@@ -11,7 +11,8 @@ import { TopMovers } from './TopMovers';
 
 export function Overview({ onSelectCurrency }) {
   const { t } = useTranslation();
-  const { data: tradingDay } = useDayRanges();
+  const dayRangeQuery = useDayRanges();
+  const tradingDay = dayRangeQuery.data;
   return (
     <ScrollBody className="gap-1 px-4 pt-2" onRefresh={() => queryClient.invalidateQueries()}>
       {tradingDay?.isWeekend && (
@@ -23,7 +24,7 @@ export function Overview({ onSelectCurrency }) {
         />
       )}
       <CurrencyStrength isWeekend={tradingDay?.isWeekend} onSelectCurrency={onSelectCurrency} />
-      <TopMovers dayRanges={tradingDay?.items ?? []} />
+      <TopMovers query={dayRangeQuery} />
       <CentralBanks />
     </ScrollBody>
   );

@@ -9,6 +9,8 @@ import { useQuoteStore } from '../../stores/quoteStore';
 import { clamp } from '../../utils/common/clamp';
 import { convertToPips } from '../../utils/market/prices';
 import { listTopMovers } from '../../utils/overview/movers';
+import { QueryBoundary } from '../common/QueryBoundary';
+import { ListSkeleton } from '../common/Skeleton';
 import { Text } from '../common/Text';
 import { DayChange } from '../market/Change';
 import { ChartLink } from '../market/ChartLink';
@@ -67,12 +69,15 @@ function MoverRow({ mover }) {
   );
 }
 
-export function TopMovers({ dayRanges }) {
+/** `query` has the day's ranges. It renders nothing on a day when no pair has moved. */
+export function TopMovers({ query }) {
   const { t } = useTranslation();
-  const movers = listTopMovers(dayRanges, useInstruments().data ?? []);
+  const instrumentsQuery = useInstruments();
+  const movers = listTopMovers(query.data?.items ?? [], instrumentsQuery.data ?? []);
+  const unloadedQuery = [query, instrumentsQuery].find(({ data }) => !data);
   useQuoteSubscription(movers.map(({ symbol }) => symbol));
   useDayRangeSubscription();
-  if (movers.length === 0) return null;
+  if (movers.length === 0 && !unloadedQuery) return null;
   return (
     <View>
       <View className="flex-row items-center gap-3 pb-1 pt-2">
@@ -89,6 +94,9 @@ export function TopMovers({ dayRanges }) {
           {t('overview.rangeTitle')}
         </Text>
       </View>
+      {unloadedQuery && (
+        <QueryBoundary inline query={unloadedQuery} skeleton={<ListSkeleton rowCount={2} />} />
+      )}
       {movers.map((mover) => (
         <MoverRow key={mover.symbol} mover={mover} />
       ))}

@@ -11,6 +11,7 @@ import { formatDate } from '../../i18n/dates';
 import { formatAmount, formatDecimal, isolateLeftToRight } from '../../i18n/numbers';
 import { formatResult, formatTrade } from '../../i18n/positions';
 import { formatLogin } from '../../utils/account/accounts';
+import { ExpandableList } from '../common/ExpandableList';
 import { Icon } from '../common/Icon';
 import { QueryBoundary } from '../common/QueryBoundary';
 import { ListSkeleton } from '../common/Skeleton';
@@ -18,6 +19,8 @@ import { Statistic } from '../common/Statistic';
 import { Text } from '../common/Text';
 
 const MAX_STOP_COUNT = 10;
+/** Each card polls the server. */
+const ACCOUNT_PAGE_SIZE = 2;
 
 const listSymbols = (positions) =>
   isolateLeftToRight([...new Set(positions.map(({ symbol }) => symbol))].join(', '));
@@ -130,7 +133,7 @@ function AccountExposure({ account, event }) {
         </Text>
       </View>
       <QueryBoundary
-        compact
+        inline
         query={query}
         errorTitle={t('positions.loadError')}
         skeleton={<ListSkeleton rowCount={1} />}
@@ -143,7 +146,11 @@ function AccountExposure({ account, event }) {
 
 /** What past releases of `event` would do to today's positions: a card for each account with any. */
 export function ExposureCard({ event }) {
-  return useExposedAccounts(event).map((account) => (
-    <AccountExposure key={account.id} account={account} event={event} />
-  ));
+  return (
+    <ExpandableList
+      items={useExposedAccounts(event)}
+      pageSize={ACCOUNT_PAGE_SIZE}
+      renderItem={(account) => <AccountExposure key={account.id} account={account} event={event} />}
+    />
+  );
 }

@@ -23,7 +23,7 @@ export function ExposureLine({ event }) {
     t('exposure.typically', { amount: isolateLeftToRight(amount) }),
   ];
   return (
-    <View className="mt-1 flex-row items-center gap-2 border-t border-border pt-2">
+    <View className="mt-1 flex-row items-center gap-2 border-t border-border pt-1.5">
       <Icon icon={TriangleAlert} size={16} tone="accentText" />
       <Text variant="secondary" className="flex-1">
         {parts.filter(Boolean).join(' · ')}

@@ -11,8 +11,8 @@ import {
 import { formatDate } from '../../i18n/dates';
 import { hasFigures } from '../calendar/EventFigures';
 import { ListCard } from '../common/Card';
-import { Notice } from '../common/Notice';
 import { Pill } from '../common/Pill';
+import { RetryNotice } from '../common/RetryNotice';
 import { ListSkeleton } from '../common/Skeleton';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
@@ -37,7 +37,7 @@ function ReleaseRow({ release }) {
     <Touchable
       testID="liveRelease"
       onPress={() => router.push(`/event/${lead.id}`)}
-      className="gap-1 py-2.5"
+      className="gap-0.5 py-2"
     >
       <ReleaseHeading
         release={release}
@@ -55,8 +55,7 @@ function ReleaseCard({ symbols }) {
   const { t } = useTranslation();
   const { query, releases } = useLiveReleases(symbols);
   if (query.data === undefined && query.isError) {
-    const action = { label: t('common.retry'), onPress: () => query.refetch() };
-    return <Notice tint="neutral" message={t('releases.loadError')} action={action} />;
+    return <RetryNotice query={query} message={t('releases.loadError')} />;
   }
   return (
     <ListCard>
@@ -78,7 +77,7 @@ export function DashboardReleases() {
   const symbols = useFollowedSymbols();
   if (symbols.length === 0) return null;
   return (
-    <View className="px-4 pt-1">
+    <View className="px-4 pt-0.5">
       <ReleaseCard symbols={symbols} />
     </View>
   );

@@ -34,6 +34,7 @@ export function EventActions({ event, instrument, summary, isLive, children }) {
       {instrument && (
         <View className="flex-1">
           <PositionSizeButton
+            dense
             symbol={instrument.symbol}
             rangePips={summary?.windows[DEFAULT_WINDOW_MINUTES].medianRangePips}
             label={t('event.positionSize')}
@@ -51,6 +52,7 @@ export function EventActions({ event, instrument, summary, isLive, children }) {
       {isLive && instrument && (
         <OpenPlatformButton
           compact
+          dense
           symbol={instrument.symbol}
           variant={hasReminder ? 'secondary' : 'primary'}
         />

@@ -65,6 +65,7 @@ export function EventView({ event }) {
   );
   return (
     <Screen
+      wrapsTitle
       title={event.title}
       subtitle={useSubtitle(event, release, phase)}
       leading={<Flag country={event.country} size={28} />}

@@ -1,13 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { MAX_FIGURE_SCALE } from '../../constants/typography';
 import { useFigureHistory } from '../../hooks/releases/useIndicator';
 import { formatDate } from '../../i18n/dates';
 import { formatFigure } from '../../i18n/events';
 import { parseFigure } from '../../utils/releases/barScale';
 import { EventFigure, hasFigures } from '../calendar/EventFigures';
 import { Card } from '../common/Card';
-import { Notice } from '../common/Notice';
+import { RetryNotice } from '../common/RetryNotice';
 import { Skeleton, SkeletonBlock } from '../common/Skeleton';
 import { Text } from '../common/Text';
 import { BarChart } from './BarChart';
@@ -21,7 +22,7 @@ function Expectation({ event, name }) {
   if (!event[name]) return null;
   return (
     <View accessible className="shrink items-start">
-      <Text variant="caption" tone="textSecondary">
+      <Text variant="caption" tone="textSecondary" maxFontSizeMultiplier={MAX_FIGURE_SCALE}>
         {t(`event.figures.${name}`)}
       </Text>
       <EventFigure large event={event} name={name} />
@@ -75,7 +76,13 @@ export function FigureHistory({ event, release, showsExpectations }) {
           </Text>
         )}
         {hasBars && (
-          <Text variant="caption" tone="textSecondary" align="end" className="flex-1">
+          <Text
+            variant="caption"
+            tone="textSecondary"
+            align="end"
+            maxFontSizeMultiplier={MAX_FIGURE_SCALE}
+            className="flex-1"
+          >
             {t('event.historyLegend')}
           </Text>
         )}
@@ -87,13 +94,7 @@ export function FigureHistory({ event, release, showsExpectations }) {
           <SkeletonBlock className="h-28" />
         </Skeleton>
       )}
-      {hasFailed && (
-        <Notice
-          tint="neutral"
-          message={t('event.historyError')}
-          action={{ label: t('common.retry'), onPress: () => query.refetch() }}
-        />
-      )}
+      {hasFailed && <RetryNotice query={query} message={t('event.historyError')} />}
       {showsExpectations && otherEvents.length > 0 && (
         <View className="border-t border-border pt-2">
           <ReleaseFigures events={otherEvents} />

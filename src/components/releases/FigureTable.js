@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { MINUTE_MS } from '../../constants/time';
+import { MAX_FIGURE_SCALE } from '../../constants/typography';
 import { useElapsedCount } from '../../hooks/releases/useReleases';
 import { describeEvent, formatFigure } from '../../i18n/events';
 import { i18n } from '../../i18n/index';
@@ -14,7 +15,7 @@ import { VerdictPill } from './ReleaseFigures';
 
 /** A missing figure counts as due for as long as the server polls fast for it. */
 const DUE_MS = 10 * MINUTE_MS;
-const COLUMN_CLASS_NAME = 'w-[50px]';
+const COLUMN_CLASS_NAME = 'w-[50px] shrink-0';
 const REPLACED_STYLE = { textDecorationLine: 'line-through' };
 
 function describeRevision({ revisedFrom, previous }) {
@@ -24,7 +25,14 @@ function describeRevision({ revisedFrom, previous }) {
 
 function Heading({ label, className }) {
   return (
-    <Text aria-hidden variant="caption" tone="textSecondary" align="end" className={className}>
+    <Text
+      aria-hidden
+      variant="caption"
+      tone="textSecondary"
+      align="end"
+      maxFontSizeMultiplier={MAX_FIGURE_SCALE}
+      className={className}
+    >
       {label}
     </Text>
   );
@@ -59,7 +67,7 @@ function FigureRow({ event, isLead }) {
       <Text
         variant={isLead ? 'label' : 'secondary'}
         weight={isLead ? 'bold' : 'regular'}
-        numberOfLines={2}
+        maxFontSizeMultiplier={MAX_FIGURE_SCALE}
         className="flex-1"
       >
         {event.title}
@@ -105,10 +113,10 @@ export function FigureTable({ release }) {
   const { lead, events } = release;
   const isDue = useElapsedCount(release.time, [0, DUE_MS]) === 1 && !lead.cancelled;
   return (
-    <Card aria-live="polite" className="px-3.5 py-2">
+    <Card testID="figureTable" aria-live="polite" className="px-3.5 py-2">
       <View className="min-h-6 flex-row items-center gap-1">
         <View className="flex-1 items-start">
-          <VerdictPill release={release} />
+          <VerdictPill release={release} className="max-w-full" />
           {isDue && hasFigures(lead) && !lead.actual && (
             <Pill tint="accent" label={t('releases.due')} />
           )}

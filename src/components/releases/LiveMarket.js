@@ -7,6 +7,7 @@ import { useLiveSpread } from '../../hooks/market/useSpreads';
 import { useBasePrices, useElapsedCount } from '../../hooks/releases/useReleases';
 import { formatPips } from '../../i18n/numbers';
 import { SpreadAlertButton } from '../alerts/SpreadAlertButton';
+import { INSET_CLASS_NAME } from '../common/Card';
 import { Icon } from '../common/Icon';
 import { Pill } from '../common/Pill';
 import { Text } from '../common/Text';
@@ -36,7 +37,9 @@ function SpreadRecovery({ event, symbol, spread }) {
   const { t } = useTranslation();
   const minutes = spread?.recoveryMinutes;
   return (
-    <View className="min-h-11 flex-row items-center gap-2 rounded-xl bg-inset px-3 py-1">
+    <View
+      className={`min-h-11 flex-row items-center gap-2 rounded-xl px-3 py-1 ${INSET_CLASS_NAME}`}
+    >
       <Icon icon={Timer} size={16} tone="accentText" />
       {typeof minutes === 'number' ? (
         <Text variant="secondary" className="flex-1">

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { MAX_FIGURE_SCALE } from '../../constants/typography';
 import { useQuoteSubscription } from '../../hooks/market/useQuotes';
 import { useBasePrices, useElapsedCount } from '../../hooks/releases/useReleases';
 import { isolateLeftToRight } from '../../i18n/numbers';
@@ -17,7 +18,12 @@ export function MoveSinceRelease({ time, instrument }) {
   if (!isReleased || basePrice === undefined) return null;
   return (
     <View accessible className="flex-row items-center justify-between gap-3">
-      <Text variant="secondary" tone="textSecondary" className="shrink">
+      <Text
+        variant="secondary"
+        tone="textSecondary"
+        maxFontSizeMultiplier={MAX_FIGURE_SCALE}
+        className="shrink"
+      >
         {t('releases.sinceRelease', { symbol: isolateLeftToRight(symbol) })}
       </Text>
       <PipMove instrument={instrument} basePrice={basePrice} />

@@ -128,7 +128,7 @@ export function PairRanking({ event, query }) {
         {query.data?.length > 0 && <WindowControl value={minutes} onChange={setMinutes} />}
       </View>
       <QueryBoundary
-        compact
+        inline
         query={query}
         errorTitle={t('reactions.loadError')}
         skeleton={<ListSkeleton rowCount={3} />}

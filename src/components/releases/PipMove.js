@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { MAX_FIGURE_SCALE } from '../../constants/typography';
 import { useIsStale, useQuote } from '../../hooks/market/useQuotes';
 import { formatSigned, isolateLeftToRight } from '../../i18n/numbers';
 import { convertToPips, getChangeTone, NO_VALUE } from '../../utils/market/prices';
@@ -20,6 +21,8 @@ export function PipMove({ instrument, basePrice, variant = 'label', hasUnit = tr
       variant={variant}
       weight="bold"
       tone={isStale ? 'textSecondary' : getChangeTone(pips)}
+      maxFontSizeMultiplier={MAX_FIGURE_SCALE}
+      className="shrink-0"
       style={{ fontVariant: ['tabular-nums'] }}
     >
       {isKnown ? text : NO_VALUE}

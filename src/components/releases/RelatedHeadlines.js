@@ -40,7 +40,7 @@ export function RelatedHeadlines({ event }) {
               {article.headline}
             </Text>
             <Text variant="caption" tone="textSecondary">
-              {`${article.source} · ${formatDate(article.publishedAt, 'dayMonthTime')}`}
+              {`${formatDate(article.publishedAt, 'dayMonthTime')} · ${article.source}`}
             </Text>
           </ArticleLink>
         ))}

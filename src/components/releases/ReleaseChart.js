@@ -16,14 +16,13 @@ import { BidLine } from '../chart/BidLine';
 import { CandleSeries } from '../chart/CandleSeries';
 import { Canvas } from '../chart/Layer';
 import { PriceLine } from '../chart/PriceLine';
-import { Notice } from '../common/Notice';
+import { RetryNotice } from '../common/RetryNotice';
 import { Skeleton, SkeletonBlock } from '../common/Skeleton';
 import { Text } from '../common/Text';
 import { PipMove } from './PipMove';
 
 const FRAME = 'M1';
 const PLOT_HEIGHT = 176;
-/** Wide enough to cover an axis label that is near it. */
 const TIME_LABEL_WIDTH = 64;
 const CANDLE_COUNT = 100;
 const MINUTES_BEFORE_RELEASE = 25;
@@ -86,6 +85,7 @@ function Plot({ instrument, series, width, start, basePrice, summary }) {
         <Axes
           {...layerProps}
           frame={FRAME}
+          taggedX={releaseX < width ? releaseX : undefined}
           taggedPrices={[lastCandle.c, basePrice ?? lastCandle.c]}
         />
         <View
@@ -108,7 +108,7 @@ function Plot({ instrument, series, width, start, basePrice, summary }) {
         )}
         {releaseX < width && (
           <View
-            className="absolute items-center bg-background"
+            className="absolute items-center"
             style={{
               left: releaseX - TIME_LABEL_WIDTH / 2,
               top: PLOT_HEIGHT + 4,
@@ -151,8 +151,7 @@ export function ReleaseChart({ instrument, time, basePrice, summary }) {
   const [width, setWidth] = useState(0);
   const query = useCandleHistory({ symbol: instrument.symbol, frame: FRAME, limit: CANDLE_COUNT });
   if (!query.data && query.isError) {
-    const action = { label: t('common.retry'), onPress: () => query.refetch() };
-    return <Notice tint="neutral" message={t('chart.loadError')} action={action} />;
+    return <RetryNotice query={query} message={t('chart.loadError')} />;
   }
   return (
     <View

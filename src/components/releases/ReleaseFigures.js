@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { MAX_FIGURE_SCALE } from '../../constants/typography';
 import { describeEvent, formatFigure } from '../../i18n/events';
 import { isolateLeftToRight } from '../../i18n/numbers';
 import { EventFigure } from '../calendar/EventFigures';
@@ -27,7 +28,7 @@ function Expectation({ event }) {
   if (!name) return null;
   return (
     <>
-      <Text variant="caption" tone="textSecondary">
+      <Text variant="caption" tone="textSecondary" maxFontSizeMultiplier={MAX_FIGURE_SCALE}>
         {t(`event.figures.${name}`)}
       </Text>
       <Text numeric variant="label" weight="bold" align="end" className="min-w-11">
@@ -43,7 +44,13 @@ function Result({ event }) {
   return (
     <>
       <EventFigure event={event} name="actual" variant="label" />
-      <Text variant="caption" tone="textSecondary" align="end" className="min-w-14">
+      <Text
+        variant="caption"
+        tone="textSecondary"
+        align="end"
+        maxFontSizeMultiplier={MAX_FIGURE_SCALE}
+        className="min-w-14"
+      >
         {event.forecast && t('reactions.versus', { forecast })}
       </Text>
     </>
@@ -63,7 +70,7 @@ export function ReleaseFigures({ events, showsFlags = false }) {
           className="flex-row items-center gap-2"
         >
           {showsFlags && <Flag country={event.country} size={14} />}
-          <Text variant="secondary" numberOfLines={2} className="flex-1">
+          <Text variant="secondary" maxFontSizeMultiplier={MAX_FIGURE_SCALE} className="flex-1">
             {event.title}
           </Text>
           {event.actual ? <Result event={event} /> : <Expectation event={event} />}

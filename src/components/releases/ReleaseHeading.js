@@ -10,14 +10,15 @@ import { VerdictPill } from './ReleaseFigures';
 export function ReleaseHeading({ release, detail, status }) {
   const { country, impact } = release.lead;
   return (
-    <View className="min-h-6 flex-row items-center gap-2">
-      <Flag country={country} size={20} />
-      <Text variant="label" weight="bold" numberOfLines={2} className="shrink">
-        {[getEventCountryName(country), detail].filter(Boolean).join(' · ')}
-      </Text>
-      <VolatilityBars impact={impact} />
-      <View className="grow" />
-      {release.verdict ? <VerdictPill release={release} className="shrink" /> : status}
+    <View className="min-h-6 flex-row flex-wrap items-center justify-between gap-1">
+      <View className="max-w-full flex-row items-center gap-1.5">
+        <Flag country={country} size={20} />
+        <Text variant="label" weight="bold" className="shrink">
+          {[getEventCountryName(country), detail].filter(Boolean).join(' · ')}
+        </Text>
+        <VolatilityBars impact={impact} />
+      </View>
+      {release.verdict ? <VerdictPill release={release} className="max-w-full" /> : status}
     </View>
   );
 }

@@ -41,6 +41,16 @@ test('a balance at the minimum links to its withdrawal', async () => {
   expect(screen).toHavePathnameWithParams('/funds?kind=withdrawal&accountId=a1');
 });
 
+test('Withdraw points a balance below the minimum to closing the account', async () => {
+  mockAccounts([{ ...LIVE_ACCOUNT, balance: '4.20' }]);
+  await renderApp('/funds?kind=withdrawal', { signedIn: true });
+
+  await press('Close account');
+  await advanceTime();
+
+  expect(screen.getByRole('button', { name: 'Pay out and close' })).toBeOnTheScreen();
+});
+
 test('a negative balance is explained', async () => {
   await openClosure('-3.00');
 

@@ -111,6 +111,21 @@ test.each([
   expect(screen.getByRole('button', { name: /Federal Reserve/ })).toHaveTextContent(expected);
 });
 
+test.each([
+  ['/day-ranges', createDayRangePage([createDayRange('EUR/USD')]), 'EUR/USD'],
+  ['/policy-rates', createPage([FED]), 'Federal Reserve'],
+])('the section of %s retries its failed request', async (path, page, expectedText) => {
+  mockDayRanges([]);
+  server.onGet('/policy-rates').reply(200, createPage([]));
+  server.onGet(path).networkError();
+  await renderOverview();
+  server.onGet(path).reply(200, page);
+
+  await press('Retry');
+
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
 test('the overview is readable after a cold start without a network', async () => {
   await renderOverview();
   await advanceTime(4000);

@@ -1,7 +1,7 @@
 import { screen } from 'expo-router/testing-library';
 import { Linking } from 'react-native';
 
-import { mockAccounts } from '../../support/accounts';
+import { LIVE_ACCOUNT, mockAccounts } from '../../support/accounts';
 import { createEvent } from '../../support/eventFixtures';
 import { createPage, INSTRUMENTS, NOW } from '../../support/fixtures';
 import { mockExposure, POSITION } from '../../support/positions';
@@ -41,6 +41,16 @@ test('without history, the card names the omitted position and gives no figure',
 
   expect(screen.getByText('Left out for lack of data: EUR/USD.')).toBeOnTheScreen();
   expect(screen.queryByText('Worst')).toBeNull();
+});
+
+test('the cards of more than two accounts are shown on request', async () => {
+  mockAccounts(['a1', 'a2', 'a3'].map((id) => ({ ...LIVE_ACCOUNT, id, positionCount: 1 })));
+  await renderWithEvent(EVENT_PATH);
+  expect(screen.getAllByText('Your exposure').length).toBe(2);
+
+  await press('Show more');
+
+  expect(screen.getAllByText('Your exposure').length).toBe(3);
 });
 
 test('a released event shows no exposure', async () => {
