@@ -1,6 +1,6 @@
 import { router, useIsFocused } from 'expo-router';
 import Settings from 'lucide-react-native/icons/settings';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { InboxBell } from '../../src/components/alerts/InboxBell';
@@ -15,7 +15,7 @@ import { BreakingHeadlines } from '../../src/components/news/BreakingHeadlines';
 import { DashboardReleases } from '../../src/components/releases/DashboardReleases';
 import { queryClient } from '../../src/services/cache/queryClient';
 
-function Dashboard() {
+const Dashboard = memo(function Dashboard() {
   const { t } = useTranslation();
   const actions = (
     <>
@@ -29,13 +29,7 @@ function Dashboard() {
   );
 
   return (
-    <Screen
-      tab
-
-      heading={<DashboardHeading />}
-      leading={<Logo />}
-      actions={actions}
-    >
+    <Screen tab heading={<DashboardHeading />} leading={<Logo />} actions={actions}>
       <ScrollBody className="gap-1.5" onRefresh={() => queryClient.invalidateQueries()}>
         <DashboardRates />
         <DashboardReleases />
@@ -44,7 +38,7 @@ function Dashboard() {
       </ScrollBody>
     </Screen>
   );
-}
+});
 
 /** Beneath a screen that a link or a notification opened, it loads nothing until it is shown. */
 export default function DashboardScreen() {

@@ -10,10 +10,13 @@ import { selectAccount } from '../../stores/accountStore';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
 import { EmptyState } from '../common/EmptyState';
+import { ExpandableList } from '../common/ExpandableList';
 import { QueryBoundary } from '../common/QueryBoundary';
 import { Skeleton, SkeletonBlock } from '../common/Skeleton';
 import { AccountCard } from './AccountCard';
 import { SelectedAccount } from './SelectedAccount';
+
+const PAGE_SIZE = 4;
 
 const skeleton = (
   <Skeleton className="gap-3">
@@ -29,9 +32,13 @@ function OpenAccounts({ accounts, activeAccounts }) {
   return (
     <>
       {selectedAccount && <SelectedAccount account={selectedAccount} accounts={activeAccounts} />}
-      {otherAccounts.map((account) => (
-        <AccountCard key={account.id} account={account} onSelect={selectAccount} />
-      ))}
+      <ExpandableList
+        items={otherAccounts}
+        pageSize={PAGE_SIZE}
+        renderItem={(account) => (
+          <AccountCard key={account.id} account={account} onSelect={selectAccount} />
+        )}
+      />
       {accounts.length === 0 && (
         <Card>
           <EmptyState

@@ -1,14 +1,14 @@
 import Bell from 'lucide-react-native/icons/bell';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { SectionList, View } from 'react-native';
 
 import { useInstrument } from '../../hooks/market/useInstruments';
 import { useQuoteSubscription } from '../../hooks/market/useQuotes';
 import { Button } from '../common/Button';
-import { ListCard } from '../common/Card';
 import { EmptyState } from '../common/EmptyState';
-import { ScrollBody } from '../common/ScrollBody';
+import { PullToRefresh } from '../common/PullToRefresh';
+import { Footer } from '../common/ScrollBody';
 import { SectionHeader } from '../common/SectionHeader';
 import { Text } from '../common/Text';
 import { InstrumentSheet } from '../market/InstrumentSheet';
@@ -21,41 +21,52 @@ import { ReminderSheet } from './ReminderSheet';
 import { SymbolAlertRow } from './SymbolAlertRow';
 
 const MAX_ALERT_COUNT = 50;
+const CONTENT_STYLE = { paddingHorizontal: 16, paddingBottom: 24 };
+/** The row in place of the standing reminder until the user has set one. */
+const OFFER = { id: 'offer', type: 'offer' };
 
-function AlertSection({ title, alerts, Row }) {
-  if (alerts.length === 0) return null;
+function ReminderOffer() {
+  const [isCreating, setIsCreating] = useState(false);
   return (
-    <View>
-      <SectionHeader title={title} />
-      <ListCard className="overflow-hidden">
-        {alerts.map((alert) => (
-          <Row key={alert.id} alert={alert} />
-        ))}
-      </ListCard>
-    </View>
+    <>
+      <StandingReminderOffer onPress={() => setIsCreating(true)} />
+      <ReminderSheet visible={isCreating} onClose={() => setIsCreating(false)} />
+    </>
   );
 }
 
-function ReminderSection({ alerts }) {
-  const { t } = useTranslation();
-  const [isCreating, setIsCreating] = useState(false);
-  const standingReminder = alerts.find(({ type }) => type === 'portfolio');
+const ROWS_BY_TYPE = {
+  event: ReminderRow,
+  news: NewsAlertRow,
+  offer: ReminderOffer,
+  portfolio: ReminderRow,
+};
+
+function listSections(alerts, t) {
+  const selectType = (type) => alerts.filter((alert) => alert.type === type);
+  const [standingReminder = OFFER] = selectType('portfolio');
+  return [
+    { key: 'price', title: t('alerts.priceAlerts'), data: alerts.filter(({ symbol }) => symbol) },
+    { key: 'news', title: t('alerts.news.section'), data: selectType('news') },
+    {
+      key: 'event',
+      title: t('alerts.reminders'),
+      data: [standingReminder, ...selectType('event')],
+    },
+  ].filter(({ data }) => data.length > 0);
+}
+
+/** The rows of a section together form one card. */
+function renderRow({ item, index, section }) {
+  const Row = ROWS_BY_TYPE[item.type] ?? SymbolAlertRow;
+  const topClassName = index === 0 ? 'rounded-t-2xl border-t' : '';
+  const bottomClassName = index === section.data.length - 1 ? 'rounded-b-2xl border-b' : '';
   return (
-    <View>
-      <SectionHeader title={t('alerts.reminders')} />
-      <ListCard className="overflow-hidden">
-        {standingReminder ? (
-          <ReminderRow alert={standingReminder} />
-        ) : (
-          <StandingReminderOffer onPress={() => setIsCreating(true)} />
-        )}
-        {alerts
-          .filter(({ type }) => type === 'event')
-          .map((alert) => (
-            <ReminderRow key={alert.id} alert={alert} />
-          ))}
-      </ListCard>
-      <ReminderSheet visible={isCreating} onClose={() => setIsCreating(false)} />
+    <View
+      className={`overflow-hidden border-x border-border bg-card px-4 ${topClassName} ${bottomClassName}`}
+    >
+      {index > 0 && <View className="h-px bg-border" />}
+      <Row alert={item} />
     </View>
   );
 }
@@ -69,15 +80,30 @@ export function AlertList({ alerts, onRefresh }) {
   const hasAlerts = alerts.length > 0;
   const levelAlerts = alerts.filter(({ type, active }) => type === 'price' && active);
   useQuoteSubscription(levelAlerts.map(({ symbol }) => symbol));
+  const header = (
+    <>
+      <PushNotice hasAlerts={hasAlerts} />
+      {!hasAlerts && (
+        <EmptyState icon={Bell} title={t('alerts.emptyTitle')} message={t('alerts.emptyMessage')} />
+      )}
+    </>
+  );
+  const usage = (
+    <Text variant="caption" tone="textSecondary" align="center" className="pt-3">
+      {t('alerts.usage', { used: alerts.length, limit: MAX_ALERT_COUNT })}
+    </Text>
+  );
   const footer = (
     <View className="flex-row gap-2">
       <Button
+        dense
         variant="secondary"
         label={t('alerts.news.title')}
         onPress={() => setIsCreatingNewsAlert(true)}
         className="flex-1"
       />
       <Button
+        dense
         label={t('alerts.newAlert')}
         onPress={() => setIsChoosingInstrument(true)}
         className="flex-1"
@@ -87,32 +113,20 @@ export function AlertList({ alerts, onRefresh }) {
 
   return (
     <>
-      <ScrollBody onRefresh={onRefresh} footer={footer}>
-        <PushNotice hasAlerts={hasAlerts} />
-        {!hasAlerts && (
-          <EmptyState
-            icon={Bell}
-            title={t('alerts.emptyTitle')}
-            message={t('alerts.emptyMessage')}
-          />
+      <SectionList
+        sections={listSections(alerts, t)}
+        renderItem={renderRow}
+        renderSectionHeader={({ section }) => (
+          <SectionHeader title={section.title} className="mt-2" />
         )}
-        <AlertSection
-          title={t('alerts.priceAlerts')}
-          alerts={alerts.filter(({ symbol }) => symbol)}
-          Row={SymbolAlertRow}
-        />
-        <AlertSection
-          title={t('alerts.news.section')}
-          alerts={alerts.filter(({ type }) => type === 'news')}
-          Row={NewsAlertRow}
-        />
-        <ReminderSection alerts={alerts} />
-        {hasAlerts && (
-          <Text variant="caption" tone="textSecondary" align="center">
-            {t('alerts.usage', { used: alerts.length, limit: MAX_ALERT_COUNT })}
-          </Text>
-        )}
-      </ScrollBody>
+        stickySectionHeadersEnabled={false}
+        windowSize={5}
+        ListHeaderComponent={header}
+        ListFooterComponent={hasAlerts ? usage : null}
+        contentContainerStyle={CONTENT_STYLE}
+        refreshControl={<PullToRefresh onRefresh={onRefresh} />}
+      />
+      <Footer>{footer}</Footer>
       <InstrumentSheet
         visible={isChoosingInstrument}
         title={t('alerts.chooseInstrument')}

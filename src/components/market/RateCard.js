@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import { CARD_CLASS_NAME } from '../common/Card';
@@ -8,7 +9,7 @@ import { InstrumentIcon } from './InstrumentIcon';
 import { Price } from './Price';
 import { InstrumentSparkline } from './Sparkline';
 
-export function RateCard({ instrument }) {
+export const RateCard = memo(function RateCard({ instrument }) {
   const { symbol } = instrument;
   return (
     <ChartLink
@@ -31,4 +32,4 @@ export function RateCard({ instrument }) {
       </View>
     </ChartLink>
   );
-}
+});

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
+import { FlatList, View } from 'react-native';
 
 import { useInstruments } from '../../hooks/market/useInstruments';
 import { useQuoteSubscription } from '../../hooks/market/useQuotes';
@@ -8,18 +8,25 @@ import { QueryBoundary } from '../common/QueryBoundary';
 import { Skeleton, SkeletonBlock } from '../common/Skeleton';
 import { RateCard } from './RateCard';
 
+const CONTENT_STYLE = { paddingHorizontal: 16 };
+
+const renderCard = ({ item }) => <RateCard instrument={item} />;
+const CardGap = () => <View className="w-2" />;
+
 function RateCards({ instruments }) {
   useQuoteSubscription(instruments.map(({ symbol }) => symbol));
   return (
-    <ScrollView
+    <FlatList
       horizontal
+      data={instruments}
+      keyExtractor={({ symbol }) => symbol}
+      renderItem={renderCard}
+      ItemSeparatorComponent={CardGap}
+      initialNumToRender={4}
+      windowSize={5}
       showsHorizontalScrollIndicator={false}
-      contentContainerClassName="gap-2 px-4"
-    >
-      {instruments.map((instrument) => (
-        <RateCard key={instrument.symbol} instrument={instrument} />
-      ))}
-    </ScrollView>
+      contentContainerStyle={CONTENT_STYLE}
+    />
   );
 }
 
@@ -36,7 +43,7 @@ export function RateStrip({ symbols }) {
   const { t } = useTranslation();
   return (
     <QueryBoundary
-      compact
+      inline
       query={useInstruments()}
       errorTitle={t('markets.loadError')}
       skeleton={skeleton}

@@ -5,10 +5,15 @@ import { useTranslation } from 'react-i18next';
 
 import { useAccounts } from '../../hooks/account/useAccounts';
 import { EmptyState } from '../common/EmptyState';
+import { ExpandableList } from '../common/ExpandableList';
 import { QueryBoundary } from '../common/QueryBoundary';
 import { SignInGate } from '../common/SignInGate';
 import { ListSkeleton } from '../common/Skeleton';
 import { LoginCard } from './LoginCard';
+
+const PAGE_SIZE = 4;
+
+const renderCard = (account) => <LoginCard key={account.id} account={account} />;
 
 export function LoginList() {
   const { t } = useTranslation();
@@ -17,7 +22,7 @@ export function LoginList() {
   function renderLogins(accounts) {
     const openAccounts = accounts.filter(({ status }) => status !== 'closed');
     if (openAccounts.length > 0)
-      return openAccounts.map((account) => <LoginCard key={account.id} account={account} />);
+      return <ExpandableList items={openAccounts} pageSize={PAGE_SIZE} renderItem={renderCard} />;
     const action = {
       icon: Plus,
       label: t('accounts.openDemo'),

@@ -8,9 +8,10 @@ import { Card } from '../common/Card';
 import { IconButton } from '../common/IconButton';
 import { ListRow } from '../common/ListRow';
 import { Pill } from '../common/Pill';
+import { Text } from '../common/Text';
 import { InstrumentIcon } from '../market/InstrumentIcon';
 
-const MAX_PREVIEW_ICONS = 7;
+const MAX_PREVIEW_ICONS = 3;
 
 /** With `onMove` the card shows arrows that call it with -1 or 1, and does not open. */
 export function PortfolioCard({ portfolio, isFirst, isLast, onMove }) {
@@ -37,7 +38,7 @@ export function PortfolioCard({ portfolio, isFirst, isLast, onMove }) {
   const subtitle = t('portfolios.instrumentCount', { count: symbols.length });
 
   return (
-    <Card className="px-4 py-1">
+    <Card className="mx-4 mb-3 px-4 py-1">
       <ListRow
         title={name}
         subtitle={subtitle}
@@ -45,10 +46,19 @@ export function PortfolioCard({ portfolio, isFirst, isLast, onMove }) {
         onPress={onMove ? undefined : () => router.push(`/portfolio/${id}`)}
       />
       {!onMove && symbols.length > 0 && (
-        <View className="flex-row gap-2.5 pb-3">
+        <View className="flex-row items-center gap-2.5 pb-3">
           {symbols.slice(0, MAX_PREVIEW_ICONS).map((symbol) => (
             <InstrumentIcon key={symbol} symbol={symbol} size={30} />
           ))}
+          <Text
+            variant="caption"
+            tone="textSecondary"
+            script="latin"
+            numberOfLines={2}
+            className="flex-1"
+          >
+            {symbols.join(' · ')}
+          </Text>
         </View>
       )}
     </Card>

@@ -1,7 +1,13 @@
+import { memo } from 'react';
+
 import { Chip, ChipRow } from '../common/Chip';
 
 /** Takes the result of useSelectedPortfolio. */
-export function PortfolioChips({ portfolios, portfolio, selectPortfolio }) {
+export const PortfolioChips = memo(function PortfolioChips({
+  portfolios,
+  portfolio,
+  selectPortfolio,
+}) {
   return (
     <ChipRow>
       {portfolios.map(({ id, name }) => (
@@ -14,4 +20,4 @@ export function PortfolioChips({ portfolios, portfolio, selectPortfolio }) {
       ))}
     </ChipRow>
   );
-}
+});

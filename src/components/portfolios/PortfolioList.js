@@ -1,3 +1,4 @@
+import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import Briefcase from 'lucide-react-native/icons/briefcase';
 import Plus from 'lucide-react-native/icons/plus';
@@ -10,7 +11,8 @@ import { showError } from '../../services/shell/feedback';
 import { Button } from '../common/Button';
 import { EmptyState } from '../common/EmptyState';
 import { Notice } from '../common/Notice';
-import { ScrollBody } from '../common/ScrollBody';
+import { PullToRefresh } from '../common/PullToRefresh';
+import { Footer } from '../common/ScrollBody';
 import { PortfolioCard } from './PortfolioCard';
 import { PortfolioNameSheet } from './PortfolioNameSheet';
 
@@ -40,18 +42,30 @@ export function PortfolioList({ portfolios, isReordering, onRefresh }) {
           action={createAction}
         />
       ) : (
-        <ScrollBody onRefresh={onRefresh} footer={<Button {...createAction} />}>
-          {isReordering && <Notice tint="neutral" message={t('portfolios.orderHint')} />}
-          {portfolios.map((portfolio, index) => (
-            <PortfolioCard
-              key={portfolio.id}
-              portfolio={portfolio}
-              isFirst={index === 0}
-              isLast={index === portfolios.length - 1}
-              onMove={isReordering ? (step) => movePortfolio(index, step) : undefined}
-            />
-          ))}
-        </ScrollBody>
+        <>
+          <FlashList
+            data={portfolios}
+            keyExtractor={({ id }) => id}
+            renderItem={({ item, index }) => (
+              <PortfolioCard
+                portfolio={item}
+                isFirst={index === 0}
+                isLast={index === portfolios.length - 1}
+                onMove={isReordering ? (step) => movePortfolio(index, step) : undefined}
+              />
+            )}
+            ListHeaderComponent={
+              isReordering ? (
+                <Notice tint="neutral" message={t('portfolios.orderHint')} className="mx-4 mb-3" />
+              ) : null
+            }
+            maintainVisibleContentPosition={{ disabled: true }}
+            refreshControl={<PullToRefresh onRefresh={onRefresh} />}
+          />
+          <Footer>
+            <Button {...createAction} />
+          </Footer>
+        </>
       )}
       <PortfolioNameSheet
         visible={isCreating}

@@ -28,6 +28,7 @@ export function CurveCard({ title, label, points, variant, children }) {
       </View>
       <View className="gap-1" style={LEFT_TO_RIGHT}>
         <View
+          testID="returnChart"
           style={{ height: PLOT_HEIGHT }}
           onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
         >

@@ -41,7 +41,7 @@ const GridAndLine = memo(function GridAndLine({ geometry }) {
         </View>
       ))}
       <View className="overflow-hidden" style={{ width, height }}>
-        <LineSeries geometry={geometry} />
+        <LineSeries geometry={{ ...geometry, ...geometry.line }} />
       </View>
     </>
   );

@@ -1,6 +1,7 @@
 /** Which releases concern which instruments, and the clock around a release. */
 import { MINUTE_MS } from '../../constants/time';
 import { FRAME_DURATIONS } from '../chart/frames';
+import { indexBySymbol } from '../market/symbols';
 
 export const WINDOW_MINUTES = [5, 15, 60];
 export const DEFAULT_WINDOW_MINUTES = 15;
@@ -19,12 +20,13 @@ export function getMinuteStart(time) {
   return Math.floor(Date.parse(time) / MINUTE_MS) * MINUTE_MS;
 }
 
+const getEventCurrencies = ({ symbol, eventCurrencies }) => eventCurrencies ?? symbol.split('/');
+
 /** Returns the currencies whose events concern `symbols`, sorted, as `instruments` name them. */
 export function listEventCurrencies(symbols, instruments = []) {
-  const codes = symbols.flatMap(
-    (symbol) =>
-      instruments.find((instrument) => instrument.symbol === symbol)?.eventCurrencies ??
-      symbol.split('/'),
+  const instrumentsBySymbol = indexBySymbol(instruments);
+  const codes = symbols.flatMap((symbol) =>
+    getEventCurrencies(instrumentsBySymbol.get(symbol) ?? { symbol }),
   );
   return [...new Set(codes)].sort();
 }
@@ -34,7 +36,7 @@ export function listCurrencyPairs(instruments, currency, preferredSymbols) {
   const getRank = ({ symbol }) =>
     preferredSymbols.includes(symbol) ? preferredSymbols.indexOf(symbol) : preferredSymbols.length;
   return instruments
-    .filter(({ symbol }) => listEventCurrencies([symbol], instruments).includes(currency))
+    .filter((instrument) => getEventCurrencies(instrument).includes(currency))
     .sort((first, second) => getRank(first) - getRank(second));
 }
 

@@ -10,6 +10,8 @@ export const RETURN_PERIODS = Object.keys(PERIOD_MONTH_COUNTS);
 
 const VERTICAL_PADDING = 10;
 const MIN_RANGE_PCT = 1;
+/** gifted-charts renders several views for each point of a line. */
+const MAX_LINE_POINT_COUNT = 100;
 
 function selectPeriodPoints(curve, monthCount) {
   const points = [{ date: shiftDay(curve[0].date, -1), returnPct: 0 }, ...curve];
@@ -30,21 +32,39 @@ export function rebaseCurve(curve, period) {
   }));
 }
 
+/** Returns at most MAX_LINE_POINT_COUNT `values`: both ends, and the extremes of each bucket between. */
+function downsampleValues(values) {
+  if (values.length <= MAX_LINE_POINT_COUNT) return values;
+  const bucketCount = MAX_LINE_POINT_COUNT / 2 - 1;
+  const getStart = (index) => Math.floor((index * values.length) / bucketCount);
+  const extremes = Array.from({ length: bucketCount }, (_, index) => {
+    const bucket = values.slice(getStart(index), getStart(index + 1));
+    return [Math.min(...bucket), Math.max(...bucket)].sort(
+      (first, second) => bucket.indexOf(first) - bucket.indexOf(second),
+    );
+  });
+  return [values[0], ...extremes.flat(), values.at(-1)];
+}
+
+function spaceValues(values, width) {
+  const candleWidth = width / (values.length - 1);
+  return { candleWidth, candles: values.map((c, index) => ({ x: index * candleWidth, c })) };
+}
+
 /** Scales two or more `points` to a plot, in the shape that LineSeries and listPriceTicks read. */
 export function createCurveGeometry(points, width, height) {
   const values = points.map(({ returnPct }) => returnPct);
   const min = Math.min(...values);
   const range = Math.max(Math.max(...values) - min, MIN_RANGE_PCT);
   const scale = (height - 2 * VERTICAL_PADDING) / range;
-  const candleWidth = width / (points.length - 1);
   return {
     width,
     height,
-    candleWidth,
-    candles: values.map((value, index) => ({ x: index * candleWidth, c: value })),
+    ...spaceValues(values, width),
+    line: spaceValues(downsampleValues(values), width),
     getY: (value) => height - VERTICAL_PADDING - (value - min) * scale,
     getPrice: (y) => min + (height - VERTICAL_PADDING - y) / scale,
-    getIndexAt: (x) => clamp(Math.round(x / candleWidth), 0, points.length - 1),
+    getIndexAt: (x) => clamp(Math.round((x / width) * (points.length - 1)), 0, points.length - 1),
   };
 }
 

@@ -60,3 +60,13 @@ describe('a curve of the daily returns +10, −10, −20 and +50', () => {
     expect(findWorstDay(curve)).toEqual({ date: '2026-02-02', returnPct: -20 });
   });
 });
+
+test('the line of a long curve has 100 points, which include its ends and extremes', () => {
+  const values = { 0: 1, 333: -40, 700: 90, 999: 2 };
+  const points = Array.from({ length: 1000 }, (_, index) => ({ returnPct: values[index] ?? 5 }));
+
+  const { line } = createCurveGeometry(points, 300, 170);
+
+  expect(line.candles).toHaveLength(100);
+  expect([...new Set(line.candles.map(({ c }) => c))]).toEqual([1, 5, -40, 90, 2]);
+});
