@@ -73,7 +73,7 @@ module.exports = defineConfig([
     languageOptions: { globals: globals.node },
   },
   {
-    files: ['tests/**', 'benchmarks/{chart,render}/**'],
+    files: ['tests/**', 'benchmarks/{chart,render,screens}/**'],
     languageOptions: { globals: globals.jest },
   },
 ]);

@@ -34,17 +34,20 @@ export function mockPositions(positions, accountOverrides, otherAccounts = []) {
     .reply(200, { ...createPage(positions ?? []), account, isReported: positions !== null });
 }
 
-export function mockExposure(overrides) {
-  mockPositions([POSITION]);
-  server.onGet('/accounts/a1/exposure').reply(200, {
+export function createExposure(positions) {
+  return {
     currency: 'USD',
     windowMinutes: 15,
     sampleSize: 12,
     typical: { amount: '172.75', equityPct: 3.39 },
     worst: { amount: '-205.00', equityPct: -4.03 },
-    positions: [POSITION],
+    positions,
     omittedPositions: [],
-    stops: [{ position: POSITION, distancePips: 22, reachedCount: 5 }],
-    ...overrides,
-  });
+    stops: positions.map((position) => ({ position, distancePips: 22, reachedCount: 5 })),
+  };
+}
+
+export function mockExposure(overrides) {
+  mockPositions([POSITION]);
+  server.onGet('/accounts/a1/exposure').reply(200, { ...createExposure([POSITION]), ...overrides });
 }

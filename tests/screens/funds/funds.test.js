@@ -4,6 +4,7 @@ import { CheckoutView } from '../../../src/services/device/CheckoutView';
 import { LIVE_ACCOUNT, mockAccounts } from '../../support/accounts';
 import { createPage } from '../../support/fixtures';
 import { advanceTime, press, renderApp, server, type } from '../../support/renderApp';
+import { TRANSACTION } from '../../support/transactionFixtures';
 
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
 
@@ -13,20 +14,6 @@ const BANK_PAYOUT = { method: 'bank', amount: '60.00', accountHolder: 'Test Clie
 const EXCEEDS_BALANCE = {
   reason: 'exceeds_balance',
   details: { available: '100.00', currency: 'USD' },
-};
-const TRANSACTION = {
-  id: 't1',
-  kind: 'deposit',
-  method: 'card',
-  displayStatus: 'unpaid',
-  stage: 'awaiting_payment',
-  account: { platform: 'MT5', login: '51042287' },
-  amount: '60.00',
-  requestedAmount: '60.00',
-  currency: 'USD',
-  createdAt: '2027-01-08T13:00:00Z',
-  payouts: [],
-  history: [],
 };
 const UNPAID_DEPOSIT = {
   ...TRANSACTION,

@@ -1,0 +1,17 @@
+export const WEBINAR = {
+  id: 'w1',
+  title: 'Trading the jobs report',
+  description: 'How payrolls move the dollar.',
+  startsAt: '2027-01-12T12:00:00Z',
+  endsAt: '2027-01-12T13:30:00Z',
+  online: true,
+  city: null,
+  venue: null,
+  language: 'en',
+  seats: 20,
+  taken: 19,
+  cancelled: false,
+  version: 5,
+  registrationId: null,
+  joiningUrl: null,
+};
