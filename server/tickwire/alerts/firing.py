@@ -2,6 +2,7 @@
 
 import uuid
 from collections.abc import Sequence
+from functools import lru_cache
 from typing import Any, NamedTuple
 
 import sqlalchemy as sa
@@ -35,9 +36,16 @@ class Firing(NamedTuple):
     move: float = 0
 
 
-def create_level_title(alert: FiredAlert, symbol: str) -> LazyString:
-    values = {"symbol": symbol, "price": f"{alert.price:.{alert.digits}f}"}
-    if alert.condition == Condition.ABOVE:
+@lru_cache
+def create_bid_text(bid: str) -> LazyString:
+    """Cached, like the level's title: `queue_messages` translates a shared text only once."""
+    return lazy_gettext("The bid reached %(bid)s.", bid=bid)
+
+
+@lru_cache
+def create_level_title(symbol: str, condition: Condition, price: str) -> LazyString:
+    values = {"symbol": symbol, "price": price}
+    if condition == Condition.ABOVE:
         return lazy_gettext("%(symbol)s rose above %(price)s", **values)
     return lazy_gettext("%(symbol)s fell below %(price)s", **values)
 
@@ -64,8 +72,8 @@ def create_message(firing: Firing, alert: FiredAlert) -> Message:
     if alert.type == AlertType.MOVE:
         title = create_move_title(alert, tick.symbol, firing.move)
     else:
-        title = create_level_title(alert, tick.symbol)
-    body = lazy_gettext("The bid reached %(bid)s.", bid=f"{tick.bid:.{alert.digits}f}")
+        title = create_level_title(tick.symbol, alert.condition, f"{alert.price:.{alert.digits}f}")
+    body = create_bid_text(f"{tick.bid:.{alert.digits}f}")
     if alert.note:
         body = LazyString("{}\n{}".format, body, alert.note)
     return Message(alert.user_id, title, body, f"/chart/{tick.symbol.replace('/', '')}")

@@ -6,12 +6,12 @@ from collections.abc import Collection
 from typing import Any, NamedTuple
 
 import sqlalchemy as sa
-from sqlalchemy.dialects.postgresql import ARRAY
 
 from tickwire.alerts.level_index import Level
 from tickwire.alerts.models import WINDOW_MINUTES, Alert, AlertType
 from tickwire.alerts.move_index import BidHistory, MoveTrigger
 from tickwire.alerts.spread_index import SpreadTrigger
+from tickwire.core.bulk import match_ids
 from tickwire.core.database import atomic, db, get_utc_now
 from tickwire.market.candles import list_latest_candles
 from tickwire.market.instruments import list_symbols
@@ -54,8 +54,7 @@ def load_triggers(alert_ids: Collection[uuid.UUID] | None = None) -> Triggers:
         .where(Alert.active)
     )
     if alert_ids is not None:
-        id_array = sa.literal(list(alert_ids), ARRAY(sa.Uuid))
-        statement = statement.where(Alert.id == sa.any_(id_array))
+        statement = statement.where(match_ids(Alert.id, alert_ids))
     with db.engine.connect() as connection:
         rows = {
             alert_type: connection.execute(

@@ -45,10 +45,10 @@ def create_pushes(notifications: Sequence[Notification]) -> list[Push]:
         logger.warning("%d pushes expired undelivered.", expired_count)
     devices_by_user = list_devices_by_user({row.user_id for row in unexpired_rows})
     return [
-        Push(row.id, device.token, device.platform, row.title, row.body, row.link, row.expires_at)
+        Push(row.id, token, platform, row.title, row.body, row.link, row.expires_at)
         for row in unexpired_rows
-        for device in devices_by_user[row.user_id]
-        if device.token not in row.completed_tokens
+        for token, platform in devices_by_user[row.user_id]
+        if token not in row.completed_tokens
     ]
 
 

@@ -33,15 +33,18 @@ def unregister_device(session: UserSession) -> None:
     db.session.execute(sa.delete(Device).where(Device.session_id == session.id))
 
 
-def list_devices_by_user(user_ids: Collection[uuid.UUID]) -> defaultdict[uuid.UUID, list[Device]]:
+def list_devices_by_user(
+    user_ids: Collection[uuid.UUID],
+) -> defaultdict[uuid.UUID, list[tuple[str, DevicePlatform]]]:
+    """Return the token and the platform of each signed-in device."""
     statement = (
-        sa.select(UserSession.user_id, Device)
+        sa.select(UserSession.user_id, Device.token, Device.platform)
         .join(Device)
         .where(match_ids(UserSession.user_id, user_ids), UserSession.expires_at > get_utc_now())
     )
     devices_by_user = defaultdict(list)
-    for user_id, device in db.session.execute(statement):
-        devices_by_user[user_id].append(device)
+    for user_id, token, platform in db.session.execute(statement):
+        devices_by_user[user_id].append((token, platform))
     return devices_by_user
 
 

@@ -59,7 +59,6 @@ def queue_messages(messages: Sequence[Message], channels: Sequence[Channel]) -> 
     """Add one outbox row for each message and channel, and an inbox entry for each push."""
     if not messages:
         return
-    user_ids = {message.user_id for message in messages}
     default_expiry = get_utc_now() + DEFAULT_TIME_TO_LIVE
     contents = render_messages(messages)
     rows = [
@@ -76,6 +75,6 @@ def queue_messages(messages: Sequence[Message], channels: Sequence[Channel]) -> 
     insert_rows(Notification, rows)
     if Channel.PUSH in channels:
         insert_rows(InboxEntry, [content | {"id": uuid.uuid4()} for content in contents])
-        publish_unread_counts(user_ids)
+        publish_unread_counts({message.user_id for message in messages})
     for channel in channels:
         enqueue_after_commit(DELIVERY_TASKS[channel])
