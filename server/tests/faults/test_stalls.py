@@ -38,10 +38,13 @@ def hold_user_locks(holds, traders):
 
 
 def test_stalled_postgresql_gives_503(deployment, trader):
+    # The health check before this test has cached the reply to /quotes without a query.
+    paths = ("/ready", "/api/quotes?symbols=EUR/USD", "/api/news")
+
     with deployment.postgresql.pause(), ThreadPoolExecutor() as executor:
         futures = [
             executor.submit(requests.get, deployment.url + path, timeout=APP_TIMEOUT_SECONDS)
-            for path in ("/ready", "/api/quotes", "/api/news")
+            for path in paths
         ]
         futures.append(executor.submit(post_card_deposit, trader))
 
