@@ -1,6 +1,6 @@
 /**
  * The flags of the app's currencies, of the euro area's members and of the G20. The other 200 would
- * add 140 KB to the bundle.
+ * add about 130 KB to the bundle.
  */
 const FLAG_LOADERS = {
   AE: () => require('country-flag-icons/string/1x1/AE'),
