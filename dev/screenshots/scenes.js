@@ -75,13 +75,6 @@ const NEW_CLIENT_SCENES = {
   'open-demo': ['/open-account?type=demo'],
   'open-live-blocked': ['/open-account?type=live'],
   profile: ['/profile'],
-  'profile-correction': [
-    null,
-    press('profile.correct'),
-    fill('profile.fields.lastName', 'Klient'),
-    press('common.save'),
-  ],
-  'profile-corrected': [null, press('common.cancel'), fill('profile.fields.lastName', 'Client')],
   'profile-country': [null, press('profile.fields.country')],
   verification: ['/verification'],
   'verification-end': [null, scrollToEnd],

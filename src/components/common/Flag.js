@@ -8,7 +8,15 @@ import { loadFlagSvg } from './flagSvgs';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
-const CODE_FONT_RATIO = 0.42;
+const EMOJI_SIZE_RATIO = 0.62;
+const REGIONAL_INDICATOR_OFFSET = '🇦'.codePointAt(0) - 'A'.codePointAt(0);
+
+function getFlagEmoji(country) {
+  const codePoints = [...country].map(
+    (letter) => letter.codePointAt(0) + REGIONAL_INDICATOR_OFFSET,
+  );
+  return String.fromCodePoint(...codePoints);
+}
 
 function renderContent(country, size) {
   const svg = loadFlagSvg(country);
@@ -16,20 +24,17 @@ function renderContent(country, size) {
   if (!isCountryCode(country)) return <Icon icon={Globe} size={size} tone="textSecondary" />;
   return (
     <Text
-      numeric
-      weight="semibold"
-      tone="textSecondary"
       align="center"
       allowFontScaling={false}
       className="self-stretch bg-inset"
-      style={{ fontSize: size * CODE_FONT_RATIO, lineHeight: size }}
+      style={{ fontSize: size * EMOJI_SIZE_RATIO, lineHeight: size }}
     >
-      {country}
+      {getFlagEmoji(country)}
     </Text>
   );
 }
 
-/** The round flag of an ISO 3166 code or `EU`, or else the code; a globe for any other value. */
+/** The round flag of an ISO 3166 code or `EU`, or else its emoji; a globe for any other value. */
 export const Flag = memo(function Flag({ country, size = 20 }) {
   return (
     <View

@@ -169,8 +169,8 @@ test('leaving with unsaved changes asks for a confirmation', async () => {
   expect(screen).not.toHavePathname('/profile');
 });
 
-test('a country without a bundled flag shows its code', async () => {
+test('a country without a bundled flag shows its emoji', async () => {
   await renderProfile({ profile: { ...PROFILE, country: 'KE' } });
 
-  expect(screen.getByText('KE', { includeHiddenElements: true })).toBeOnTheScreen();
+  expect(screen.getByText('🇰🇪', { includeHiddenElements: true })).toBeOnTheScreen();
 });
