@@ -21,8 +21,8 @@ from tickwire.operations.logs import configure_logging
 
 METRICS_DIRECTORY_VARIABLE = "PROMETHEUS_MULTIPROC_DIR"
 STOP_POLL_SECONDS = 0.25
-# At the default of 700, a crowd of new connections causes many full collections.
-GC_THRESHOLD = 10_000
+# At the defaults, a crowd of new connections causes many full collections, which pause quotes.
+GC_THRESHOLDS = (10_000, 10, 100)
 
 
 class JsonLogger(Logger):
@@ -73,7 +73,7 @@ def post_worker_init(worker: Worker) -> None:
     gevent.spawn(disconnect_clients_when_stopping)
     worker.wsgi.wsgi_app = RequestQueue(worker.wsgi.wsgi_app)
     gc.freeze()
-    gc.set_threshold(GC_THRESHOLD)
+    gc.set_threshold(*GC_THRESHOLDS)
 
 
 def child_exit(arbiter: Arbiter, worker: Worker) -> None:

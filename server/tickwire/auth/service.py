@@ -56,17 +56,31 @@ def sign_in(id_token: str) -> tuple[str, User]:
         return create_session(user), user
 
 
+def renew_session(session: UserSession) -> bool:
+    """Extend the expiry of `session`, or return False if it has expired."""
+    now = get_utc_now()
+    if session.expires_at <= now:
+        return False
+    if session.expires_at < now + SESSION_IDLE_TIMEOUT - SESSION_RENEWAL_INTERVAL:
+        with atomic():
+            session.expires_at = now + SESSION_IDLE_TIMEOUT
+    return True
+
+
 def resume_session(token: str) -> UserSession | None:
     """Return the valid session that `token` names, and extend its expiry."""
     claims = decode_token(token)
     session = db.session.get(UserSession, claims.session_id) if claims else None
-    now = get_utc_now()
-    if session is None or session.expires_at <= now:
-        return None
-    if session.expires_at < now + SESSION_IDLE_TIMEOUT - SESSION_RENEWAL_INTERVAL:
-        with atomic():
-            session.expires_at = now + SESSION_IDLE_TIMEOUT
-    return session
+    return session if session and renew_session(session) else None
+
+
+@atomic()
+def resume_sessions(session_ids: Sequence[uuid.UUID]) -> set[uuid.UUID]:
+    """Return those of `session_ids` that are valid, and extend their expiry."""
+    sessions = db.session.scalars(
+        sa.select(UserSession).where(match_ids(UserSession.id, session_ids))
+    )
+    return {session.id for session in sessions if renew_session(session)}
 
 
 def is_token_user_deleted(token: str) -> bool:

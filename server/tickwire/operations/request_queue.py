@@ -16,8 +16,8 @@ from werkzeug import Response
 
 from tickwire.core.api.json import encode_json
 
-# The app has abandoned its request by then.
-MAX_WAIT_SECONDS = 15
+# The app abandons a request after 15 s, and a handshake after 20.
+MAX_WAIT_SECONDS = 20
 # These have their own queue, since a delayed probe would take a busy instance out of service.
 PROBE_PATHS = {"/health", "/ready", "/metrics"}
 OVERLOAD_BODY = encode_json(

@@ -11,7 +11,7 @@ from tickwire.realtime.bus import RoomEvent
 from tickwire.realtime.fan_out import encode_frame
 
 # Longer than a handshake's wait in the request queue, plus the age of a cached reply.
-RETENTION_SECONDS = 20
+RETENTION_SECONDS = 25
 # A quarter of the backlog at which a client is disconnected.
 MAX_RETAINED_BYTES = 256 * 1024
 

@@ -10,9 +10,8 @@ from marshmallow import ValidationError
 from redis import RedisError
 from sqlalchemy.exc import SQLAlchemyError
 
-from tickwire.auth.service import resume_session
+from tickwire.auth.tokens import decode_token
 from tickwire.core.api.errors import render_refusal
-from tickwire.core.database import atomic
 from tickwire.core.errors import RefusalError
 from tickwire.market.quote_cache import get_quotes
 from tickwire.realtime.bus import QUOTES_ROOM_PREFIX, get_user_room
@@ -22,6 +21,7 @@ from tickwire.realtime.middleware import SOCKET_KEY, ClientSocketMiddleware
 from tickwire.realtime.recent_events import RecentEvents
 from tickwire.realtime.relay import STATUS_ROOM, Relay
 from tickwire.realtime.schemas import RoomsSchema
+from tickwire.realtime.session_batch import SessionBatcher
 from tickwire.realtime.status import get_status
 
 logger = logging.getLogger(__name__)
@@ -36,12 +36,12 @@ def get_client() -> ClientSocket:
     return cast(ClientSocket, request.environ[SOCKET_KEY])
 
 
-def get_private_rooms(auth: object) -> set[str]:
+def get_private_rooms(auth: object, sessions: SessionBatcher) -> set[str]:
     token = auth.get("token") if isinstance(auth, dict) else None
-    # When thousands reconnect at once, none may keep a connection while it waits for Redis.
-    with atomic():
-        session = resume_session(token) if isinstance(token, str) else None
-    return {get_user_room(session.user_id)} if session else set()
+    claims = decode_token(token) if isinstance(token, str) else None
+    if claims and sessions.resume_session(claims.session_id):
+        return {get_user_room(claims.user_id)}
+    return set()
 
 
 def parse_rooms(payload: Any) -> set[str]:
@@ -70,13 +70,14 @@ class EventHandlers:
 
     def __init__(self, app: Flask) -> None:
         self._fan_out = FanOut()
+        self._sessions = SessionBatcher()
         self._recent_events = RecentEvents()
         self._relay = Relay(app, self._fan_out, self._recent_events)
 
     def handle_connect(self, auth: object = None) -> None:
         self._relay.start_once()
         try:
-            private_rooms = get_private_rooms(auth)
+            private_rooms = get_private_rooms(auth, self._sessions)
         except SQLAlchemyError:
             # Clients retry after a lost transport, but not after a refused handshake.
             logger.warning("PostgreSQL is unavailable; a signed-in client was disconnected.")
