@@ -22,7 +22,7 @@ export function OpenPlatformButton({ account, symbol, compact, ...buttonProps })
   // A catalogue that version 1 cached has no platformSymbol.
   const platformSymbol = useInstrument(symbol)?.platformSymbol ?? (symbol && compactSymbol(symbol));
   const platform =
-    (account ?? selection.account)?.platform ?? (selection.isKnown ? 'MT5' : 'MetaTrader');
+    (account ?? selection.account)?.platform ?? (selection.isKnown ? 'MT5' : 'MT4/5');
   const label = t('platforms.open', { platform });
 
   async function openPlatform() {

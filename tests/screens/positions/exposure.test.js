@@ -71,7 +71,7 @@ test('a live event opens MT5 at the platform’s encoded symbol', async () => {
   server.onGet('/instruments').reply(200, createPage(instruments));
   await renderWithEvent(EVENT_PATH, -1);
 
-  await press('Open in MetaTrader');
+  await press('Open in MT4/5');
 
   expect(openURL).toHaveBeenCalledWith(
     'metatrader5://trade/EURUSD%23?login=51042287&server=Broker-Live',
@@ -82,7 +82,7 @@ test('Open in MetaTrader offers a demo to a client without an account', async ()
   mockAccounts([]);
   const { router } = await renderWithEvent(EVENT_PATH, -1);
 
-  await press('Open in MetaTrader');
+  await press('Open in MT4/5');
   await press('Open Demo');
 
   expect(router.getPathnameWithParams()).toBe('/open-account?type=demo');
@@ -92,7 +92,7 @@ test('Open in MetaTrader offers no demo when the accounts cannot be loaded', asy
   await renderWithEvent(EVENT_PATH, -1);
   server.onGet('/accounts').networkError();
 
-  await press('Open in MetaTrader');
+  await press('Open in MT4/5');
 
   expect(screen.getByText(/connection/i)).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Open Demo' })).toBeNull();
