@@ -7,15 +7,11 @@ from datetime import datetime
 import sqlalchemy as sa
 from sqlalchemy.dialects.postgresql import TSQUERY
 
-from tickwire.core.database import db
 from tickwire.core.text_search import tokenize_document, tokenize_query
 from tickwire.news.models import Article, ArticleStatus
 
 MAX_DOCUMENT_TOKENS = 5000
 MAX_QUERY_TOKENS = 16
-# A filter is common if it matches MIN_COMMON_COUNT of the newest SAMPLE_SIZE articles.
-SAMPLE_SIZE = 2000
-MIN_COMMON_COUNT = 50
 IS_PUBLISHED = Article.status == ArticleStatus.PUBLISHED
 
 Condition = sa.ColumnElement[bool]
@@ -83,18 +79,3 @@ def build_conditions(article_filter: ArticleFilter) -> list[Condition]:
     if article_filter.end_time:
         conditions.append(Article.published_at < article_filter.end_time)
     return conditions
-
-
-def is_rare(article_filter: ArticleFilter) -> bool:
-    """Whether the filter has words or symbols, and few of the newest articles match it."""
-    if not (article_filter.query.strip() or article_filter.symbols):
-        return False
-    sample = (
-        sa.select(sa.and_(*build_conditions(article_filter)).label("is_match"))
-        .where(*build_conditions(ArticleFilter(end_time=article_filter.end_time)))
-        .order_by(Article.published_at.desc())
-        .limit(SAMPLE_SIZE)
-        .subquery()
-    )
-    matches = sa.select(sample).where(sample.c.is_match)
-    return not db.session.scalar(matches.offset(MIN_COMMON_COUNT - 1).limit(1))

@@ -5,7 +5,7 @@ from collections.abc import Sequence
 
 import sqlalchemy as sa
 from sqlalchemy.dialects.postgresql import insert
-from sqlalchemy.orm import aliased, defer
+from sqlalchemy.orm import defer
 
 from tickwire.auth.service import lock_user
 from tickwire.core.api.pagination import Page, fetch_page
@@ -14,30 +14,22 @@ from tickwire.core.errors import NotFoundError
 from tickwire.market.instruments import get_instrument, list_instruments
 from tickwire.news.base_prices import load_base_prices
 from tickwire.news.models import Article, FeedPreferences
-from tickwire.news.search import IS_PUBLISHED, ArticleFilter, Condition, build_conditions, is_rare
+from tickwire.news.search import IS_PUBLISHED, ArticleFilter, build_conditions
 from tickwire.realtime.bus import publish_user_change
 
-
-def fetch_newest_articles(
-    conditions: Sequence[Condition], *, are_rare: bool, limit: int, cursor: str | None
-) -> Page[Article]:
-    article, statement = Article, sa.select(Article).where(*conditions)
-    if are_rare:
-        # Selects the matches on the GIN indexes. Otherwise PostgreSQL reads articles from the
-        # newest on until the page is full, which may be all of them.
-        article = aliased(Article, statement.cte().prefix_with("MATERIALIZED"))
-        statement = sa.select(article)
-    statement = statement.options(defer(article.body), defer(article.identity_keys))
-    sort_columns = [article.published_at, article.id]
-    return fetch_page(statement, sort_columns, limit=limit, cursor=cursor, descending=True)
+SORT_COLUMNS = [Article.published_at, Article.id]
 
 
 def list_articles(
     article_filter: ArticleFilter, *, limit: int, cursor: str | None
 ) -> Page[Article]:
     """Return a page of the matching articles, newest first."""
-    conditions, are_rare = build_conditions(article_filter), is_rare(article_filter)
-    page = fetch_newest_articles(conditions, are_rare=are_rare, limit=limit, cursor=cursor)
+    statement = (
+        sa.select(Article)
+        .options(defer(Article.body), defer(Article.identity_keys))
+        .where(*build_conditions(article_filter))
+    )
+    page = fetch_page(statement, SORT_COLUMNS, limit=limit, cursor=cursor, descending=True)
     load_base_prices(page.items)
     return page
 

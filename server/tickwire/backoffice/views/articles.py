@@ -21,8 +21,6 @@ from tickwire.core.errors import NotFoundError
 from tickwire.market.instruments import list_instruments
 from tickwire.news import models, publishing
 from tickwire.news.models import Article, ArticleKind, ArticleStatus, Category
-from tickwire.news.search import ArticleFilter, build_text_condition, is_rare
-from tickwire.news.service import fetch_newest_articles
 from tickwire.news.text import build_summary
 
 FEED_STATUSES = [ArticleStatus.PUBLISHED, ArticleStatus.RETRACTED]
@@ -127,17 +125,18 @@ class ArticleView(EditorView):
     @expose("/feeds")
     def list_feed_stories(self) -> ResponseReturnValue:
         status = request.args.get("status", ArticleStatus.PUBLISHED, type=ArticleStatus)
-        query = request.args.get("q", "")
-        conditions = [~Article.editorial, Article.status == status]
-        if words := query.split():
-            # The search vector has an index, but also holds the words of the body.
-            conditions.append(build_text_condition(query))
-            conditions += [Article.headline.icontains(word, autoescape=True) for word in words]
-        page = fetch_newest_articles(
-            conditions,
-            are_rare=is_rare(ArticleFilter(query=query)),
+        words = request.args.get("q", "").split()
+        statement = sa.select(Article).where(
+            ~Article.editorial,
+            Article.status == status,
+            *(Article.headline.icontains(word, autoescape=True) for word in words),
+        )
+        page = fetch_page(
+            statement,
+            [Article.published_at, Article.id],
             limit=DEFAULT_PAGE_SIZE,
             cursor=request.args.get("cursor"),
+            descending=True,
         )
         return self.render_page("feed_stories", page=page, status=status, statuses=FEED_STATUSES)
 
