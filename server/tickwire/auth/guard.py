@@ -45,13 +45,5 @@ class PrivateBlueprint(Blueprint):
         super().__init__(name, import_name)
         self.before_request(authenticate_request)
 
-    def add_url_rule(
-        self,
-        rule: str,
-        endpoint: str | None = None,
-        view_func: Any = None,
-        *args: Any,
-        **options: Any,
-    ) -> None:
-        documented_view = self.doc(security=[{SECURITY_SCHEME: []}])(view_func)
-        super().add_url_rule(rule, endpoint, documented_view, *args, **options)
+    def decorate_view(self, view: Any) -> Any:
+        return self.doc(security=[{SECURITY_SCHEME: []}])(view)

@@ -47,6 +47,20 @@ class ArgumentParser(FlaskParser):
 class Blueprint(flask_smorest.Blueprint):
     ARGUMENTS_PARSER = ArgumentParser()
 
+    def decorate_view(self, view: Any) -> Any:
+        """Return the function to register for `view`. A subclass changes every route here."""
+        return view
+
+    def add_url_rule(
+        self,
+        rule: str,
+        endpoint: str | None = None,
+        view_func: Any = None,
+        *args: Any,
+        **options: Any,
+    ) -> None:
+        super().add_url_rule(rule, endpoint, self.decorate_view(view_func), *args, **options)
+
 
 class Api(flask_smorest.Api):
     ERROR_SCHEMA = RefusalSchema  # type: ignore[assignment]

@@ -24,21 +24,14 @@ def get_cache_key(environ: WSGIEnvironment) -> tuple[str, str]:
 class SharedBlueprint(Blueprint):
     """A blueprint of GET routes whose reply depends only on the URL, never on the user."""
 
-    def add_url_rule(
-        self,
-        rule: str,
-        endpoint: str | None = None,
-        view_func: Any = None,
-        *args: Any,
-        **options: Any,
-    ) -> None:
-        @wraps(view_func)
+    def decorate_view(self, view: Any) -> Any:
+        @wraps(view)
         def get_shared_reply(**path_values: Any) -> Response:
             key = get_cache_key(request.environ)
-            body = shared_replies.get_body(key, lambda: view_func(**path_values).get_data())
+            body = shared_replies.get_body(key, lambda: view(**path_values).get_data())
             return Response(body, headers=HEADERS)
 
-        super().add_url_rule(rule, endpoint, get_shared_reply, *args, **options)
+        return get_shared_reply
 
 
 class SharedReplyMiddleware:
