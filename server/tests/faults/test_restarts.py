@@ -1,5 +1,6 @@
 from contextlib import closing, contextmanager
 
+import pytest
 from redis import Redis
 
 from tests.faults.commit_holds import CommitPhase
@@ -75,6 +76,21 @@ def test_redis_restart_loses_no_work_that_started_meanwhile(deployment, trader):
     assert trader.get_ledger() == (150, 150, ["completed"])
     assert len(trader.wait_for_alert()) == 1
     assert run_workload(deployment) == ONE_EFFECT_EACH
+
+
+# The result depends on which of the worker's sockets reports the disconnection first.
+@pytest.mark.parametrize("repetition", range(3))
+def test_worker_with_an_unacknowledged_task_survives_a_redis_restart(deployment, repetition):
+    # A worker acknowledges a task when it starts it, so a delayed task stays unacknowledged.
+    deployment.app.extensions["celery"].send_task("store_worker_heartbeat", countdown=3600)
+    with Redis.from_url(deployment.redis.url) as redis:
+        wait_for(lambda: redis.llen("celery") == 0)
+
+    deployment.redis.stop()
+    deployment.redis.start()
+
+    wait_for(lambda: deployment.is_healthy() or deployment.worker.child.poll() is not None)
+    assert deployment.worker.child.poll() is None
 
 
 def test_emptied_redis_loses_no_work_in_progress(deployment):

@@ -85,7 +85,9 @@ def create_celery(app: Flask, broker_url: str, tasks: Sequence[Task]) -> celery.
         broker_url=broker_url,
         broker_connection_retry_on_startup=True,
         broker_connection_max_retries=None,
-        broker_transport_options={"max_retries": 0, **REDIS_TIMEOUTS},
+        # A periodic run covers a lost message. With ack_emulation, kombu exits the worker if the
+        # connection drops while a message is unacknowledged.
+        broker_transport_options={"max_retries": 0, "ack_emulation": False, **REDIS_TIMEOUTS},
         # By default, kombu accepts any certificate.
         broker_use_ssl=broker_url.startswith("rediss:") and {"ssl_cert_reqs": ssl.CERT_REQUIRED},
         task_ignore_result=True,
