@@ -108,7 +108,7 @@ test("dragging an alert's line edits the alert", async ({ page }) => {
   await expect(page.getByLabel('Alert price')).toBeHidden();
   const { price } = await getAlert();
 
-  const { y } = await getCenter(page.getByTestId('alertLevel'));
+  const { y } = await getCenter(page.getByLabel(/^Alert, [\d.]+$/));
   await page.mouse.click(100, bidY);
   await startDrag(page, { x: 100, y }, 0, deltaY);
   await page.mouse.up();
@@ -123,7 +123,7 @@ test('a tap on a line selects it', async ({ page }) => {
   await pressButton(page, 'Drawings');
   await pressButton(page, 'Horizontal line');
   await pressButton(page, 'Done');
-  const { y } = await getCenter(page.getByTestId('drawing:horizontal'));
+  const { y } = await getCenter(page.getByLabel(/^Horizontal line, [\d.]+$/));
 
   await page.mouse.click(60, y + 10);
 

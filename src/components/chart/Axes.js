@@ -11,7 +11,6 @@ import { ChartText } from './ChartText';
 export const PRICE_AXIS_WIDTH = 66;
 export const TIME_AXIS_HEIGHT = 24;
 const LABEL_HEIGHT = 16;
-const TAG_CLEARANCE = 17;
 const TIME_LABEL_WIDTH = 64;
 
 function useGridStyle() {
@@ -42,19 +41,17 @@ const TimeTick = memo(function TimeTick({ offset, text, height }) {
 
 /**
  * The grid and the labels of both axes; the time axis is below `height`. A label gives way to the
- * tag of any of `taggedPrices`, and to a time label at `taggedX`.
+ * tag of any of the arranged `levels`, and to a time label at `taggedX`.
  */
-export function Axes({
-  geometry,
-  instrument,
-  frame,
-  taggedPrices,
-  taggedX,
-  height = geometry.height,
-}) {
+export function Axes({ geometry, instrument, frame, levels, taggedX, height = geometry.height }) {
   const { width, originIndex, getX, getY } = geometry;
   const isCovered = (price) =>
-    taggedPrices.some((tagged) => Math.abs(getY(tagged) - getY(price)) <= TAG_CLEARANCE);
+    levels.some(
+      ({ tagBox }) =>
+        tagBox &&
+        getY(price) + LABEL_HEIGHT / 2 > tagBox.top &&
+        getY(price) - LABEL_HEIGHT / 2 < tagBox.bottom,
+    );
   const isTimeCovered = (offset) =>
     Math.abs(getX(originIndex + offset) - taggedX) < TIME_LABEL_WIDTH;
 

@@ -14,15 +14,15 @@ import { findCandleIndex } from '../../utils/chart/candleSeries';
 import { createGeometry } from '../../utils/chart/chartGeometry';
 import { OVERSCAN_RATIO, REDRAW_DISTANCE_RATIO } from '../../utils/chart/chartViewport';
 import { createInitialPoints, findDrawing, getDrawingPrice } from '../../utils/chart/drawings';
+import { arrangeLevels } from '../../utils/chart/levelLayout';
 import { getCandleEnd } from '../../utils/chart/timeScale';
 import { clamp } from '../../utils/common/clamp';
 import { IconButton } from '../common/IconButton';
 import { Axes, PRICE_AXIS_WIDTH, TIME_AXIS_HEIGHT } from './Axes';
-import { BidLine } from './BidLine';
 import { CandleSeries } from './CandleSeries';
 import { Crosshair } from './Crosshair';
 import { DrawingHandles } from './DrawingHandles';
-import { DrawingLabels, DrawingPaths } from './Drawings';
+import { DrawingLabels, DrawingPaths, useDrawingLevels } from './Drawings';
 import { FocusCallout } from './FocusCallout';
 import { OverlayPaths, Pane } from './Indicators';
 import { Canvas, Layer } from './Layer';
@@ -32,6 +32,7 @@ import { LineSeries } from './LineSeries';
 import { Markers } from './Markers';
 import { PlotSurface } from './PlotSurface';
 import { PriceScale } from './PriceScale';
+import { useQuoteLevels } from './QuoteLevels';
 
 const PANE_HEIGHT_RATIO = 0.19;
 const LEGEND_MARGIN = 16;
@@ -112,12 +113,17 @@ export function ChartPlot({
   const lastCandle = series.getCandle(series.length - 1);
   const crosshairPrice = crosshair && geometry.getPrice(clamp(crosshair.y, 1, height - 1));
   const layerProps = { geometry, instrument };
-  const taggedPrices = [
-    ...levels.map(({ price }) => price),
-    ...drawings.filter(({ kind }) => kind === 'horizontal').map(({ points }) => points[0].price),
-    // The bid's tag has a second line.
-    ...(focusTime ? [] : [lastCandle.c, geometry.getPrice(geometry.getY(lastCandle.c) + 12)]),
-  ];
+  const quoteLevels = useQuoteLevels({
+    symbol: instrument.symbol,
+    openPrice: lastCandle.o,
+    candleEnd: getCandleEnd(lastCandle.time, frame),
+    hasAskLine,
+  });
+  const arrangedLevels = arrangeLevels(
+    [...useDrawingLevels(drawings), ...levels, ...(focusTime ? [] : quoteLevels)],
+    geometry,
+    legendHeight,
+  );
 
   function selectDrawing(id) {
     setCrosshair(null);
@@ -148,7 +154,7 @@ export function ChartPlot({
     <CameraContext value={camera}>
       <GestureDetector gesture={gesture}>
         <View cssInterop={false} collapsable={false} style={StyleSheet.absoluteFill}>
-          <Axes {...layerProps} frame={frame} height={totalHeight} taggedPrices={taggedPrices} />
+          <Axes {...layerProps} frame={frame} height={totalHeight} levels={arrangedLevels} />
           <Layer followsPrice geometry={geometry}>
             {style === 'line' && <LineSeries geometry={geometry} />}
             <Canvas geometry={geometry}>
@@ -176,16 +182,9 @@ export function ChartPlot({
           />
           <PriceScale left={width} height={height} setScale={setPriceScale} />
           <DrawingLabels {...layerProps} drawings={drawings} />
-          <Levels {...layerProps} levels={levels} legendHeight={legendHeight} />
-          {focusTime ? (
+          <Levels {...layerProps} levels={arrangedLevels} />
+          {Boolean(focusTime) && (
             <FocusCallout {...layerProps} time={focusTime} top={legendHeight} />
-          ) : (
-            <BidLine
-              {...layerProps}
-              openPrice={lastCandle.o}
-              candleEnd={getCandleEnd(lastCandle.time, frame)}
-              hasAskLine={hasAskLine}
-            />
           )}
           {crosshair && (
             <Crosshair

@@ -30,6 +30,7 @@ export function Crosshair({ candle, price, height, geometry, instrument }) {
       <PriceLine
         filled
         testID="crosshairPrice"
+        tagShift={0}
         price={price}
         geometry={geometry}
         instrument={instrument}

@@ -11,7 +11,6 @@ import { listFibonacciLevels, listSegments, projectPoint } from '../../utils/cha
 import { convertToPips, formatPrice } from '../../utils/market/prices';
 import { Anchor } from './Anchor';
 import { ChartText } from './ChartText';
-import { PriceLine } from './PriceLine';
 
 const KIND_TONES = { trend: 'text', fibonacci: 'textSecondary', ruler: 'seriesBlue' };
 const RULER_LABEL_WIDTH = 250;
@@ -104,35 +103,33 @@ function renderLabels({ id, kind, points }, geometry, instrument) {
   return <FibonacciLabels key={id} {...props} offset={offset} />;
 }
 
-/** The parts of `drawings` that a zoom must not stretch: horizontal lines and labels. */
+/** The labels of `drawings`, which a zoom must not stretch. */
 export function DrawingLabels({ drawings, geometry, instrument }) {
-  const { t } = useTranslation();
   const { width, height } = geometry;
   return (
-    <>
-      <View
-        cssInterop={false}
-        pointerEvents="none"
-        style={{ position: 'absolute', left: 0, top: 0, width, height, overflow: 'hidden' }}
-      >
-        {drawings
-          .filter(({ kind }) => kind === 'fibonacci' || kind === 'ruler')
-          .map((drawing) => renderLabels(drawing, geometry, instrument))}
-      </View>
+    <View
+      cssInterop={false}
+      pointerEvents="none"
+      style={{ position: 'absolute', left: 0, top: 0, width, height, overflow: 'hidden' }}
+    >
       {drawings
-        .filter(({ kind }) => kind === 'horizontal')
-        .map(({ id, points }) => (
-          <PriceLine
-            key={id}
-            testID="drawing:horizontal"
-            name={t('drawings.kinds.horizontal')}
-            price={points[0].price}
-            geometry={geometry}
-            instrument={instrument}
-            tone="text"
-            dash={null}
-          />
-        ))}
-    </>
+        .filter(({ kind }) => kind === 'fibonacci' || kind === 'ruler')
+        .map((drawing) => renderLabels(drawing, geometry, instrument))}
+    </View>
   );
+}
+
+/** Returns the horizontal lines of `drawings` as price levels. */
+export function useDrawingLevels(drawings) {
+  const { t } = useTranslation();
+  return drawings
+    .filter(({ kind }) => kind === 'horizontal')
+    .map(({ id, points }) => ({
+      id,
+      testID: 'drawing:horizontal',
+      name: t('drawings.kinds.horizontal'),
+      price: points[0].price,
+      tone: 'text',
+      dash: null,
+    }));
 }

@@ -7,7 +7,7 @@ import { playSelectionHaptic } from '../../services/shell/feedback';
 import { clamp } from '../../utils/common/clamp';
 import { formatPrice } from '../../utils/market/prices';
 import { PRICE_AXIS_WIDTH } from './Axes';
-import { PriceLine, TAG_HEIGHT } from './PriceLine';
+import { PriceLine } from './PriceLine';
 
 const TARGET_HEIGHT = 44;
 
@@ -35,7 +35,11 @@ function MovableLevel({ price, onMove, ...props }) {
 
   return (
     <>
-      <PriceLine {...props} price={draggedPrice ?? price} filled={draggedPrice !== null} />
+      <PriceLine
+        {...props}
+        price={price}
+        {...(draggedPrice !== null && { price: draggedPrice, filled: true, tagShift: 0 })}
+      />
       {y >= 0 && y <= geometry.height && (
         <GestureDetector gesture={gesture}>
           <View
@@ -54,16 +58,16 @@ function MovableLevel({ price, onMove, ...props }) {
   );
 }
 
-/** Draws the `levels` of useChartLevels. One that runs under the legend has no label. */
-export function Levels({ levels, geometry, instrument, legendHeight }) {
-  return levels.map(({ id, label, ...level }) => {
+/** Draws the `levels` that arrangeLevels returns. */
+export function Levels({ levels, geometry, instrument }) {
+  return levels.map(({ id, tagBox, labelBox, ...level }) => {
     const Level = level.onMove ? MovableLevel : PriceLine;
-    const isUnderLegend = geometry.getY(level.price) < legendHeight + TAG_HEIGHT / 2;
     return (
       <Level
         key={id}
         {...level}
-        label={isUnderLegend ? undefined : label}
+        tagShift={tagBox?.shift}
+        labelShift={labelBox?.shift}
         geometry={geometry}
         instrument={instrument}
       />

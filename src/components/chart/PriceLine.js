@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
 
 import { useTheme } from '../../hooks/common/useTheme';
+import { TAG_HEIGHT } from '../../utils/chart/levelLayout';
 import { clamp } from '../../utils/common/clamp';
 import { formatPrice } from '../../utils/market/prices';
 import { Anchor } from './Anchor';
@@ -10,14 +11,13 @@ import { PRICE_AXIS_WIDTH } from './Axes';
 import { ChartText } from './ChartText';
 
 const ROW_HEIGHT = 44;
-export const TAG_HEIGHT = 20;
 const CONTAINER_TONES = {
   accentText: 'accentContainer',
   positive: 'positiveContainer',
   negative: 'negativeContainer',
 };
 
-function Tag({ text, tone, filled, detail, tagRise = 0, testID }) {
+function Tag({ text, tone, filled, detail, shift, testID }) {
   const { colors } = useTheme();
   const textTone = tone === 'textSecondary' ? 'text' : tone;
   return (
@@ -27,7 +27,7 @@ function Tag({ text, tone, filled, detail, tagRise = 0, testID }) {
         alignSelf: 'flex-start',
         alignItems: 'center',
         width: PRICE_AXIS_WIDTH - 4,
-        marginTop: (ROW_HEIGHT - TAG_HEIGHT) / 2 - tagRise,
+        marginTop: (ROW_HEIGHT - TAG_HEIGHT) / 2 + shift,
         marginHorizontal: 2,
         borderRadius: 6,
         backgroundColor: colors[filled ? tone : (CONTAINER_TONES[tone] ?? 'inset')],
@@ -47,7 +47,17 @@ function Tag({ text, tone, filled, detail, tagRise = 0, testID }) {
   );
 }
 
-const LineRow = memo(function LineRow({ price, width, hasLine, dash, label, name, ...tagProps }) {
+const LineRow = memo(function LineRow({
+  price,
+  width,
+  hasLine,
+  dash,
+  label,
+  name,
+  tagShift,
+  labelShift,
+  ...tagProps
+}) {
   const { colors } = useTheme();
   const { text, tone } = tagProps;
   return (
@@ -67,9 +77,12 @@ const LineRow = memo(function LineRow({ price, width, hasLine, dash, label, name
           <Line x1={0} x2={width} y1={1} y2={1} stroke={colors[tone]} strokeDasharray={dash} />
         )}
       </Svg>
-      <Tag {...tagProps} />
-      {Boolean(label) && (
-        <View className="absolute left-3 min-h-5 flex-row items-center gap-1 rounded-md border border-border bg-inset px-1.5">
+      {tagShift !== undefined && <Tag {...tagProps} shift={tagShift} />}
+      {labelShift !== undefined && (
+        <View
+          className="absolute left-3 min-h-5 flex-row items-center gap-1 rounded-md border border-border bg-inset px-1.5"
+          style={{ top: (ROW_HEIGHT - TAG_HEIGHT) / 2 + labelShift }}
+        >
           {typeof label === 'string' ? (
             <ChartText weight="semibold" tone={tone}>
               {label}
@@ -85,7 +98,8 @@ const LineRow = memo(function LineRow({ price, width, hasLine, dash, label, name
 
 /**
  * A level with its tag on the price axis, a `label` at its left end, and `detail` under the tag's
- * price. Outside the visible range it is hidden, unless `pinned`, which keeps the tag at the edge.
+ * price. Each is its shift below the line, and is hidden without one. Outside the visible range the
+ * level is hidden, unless `pinned`, which keeps the tag at the edge.
  */
 export function PriceLine({ price, geometry, instrument, dash = '4 4', pinned = false, ...props }) {
   const { width, height, getY, getPrice } = geometry;
@@ -95,7 +109,7 @@ export function PriceLine({ price, geometry, instrument, dash = '4 4', pinned = 
   return (
     <LineRow
       {...props}
-      price={isInRange ? price : getPrice(clamp(y, TAG_HEIGHT / 2, height - TAG_HEIGHT))}
+      price={isInRange ? price : getPrice(clamp(y, 0, height))}
       text={formatPrice(price, instrument)}
       width={width}
       hasLine={isInRange}

@@ -10,12 +10,13 @@ import { formatDate } from '../../i18n/dates';
 import { formatDecimal, isolateLeftToRight } from '../../i18n/numbers';
 import { createGeometry } from '../../utils/chart/chartGeometry';
 import { LATEST_VIEWPORT } from '../../utils/chart/chartViewport';
+import { arrangeLevels } from '../../utils/chart/levelLayout';
 import { getMinuteStart, WINDOW_MINUTES } from '../../utils/releases/releases';
 import { Axes, PRICE_AXIS_WIDTH, TIME_AXIS_HEIGHT } from '../chart/Axes';
-import { BidLine } from '../chart/BidLine';
 import { CandleSeries } from '../chart/CandleSeries';
 import { Canvas } from '../chart/Layer';
-import { PriceLine } from '../chart/PriceLine';
+import { Levels } from '../chart/Levels';
+import { useQuoteLevels } from '../chart/QuoteLevels';
 import { RetryNotice } from '../common/RetryNotice';
 import { Skeleton, SkeletonBlock } from '../common/Skeleton';
 import { Text } from '../common/Text';
@@ -68,6 +69,12 @@ function Plot({ instrument, series, width, start, basePrice, summary }) {
     geometry.candles.at(-1).x + ((start - lastCandle.time) / MINUTE_MS) * candleWidth;
   const camera = useCamera(geometry);
   const layerProps = { geometry, instrument };
+  const quoteLevels = useQuoteLevels({ symbol, openPrice: basePrice ?? lastCandle.o });
+  const baseLevel = { id: 'base', testID: 'basePrice', price: basePrice, tone: 'textSecondary' };
+  const levels = arrangeLevels(
+    basePrice === undefined ? quoteLevels : [baseLevel, ...quoteLevels],
+    geometry,
+  );
 
   return (
     <CameraContext value={camera}>
@@ -86,7 +93,7 @@ function Plot({ instrument, series, width, start, basePrice, summary }) {
           {...layerProps}
           frame={FRAME}
           taggedX={releaseX < width ? releaseX : undefined}
-          taggedPrices={[lastCandle.c, basePrice ?? lastCandle.c]}
+          levels={levels}
         />
         <View
           accessible
@@ -103,9 +110,6 @@ function Plot({ instrument, series, width, start, basePrice, summary }) {
             <CandleSeries geometry={geometry} style="candlestick" />
           </Canvas>
         </View>
-        {basePrice !== undefined && (
-          <PriceLine {...layerProps} testID="basePrice" price={basePrice} tone="textSecondary" />
-        )}
         {releaseX < width && (
           <View
             className="absolute items-center"
@@ -120,7 +124,7 @@ function Plot({ instrument, series, width, start, basePrice, summary }) {
             </Text>
           </View>
         )}
-        <BidLine {...layerProps} openPrice={basePrice ?? lastCandle.o} />
+        <Levels {...layerProps} levels={levels} />
         <Caption
           instrument={instrument}
           basePrice={basePrice}
