@@ -119,12 +119,16 @@ def find_indicator_currency(
 
 
 def find_release_currency(release: Mention, mentions: list[Mention]) -> str:
-    """Return the currency of a region directly before, as in "Canada housing starts"."""
+    """Return the currency of a region directly before, as in "Canada housing starts".
+
+    In Thai, the region follows without a space.
+    """
     return next(
         (
             mention.value
             for mention in mentions
-            if mention.kind == TermKind.REGION and mention.end + 1 == release.start
+            if mention.kind == TermKind.REGION
+            and (mention.end + 1 == release.start or mention.start == release.end)
         ),
         release.value,
     )
