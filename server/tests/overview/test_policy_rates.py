@@ -48,6 +48,17 @@ def test_a_hold_keeps_the_last_change(guest):
     assert (last_change["points"], last_change["time"][:10]) == (-0.25, "2025-12-10")
 
 
+@pytest.mark.parametrize(
+    "actual", ["3.50%-3.75%", "3.5-3.75%", "3.50% \N{EN DASH} 3.75%", "3.5 to 3.75%"]
+)
+def test_a_target_range_gives_its_upper_bound(guest, actual):
+    import_items(build_decision("2025-12-10", actual=actual, previous="3.75%-4.00%"))
+
+    policy_rate = get_policy_rates(guest)["USD"]
+
+    assert (policy_rate["rate"], policy_rate["lastChange"]["points"]) == (3.75, -0.25)
+
+
 def test_the_next_meeting_is_the_earliest_coming_decision(guest):
     import_items(build_decision("2026-03-18"), build_decision("2026-04-29"))
 

@@ -27,6 +27,7 @@ CURRENCIES_BY_COUNTRY = {
 HISTORY_DURATION = timedelta(days=5 * 365)
 # Titles that name an interest rate without setting the policy rate.
 NON_DECISION_TITLE = re.compile(r"projection|expectation|forecast|statement|prime", re.IGNORECASE)
+RANGE_LOWER_BOUND = re.compile(r"^[\d.,]+\s*%?\s*(?:[-\N{EN DASH}]|to)")
 
 
 @dataclass(frozen=True)
@@ -45,7 +46,8 @@ class PolicyRate:
 
 
 def parse_rate(text: str | None) -> Decimal | None:
-    value = parse_value(text)
+    """Return the rate, or the upper bound of a target range such as "3.50%-3.75%"."""
+    value = parse_value(RANGE_LOWER_BOUND.sub("", text or ""))
     return value.amount if value else None
 
 
