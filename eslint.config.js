@@ -45,6 +45,7 @@ module.exports = defineConfig([
     rules: {
       'import/order': ['error', { alphabetize: { order: 'asc', caseInsensitive: true } }],
       'import/no-named-as-default': 'off',
+      'id-denylist': ['error', 'each', 'moment'],
     },
   },
   {

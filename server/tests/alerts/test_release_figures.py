@@ -70,8 +70,8 @@ def test_held_figure_is_sent_after_the_grouping_delay(client, events, sweep_at):
 
 def test_figure_is_sent_in_the_language_of_each_user(client, other_client, events, sweep_at):
     other_client.patch("/me", json={"language": "pl"})
-    for each in (client, other_client):
-        post_reminder(each, events[0], leadMinutes=None, sendsFigure=True)
+    for recipient in (client, other_client):
+        post_reminder(recipient, events[0], leadMinutes=None, sendsFigure=True)
     update_event(events[0], actual="256K")
 
     sweep_at(events[0].time, seconds=2)

@@ -59,8 +59,8 @@ def test_alert_and_schedule_list_the_upcoming_releases(client, event):
     alert = post_reminder(client, event, repeats=True).json
 
     schedule = client.get("/alerts/schedule").json["items"]
-    assert [each["id"] for each in alert["upcomingEvents"]] == expected_ids
-    assert [each["events"][0]["id"] for each in schedule] == expected_ids
+    assert [event["id"] for event in alert["upcomingEvents"]] == expected_ids
+    assert [entry["events"][0]["id"] for entry in schedule] == expected_ids
 
 
 def test_ending_the_repetition_keeps_the_next_release(client, event, sweep_at):

@@ -98,11 +98,15 @@ def test_no_request_gives_a_server_error_or_a_reply_outside_the_schema(
 
 def test_well_formed_cursor_with_an_extreme_value_gives_no_server_error(client, operations):
     """A generated cursor is never valid base64 of JSON, so it does not reach the database."""
-    paths = [each.path.removeprefix("/api") for each in operations if "cursor" in each.query]
+    paths = [
+        operation.path.removeprefix("/api")
+        for operation in operations
+        if "cursor" in operation.query
+    ]
     values = [10**19, -(2**40), 1e308, "NaN", "\x00", "0001-01-01T00:00:00+14:00", "9999-12-31"]
     record_id = uuid.uuid4()
     sort_keys = [
-        key for each in values for key in ([each], [each, record_id], [1, each, record_id])
+        key for value in values for key in ([value], [value, record_id], [1, value, record_id])
     ]
     cursors = [base64.urlsafe_b64encode(encode_json(key)).decode() for key in sort_keys]
 

@@ -157,7 +157,10 @@ def test_locked_user_delays_no_other_closure(create_trader):
     with hold_user_lock(traders[0].user.id):
         run_task(finish_closures)
 
-    assert [bool(each.get_account()["closingWithdrawalId"]) for each in traders] == [True, False]
+    assert [bool(trader.get_account()["closingWithdrawalId"]) for trader in traders] == [
+        True,
+        False,
+    ]
 
 
 def test_request_after_a_cancellation_creates_a_new_withdrawal(remainder_trader):

@@ -106,7 +106,7 @@ def test_every_swept_table_has_a_backlog_metric(app):
     measured_models = {sweep.model for sweep in SWEEPS_BY_NAME.values()}
 
     # Sources have `source_age_seconds` instead.
-    assert {each for each in models if issubclass(each, SweptModel)} - measured_models == {
+    assert {model for model in models if issubclass(model, SweptModel)} - measured_models == {
         SourceStatus
     }
 

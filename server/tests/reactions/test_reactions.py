@@ -192,7 +192,7 @@ def test_older_releases_replace_those_without_candles(guest):
     event = add_event()
     releases = [add_release(RELEASE_TIME - index * WEEK) for index in range(1, 15)]
 
-    assert list_event_ids(get_reactions(guest, event)) == [each.id for each in releases[:12]]
+    assert list_event_ids(get_reactions(guest, event)) == [release.id for release in releases[:12]]
 
 
 def test_unknown_event_is_not_found(guest):

@@ -21,13 +21,15 @@ def test_simultaneous_handshakes_each_get_their_own_result(connect, client, othe
     for socket in sockets:
         socket.receive("status")
 
-    publish_events([create_user_change(each.user.id, "alerts") for each in (client, other_client)])
+    publish_events(
+        [create_user_change(caller.user.id, "alerts") for caller in (client, other_client)]
+    )
 
     assert [len(socket.receive_published_events()) for socket in sockets] == [1, 0] * 3
 
 
 def test_resumed_session_outlives_one_that_is_not_used(client, other_client):
-    used_id, unused_id = (resume_session(each.token).id for each in (client, other_client))
+    used_id, unused_id = (resume_session(caller.token).id for caller in (client, other_client))
     with time_machine.travel(get_utc_now() + timedelta(days=2)) as clock:
         resume_sessions([used_id])
         clock.shift(SESSION_IDLE_TIMEOUT - timedelta(days=1))

@@ -62,7 +62,9 @@ def test_strategy_without_history_has_no_return():
 def test_list_has_the_first_date_and_the_drawdown(client, strategy_id):
     detail = client.get(f"/strategies/{strategy_id}").json
 
-    (item,) = [each for each in list_strategies(client)["items"] if each["id"] == detail["id"]]
+    (item,) = [
+        strategy for strategy in list_strategies(client)["items"] if strategy["id"] == detail["id"]
+    ]
 
     assert item["firstDate"] == detail["curve"][0]["date"]
     assert item["maxDrawdownPct"] > 0

@@ -51,7 +51,7 @@ def match_breaking_articles() -> None:
 def create_news_message(alert: Alert, articles: Sequence[Article]) -> Message:
     """`articles` are newest first, and a tap opens the first."""
     symbols = [
-        symbol for symbol in alert.symbols if any(symbol in each.symbols for each in articles)
+        symbol for symbol in alert.symbols if any(symbol in article.symbols for article in articles)
     ]
     title = lazy_gettext(
         "News: %(subject)s", subject=", ".join(symbols) or alert.keyword or articles[0].source
@@ -93,7 +93,7 @@ def push_held_articles(user_ids: Sequence[uuid.UUID]) -> None:
         keys = {(alert.user_id, held) for held in alert.held_article_ids or ()} - pushed_keys
         pushed_keys |= keys
         alert.held_article_ids = None
-        if articles := [each for each in all_articles if (alert.user_id, each.id) in keys]:
+        if articles := [article for article in all_articles if (alert.user_id, article.id) in keys]:
             alert.fired_at = now
             messages.append(create_news_message(alert, articles))
     queue_messages(messages, [Channel.PUSH])

@@ -67,7 +67,7 @@ def create_lead_message(
     else:
         title = lazy_gettext("Several events in %(minutes)s min", minutes=minutes)
         body = "\n".join(map(format_name, events))
-    if any(each.currency in held_currencies for each in events):
+    if any(event.currency in held_currencies for event in events):
         body = append_position_notice(body)
     return Message(user_id, title, body, f"/event/{event.id}", expires_at=event.time)
 

@@ -83,7 +83,7 @@ def match_pending_figures(event: type[EconomicEvent], now: datetime) -> sa.Colum
 
 
 def select_pending_figures(now: datetime) -> Statement:
-    """Select user_id and event_time of the reminders whose figure is expected at any moment."""
+    """Select user_id and event_time of the reminders whose figure is imminent."""
     statement = select_reminders(sa.literal(FIGURE_LEAD_MINUTES)).where(
         Alert.active, Alert.sends_figure, match_pending_figures(EconomicEvent, now)
     )

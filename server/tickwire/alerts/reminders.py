@@ -67,9 +67,15 @@ def list_due_reminders(user_ids: Sequence[uuid.UUID], now: datetime) -> DueRemin
     releases = load_releases(load_events({reminder.event_id for reminder in reminders}))
     lead_ids = {release.lead.id for release in releases}
     held_groups -= {
-        (each.user_id, each.event_time) for each in reminders if each.event_id in lead_ids
+        (reminder.user_id, reminder.event_time)
+        for reminder in reminders
+        if reminder.event_id in lead_ids
     }
-    return [each for each in reminders if (each.user_id, each.event_time) not in held_groups]
+    return [
+        reminder
+        for reminder in reminders
+        if (reminder.user_id, reminder.event_time) not in held_groups
+    ]
 
 
 def group_recipients(reminders: DueReminders) -> dict[frozenset[uuid.UUID], list[uuid.UUID]]:
@@ -112,9 +118,13 @@ def create_figure_messages(reminders: DueReminders) -> list[Message]:
 
 def create_reminder_messages(reminders: DueReminders, now: datetime) -> list[Message]:
     messages = []
-    if figures := [each for each in reminders if each.lead_minutes == FIGURE_LEAD_MINUTES]:
+    if figures := [
+        reminder for reminder in reminders if reminder.lead_minutes == FIGURE_LEAD_MINUTES
+    ]:
         messages += create_figure_messages(figures)
-    if leads := [each for each in reminders if each.lead_minutes != FIGURE_LEAD_MINUTES]:
+    if leads := [
+        reminder for reminder in reminders if reminder.lead_minutes != FIGURE_LEAD_MINUTES
+    ]:
         messages += create_lead_messages(leads, now)
     return messages
 

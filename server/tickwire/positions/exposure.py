@@ -70,13 +70,13 @@ def load_moves(event: EconomicEvent, instrument: Instrument) -> MovesByTime:
         return orjson.dumps(
             {
                 str(start.timestamp()): [
-                    each.move_pips[WINDOW_MINUTES],
-                    each.high_pips[WINDOW_MINUTES],
-                    each.low_pips[WINDOW_MINUTES],
-                    each.peak_spread_pips,
+                    measurement.move_pips[WINDOW_MINUTES],
+                    measurement.high_pips[WINDOW_MINUTES],
+                    measurement.low_pips[WINDOW_MINUTES],
+                    measurement.peak_spread_pips,
                 ]
-                for start, each in measurements.items()
-                if each.move_pips[WINDOW_MINUTES] is not None
+                for start, measurement in measurements.items()
+                if measurement.move_pips[WINDOW_MINUTES] is not None
             }
         )
 
@@ -147,7 +147,7 @@ def get_exposure(user_id: uuid.UUID, account_id: uuid.UUID, event_id: uuid.UUID)
     instruments = {instrument.symbol: instrument for instrument in list_instruments()}
     quotes = {quote["symbol"]: quote for quote in get_quotes(list(instruments))}
     all_positions = list_positions(account)
-    held_symbols = {each.symbol for each in all_positions if each.is_in_catalogue}
+    held_symbols = {position.symbol for position in all_positions if position.is_in_catalogue}
     lot_pip_values = {
         symbol: instruments[symbol].pip_size * instruments[symbol].contract_size * rate
         for symbol in sorted(held_symbols & quotes.keys())
@@ -156,22 +156,31 @@ def get_exposure(user_id: uuid.UUID, account_id: uuid.UUID, event_id: uuid.UUID)
     moves = select_sample(
         {symbol: load_moves(event, instruments[symbol]) for symbol in lot_pip_values}
     )
-    positions = [each for each in all_positions if each.is_in_catalogue and each.symbol in moves]
+    positions = [
+        position
+        for position in all_positions
+        if position.is_in_catalogue and position.symbol in moves
+    ]
     results = [
-        replay_position(each, lot_pip_values[each.symbol], moves[each.symbol]) for each in positions
+        replay_position(position, lot_pip_values[position.symbol], moves[position.symbol])
+        for position in positions
     ]
     totals = [sum(amounts, Decimal(0)) for amounts in zip(*results, strict=True)]
     stops = [
-        replay_stop(each, instruments[each.symbol], quotes[each.symbol], moves[each.symbol])
-        for each in positions
+        replay_stop(
+            position, instruments[position.symbol], quotes[position.symbol], moves[position.symbol]
+        )
+        for position in positions
     ]
-    replayed_ids = {each.id for each in positions}
+    replayed_ids = {position.id for position in positions}
     return Exposure(
         currency=account.currency,
         sample_size=len(totals),
         typical=create_result(median(map(abs, totals)), account) if totals else None,
         worst=create_result(min(totals), account) if totals else None,
         positions=positions,
-        omitted_positions=[each for each in all_positions if each.id not in replayed_ids],
+        omitted_positions=[
+            position for position in all_positions if position.id not in replayed_ids
+        ],
         stops=sorted(filter(None, stops), key=lambda stop: -stop.reached_count),
     )

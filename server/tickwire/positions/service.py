@@ -48,8 +48,8 @@ class PositionPage:
 def index_by_platform_symbol() -> dict[str, Instrument]:
     """Index the catalogue. The plain name matches too, as demo servers often have no suffix."""
     instruments = list_instruments()
-    return {each.symbol.replace("/", ""): each for each in instruments} | {
-        each.platform_symbol: each for each in instruments
+    return {instrument.symbol.replace("/", ""): instrument for instrument in instruments} | {
+        instrument.platform_symbol: instrument for instrument in instruments
     }
 
 

@@ -36,7 +36,11 @@ class TypicalMove:
 
 
 def list_event_instruments(event: EconomicEvent) -> Sequence[Instrument]:
-    return [each for each in list_instruments() if event.currency in each.event_currencies]
+    return [
+        instrument
+        for instrument in list_instruments()
+        if event.currency in instrument.event_currencies
+    ]
 
 
 def list_pair_summaries(event: EconomicEvent) -> list[PairSummary]:
@@ -56,7 +60,11 @@ def list_pair_summaries(event: EconomicEvent) -> list[PairSummary]:
 
 def find_typical_move(event: EconomicEvent, symbol: str | None) -> TypicalMove | None:
     """Measure `symbol`, or else the catalogue's first instrument of the event's currency."""
-    instruments = [each for each in list_event_instruments(event) if symbol in (None, each.symbol)]
+    instruments = [
+        instrument
+        for instrument in list_event_instruments(event)
+        if symbol in (None, instrument.symbol)
+    ]
     if not instruments:
         return None
     reactions = list_reactions(find_past_releases(event), instruments[0], TYPICAL_MOVE_MINUTES)

@@ -98,8 +98,10 @@ def get_reaction_history(event: EconomicEvent, symbol: str) -> ReactionHistory:
     event_start = get_minute_start(event.time)
     simultaneous_events = find_simultaneous_events(event, {event_start, *releases})
     reactions = [
-        replace(each, simultaneous_events=simultaneous_events[get_minute_start(each.event.time)])
-        for each in list_reactions(releases, instrument)
+        replace(
+            reaction, simultaneous_events=simultaneous_events[get_minute_start(reaction.event.time)]
+        )
+        for reaction in list_reactions(releases, instrument)
     ]
     return ReactionHistory(
         items=reactions,

@@ -113,11 +113,16 @@ def summarize_spreads(
     reactions: Sequence[Reaction], usual_spread: UsualSpread | None
 ) -> SpreadSummary:
     measurements = [reaction.measurement for reaction in reactions]
-    peaks = [each.peak_spread_pips for each in measurements if each.peak_spread_pips is not None]
+    peaks = [
+        measurement.peak_spread_pips
+        for measurement in measurements
+        if measurement.peak_spread_pips is not None
+    ]
     recoveries = [
         minutes
-        for each in measurements
-        if usual_spread and (minutes := find_recovery_minutes(each, usual_spread)) is not None
+        for measurement in measurements
+        if usual_spread
+        and (minutes := find_recovery_minutes(measurement, usual_spread)) is not None
     ]
     return SpreadSummary(
         sample_size=len(peaks),

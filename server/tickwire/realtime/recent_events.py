@@ -37,11 +37,11 @@ class RecentEvents:
         subject, frame = get_subject(event), encode_frame(event.name, event.payload)
         self._events.pop(subject, None)
         self._events[subject] = RecentEvent(event.room, frame, time.monotonic() + RETENTION_SECONDS)
-        while sum(len(each.frame) for each in self._events.values()) > MAX_RETAINED_BYTES:
+        while sum(len(retained.frame) for retained in self._events.values()) > MAX_RETAINED_BYTES:
             del self._events[next(iter(self._events))]
 
     def get_frames(self, rooms: set[str]) -> bytes:
         """Return the frames of `rooms`, oldest first."""
         now = time.monotonic()
-        self._events = {key: each for key, each in self._events.items() if each.expires_at > now}
-        return b"".join(each.frame for each in self._events.values() if each.room in rooms)
+        self._events = {key: event for key, event in self._events.items() if event.expires_at > now}
+        return b"".join(event.frame for event in self._events.values() if event.room in rooms)

@@ -29,7 +29,7 @@ export function AccountSheet({ accounts, account, showsEquity, ...sheetProps }) 
   return (
     <OptionSheet
       title={t('accounts.choose')}
-      options={accounts.map((each) => createOption(each, showsEquity))}
+      options={accounts.map((listedAccount) => createOption(listedAccount, showsEquity))}
       selectedValues={[account.id]}
       {...sheetProps}
     />

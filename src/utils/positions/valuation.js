@@ -34,7 +34,9 @@ function getProfit({ position, instrument, legs, symbols, readTime }, quotes) {
 
 /** Returns profit and swap. A position without a newer quote has the profit of the reading. */
 export function calculateLiveProfit(valuations, quotes) {
-  return sumAmounts(valuations.map((each) => getProfit(each, quotes).plus(each.position.swap)));
+  return sumAmounts(
+    valuations.map((valuation) => getProfit(valuation, quotes).plus(valuation.position.swap)),
+  );
 }
 
 /** Returns the figures of `account` once the profit of its `positions` is `liveProfit`. */

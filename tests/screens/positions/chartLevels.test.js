@@ -8,7 +8,7 @@ import { server } from '../../support/renderApp';
 
 test('the chart draws the entry, stop and target of the positions in its pair', async () => {
   const candle = { o: 1.084, h: 1.095, l: 1.075, c: 1.084 };
-  const candles = createCandles(50).map((each) => ({ ...each, ...candle }));
+  const candles = createCandles(50).map((defaults) => ({ ...defaults, ...candle }));
   server.onGet('/candles').reply(200, createPage(candles));
   mockPositions([POSITION, { ...POSITION, id: '2', symbol: 'GBP/USD', lots: '2' }]);
 

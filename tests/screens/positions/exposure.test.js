@@ -67,7 +67,10 @@ test('the Dashboard gives the typical result in one line', async () => {
 
 test('a live event opens MT5 at the platform’s encoded symbol', async () => {
   const openURL = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
-  const instruments = INSTRUMENTS.map((each) => ({ ...each, platformSymbol: 'EURUSD#' }));
+  const instruments = INSTRUMENTS.map((instrument) => ({
+    ...instrument,
+    platformSymbol: 'EURUSD#',
+  }));
   server.onGet('/instruments').reply(200, createPage(instruments));
   await renderWithEvent(EVENT_PATH, -1);
 

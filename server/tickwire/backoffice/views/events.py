@@ -114,7 +114,9 @@ class EventView(EditorView):
     def describe_event(self, event_id: uuid.UUID) -> ResponseReturnValue:
         event = get_event(event_id)
         language = request.args.get("language", Language.ENGLISH, type=Language)
-        overrides = {each.language: each.text for each in descriptions.list_overrides(event)}
+        overrides = {
+            override.language: override.text for override in descriptions.list_overrides(event)
+        }
         form = DescriptionForm(data={"text": overrides.get(language)})
         if form.validate_on_submit():
             old_text, new_text = (
@@ -131,7 +133,9 @@ class EventView(EditorView):
             form=form,
             event=event,
             language=language,
-            texts={each: descriptions.find_description(event, each) for each in Language},
+            texts={
+                language: descriptions.find_description(event, language) for language in Language
+            },
         )
 
     @expose("/<uuid:event_id>/restore", methods=("POST",))
