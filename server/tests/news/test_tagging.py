@@ -137,3 +137,18 @@ def test_alternatives_of_a_term_are_in_a_group(language):
     terms = list_terms(*build_term_tables(language).values())
 
     assert [term for term in terms if "|" in remove_groups(term)] == []
+
+
+@pytest.mark.parametrize(
+    ("language", "headline"),
+    [(Language.CHINESE, "万" * 60 + ",日元上涨"), (Language.KOREAN, "만" * 60 + ", 엔화 강세")],
+    ids=["zh", "ko"],
+)
+def test_run_of_numerals_causes_no_exponential_backtracking(get_tags, language, headline):
+    assert get_tags(headline, language=language).symbols == ["USD/JPY"]
+
+
+def test_run_of_conjunctions_causes_no_exponential_backtracking(get_tags):
+    headline = f"El yen sube frente al euro {'ala' * 60}; dólar estable"
+
+    assert get_tags(headline, language=Language.SPANISH).symbols == ["EUR/JPY"]

@@ -208,9 +208,10 @@ def load_vocabulary(language: Language) -> Vocabulary:
         },
         home_rate=compile_terms(own.home_rates),
         other_rate=compile_terms(own.other_rates, own.word_prefix),
-        amount=re.compile(rf"(?:\d|{WORD_START}{magnitude})(?:[ -]?{amount})*[ -]?$", re.I),
+        # Terms repeat or overlap, so an unbounded repetition of them would backtrack exponentially.
+        amount=re.compile(rf"(?:\d|{WORD_START}{magnitude})(?:[ -]?{amount}){{0,2}}[ -]?$", re.I),
+        conjunction=re.compile(rf"(?:[\s,]|{conjunction}){{0,10}}", re.I),
         against=re.compile(rf"^[/-]$|{against}\s*(?:\w+[\s’]+){{0,2}}$", re.I),
-        conjunction=re.compile(rf"(?:[\s,]|{conjunction})*", re.I),
     )
 
 
