@@ -27,8 +27,9 @@ function Tag({ text, tone, filled, detail, shift, testID }) {
         alignSelf: 'flex-start',
         alignItems: 'center',
         width: PRICE_AXIS_WIDTH - 4,
-        marginTop: (ROW_HEIGHT - TAG_HEIGHT) / 2 + shift,
+        marginTop: (ROW_HEIGHT - TAG_HEIGHT) / 2,
         marginHorizontal: 2,
+        transform: [{ translateY: shift }],
         borderRadius: 6,
         backgroundColor: colors[filled ? tone : (CONTAINER_TONES[tone] ?? 'inset')],
       }}
@@ -98,8 +99,8 @@ const LineRow = memo(function LineRow({
 
 /**
  * A level with its tag on the price axis, a `label` at its left end, and `detail` under the tag's
- * price. Each is its shift below the line, and is hidden without one. Outside the visible range the
- * level is hidden, unless `pinned`, which keeps the tag at the edge.
+ * price. `tagShift` and `labelShift` are their distances below the line; undefined hides one. Outside
+ * the visible range the level is hidden, unless `pinned`, which keeps the tag at the edge.
  */
 export function PriceLine({ price, geometry, instrument, dash = '4 4', pinned = false, ...props }) {
   const { width, height, getY, getPrice } = geometry;

@@ -139,6 +139,17 @@ describe('drawings', () => {
     expect(listDrawings()).toEqual(initialDrawings);
   });
 
+  // On a phone, Yoga would subtract a margin from the height that the tag's text may take.
+  test("a transform moves a line's tag clear of the bid's", async () => {
+    saveDrawings('guest', 'EUR/USD', [{ ...LINE, points: [{ time: NOW, price: 1.08411 }] }]);
+
+    await renderChart();
+
+    let tag = screen.getByTestId('drawing:horizontal');
+    while (tag.type !== 'View') tag = tag.parent;
+    expect(tag.props.style.transform[0].translateY).toBeGreaterThan(20);
+  });
+
   test('a screen reader selects, moves and deletes a line', async () => {
     saveDrawings('guest', 'EUR/USD', [LINE]);
     await renderChart();
